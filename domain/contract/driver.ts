@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { cents, instant } from './fields.ts';
+import { refusals } from './refusal.ts';
+import { route } from './route.ts';
+import { vehicleSchema } from './trip.ts';
+
+export const verifications = ['pending', 'verified', 'suspended'] as const;
+export type Verification = (typeof verifications)[number];
+
+const driverStatusSchema = z.object({
+  online: z.boolean(),
+  onlineSince: instant.nullable(),
+  verification: z.enum(verifications),
+  vehicle: vehicleSchema,
+});
+export type DriverStatus = z.infer<typeof driverStatusSchema>;
+
+export const driverRoutes = {
+  status: route({
+    method: 'GET',
+    path: '/v1/driver/status',
+    summary: 'The driver’s standing and cab',
+    access: ['driver'],
+    response: driverStatusSchema,
+    topics: ['driver'],
+  }),
+  setStatus: route({
+    method: 'PUT',
+    path: '/v1/driver/status',
+    summary: 'Go online or offline',
+    access: ['driver'],
+    body: z.object({ online: z.boolean() }),
+    response: driverStatusSchema,
+  }),
+  today: route({
+    method: 'GET',
+    path: '/v1/driver/today',
+    summary: 'Totals since midnight, town time',
+    access: ['driver'],
+    response: z.object({
+      trips: z.int(),
+      faresCents: cents,
+      distanceKm: z.number(),
+      onlineSeconds: z.int(),
+    }),
+    topics: ['driver', 'trips'],
+  }),
+};
+
+export const driverRefusals = refusals({
+  not_verified: {
+    status: 403,
+    en: 'You can go online once dispatch has verified your documents',
+    fr: 'Vous pourrez passer en ligne quand la centrale aura vérifié vos documents',
+  },
+  suspended: {
+    status: 403,
+    en: 'Your account is suspended. Contact dispatch',
+    fr: 'Votre compte est suspendu. Communiquez avec la centrale',
+  },
+});

@@ -1,0 +1,20 @@
+import { getGreatCircleBearing, getPreciseDistance } from 'geolib';
+
+export interface LatLng {
+  lat: number;
+  lng: number;
+}
+
+export interface Place extends LatLng {
+  label: string;
+}
+
+export function metresBetween(from: LatLng, to: LatLng): number {
+  // geolib rounds to whole metres unless told otherwise, which adds up over a track.
+  return getPreciseDistance(from, to, 0.01);
+}
+
+/** Degrees clockwise from north. */
+export function headingBetween(from: LatLng, to: LatLng): number {
+  return getGreatCircleBearing(from, to);
+}

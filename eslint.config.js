@@ -1,0 +1,48 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const untyped = ['**/*.test.{ts,tsx}', 'test/**', '**/*.config.ts', '**/*.{js,cjs,mjs}'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', '**/public']),
+  js.configs.recommended,
+  {
+    files: ['app/**', 'dev/app/**'],
+    extends: [expo],
+    // tsc checks these already, and much faster.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'no-unresolved',
+        'default',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: untyped,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: untyped,
+    extends: [typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+);

@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', include: ['{domain,app,bench}/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          name: 'api',
+          include: ['{server,production,dev,test}/**/*.test.ts'],
+          globalSetup: 'test/support/template-database.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          // Each test has a server and a database of its own, so files can share loaded modules.
+          isolate: false,
+        },
+      },
+    ],
+  },
+});
