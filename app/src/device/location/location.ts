@@ -42,3 +42,17 @@ export interface DeviceLocation {
 export function isGranted({ access }: LocationPermission): boolean {
   return access === 'approximate' || access === 'precise';
 }
+
+export const READ_TIMEOUT_MS = 10_000;
+
+/** A reading, or null if it takes longer than the caller can wait. */
+export async function readingWithin(
+  patienceMs: number,
+  reading: Promise<Reading | null>,
+): Promise<Reading | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const givenUp = new Promise<null>((resolve) => {
+    timer = setTimeout(resolve, patienceMs, null);
+  });
+  return Promise.race([reading, givenUp]).finally(() => clearTimeout(timer));
+}
