@@ -1,0 +1,27 @@
+import { useRouter, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useText } from '../text/language.tsx';
+import { IconButton } from './icon-button.tsx';
+import { uiText } from './ui-text.ts';
+
+/** What going back does, or where it leads when the screen was opened by a link. */
+export type Back = Href | (() => void);
+
+export function BackButton({ back, floating }: { back: Back; floating?: boolean }): ReactNode {
+  const text = useText(uiText);
+  const router = useRouter();
+  const goBack = (): void => {
+    if (typeof back === 'function') back();
+    else if (router.canGoBack()) router.back();
+    else router.replace(back);
+  };
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      label={text.back}
+      variant={floating ? 'floating' : 'soft'}
+      onPress={goBack}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../text/language.tsx';
+import { IconButton } from './icon-button.tsx';
+import { Column, Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { useBreakpoints, useTheme } from './theme.ts';
+import { radius, space } from './tokens.ts';
+import { uiText } from './ui-text.ts';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Buttons, the main one first. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Open while it is rendered. A tap outside does not close it, so nothing typed is lost. */
+export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactNode {
+  const text = useText(uiText);
+  const { colors, raised } = useTheme();
+  const { isWide } = useBreakpoints();
+  const insets = useSafeAreaInsets();
+  const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { backgroundColor: colors.scrim, justifyContent: isWide ? 'center' : 'flex-end' },
+        ]}
+      >
+        <View style={[styles.dialog, raised, margins, { backgroundColor: colors.surface }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="heading" heading={2}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={text.close} color="muted" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {message ? <Text color="muted">{message}</Text> : null}
+            {children}
+            {actions ? <Column gap="sm">{actions}</Column> : null}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', paddingHorizontal: space.sm },
+  dialog: { width: '100%', maxWidth: 460, flexShrink: 1, borderRadius: radius.sheet },
+  header: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.md },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon.tsx';
+import { Row, type FlowProps } from './layout.tsx';
+import { Text } from './text.tsx';
+import { useTheme } from './theme.ts';
+import { MIN_TARGET, radius, space, tones, type Tone } from './tokens.ts';
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: Glyph;
+}
+
+export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
+  const { colors } = useTheme();
+  const { color, ground } = tones[tone];
+  return (
+    <Row gap="xs" style={[styles.pill, { backgroundColor: colors[ground] }]}>
+      {icon && <Icon icon={icon} color={color} size={15} />}
+      <Text variant="secondary" weight={600} color={color}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** A capsule that carries an icon and a few words over the map. */
+export function FloatingPill({ style, ...rest }: FlowProps): ReactNode {
+  const { colors, raised } = useTheme();
+  return (
+    <Row style={[styles.floating, raised, { backgroundColor: colors.surface }, style]} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: radius.full, paddingHorizontal: 10, paddingVertical: 3, maxWidth: '100%' },
+  floating: {
+    borderRadius: radius.full,
+    minHeight: MIN_TARGET,
+    paddingHorizontal: space.lg,
+    flexShrink: 1,
+  },
+});
