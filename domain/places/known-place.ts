@@ -1,0 +1,27 @@
+import type { Place } from '../geo.ts';
+
+export const placeKinds = [
+  'lodging',
+  'lift',
+  'street',
+  'area',
+  'town',
+  'airport',
+  'ferry',
+  'station',
+  'health',
+  'park',
+  'shop',
+  'attraction',
+  'school',
+] as const;
+export type PlaceKind = (typeof placeKinds)[number];
+
+/** A place that search can offer. */
+export interface KnownPlace extends Place {
+  kind: PlaceKind;
+  /** The neighbourhood, town or region that it lies in. */
+  area: string;
+  /** What else people call it. */
+  aliases: readonly string[];
+}
