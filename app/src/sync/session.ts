@@ -1,0 +1,51 @@
+import { accountRoutes, type User } from '@resort-taxi/domain/contract/accounts.ts';
+import { createApi, type ApiParts } from './api.ts';
+import type { Credentials, SessionState } from './credentials.ts';
+import { carryOn, Refused } from './errors.ts';
+import { createAlarm, retryDelayMs } from './timers.ts';
+
+export interface Session {
+  state: SessionState;
+  signIn(proof: { contact: string; code: string }): Promise<User>;
+  /** Takes effect here at once, and on the server as soon as it can be reached. */
+  signOut(): Promise<void>;
+}
+
+export function createSession(
+  credentials: Credentials,
+  server: Omit<ApiParts, 'token'>,
+): Session & { stop(): void } {
+  const apiAs = (token: string | null): ReturnType<typeof createApi> =>
+    createApi({ ...server, token: () => Promise.resolve(token) });
+  const unrevoked = new Set<string>();
+  const retry = createAlarm(server.timers, () => void revoke());
+
+  async function revoke(): Promise<void> {
+    for (const token of unrevoked) {
+      const isGone = await apiAs(token)
+        .call(accountRoutes.signOut, {})
+        .then(
+          () => true,
+          (error) => error instanceof Refused && error.status === 401,
+        );
+      if (isGone) unrevoked.delete(token);
+      else retry.set(retryDelayMs(Infinity));
+    }
+  }
+
+  return {
+    state: credentials.state,
+    async signIn(proof) {
+      const session = await apiAs(null).call(accountRoutes.signIn, { body: proof });
+      await credentials.begin(session);
+      return session.user;
+    },
+    async signOut() {
+      const token = await credentials.token().catch(carryOn);
+      if (token) unrevoked.add(token);
+      void revoke();
+      await credentials.end();
+    },
+    stop: () => retry.clear(),
+  };
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import { useSync } from './context.ts';
+
+/** True from 30 s after the server was last heard until it is heard again. */
+export function useIsReconnecting(): boolean {
+  return useStore(useSync().live.state, ({ isReconnecting }) => isReconnecting);
+}
