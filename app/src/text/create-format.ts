@@ -12,6 +12,8 @@ export interface Format {
   km: (km: number, decimals?: 1 | 2) => string;
   /** "10 min" or "1 h 40 min" */
   duration: (seconds: number) => string;
+  /** "10 min 24 s", as time is billed. */
+  exactDuration: (seconds: number) => string;
   /** "1:24" */
   stopwatch: (seconds: number) => string;
   /** "5%" for 0.05 */
@@ -62,6 +64,7 @@ export function createFormat(language: Language, uses24HourClock: boolean): Form
     },
     km,
     duration,
+    exactDuration,
     stopwatch,
     percent: numbers({ style: 'percent', maximumFractionDigits: 2 }),
     time,
@@ -76,6 +79,11 @@ function duration(seconds: number): string {
   if (minutes < 60) return `${minutes} min`;
   const hours = `${Math.floor(minutes / 60)} h`;
   return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
+}
+
+function exactDuration(seconds: number): string {
+  const minutes = `${Math.floor(seconds / 60)} min`;
+  return seconds % 60 === 0 ? minutes : `${minutes} ${seconds % 60} s`;
 }
 
 function stopwatch(seconds: number): string {

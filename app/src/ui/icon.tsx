@@ -29,13 +29,15 @@ export function Icon({ icon: Drawing, color = 'ink', size = 22, filled }: IconPr
   );
 }
 
+export const TILE_SIZE = 44;
+
 interface IconTileProps {
   icon: Glyph;
   tone?: Tone;
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = 44 }: IconTileProps): ReactNode {
+export function IconTile({ icon, tone = 'neutral', size = TILE_SIZE }: IconTileProps): ReactNode {
   const { color, ground } = tones[tone];
   const backgroundColor = useTheme().colors[ground];
   return (

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Icon, IconTile, type Glyph } from './icon.tsx';
-import { Column, Row } from './layout.tsx';
+import { Icon, IconTile, TILE_SIZE, type Glyph } from './icon.tsx';
+import { Column, Divider, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { MIN_TARGET, space, type Tone } from './tokens.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
@@ -47,4 +47,13 @@ export function ListRow({
     </Row>
   );
   return press.onPress ? <Touchable {...press}>{content}</Touchable> : content;
+}
+
+/** A line between two rows that starts where their text does. */
+export function ListDivider(): ReactNode {
+  return (
+    <Column style={{ paddingLeft: TILE_SIZE + space.md }}>
+      <Divider />
+    </Column>
+  );
 }

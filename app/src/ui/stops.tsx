@@ -1,3 +1,4 @@
+import type { Stop } from '@resort-taxi/domain/service-area.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -9,12 +10,10 @@ import { useTheme } from './theme.ts';
 import { space } from './tokens.ts';
 import { uiText } from './ui-text.ts';
 
-export type StopKind = 'pickup' | 'dropoff';
-
 const MARK_SIZE = 18;
 
 /** A ring for the pick-up and a peak for the destination, as on the map. */
-export function StopMark({ kind }: { kind: StopKind }): ReactNode {
+export function StopMark({ kind }: { kind: Stop }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -36,7 +35,7 @@ export function StopMark({ kind }: { kind: StopKind }): ReactNode {
 }
 
 /** Joins whatever stands for the two ends of a trip: text, buttons or fields. */
-export function StopsFrame({ pickup, dropoff }: Record<StopKind, ReactNode>): ReactNode {
+export function StopsFrame({ pickup, dropoff }: Record<Stop, ReactNode>): ReactNode {
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
@@ -57,7 +56,7 @@ export function StopsFrame({ pickup, dropoff }: Record<StopKind, ReactNode>): Re
 }
 
 interface StopLabelProps {
-  kind: StopKind;
+  kind: Stop;
   label: string;
   note?: string;
 }

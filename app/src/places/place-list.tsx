@@ -1,0 +1,69 @@
+import { metresBetween, type LatLng, type Place } from '@resort-taxi/domain/geo.ts';
+import type { KnownPlace, PlaceKind } from '@resort-taxi/domain/places/known-place.ts';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Building from 'lucide-react-native/icons/building';
+import CableCar from 'lucide-react-native/icons/cable-car';
+import Cross from 'lucide-react-native/icons/cross';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plane from 'lucide-react-native/icons/plane';
+import Ship from 'lucide-react-native/icons/ship';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Signpost from 'lucide-react-native/icons/signpost';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import Trees from 'lucide-react-native/icons/trees';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../text/format.ts';
+import type { Glyph } from '../ui/icon.tsx';
+import { ListDivider, ListRow } from '../ui/list-row.tsx';
+
+const icons: Record<PlaceKind, Glyph> = {
+  lodging: BedDouble,
+  lift: CableCar,
+  street: Signpost,
+  area: House,
+  town: Building,
+  airport: Plane,
+  ferry: Ship,
+  station: TrainFront,
+  health: Cross,
+  park: Trees,
+  shop: ShoppingBag,
+  attraction: Landmark,
+  school: GraduationCap,
+};
+
+/** A known place, or a spot that has only a label. */
+export type ListedPlace = Place & Partial<KnownPlace>;
+
+export interface PlaceListProps {
+  label: string;
+  places: readonly ListedPlace[];
+  /** Each row says how far it lies from here, in a straight line. */
+  from?: LatLng | null;
+  onChoose: (place: Place) => void;
+}
+
+export function PlaceList({ label, places, from, onChoose }: PlaceListProps): ReactNode {
+  const format = useFormat();
+  return (
+    <View role="list" aria-label={label}>
+      {places.map(({ kind, area, aliases, ...place }, index) => (
+        <View key={place.label} role="listitem">
+          {index > 0 && <ListDivider />}
+          <ListRow
+            icon={kind ? icons[kind] : MapPin}
+            title={place.label}
+            subtitle={[area, from && format.distance(metresBetween(from, place))]
+              .filter(Boolean)
+              .join(' · ')}
+            onPress={() => onChoose(place)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

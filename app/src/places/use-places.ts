@@ -1,0 +1,28 @@
+import { metresBetween, type LatLng, type Place } from '@resort-taxi/domain/geo.ts';
+import { bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
+import type { KnownPlace } from '@resort-taxi/domain/places/known-place.ts';
+import { nearestPlace } from '@resort-taxi/domain/places/nearest-place.ts';
+import { useMemo } from 'react';
+import { useText } from '../text/language.tsx';
+import { placesText } from './text.ts';
+
+const AT_A_PLACE_M = 50;
+const NEAR_A_PLACE_M = 1500;
+
+export function usePlaces(): readonly KnownPlace[] {
+  return bundledPlaces;
+}
+
+/** A GPS fix or a pin, named after the nearest known place so that a driver can read it. */
+export function useNamedPoint(point: LatLng | null): Place | null {
+  const text = useText(placesText);
+  const places = usePlaces();
+  return useMemo(() => {
+    if (!point) return null;
+    const { lat, lng } = point;
+    const nearest = nearestPlace(places, point, NEAR_A_PLACE_M);
+    if (!nearest) return { lat, lng, label: text.spot(`${lat.toFixed(4)}, ${lng.toFixed(4)}`) };
+    const isThere = metresBetween(nearest, point) <= AT_A_PLACE_M;
+    return { lat, lng, label: isThere ? nearest.label : text.near(nearest.label) };
+  }, [places, point, text]);
+}

@@ -1,0 +1,45 @@
+import type { PaymentStatus } from '@resort-taxi/domain/contract/trip.ts';
+import type { TripStatus } from '@resort-taxi/domain/trip.ts';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useText } from '../text/language.tsx';
+import type { Glyph } from '../ui/icon.tsx';
+import { Pill } from '../ui/pill.tsx';
+import type { Tone } from '../ui/tokens.ts';
+import { tripText } from './text.ts';
+
+type Looks<Status extends string> = Record<Status, { tone: Tone; icon: Glyph }>;
+
+const tripLooks: Looks<TripStatus> = {
+  requested: { tone: 'warn', icon: Clock },
+  accepted: { tone: 'accent', icon: Check },
+  arriving: { tone: 'accent', icon: Navigation },
+  arrived: { tone: 'solid', icon: MapPin },
+  in_progress: { tone: 'neutral', icon: ArrowRight },
+  completed: { tone: 'ok', icon: Check },
+  cancelled: { tone: 'neutral', icon: X },
+  no_driver: { tone: 'warn', icon: CircleAlert },
+};
+
+const paymentLooks: Looks<PaymentStatus> = {
+  none: { tone: 'warn', icon: CircleAlert },
+  authorized: { tone: 'neutral', icon: Clock },
+  captured: { tone: 'ok', icon: Check },
+  failed: { tone: 'danger', icon: CircleAlert },
+  paid_to_driver: { tone: 'ok', icon: Check },
+};
+
+export function StatusPill({ status }: { status: TripStatus }): ReactNode {
+  return <Pill label={useText(tripText).status[status]} {...tripLooks[status]} />;
+}
+
+/** How a receipt stands. */
+export function PaymentPill({ status }: { status: PaymentStatus }): ReactNode {
+  return <Pill label={useText(tripText).payment[status]} {...paymentLooks[status]} />;
+}

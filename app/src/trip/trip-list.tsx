@@ -1,0 +1,46 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import type { TripStatus } from '@resort-taxi/domain/trip.ts';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { usePages } from '../sync/use-read.ts';
+import { Divider } from '../ui/layout.tsx';
+import { FailedState, LoadingState } from '../ui/states.tsx';
+import { space } from '../ui/tokens.ts';
+import { TripRow } from './trip-row.tsx';
+
+interface TripListProps {
+  /** Lists only the trips with this status. */
+  status?: TripStatus;
+  empty: ReactNode;
+  onOpen: (trip: Trip) => void;
+}
+
+/** The user's own trips, newest first, read a page at a time as they scroll. */
+export function TripList({ status, empty, onOpen }: TripListProps): ReactNode {
+  const trips = usePages(tripRoutes.list, { query: { status } });
+  const failure = trips.error && (
+    <FailedState
+      message={trips.error.message}
+      onRetry={trips.isFetchNextPageError ? trips.fetchNextPage : trips.refetch}
+    />
+  );
+
+  if (!trips.data) return failure ?? <LoadingState />;
+  if (trips.items.length === 0) return empty;
+  return (
+    <FlashList
+      data={trips.items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <TripRow trip={item} onPress={() => onOpen(item)} />}
+      ItemSeparatorComponent={Divider}
+      ListFooterComponent={
+        trips.isFetchingNextPage ? <LoadingState /> : trips.isFetchNextPageError ? failure : null
+      }
+      onEndReached={trips.loadMore}
+      // By default the list holds its place, which would leave a new trip out of sight above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: space.gutter }}
+    />
+  );
+}

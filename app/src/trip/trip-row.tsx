@@ -1,0 +1,45 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { isOpen } from '@resort-taxi/domain/trip.ts';
+import type { ReactNode } from 'react';
+import { useFormat } from '../text/format.ts';
+import { useText } from '../text/language.tsx';
+import { Column, Row } from '../ui/layout.tsx';
+import { Text } from '../ui/text.tsx';
+import { space } from '../ui/tokens.ts';
+import { Touchable } from '../ui/touchable.tsx';
+import { PaymentPill, StatusPill } from './status-pill.tsx';
+import { tripText } from './text.ts';
+import { TripStops } from './trip-stops.tsx';
+
+export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactNode {
+  const text = useText(tripText);
+  const format = useFormat();
+  return (
+    <Touchable style={{ gap: space.md, paddingVertical: space.lg }} onPress={onPress}>
+      <Row wrap justify="space-between">
+        <Text variant="secondary" weight={600} color="muted">
+          {format.dateTime(trip.requestedAt)}
+        </Text>
+        <StatusPill status={trip.status} />
+      </Row>
+      <Row gap="md" align="flex-end">
+        <Column fill>
+          <TripStops trip={trip} />
+        </Column>
+        {trip.totalCents !== null && (
+          <Text variant="heading" tabular>
+            {format.money(trip.totalCents)}
+          </Text>
+        )}
+        {trip.totalCents === null && !isOpen(trip.status) && (
+          <Text color="muted">{text.noCharge}</Text>
+        )}
+      </Row>
+      {trip.paymentStatus === 'failed' && (
+        <Row>
+          <PaymentPill status="failed" />
+        </Row>
+      )}
+    </Touchable>
+  );
+}

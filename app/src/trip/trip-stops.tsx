@@ -1,0 +1,39 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import type { ReactNode } from 'react';
+import { useFormat } from '../text/format.ts';
+import { useText } from '../text/language.tsx';
+import { Column, Row } from '../ui/layout.tsx';
+import { StopMark } from '../ui/stops.tsx';
+import { Text } from '../ui/text.tsx';
+import { tripText } from './text.ts';
+
+/** From and to, on a line each. */
+export function TripStops({ trip, withTimes }: { trip: Trip; withTimes?: boolean }): ReactNode {
+  const text = useText(tripText);
+  const format = useFormat();
+  const stops = [
+    { kind: 'pickup', label: trip.pickup.label, at: trip.startedAt },
+    {
+      kind: 'dropoff',
+      label: trip.dropoff?.label ?? text.noDestination,
+      at: trip.startedAt && trip.endedAt,
+    },
+  ] as const;
+  return (
+    <Column gap="sm">
+      {stops.map(({ kind, label, at }) => (
+        <Row key={kind} gap="md">
+          <StopMark kind={kind} />
+          <Text weight={600} numberOfLines={2} style={{ flex: 1 }}>
+            {label}
+          </Text>
+          {withTimes && at ? (
+            <Text variant="secondary" color="muted" tabular>
+              {format.time(at)}
+            </Text>
+          ) : null}
+        </Row>
+      ))}
+    </Column>
+  );
+}
