@@ -6,7 +6,8 @@ import {
   type ShiftListener,
 } from '@resort-taxi/app/device/location/location.ts';
 import { FIX_INTERVAL_SECONDS } from '@resort-taxi/domain/fix.ts';
-import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { afterDriving } from '../driving.ts';
 import type { LocationControl, LocationMode } from './location-control.ts';
 
 /** Brisk, so that a demo ride is short, yet slow enough for the meter to believe. */
@@ -23,23 +24,6 @@ interface Whereabouts {
   place: LatLng;
   ahead: LatLng[];
   speedMps: number;
-}
-
-function afterDriving(metres: number, from: Whereabouts): Whereabouts {
-  let { place } = from;
-  let left = metres;
-  for (const [index, next] of from.ahead.entries()) {
-    const hop = metresBetween(place, next);
-    if (hop > left) {
-      const share = left / hop;
-      const lat = place.lat + (next.lat - place.lat) * share;
-      const lng = place.lng + (next.lng - place.lng) * share;
-      return { ...from, place: { lat, lng }, ahead: from.ahead.slice(index) };
-    }
-    left -= hop;
-    place = next;
-  }
-  return { ...from, place, ahead: [] };
 }
 
 export function createStandInLocation({

@@ -1,0 +1,75 @@
+import { latLng } from '@resort-taxi/domain/contract/fields.ts';
+import { uploadResultSchema } from '@resort-taxi/domain/contract/tracking.ts';
+import { FIX_INTERVAL_SECONDS, type Fix } from '@resort-taxi/domain/fix.ts';
+import { advanceMarker, emptyMarker, type Marker } from '@resort-taxi/domain/meter/marker.ts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  readingWithin,
+  type DeviceLocation,
+  type Reading,
+} from '../../device/location/location.ts';
+import type { Sync } from '../../sync/create-sync.ts';
+import type { Job } from './job.ts';
+
+/** A tap waits no longer than this for a fix of its own. */
+const TAP_PATIENCE_MS = 1000;
+
+export interface FixState {
+  /** Where the cab is, by the same judgement as the server's. */
+  marker: Marker;
+  /** When the phone last had a reading, good or bad. */
+  readAt: number;
+  /** When the server last had a current, plausible fix. */
+  seenAt: number;
+}
+
+/** Stamps the phone's readings with server time and hands them to the outbox and the meter. */
+export interface FixSender {
+  state: StoreApi<FixState>;
+  /** Resolves once they are on the device and one upload has been tried. */
+  send(readings: Reading[]): Promise<void>;
+  /** Queues a fix of this very moment, if one can be had, and answers the moment. */
+  markTap(): Promise<Date>;
+}
+
+export function createFixSender(sync: Sync, location: DeviceLocation, job: Job): FixSender {
+  const { clock, outbox } = sync;
+  const state = createStore<FixState>(() => ({ marker: emptyMarker, readAt: 0, seenAt: 0 }));
+
+  async function queue(readings: Reading[], now: number): Promise<void> {
+    const fixes = readings
+      .filter((reading) => latLng.safeParse(reading).success)
+      .map(({ ageMs, ...reading }): Fix => ({ ...reading, at: Math.round(now - ageMs) }));
+    state.setState(({ marker, readAt }) => ({
+      marker: fixes.reduce(advanceMarker, marker),
+      readAt: fixes.at(-1)?.at ?? readAt,
+    }));
+    await Promise.all([
+      outbox.addFixes(fixes.map((fix) => ({ ...fix, at: new Date(fix.at).toISOString() }))),
+      job.record(fixes),
+    ]);
+  }
+
+  outbox.onSent((_, answer) => {
+    const seenAt = uploadResultSchema.safeParse(answer).data?.seenAt;
+    if (seenAt) state.setState({ seenAt: Date.parse(seenAt) });
+  });
+
+  return {
+    state,
+    async send(readings) {
+      await queue(readings, clock.now());
+      // Between deliveries a phone may freeze the app, so the upload has to happen now.
+      await outbox.flush();
+    },
+    async markTap() {
+      const reading = await readingWithin(TAP_PATIENCE_MS, location.read());
+      const now = clock.now();
+      // Stamped a moment before Start, it would fall outside the meter.
+      if (reading && reading.ageMs < FIX_INTERVAL_SECONDS * 1000) {
+        await queue([{ ...reading, ageMs: 0 }], now);
+      }
+      return new Date(now);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { uploadPositionsRoute, type Point } from '@resort-taxi/domain/contract/tracking.ts';
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { isOpen } from '@resort-taxi/domain/trip.ts';
+import { isWriteOf } from '../../sync/outbox/batch.ts';
+import type { Write } from '../../sync/outbox/write-queue.ts';
+
+function changesBy(write: Write<unknown>, tripId: string): Partial<Trip> {
+  if (isWriteOf(tripRoutes.cancel, write) && write.input.params.id === tripId) {
+    return { status: 'cancelled', cancelledBy: 'driver' };
+  }
+  if (isWriteOf(tripRoutes.arrive, write) && write.input.params.id === tripId) {
+    return { status: 'arrived', arrivedAt: write.input.body.at };
+  }
+  if (isWriteOf(tripRoutes.start, write) && write.input.params.id === tripId) {
+    return { status: 'in_progress', startedAt: write.input.body.at };
+  }
+  if (isWriteOf(tripRoutes.end, write) && write.input.params.id === tripId) {
+    return { status: 'completed', endedAt: write.input.body.at };
+  }
+  return {};
+}
+
+/** The trip as it will be once the server has the steps that wait in the outbox. */
+export function withUnsentSteps(trip: Trip, pending: Write[]): Trip {
+  if (!isOpen(trip.status)) return trip;
+  return pending.reduce((known, write) => ({ ...known, ...changesBy(write, trip.id) }), trip);
+}
+
+export function isGoingOffline(pending: Write[]): boolean {
+  return pending.some(
+    (write) => isWriteOf(driverRoutes.setStatus, write) && !write.input.body.online,
+  );
+}
+
+/** When the oldest fix that the server lacks was taken; infinite while it has them all. */
+export function unsentSince(pending: Write[]): number {
+  const upload = pending.find((write) => isWriteOf(uploadPositionsRoute, write));
+  const [point] = (upload?.input.body.points ?? []) as Point[];
+  return point ? Date.parse(point.at) : Infinity;
+}
