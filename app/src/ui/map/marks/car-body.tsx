@@ -1,0 +1,31 @@
+import { memo, type ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../theme.ts';
+import type { MapCar, MapTone } from '../map-props.ts';
+
+const SHELL = 'M20 2c5.5 0 8.5 2.5 8.5 8v22c0 4-2.5 6-8.5 6s-8.5-2-8.5-6V10c0-5.5 3-8 8.5-8z';
+const WINDSCREEN = 'M14 12.3q6-2.8 12 0l-1.3 4.7q-4.7-1.3-9.4 0z';
+const ROOF_SIGN = 'M17.5 21h5v2.4h-5z';
+const REAR_WINDOW = 'M15.3 28q4.7 1 9.4 0l.9 3.7q-5.6 1.8-11.2 0z';
+
+export function carSize({ tag, halo }: MapCar): number {
+  if (tag?.small) return 28;
+  return tag || halo ? 46 : 38;
+}
+
+/** A cab from above, facing north, in a square. */
+export const CarBody = memo(function CarBody({
+  tone = 'ink',
+  size,
+}: {
+  tone?: MapTone;
+  size: number;
+}): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 40 40">
+      <Path d={SHELL} fill={colors[tone]} stroke={colors.surface} strokeWidth={1.5} />
+      <Path d={WINDSCREEN + ROOF_SIGN + REAR_WINDOW} fill={colors.surface} fillOpacity={0.92} />
+    </Svg>
+  );
+});
