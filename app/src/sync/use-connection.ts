@@ -5,3 +5,7 @@ import { useSync } from './context.ts';
 export function useIsReconnecting(): boolean {
   return useStore(useSync().live.state, ({ isReconnecting }) => isReconnecting);
 }
+
+export function useIsConnected(): boolean {
+  return useStore(useSync().live.state, ({ isOpen }) => isOpen);
+}

@@ -10,7 +10,7 @@ export interface Notifications {
   clear(): void;
   /** Hears the screen that a tapped alert asks for, also when the tap launched the app. */
   onOpen(listener: (href: string) => void): () => void;
-  /** Hears this device's address for remote alerts, once it has one and whenever it changes. */
+  /** Hears this device's address for remote alerts, now or once alerts are allowed. */
   onPushToken?(listener: (token: string) => void): () => void;
   /** Draws alerts inside the app, where the system shows none over it. */
   Banner?: ComponentType;

@@ -1,0 +1,85 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { APP_ID = 'ca.resorttaxi.app', EAS_PROJECT_ID } = process.env;
+
+// Expo loads this file by itself, so it cannot import the theme.
+const ACCENT = '#1247D9';
+const SURFACE = { light: '#FFFFFF', dark: '#0E1A2A' };
+
+const WHILE_ONLINE =
+  'While you are online as a driver, your location brings you nearby requests and measures each fare, also with the screen off.';
+
+const config: ExpoConfig = {
+  name: 'Resort Taxi',
+  slug: 'resort-taxi',
+  scheme: 'resort-taxi',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  locales: { fr: './assets/locales/fr.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APP_ID,
+    // Unsent trips and cached receipts belong to this phone alone.
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-icon.png',
+      monochromeImage: './assets/icons/adaptive-icon.png',
+      backgroundColor: ACCENT,
+    },
+  },
+  web: { output: 'single', favicon: './assets/icons/splash.png' },
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash.png',
+        imageWidth: 120,
+        backgroundColor: SURFACE.light,
+        dark: { image: './assets/icons/splash-dark.png', backgroundColor: SURFACE.dark },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location sets your pick-up and shows the cabs near you.',
+        locationAlwaysAndWhenInUsePermission: WHILE_ONLINE,
+        locationAlwaysPermission: WHILE_ONLINE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/icons/notification.png', color: ACCENT, defaultChannel: 'trips' },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Drivers choose their photo and documents from their library.',
+        cameraPermission: 'Drivers take pictures of themselves and their documents.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ['@stripe/stripe-react-native', { enableGooglePay: false }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import History from 'lucide-react-native/icons/history';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useMe } from '../sync/use-session.ts';
+import { useText } from '../text/language.tsx';
+import { Icon } from '../ui/icon.tsx';
+import { Text } from '../ui/text.tsx';
+import { useTheme } from '../ui/theme.ts';
+import { radius, space } from '../ui/tokens.ts';
+import { Touchable } from '../ui/touchable.tsx';
+import { accessTo } from './access.ts';
+import { navigationText } from './text.ts';
+
+const tabs = [
+  { screen: 'ride', label: 'ride', icon: CarTaxiFront },
+  { screen: 'history', label: 'history', icon: History },
+  { screen: 'drive', label: 'drive', icon: CarTaxiFront },
+  { screen: 'driver-trips', label: 'trips', icon: History },
+  { screen: 'account', label: 'account', icon: UserRound },
+] as const;
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+  const text = useText(navigationText);
+  const { colors } = useTheme();
+  const { role } = useMe();
+  const open = state.routes[state.index];
+  const screenStyle = open && (descriptors[open.key]?.options.tabBarStyle as ViewStyle);
+  const paint = { backgroundColor: colors.surface, borderColor: colors.line };
+  return (
+    <View
+      role="navigation"
+      aria-label={text.tabBar}
+      style={[styles.bar, paint, { paddingBottom: insets.bottom }, screenStyle]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {tabs
+          .filter(({ screen }) => accessTo(screen).includes(role))
+          .map(({ screen, label, icon }) => {
+            const isOpen = open?.name === screen;
+            const color = isOpen ? 'accent' : 'muted';
+            return (
+              <Touchable
+                key={screen}
+                role="tab"
+                aria-selected={isOpen}
+                onPress={() => navigation.navigate(screen)}
+                style={styles.tab}
+              >
+                <View
+                  style={[
+                    styles.pill,
+                    { backgroundColor: colors[isOpen ? 'accentSoft' : 'surface'] },
+                  ]}
+                >
+                  <Icon icon={icon} color={color} />
+                </View>
+                <Text variant="caption" weight={isOpen ? 700 : 600} color={color} numberOfLines={1}>
+                  {text[label]}
+                </Text>
+              </Touchable>
+            );
+          })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: 560, paddingHorizontal: space.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  pill: { borderRadius: radius.full, paddingHorizontal: space.gutter, paddingVertical: 5 },
+});
