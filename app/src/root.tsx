@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { DeviceContext } from './device/context.ts';
+import { ShiftContext } from './driver/shift/context.ts';
 import { GestureRoot } from './navigation/gesture-root';
 import { OverlayContext } from './navigation/overlay.ts';
 import { routes } from './routes';
@@ -14,7 +15,7 @@ import { MapSettingsContext } from './ui/map/map-settings.ts';
 
 /** The whole app, running on the services that its entry built. */
 export function Root({ services }: { services: Services }): ReactNode {
-  const { sync, device, map, Overlay } = services;
+  const { sync, shift, device, map, Overlay } = services;
   const hasFonts = useAppFonts();
   const [isRestored, setRestored] = useState(false);
   useEffect(() => void sync.ready.then(() => setRestored(true)), [sync]);
@@ -25,7 +26,7 @@ export function Root({ services }: { services: Services }): ReactNode {
           <DeviceContext value={device}>
             <MapSettingsContext value={map}>
               <OverlayContext value={Overlay && <Overlay />}>
-                {hasFonts && isRestored && <Screens />}
+                <ShiftContext value={shift}>{hasFonts && isRestored && <Screens />}</ShiftContext>
               </OverlayContext>
             </MapSettingsContext>
           </DeviceContext>

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device/context.ts';
+import { createShift, type Shift } from './driver/shift/create-shift.ts';
 import { createSync, type Sync } from './sync/create-sync.ts';
 import { deviceTimers } from './sync/timers.ts';
 import type { MapSettings } from './ui/map/map-settings.ts';
@@ -21,6 +22,7 @@ interface ServiceParts {
 
 export interface Services extends Pick<ServiceParts, 'device' | 'map' | 'Overlay'> {
   sync: Sync;
+  shift: Shift;
 }
 
 /** An entry calls this as it loads, outside React: the location task can run with no screen. */
@@ -42,5 +44,6 @@ export function createServices({
     deviceLanguage: () => languageOf(getLocales()[0].languageTag),
     foreground,
   });
-  return { sync, device, map, Overlay };
+  const shift = createShift({ sync, location: device.location, timers: deviceTimers, foreground });
+  return { sync, shift, device, map, Overlay };
 }
