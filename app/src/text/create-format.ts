@@ -1,3 +1,4 @@
+import { waitMinutes } from '@resort-taxi/domain/eta.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 
@@ -14,6 +15,8 @@ export interface Format {
   duration: (seconds: number) => string;
   /** "10 min 24 s", as time is billed. */
   exactDuration: (seconds: number) => string;
+  /** Like `duration`, but never under "1 min". */
+  wait: (seconds: number) => string;
   /** "1:24" */
   stopwatch: (seconds: number) => string;
   /** "5%" for 0.05 */
@@ -65,6 +68,7 @@ export function createFormat(language: Language, uses24HourClock: boolean): Form
     km,
     duration,
     exactDuration,
+    wait: (seconds) => duration(waitMinutes(seconds) * 60),
     stopwatch,
     percent: numbers({ style: 'percent', maximumFractionDigits: 2 }),
     time,

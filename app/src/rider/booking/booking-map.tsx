@@ -1,0 +1,51 @@
+import type { Quote } from '@resort-taxi/domain/contract/quotes.ts';
+import type { Place } from '@resort-taxi/domain/geo.ts';
+import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
+import type { ReactNode } from 'react';
+import { useNow } from '../../sync/use-now.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { tripText } from '../../trip/text.ts';
+import type { MapInsets, MapPin } from '../../ui/map/map-props.ts';
+import { TaxiMap } from '../../ui/map/taxi-map';
+import { useNearbyCabs } from '../use-nearby-cabs.ts';
+import { bookingText } from './text.ts';
+
+interface BookingMapProps {
+  pickup: Place;
+  dropoff: Place;
+  quote: Quote | undefined;
+  insets: MapInsets;
+}
+
+export function BookingMap({ pickup, dropoff, quote, insets }: BookingMapProps): ReactNode {
+  const text = useText(bookingText);
+  const { routeMap } = useText(tripText);
+  const format = useFormat();
+  const now = new Date(useNow(10_000));
+  const { pickupMinutes } = useNearbyCabs(pickup);
+  const path = quote?.path ?? [];
+
+  const from: MapPin = { id: 'pickup', kind: 'pickup', at: pickup };
+  const to: MapPin = { id: 'dropoff', kind: 'dropoff', at: dropoff };
+  if (quote && pickupMinutes !== null) {
+    const arrival = addSeconds(now, (pickupMinutes + quote.minutes) * MINUTE);
+    from.tag = { text: text.pickupIn(format.duration(pickupMinutes * MINUTE)), tone: 'accent' };
+    to.tag = {
+      text: text.arriveAt(format.time(arrival)),
+      tone: 'surface',
+      side: dropoff.lng < pickup.lng ? 'right' : 'left',
+    };
+  }
+
+  return (
+    <TaxiMap
+      label={routeMap}
+      pins={[from, to]}
+      lines={[{ kind: 'route', points: path }]}
+      frame={[pickup, dropoff, ...path]}
+      frameKey={`${pickup.label} ${dropoff.label}`}
+      insets={insets}
+    />
+  );
+}

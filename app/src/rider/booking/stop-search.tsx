@@ -1,0 +1,147 @@
+import type { Place } from '@resort-taxi/domain/geo.ts';
+import { isInServiceArea, type Stop } from '@resort-taxi/domain/service-area.ts';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import { OutsideAreaBanner } from '../../places/outside-area-banner.tsx';
+import { PlaceField } from '../../places/place-field.tsx';
+import { PlaceResults } from '../../places/place-results.tsx';
+import { usePlaceSearch } from '../../places/use-place-search.ts';
+import { useText } from '../../text/language.tsx';
+import type { Back } from '../../ui/back-button.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { StopsFrame } from '../../ui/stops.tsx';
+import { RecentPlaceList } from '../recent-place-list.tsx';
+import { bookingText } from './text.ts';
+import type { Booking } from './use-booking.ts';
+
+/** The three ways to set a stop. */
+export interface StopActions {
+  onSearch: (stop: Stop) => void;
+  onPin: (stop: Stop) => void;
+  onMyLocation: () => void;
+}
+
+interface StopSearchProps extends StopActions {
+  booking: Booking;
+  stop: Stop;
+  back: Back;
+  onChoose: (stop: Stop, place: Place) => void;
+}
+
+export function StopSearch({
+  booking,
+  stop,
+  back,
+  onSearch,
+  onPin,
+  onMyLocation,
+  onChoose,
+}: StopSearchProps): ReactNode {
+  const text = useText(bookingText);
+  const [typed, setTyped] = useState<{ stop: Stop; query: string } | null>(null);
+  const query = typed?.stop === stop ? typed.query : null;
+  const matches = usePlaceSearch(query ?? '', stop);
+  const { fix, isDenied } = booking.location;
+  const otherEnd = booking[stop === 'pickup' ? 'dropoff' : 'pickup'];
+
+  function choose({ label, lat, lng }: Place): void {
+    setTyped(null);
+    onChoose(stop, { label, lat, lng });
+  }
+
+  const field = (end: Stop): ReactNode => (
+    <PlaceField
+      stop={end}
+      isActive={end === stop}
+      value={(end === stop ? query : null) ?? booking[end]?.label ?? ''}
+      placeholder={end === 'pickup' && !fix && !isDenied ? text.locating : undefined}
+      onActivate={() => end !== stop && onSearch(end)}
+      onChangeText={(next) => {
+        // Typing claims the field, so a GPS fix that comes late doesn't close the search.
+        onSearch(end);
+        setTyped({ stop: end, query: next });
+      }}
+      onSubmit={() => matches.places[0] && choose(matches.places[0])}
+    />
+  );
+
+  return (
+    <Screen
+      title={text.title}
+      back={back}
+      footer={matches.onlyOutsideArea && <Button label={text.requestRide} disabled />}
+    >
+      <StopsFrame pickup={field('pickup')} dropoff={field('dropoff')} />
+      {query?.trim() ? (
+        <PlaceResults
+          matches={matches}
+          stop={stop}
+          from={stop === 'pickup' ? fix?.at : booking.pickup}
+          onChoose={choose}
+        />
+      ) : (
+        <PickupNotice booking={booking} stop={stop} />
+      )}
+      <Row wrap>
+        {stop === 'pickup' && (
+          <Chip
+            role="button"
+            icon={LocateFixed}
+            label={text.useMyLocation}
+            onPress={() => {
+              setTyped(null);
+              onMyLocation();
+            }}
+          />
+        )}
+        <Chip role="button" icon={MapPin} label={text.pinOnMap} onPress={() => onPin(stop)} />
+      </Row>
+      {!query?.trim() && <RecentPlaceList stop={stop} otherEnd={otherEnd} onChoose={choose} />}
+    </Screen>
+  );
+}
+
+/** Says why the rider's own location can't be the pick-up. */
+function PickupNotice({
+  booking: { pickup, location },
+  stop,
+}: Pick<StopSearchProps, 'booking' | 'stop'>): ReactNode {
+  const text = useText(bookingText);
+  if (pickup) return !isInServiceArea(pickup, 'pickup') && <OutsideAreaBanner stop="pickup" />;
+  if (stop !== 'pickup') return null;
+  if (location.fix)
+    return (
+      <Banner
+        tone="accent"
+        icon={MapPin}
+        title={text.locationRough}
+        message={text.locationRoughHint}
+      />
+    );
+  if (!location.isDenied) return null;
+  return (
+    <Banner
+      tone="accent"
+      icon={LocateOff}
+      title={text.locationOff}
+      message={text.locationOffHint}
+      action={
+        Platform.OS !== 'web' && (
+          <Button
+            label={text.settings}
+            variant="link"
+            size="compact"
+            onPress={() => void Linking.openSettings()}
+          />
+        )
+      }
+    />
+  );
+}

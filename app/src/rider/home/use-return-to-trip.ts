@@ -1,0 +1,21 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useRef } from 'react';
+
+/**
+ * Opens a ride that is under way when Home first learns of it, as on reopening the app. Only once,
+ * so that the rider can put the trip aside to reach the other tabs.
+ */
+export function useReturnToTrip(trip: Trip | null | undefined): void {
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const { aside } = useLocalSearchParams<{ aside?: string }>();
+  const knownId = useRef(aside);
+  const id = trip?.id;
+
+  useEffect(() => {
+    if (!id || id === knownId.current) return;
+    knownId.current = id;
+    if (isFocused) router.navigate(`/trips/${id}`);
+  }, [router, id, isFocused]);
+}

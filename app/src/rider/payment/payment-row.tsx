@@ -1,0 +1,53 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useState, type ReactNode } from 'react';
+import { useText } from '../../text/language.tsx';
+import { tripText } from '../../trip/text.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { PaymentDialog, type PaymentChoiceProps } from './payment-dialog.tsx';
+import { paymentText } from './text.ts';
+
+export function PaymentRow({
+  payment,
+  onChoose,
+  disabled,
+}: PaymentChoiceProps & { disabled: boolean }): ReactNode {
+  const text = useText(paymentText);
+  const { cardEnding, payDriver } = useText(tripText);
+  const [isChoosing, setChoosing] = useState(false);
+
+  function words(): { title: string; subtitle?: string } {
+    if (payment.card) return { title: cardEnding(payment.card.last4), subtitle: text.cardHint };
+    if (payment.method) return { title: payDriver, subtitle: text.driverHint };
+    return { title: payment.isLoading ? text.payment : text.addCard };
+  }
+
+  return (
+    <>
+      <ListRow
+        {...words()}
+        icon={payment.method === 'driver' ? Banknote : CreditCard}
+        trailing={
+          payment.method ? (
+            <Text weight={700} color="accent">
+              {text.change}
+            </Text>
+          ) : undefined
+        }
+        disabled={disabled}
+        onPress={() => setChoosing(true)}
+      />
+      {isChoosing && (
+        <PaymentDialog
+          payment={payment}
+          onClose={() => setChoosing(false)}
+          onChoose={(method) => {
+            onChoose(method);
+            setChoosing(false);
+          }}
+        />
+      )}
+    </>
+  );
+}

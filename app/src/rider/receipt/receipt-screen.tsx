@@ -1,0 +1,54 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { ReceiptView } from '../../trip/receipt-view.tsx';
+import { RouteCard } from '../../trip/route-card.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { RatingCard } from './rating-card.tsx';
+import { receiptText } from './text.ts';
+
+interface ReceiptScreenProps {
+  trip: Trip;
+  /** Looked up later, rather than reached as the ride ended. */
+  isFromHistory: boolean;
+}
+
+export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): ReactNode {
+  const text = useText(receiptText);
+  const format = useFormat();
+  const router = useRouter();
+
+  function title(): string {
+    if (trip.status === 'cancelled') return text.cancelled;
+    if (trip.status === 'no_driver') return text.noDriver;
+    return isFromHistory ? text.receipt : text.arrived;
+  }
+
+  return (
+    <Screen
+      title={title()}
+      subtitle={[format.dateTime(trip.requestedAt), trip.driver?.plate].filter(Boolean).join(' · ')}
+      back={isFromHistory ? '/history' : undefined}
+      footer={
+        !isFromHistory && <Button label={text.done} onPress={() => router.dismissTo('/ride')} />
+      }
+    >
+      <RouteCard trip={trip} />
+      <ReceiptView trip={trip} />
+      {trip.cancelledBy && (
+        <Card gap="xs">
+          <Text weight={600}>{text.cancelledBy[trip.cancelledBy]}</Text>
+          {trip.cancelReason ? <Text color="muted">{trip.cancelReason}</Text> : null}
+        </Card>
+      )}
+      {trip.status === 'completed' && trip.driver && (
+        <RatingCard trip={trip} driverName={trip.driver.name} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRefusals, tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { cancellationFare, FREE_CANCEL_SECONDS, type Fare } from '@resort-taxi/domain/fare.ts';
+import { addSeconds, secondsBetween } from '@resort-taxi/domain/time.ts';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useSync } from '../../sync/context.ts';
+import { isRefusal } from '../../sync/errors.ts';
+import { useNow } from '../../sync/use-now.ts';
+import { usePending } from '../../sync/use-outbox.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { Text } from '../../ui/text.tsx';
+import { cancelText } from './text.ts';
+
+export function CancelAction({ trip }: { trip: Trip }): ReactNode {
+  const text = useText(cancelText);
+  const format = useFormat();
+  const { outbox, live } = useSync();
+  const isConnected = useStore(live.state, ({ isOpen }) => isOpen);
+  const isQueued = usePending(tripRoutes.cancel).some(({ input }) => input.params.id === trip.id);
+  const [isAsking, setAsking] = useState(false);
+  const [isFeeDue, setFeeDue] = useState(false);
+  const { fee, freeSeconds } = useCancelTerms(trip, isFeeDue);
+
+  async function cancel(): Promise<void> {
+    setAsking(false);
+    const body = { agreedFeeCents: fee?.totalCents ?? 0 };
+    const queued = await outbox.add(tripRoutes.cancel, { params: { id: trip.id }, body });
+    await queued.result.catch((error: unknown) => {
+      // The outbox shows any other refusal itself.
+      if (!isRefusal(error, tripRefusals.cancel_fee_due)) return;
+      outbox.dismiss(queued.id);
+      setFeeDue(true);
+      setAsking(true);
+    });
+  }
+
+  function terms(): string {
+    if (!trip.acceptedAt) return text.freeWhileSearching;
+    if (fee) return text.costs(format.money(fee.totalCents));
+    return freeSeconds > 0 ? text.freeFor(format.stopwatch(freeSeconds)) : text.free;
+  }
+
+  if (isQueued && !isConnected)
+    return <Banner icon={CloudOff} title={text.queued} message={text.queuedHint} />;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={trip.acceptedAt ? text.cancelRide : text.cancelRequest}
+        busy={isQueued}
+        onPress={() => (trip.acceptedAt ? setAsking(true) : void cancel())}
+      />
+      <Text variant="secondary" color="muted" align="center" tabular>
+        {isQueued ? text.sending : terms()}
+      </Text>
+      {isAsking && (
+        <CancelDialog fee={fee} onConfirm={() => void cancel()} onClose={() => setAsking(false)} />
+      )}
+    </>
+  );
+}
+
+/** Once the server has said that the fee is due, it is, whatever this phone's clock says. */
+function useCancelTerms(trip: Trip, isFeeDue: boolean): { fee: Fare | null; freeSeconds: number } {
+  const now = new Date(useNow());
+  if (!trip.acceptedAt) return { fee: null, freeSeconds: Infinity };
+  const acceptedAt = new Date(trip.acceptedAt);
+  const freeUntil = addSeconds(acceptedAt, FREE_CANCEL_SECONDS);
+  return {
+    fee: cancellationFare(trip.tariff, acceptedAt, isFeeDue ? addSeconds(freeUntil, 1) : now),
+    freeSeconds: Math.min(FREE_CANCEL_SECONDS, secondsBetween(now, freeUntil)),
+  };
+}
+
+interface CancelDialogProps {
+  fee: Fare | null;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+function CancelDialog({ fee, onConfirm, onClose }: CancelDialogProps): ReactNode {
+  const text = useText(cancelText);
+  const { money, duration } = useFormat();
+  return (
+    <Dialog
+      title={text.question}
+      message={
+        fee
+          ? text.fee(duration(FREE_CANCEL_SECONDS), money(fee.cancelFeeCents), money(fee.taxCents))
+          : text.free
+      }
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="danger"
+            label={fee ? text.confirmFee(money(fee.totalCents)) : text.confirmFree}
+            onPress={onConfirm}
+          />
+          <Button variant="secondary" label={text.keep} onPress={onClose} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { useSync } from '../../sync/context.ts';
+import { useText } from '../../text/language.tsx';
+import { Plate } from '../../trip/plate.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Column, Divider, Row } from '../../ui/layout.tsx';
+import { Pill } from '../../ui/pill.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
+import { liveText } from './text.ts';
+
+/** Takes the rest of its row, and sends its neighbour to the next line rather than be crushed. */
+const roomy = { flexGrow: 1, flexShrink: 1, flexBasis: 100 };
+
+export function DriverCard({ driver }: { driver: NonNullable<Trip['driver']> }): ReactNode {
+  const text = useText(liveText);
+  const { api } = useSync();
+  const features = [
+    driver.vehicleColour,
+    driver.hasSkiRack && text.skiRack,
+    driver.hasRamp && text.ramp,
+  ];
+  return (
+    <Card style={{ paddingVertical: space.md }}>
+      <Row wrap gap="md">
+        <Avatar name={driver.name} photoUrl={driver.photoUrl && api.url(driver.photoUrl)} />
+        <Column style={roomy}>
+          <Text variant="heading" numberOfLines={2}>
+            {driver.name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {text.cab(driver.cabNumber)}
+          </Text>
+        </Column>
+        {driver.verified && <Pill tone="ok" icon={BadgeCheck} label={text.verified} />}
+      </Row>
+      <Divider />
+      <Row wrap>
+        <Column style={roomy}>
+          <Text variant="row">{driver.vehicleMake}</Text>
+          <Text variant="secondary" color="muted">
+            {features.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        <Plate plate={driver.plate} />
+      </Row>
+    </Card>
+  );
+}

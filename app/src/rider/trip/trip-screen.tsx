@@ -1,0 +1,59 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { isOpen } from '@resort-taxi/domain/trip.ts';
+import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, type ReactNode } from 'react';
+import { isFinal } from '../../sync/errors.ts';
+import { useTrip } from '../../sync/use-trip.ts';
+import { useText } from '../../text/language.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
+import { ReceiptScreen } from '../receipt/receipt-screen.tsx';
+import { LiveScreen } from './live-screen.tsx';
+import { liveText } from './text.ts';
+
+function viewOf(trip: Trip, isFromHistory: boolean): 'live' | 'receipt' | 'home' {
+  if (isOpen(trip.status) || trip.nextTripId) return 'live';
+  if (isFromHistory) return 'receipt';
+  if (trip.status === 'no_driver' || trip.cancelledBy === 'driver') return 'live';
+  // A search that the rider called off leaves nothing to look at.
+  return trip.cancelledBy === 'rider' && !trip.acceptedAt ? 'home' : 'receipt';
+}
+
+/** One address for a trip's whole life: searching, live, then the receipt. */
+export function TripScreen(): ReactNode {
+  const text = useText(liveText);
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const { id, from } = useLocalSearchParams<{ id: string; from?: string }>();
+  const { data: trip, error, refetch } = useTrip(id);
+  const isFromHistory = from === 'history';
+  const view = trip && viewOf(trip, isFromHistory);
+  const nextTripId = trip?.nextTripId;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    if (nextTripId) router.setParams({ id: nextTripId });
+    else if (view === 'home') router.dismissTo('/ride');
+  }, [router, isFocused, nextTripId, view]);
+
+  if (view === 'home') return null;
+  if (trip) {
+    return view === 'receipt' ? (
+      <ReceiptScreen trip={trip} isFromHistory={isFromHistory} />
+    ) : (
+      <LiveScreen trip={trip} />
+    );
+  }
+  return (
+    <Screen back="/ride">
+      {!error && <LoadingState />}
+      {error &&
+        (isFinal(error) ? (
+          <EmptyState icon={SearchX} title={text.notFound} />
+        ) : (
+          <FailedState message={error.message} onRetry={refetch} />
+        ))}
+    </Screen>
+  );
+}
