@@ -6,9 +6,9 @@ import type {
 } from 'maplibre-gl';
 import type { LabelRank } from './labels.ts';
 
-// With no glyph server, MapLibre draws from the page's fonts and reads the weight off the name.
-const MEDIUM = ['Inter Medium', 'Inter', 'sans-serif'];
-const BOLD = ['Inter SemiBold', 'Inter', 'sans-serif'];
+// With no glyph server, MapLibre draws from the page's fonts.
+const MEDIUM = ['Inter500', 'sans-serif'];
+const BOLD = ['Inter600', 'sans-serif'];
 
 function ranked(
   rank: LabelRank,
@@ -26,7 +26,7 @@ export function labelLayers({ map, colors }: Theme): LayerSpecification[] {
     minzoom: number,
     layout: SymbolLayerSpecification['layout'],
   ): SymbolLayerSpecification => ({
-    id: rank,
+    id: `${rank}-names`,
     type: 'symbol',
     ...ranked(rank, minzoom),
     layout: { ...lettering, ...layout },

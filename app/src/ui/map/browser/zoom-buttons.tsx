@@ -21,7 +21,7 @@ export function ZoomButtons({ insets, onZoom }: ZoomButtonsProps): ReactNode {
   return (
     <View
       style={[
-        { position: 'absolute', top: insets.top + space.lg, right: insets.right + space.lg },
+        { position: 'absolute', top: insets.top + space.lg, left: insets.left + space.lg },
         { borderRadius: radius.tile, backgroundColor: colors.surface },
         raised,
       ]}
