@@ -3,25 +3,25 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useText } from '../text/language.tsx';
 import { Row } from './layout.tsx';
+import { logoPaths } from './logo-paths.ts';
 import { FloatingPill } from './pill.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
 import { space } from './tokens.ts';
 import { uiText } from './ui-text.ts';
 
-/** Two peaks and the road that winds between them. */
 export function LogoMark({ size = 32 }: { size?: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 32 32">
         <Circle cx={16} cy={16} r={16} fill={colors.accent} />
-        <Path d="M5 22 13 8l4.4 7.2L20.5 11 27 22Z" fill={colors.onAccent} />
+        <Path d={logoPaths.peaks} fill={colors.onAccent} />
         <Path
-          d="m14.5 13.5-2.3 3.3 4.3 2.2-2.5 3.6"
+          d={logoPaths.road}
           fill="none"
           stroke={colors.accent}
-          strokeWidth={1.7}
+          strokeWidth={logoPaths.roadWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -4,9 +4,9 @@ import { cancellationFare, FREE_CANCEL_SECONDS, type Fare } from '@resort-taxi/d
 import { addSeconds, secondsBetween } from '@resort-taxi/domain/time.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useSync } from '../../sync/context.ts';
 import { isRefusal } from '../../sync/errors.ts';
+import { useIsConnected } from '../../sync/use-connection.ts';
 import { useNow } from '../../sync/use-now.ts';
 import { usePending } from '../../sync/use-outbox.ts';
 import { useFormat } from '../../text/format.ts';
@@ -20,8 +20,8 @@ import { cancelText } from './text.ts';
 export function CancelAction({ trip }: { trip: Trip }): ReactNode {
   const text = useText(cancelText);
   const format = useFormat();
-  const { outbox, live } = useSync();
-  const isConnected = useStore(live.state, ({ isOpen }) => isOpen);
+  const { outbox } = useSync();
+  const isConnected = useIsConnected();
   const isQueued = usePending(tripRoutes.cancel).some(({ input }) => input.params.id === trip.id);
   const [isAsking, setAsking] = useState(false);
   const [isFeeDue, setFeeDue] = useState(false);
