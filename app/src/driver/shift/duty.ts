@@ -25,7 +25,7 @@ export interface Duty {
   /** Takes effect on the phone at once, signal or not. */
   goOffline(): Promise<void>;
   checkPermission(): void;
-  askPermission(kind: 'request' | 'requestBackground'): Promise<LocationPermission>;
+  askForBackground(): void;
 }
 
 interface Parts {
@@ -106,6 +106,6 @@ export function createDuty({ sync, location, foreground, job }: Parts): Duty {
     async goOffline() {
       await outbox.add(driverRoutes.setStatus, { body: { online: false } });
     },
-    askPermission: (kind) => learnPermission(location[kind]()).finally(track),
+    askForBackground: () => void learnPermission(location.requestBackground()).catch(carryOn),
   };
 }

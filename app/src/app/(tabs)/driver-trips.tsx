@@ -1,0 +1,1 @@
+export { DriverTripsScreen as default } from '../../driver/driver-trips-screen.tsx';

@@ -1,0 +1,1 @@
+export { PastTripScreen as default } from '../../driver/past-trip-screen.tsx';

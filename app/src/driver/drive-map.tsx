@@ -1,0 +1,76 @@
+import type { Offer } from '@resort-taxi/domain/contract/dispatch.ts';
+import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import type { ReactNode } from 'react';
+import { useRead } from '../sync/use-read.ts';
+import { useText } from '../text/language.tsx';
+import type { MapCar, MapInsets, MapPin, MapProps } from '../ui/map/map-props.ts';
+import { TaxiMap } from '../ui/map/taxi-map';
+import { uiText } from '../ui/ui-text.ts';
+import type { Stage } from './stage.ts';
+import { driverText } from './text.ts';
+import { useTrack, useWayAhead } from './trip/use-trip-lines.ts';
+
+interface DriveMapProps {
+  stage: Stage;
+  cab: LatLng | null;
+  insets: MapInsets;
+}
+
+function stopPins(
+  { pickup, dropoff }: Pick<Trip | Offer, 'pickup' | 'dropoff'>,
+  tag?: string,
+): MapPin[] {
+  const pins: MapPin[] = [
+    {
+      id: 'pickup',
+      kind: 'pickup',
+      at: pickup,
+      tag: tag ? { text: tag, tone: 'accent' } : undefined,
+    },
+  ];
+  if (dropoff) pins.push({ id: 'dropoff', kind: 'dropoff', at: dropoff });
+  return pins;
+}
+
+export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
+  const text = useText(driverText);
+  const { pickup: pickupTag } = useText(uiText);
+  const trip = 'trip' in stage ? stage.trip : null;
+  const ahead = useWayAhead(trip, cab);
+  const track = useTrack(trip);
+  const { pickup, dropoff } = stage.kind === 'request' ? stage.offer : {};
+  const offered =
+    useRead(quoteRoute, pickup && dropoff ? { body: { pickup, dropoff } } : null).data?.path ?? [];
+
+  function scene(): Pick<MapProps, 'pins' | 'lines'> & { inView: LatLng[] } {
+    if (stage.kind === 'request') {
+      const { offer } = stage;
+      const pins = stopPins(offer, pickupTag);
+      const inView = [...pins.map(({ at }) => at), ...offered];
+      return { pins, lines: [{ kind: 'route', points: offered }], inView };
+    }
+    if (!trip || trip.status === 'cancelled') return { inView: [] };
+    const lines = [...track, { kind: 'route', points: ahead } as const];
+    if (!trip.startedAt) {
+      const pins = stopPins({ pickup: trip.pickup, dropoff: null }, trip.rider?.name || pickupTag);
+      return { pins, lines, inView: [trip.pickup, ...ahead] };
+    }
+    const pins = stopPins(trip);
+    return { pins, lines, inView: ahead.length > 0 ? ahead : pins.map(({ at }) => at) };
+  }
+
+  const { inView, ...marks } = scene();
+  const look: Partial<MapCar> = stage.kind === 'home' ? { tone: 'accent', halo: true } : {};
+  return (
+    <TaxiMap
+      label={text.map}
+      cars={cab ? [{ id: 'cab', at: cab, label: text.yourCab, ...look }] : []}
+      frame={cab ? [cab, ...inView] : inView}
+      frameKey={`${stage.kind} ${trip?.status}`}
+      insets={insets}
+      {...marks}
+    />
+  );
+}

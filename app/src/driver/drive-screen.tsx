@@ -1,0 +1,82 @@
+import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { MapScreen } from '../ui/map-screen.tsx';
+import { DriveMap } from './drive-map.tsx';
+import { HomeHeader } from './home/home-header.tsx';
+import { HomeSheet } from './home/home-sheet.tsx';
+import { RequestActions } from './request/request-actions.tsx';
+import { RequestCard } from './request/request-card.tsx';
+import { ShiftBanner } from './shift-banner.tsx';
+import { useShift } from './shift/context.ts';
+import { useStage, type Stage } from './stage.ts';
+import { PickupCard, PickupDetails } from './trip/pickup-details.tsx';
+import { RunningFare } from './trip/running-fare.tsx';
+import { TripActions } from './trip/trip-actions.tsx';
+import { OutcomeActions, OutcomeReminder, TripOutcome } from './trip/trip-outcome.tsx';
+import { useAttention } from './use-attention.ts';
+import { useCab } from './use-cab.ts';
+
+interface Parts {
+  top?: ReactNode;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+function partsOf(stage: Stage, cab: LatLng | null): Parts {
+  switch (stage.kind) {
+    case 'home':
+      return { top: <HomeHeader />, children: <HomeSheet /> };
+    case 'request':
+      return {
+        top: stage.lastTrip && <OutcomeReminder trip={stage.lastTrip} />,
+        children: <RequestCard offer={stage.offer} />,
+        footer: <RequestActions key={stage.offer.tripId} offer={stage.offer} />,
+      };
+    case 'trip': {
+      const { trip } = stage;
+      const footer = <TripActions trip={trip} cab={cab} />;
+      return trip.status === 'in_progress'
+        ? { children: <RunningFare trip={trip} cab={cab} />, footer }
+        : {
+            top: <PickupCard trip={trip} />,
+            children: <PickupDetails trip={trip} cab={cab} />,
+            footer,
+          };
+    }
+    case 'outcome':
+      return {
+        children: <TripOutcome trip={stage.trip} />,
+        footer: <OutcomeActions trip={stage.trip} />,
+      };
+  }
+}
+
+function KeepAwake(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** One screen for every stage, so that the map under them is never drawn anew. */
+export function DriveScreen(): ReactNode {
+  const stage = useStage();
+  const cab = useCab();
+  const isOnShift = useStore(useShift().duty.state, ({ trackedSince }) => trackedSince !== null);
+  const isHome = stage.kind === 'home';
+  useAttention(stage);
+
+  return (
+    <>
+      <Tabs.Screen options={{ tabBarStyle: { display: isHome ? 'flex' : 'none' } }} />
+      {isOnShift && <KeepAwake />}
+      <MapScreen
+        map={(insets) => <DriveMap stage={stage} cab={cab} insets={insets} />}
+        banner={<ShiftBanner isOnTrip={stage.kind === 'trip'} />}
+        aboveTabs={isHome}
+        {...partsOf(stage, cab)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { driverRefusals, driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { useMutation } from '@tanstack/react-query';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useDevice } from '../../device/context.ts';
+import { useRead } from '../../sync/use-read.ts';
+import { useLanguage, useText } from '../../text/language.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { useShift } from '../shift/context.ts';
+import { BackgroundLocationDialog, LocationNeeded } from './location-notices.tsx';
+import { OnlineSwitch } from './online-switch.tsx';
+import { homeText } from './text.ts';
+import { TodayTotals } from './today-totals.tsx';
+
+export function HomeSheet(): ReactNode {
+  const text = useText(homeText);
+  const language = useLanguage();
+  const { notifications } = useDevice();
+  const { duty } = useShift();
+  const { isOnline, permission } = useStore(duty.state);
+  const { data: status, error, refetch } = useRead(driverRoutes.status, {});
+  const goOnline = useMutation({
+    mutationFn: () => duty.goOnline(),
+    // A phone shows one permission prompt at a time, so the next waits for this answer.
+    onSuccess: () => duty.state.getState().isOnline && notifications.askPermission(),
+  });
+
+  if (!status) {
+    return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
+  }
+
+  function whyOffline(): ReactNode {
+    if (status?.verification === 'pending') {
+      const message = driverRefusals.not_verified[language];
+      return <Banner icon={Clock} title={text.standing.pending} message={message} />;
+    }
+    if (status?.verification === 'suspended') {
+      const message = driverRefusals.suspended[language];
+      return <Banner tone="danger" title={text.standing.suspended} message={message} />;
+    }
+    if (permission?.access === 'denied' || permission?.access === 'approximate') {
+      return <LocationNeeded access={permission.access} />;
+    }
+    return (
+      goOnline.error && (
+        <Banner tone="danger" title={text.failed} message={goOnline.error.message} />
+      )
+    );
+  }
+
+  return (
+    <>
+      <OnlineSwitch
+        isOnline={isOnline}
+        isBusy={goOnline.isPending && !isOnline}
+        isBlocked={status.verification !== 'verified'}
+        onPress={() => (isOnline ? void duty.goOffline() : goOnline.mutate())}
+      />
+      {!isOnline && whyOffline()}
+      {status.verification !== 'pending' && <TodayTotals isOnline={isOnline} />}
+      {isOnline && goOnline.isSuccess && permission?.background === false && (
+        <BackgroundLocationDialog onClose={goOnline.reset} />
+      )}
+    </>
+  );
+}

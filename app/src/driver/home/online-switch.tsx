@@ -1,0 +1,82 @@
+import Power from 'lucide-react-native/icons/power';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useText } from '../../text/language.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { MIN_TARGET, radius, space } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { homeText } from './text.ts';
+
+interface OnlineSwitchProps {
+  isOnline: boolean;
+  isBusy: boolean;
+  isBlocked: boolean;
+  onPress: () => void;
+}
+
+/** The whole card is the switch, for a thumb in a glove. */
+export function OnlineSwitch({
+  isOnline,
+  isBusy,
+  isBlocked,
+  onPress,
+}: OnlineSwitchProps): ReactNode {
+  const text = useText(homeText);
+  const { colors } = useTheme();
+  const offlineHint = isBlocked ? text.blocked : isBusy ? text.goingOnline : text.goOnlineHint;
+  return (
+    <Touchable
+      role="switch"
+      aria-label={text.online}
+      aria-checked={isOnline}
+      aria-busy={isBusy}
+      disabled={isBusy || isBlocked}
+      style={[styles.card, { backgroundColor: isOnline ? colors.okSoft : colors.bg }]}
+      onPress={onPress}
+    >
+      <Column fill>
+        <Text variant="title" color={isOnline ? 'ok' : 'ink'}>
+          {isOnline ? text.online : text.offline}
+        </Text>
+        <Text variant="secondary" color={isOnline ? 'ink' : 'muted'}>
+          {isOnline ? text.waiting : offlineHint}
+        </Text>
+      </Column>
+      <Column
+        align={isOnline ? 'flex-end' : 'flex-start'}
+        style={[
+          styles.track,
+          { backgroundColor: colors[isOnline ? 'ok' : isBlocked ? 'line' : 'outline'] },
+        ]}
+      >
+        <Column
+          align="center"
+          justify="center"
+          style={[styles.thumb, { backgroundColor: colors.surface }]}
+        >
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={colors.ok} />
+          ) : (
+            <Icon icon={Power} color={isOnline ? 'ok' : isBlocked ? 'outline' : 'ink'} />
+          )}
+        </Column>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    paddingLeft: space.gutter,
+    borderRadius: radius.card,
+  },
+  track: { width: 2 * MIN_TARGET, padding: space.xs, borderRadius: radius.full },
+  thumb: { width: MIN_TARGET, height: MIN_TARGET, borderRadius: radius.full },
+});

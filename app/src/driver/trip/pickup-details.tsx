@@ -1,0 +1,132 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import { isAtPickup } from '@resort-taxi/domain/trip.ts';
+import Check from 'lucide-react-native/icons/check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useNow } from '../../sync/use-now.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Card } from '../../ui/card.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Pill } from '../../ui/pill.tsx';
+import { StopMark } from '../../ui/stops.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { radius, space } from '../../ui/tokens.ts';
+import { uiText } from '../../ui/ui-text.ts';
+import { useRideFacts } from '../use-ride-facts.ts';
+import { CancelDialog } from './cancel-dialog.tsx';
+import { driverTripText } from './text.ts';
+
+interface PickupProps {
+  trip: Trip;
+  cab: LatLng | null;
+}
+
+export function PickupCard({ trip }: { trip: Trip }): ReactNode {
+  const text = useText(uiText);
+  const backgroundColor = useTheme().colors.accentSoft;
+  return (
+    <Card fill variant="floating">
+      <Row accessible gap="md">
+        <Column style={{ padding: space.md, borderRadius: radius.tile, backgroundColor }}>
+          <StopMark kind="pickup" />
+        </Column>
+        <Column fill>
+          <Text variant="secondary" color="muted">
+            {text.pickup}
+          </Text>
+          <Text variant="heading" heading={1} numberOfLines={2}>
+            {trip.pickup.label}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function Headline({
+  figure,
+  unit,
+  badge,
+}: {
+  figure: string;
+  unit: string;
+  badge?: string;
+}): ReactNode {
+  return (
+    <Row wrap justify="space-between">
+      <Row accessible align="baseline">
+        <Text variant="display" tabular>
+          {figure}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {unit}
+        </Text>
+      </Row>
+      <Row role="status">{badge ? <Pill tone="ok" icon={Check} label={badge} /> : null}</Row>
+    </Row>
+  );
+}
+
+function Progress({ trip, cab }: PickupProps): ReactNode {
+  const text = useText(driverTripText);
+  const format = useFormat();
+  const now = useNow();
+  if (trip.arrivedAt) {
+    const waited = format.stopwatch((now - Date.parse(trip.arrivedAt)) / 1000);
+    return <Headline figure={waited} unit={text.waited} badge={text.atPickup} />;
+  }
+  if (!cab) return <Text variant="heading">{text.locating}</Text>;
+  return (
+    <Headline
+      figure={format.distance(metresBetween(cab, trip.pickup))}
+      unit={text.away}
+      badge={isAtPickup(cab, trip.pickup) ? text.inRange : undefined}
+    />
+  );
+}
+
+export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
+  const text = useText(driverTripText);
+  const facts = useRideFacts(trip);
+  const [isCancelling, setCancelling] = useState(false);
+  const name = trip.rider?.name || text.rider;
+  return (
+    <>
+      <Progress trip={trip} cab={cab} />
+      <Row gap="md">
+        <Avatar name={name} />
+        <Column fill accessible>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {facts.map(({ label }) => label).join(' · ')}
+          </Text>
+        </Column>
+        <IconButton
+          icon={X}
+          label={text.cancelTrip}
+          variant="tile"
+          size={56}
+          onPress={() => setCancelling(true)}
+        />
+      </Row>
+      {trip.needs.note ? (
+        <Card style={{ paddingVertical: space.md }}>
+          <Row gap="md">
+            <Icon icon={MessageSquareText} color="accent" />
+            <Text weight={600}>{trip.needs.note}</Text>
+          </Row>
+        </Card>
+      ) : null}
+      {isCancelling && <CancelDialog onClose={() => setCancelling(false)} />}
+    </>
+  );
+}

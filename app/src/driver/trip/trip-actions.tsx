@@ -1,0 +1,51 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
+import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { isApproaching, isAtPickup, nextStop } from '@resort-taxi/domain/trip.ts';
+import { useMutation } from '@tanstack/react-query';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useLanguage, useText } from '../../text/language.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { useToast } from '../../ui/toast.tsx';
+import { useShift } from '../shift/context.ts';
+import { StepButton } from '../step-button.tsx';
+import { directionsUrl } from './directions-url.ts';
+import { driverTripText } from './text.ts';
+
+function NavigateButton({ to }: { to: LatLng }): ReactNode {
+  const text = useText(driverTripText);
+  const toast = useToast();
+  const open = (): void =>
+    void Linking.openURL(directionsUrl(to)).catch(() => toast(text.noMapsApp));
+  return <Button label={text.navigate} variant="secondary" icon={Navigation} onPress={open} />;
+}
+
+export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): ReactNode {
+  const text = useText(driverTripText);
+  const language = useLanguage();
+  const { steps } = useShift();
+  const step = isApproaching(trip.status) ? 'arrive' : trip.status === 'arrived' ? 'start' : 'end';
+  const {
+    mutate,
+    isPending,
+    data: refusal,
+  } = useMutation({ mutationFn: async () => steps[step]() });
+  const isInRange = cab !== null && isAtPickup(cab, trip.pickup);
+  const stop = nextStop(trip);
+
+  return (
+    <>
+      {refusal === 'too_far' && !isInRange && (
+        <Banner title={tripRefusals.too_far_from_pickup[language]} message={text.tooFarHint} />
+      )}
+      {refusal === 'no_position' && (
+        <Banner title={text.noPosition} message={text.noPositionHint} />
+      )}
+      {stop && <NavigateButton to={stop} />}
+      <StepButton label={text[step]} busy={isPending} onPress={() => mutate()} />
+    </>
+  );
+}

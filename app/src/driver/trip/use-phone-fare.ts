@@ -1,0 +1,13 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import type { Fare } from '@resort-taxi/domain/fare.ts';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useNow } from '../../sync/use-now.ts';
+import { useShift } from '../shift/context.ts';
+import { fareFor, meteredMetres } from './phone-meter.ts';
+
+export function usePhoneFare(trip: Trip): Fare {
+  const fixes = useStore(useShift().job.state, (state) => state.fixes);
+  const metres = useMemo(() => meteredMetres(trip, fixes), [trip, fixes]);
+  return fareFor(trip, metres, useNow());
+}

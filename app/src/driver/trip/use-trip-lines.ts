@@ -1,0 +1,46 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
+import { nextStop } from '@resort-taxi/domain/trip.ts';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useSync } from '../../sync/context.ts';
+import { useIsConnected } from '../../sync/use-connection.ts';
+import { useRead } from '../../sync/use-read.ts';
+import { wayLeft } from '../../trip/way-left.ts';
+import type { MapLine } from '../../ui/map/map-props.ts';
+import { useShift } from '../shift/context.ts';
+import { unsentSince } from '../shift/unsent.ts';
+import { meteredFixes } from './phone-meter.ts';
+
+/** The way from the cab to its next stop, as far as it is known. */
+export function useWayAhead(trip: Trip | null, cab: LatLng | null): LatLng[] {
+  const stop = trip && nextStop(trip);
+  const lines = useRead(tripRoutes.lines, stop && { params: { id: trip.id } }).data;
+  if (!stop || !lines || !cab) return [];
+  // After a Start made with no signal, the server's line still leads to the pick-up.
+  const end = lines.ahead.at(-1) ?? trip.pickup;
+  const isOutdated = metresBetween(end, trip.pickup) < metresBetween(end, stop);
+  return wayLeft(isOutdated ? lines.quoted : lines.ahead, cab);
+}
+
+/** The line driven since Start: the part that the server has, and the part that it lacks. */
+export function useTrack(trip: Trip | null): MapLine[] {
+  const fixes = useStore(useShift().job.state, (state) => state.fixes);
+  const sync = useSync();
+  const isConnected = useIsConnected();
+  // With a connection, each fix is unsent for no more than a blink.
+  const since = useStore(sync.outbox.state, ({ pending }) =>
+    isConnected ? Infinity : unsentSince(pending),
+  );
+  return useMemo(() => {
+    const metered = trip ? meteredFixes(trip, fixes) : [];
+    const sent = readMeter(metered.filter(({ at }) => at < since))?.path ?? [];
+    const unsent = readMeter(metered.filter(({ at }) => at >= since))?.path ?? [];
+    return [
+      { kind: 'driven', points: sent },
+      { kind: 'unsent', points: [...sent.slice(-1), ...unsent] },
+    ];
+  }, [trip, fixes, since]);
+}
