@@ -1,10 +1,11 @@
 import { metresBetween } from '@resort-taxi/domain/geo.ts';
 import type { RoutingProvider } from '@resort-taxi/server/providers.ts';
+import { roadPath } from '../roads/road-path.ts';
 
 const DETOUR = 1.3;
 const METRES_PER_SECOND = 40 / 3.6;
 
-/** The straight line × 1.3, driven at 40 km/h. */
+/** The straight line × 1.3, driven at 40 km/h. Only the drawn line follows the roads. */
 export function createRoutingStandIn(): RoutingProvider {
   return {
     route(from, to) {
@@ -12,7 +13,7 @@ export function createRoutingStandIn(): RoutingProvider {
       return Promise.resolve({
         metres,
         seconds: metres / METRES_PER_SECOND,
-        path: [from, to].map(({ lat, lng }) => ({ lat, lng })),
+        path: roadPath(from, to),
         approximate: true,
       });
     },
