@@ -10,6 +10,7 @@ import { StopMark } from '../../ui/stops.tsx';
 import { Text } from '../../ui/text.tsx';
 import { driverTripText } from './text.ts';
 import { usePhoneFare } from './use-phone-fare.ts';
+import { useWayAhead } from './use-trip-lines.ts';
 
 export function RunningFare({ trip, cab }: { trip: Trip; cab: LatLng | null }): ReactNode {
   const text = useText(driverTripText);
