@@ -2,6 +2,11 @@ import type { ExpoConfig } from 'expo/config';
 
 const { APP_ID = 'ca.resorttaxi.app', EAS_PROJECT_ID } = process.env;
 
+// The app itself would refuse to start, but only once it had been built and installed.
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+  throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's https:// address");
+}
+
 // Expo loads this file by itself, so it cannot import the theme.
 const ACCENT = '#1247D9';
 const SURFACE = { light: '#FFFFFF', dark: '#0E1A2A' };
@@ -22,12 +27,14 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
     // Unsent trips and cached receipts belong to this phone alone.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive-icon.png',
@@ -55,6 +62,9 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your location sets your pick-up and shows the cabs near you.',
         locationAlwaysAndWhenInUsePermission: WHILE_ONLINE,
         locationAlwaysPermission: WHILE_ONLINE,
+        // The library links to iOS's motion service, so the text must be there, unused.
+        motionUsagePermission: 'Resort Taxi does not use your motion activity.',
+        androidForegroundServiceIcon: './assets/icons/notification.png',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
