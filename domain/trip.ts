@@ -6,6 +6,19 @@ export const openStatuses = ['requested', ...activeStatuses] as const;
 export const tripStatuses = [...openStatuses, 'completed', 'cancelled', 'no_driver'] as const;
 export type TripStatus = (typeof tripStatuses)[number];
 
+/** What a trip's timeline records. */
+export const tripEventKinds = [
+  ...tripStatuses,
+  'offered',
+  'offer_declined',
+  'offer_lapsed',
+  'offer_withdrawn',
+  // Taps made without a connection that the trip could no longer take.
+  'start_refused',
+  'end_refused',
+] as const;
+export type TripEventKind = (typeof tripEventKinds)[number];
+
 export const SEARCH_SECONDS = 120;
 export const OFFER_SECONDS = 20;
 /** How long a trip reads "accepted" before it turns to "arriving". */

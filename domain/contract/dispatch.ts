@@ -12,6 +12,8 @@ export const offerSchema = tripSchema
     expiresAt: instant,
     pickupDistanceKm: z.number(),
     pickupMinutes: z.int(),
+    /** The quoted route. */
+    path: z.array(latLng),
     needs: needsSchema.pick({ passengers: true, skis: true, wheelchair: true }),
   });
 export type Offer = z.infer<typeof offerSchema>;

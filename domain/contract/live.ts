@@ -9,6 +9,9 @@ export const LIVE_PATH = '/v1/live';
 /** The server speaks at least this often, so a silence of twice as long means a dead connection. */
 export const HEARTBEAT_SECONDS = 4;
 
+/** A `changed` message with this topic means that anything may have changed. */
+export const EVERY_TOPIC = '*';
+
 export const closeCodes = {
   badMessage: 4400,
   signedOut: 4401,

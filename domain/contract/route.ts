@@ -15,6 +15,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The body is a file's bytes instead of JSON. */
+  upload?: { maxBytes: number };
   /** Left out where the answer is a file. */
   response?: z.ZodType;
   /** A `changed` live message that names one of these makes the app read the route again. */

@@ -1,0 +1,11 @@
+/** What needs a person. Each kind says what its subject is. */
+export const attentionKinds = [
+  // A booking:
+  'payment_failed',
+  // A trip:
+  'no_driver',
+  'no_track',
+  'unbilled_ride',
+  'suspended_on_trip',
+] as const;
+export type AttentionKind = (typeof attentionKinds)[number];

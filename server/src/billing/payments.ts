@@ -1,0 +1,98 @@
+import type { Insertable, Selectable } from 'kysely';
+import type { Scope } from '../platform/context.ts';
+import { enqueue } from '../platform/jobs.ts';
+import type { Kind } from '../platform/kind.ts';
+import type { Tables } from '../platform/tables.ts';
+import type { Tx } from '../platform/transaction.ts';
+import { writeLedger } from './ledger.ts';
+
+// What should happen to a payment is decided here, inside the trip's transaction. Making it happen
+// at the provider is left to advance-payment.ts, which can be repeated after any failure.
+
+/** Card networks take nothing smaller. */
+const SMALLEST_CHARGE_CENTS = 50;
+
+export type Payment = Selectable<Tables['payments']>;
+export const unsettledStates = ['pending', 'needs_authentication', 'authorized'] as const;
+
+export const advancePaymentJob: Kind<{ paymentId: string }> = { name: 'advance_payment' };
+
+interface Payer {
+  bookingId: string;
+  cardId: string | null;
+}
+
+function insertPayment(
+  tx: Tx,
+  payment: Omit<Insertable<Tables['payments']>, 'createdAt'>,
+): Promise<Payment> {
+  return tx.db
+    .insertInto('payments')
+    .values({ ...payment, createdAt: tx.clock.now() })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** The booking's holds that are neither captured nor released yet, oldest first. */
+export function openHolds({ db }: Scope, bookingId: string): Promise<Payment[]> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('bookingId', '=', bookingId)
+    .where('captureCents', 'is', null)
+    .where('state', 'in', unsettledStates)
+    .orderBy('number')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Records the wish for a hold. `authorizePayment` asks for it after the commit. */
+export function addHold(
+  tx: Tx,
+  { bookingId, cardId }: Payer,
+  hold: { amountCents: number; riderPresent: boolean },
+): Promise<Payment> {
+  const amountCents = Math.max(hold.amountCents, SMALLEST_CHARGE_CENTS);
+  return insertPayment(tx, { bookingId, cardId, amountCents, riderPresent: hold.riderPresent });
+}
+
+async function decide(
+  tx: Tx,
+  hold: Payment,
+  decision: Pick<Payment, 'captureCents' | 'tripId'>,
+): Promise<void> {
+  await tx.db.updateTable('payments').set(decision).where('id', '=', hold.id).execute();
+  await enqueue(tx, advancePaymentJob, { paymentId: hold.id });
+}
+
+export function releaseHold(tx: Tx, hold: Payment): Promise<void> {
+  return decide(tx, hold, { captureCents: 0, tripId: null });
+}
+
+export async function releaseHolds(tx: Tx, bookingId: string): Promise<void> {
+  for (const hold of await openHolds(tx, bookingId)) await releaseHold(tx, hold);
+}
+
+/** Takes an amount from the booking's holds, frees the rest of them and charges any remainder. */
+export async function collectByCard(
+  tx: Tx,
+  { bookingId, cardId }: Payer,
+  tripId: string,
+  totalCents: number,
+): Promise<void> {
+  let remainder = totalCents;
+  for (const hold of await openHolds(tx, bookingId)) {
+    const captureCents = hold.state === 'authorized' ? Math.min(remainder, hold.amountCents) : 0;
+    if (captureCents < SMALLEST_CHARGE_CENTS) {
+      await releaseHold(tx, hold);
+    } else {
+      await decide(tx, hold, { captureCents, tripId });
+      remainder -= captureCents;
+    }
+  }
+  if (remainder < SMALLEST_CHARGE_CENTS) return writeLedger(tx, tripId, { waived: -remainder });
+
+  const charge = { amountCents: remainder, captureCents: remainder, riderPresent: false };
+  const { id } = await insertPayment(tx, { bookingId, cardId, tripId, ...charge });
+  await enqueue(tx, advancePaymentJob, { paymentId: id });
+}

@@ -1,0 +1,106 @@
+import type { Offer } from '@resort-taxi/domain/contract/dispatch.ts';
+import { driveSeconds, waitMinutes } from '@resort-taxi/domain/eta.ts';
+import { metresBetween } from '@resort-taxi/domain/geo.ts';
+import type { Selectable } from 'kysely';
+import type { Context, Scope } from '../platform/context.ts';
+import type { Kind } from '../platform/kind.ts';
+import type { Inbox } from '../platform/live/inbox.ts';
+import { announce, queueMessage } from '../platform/live/messages.ts';
+import type { Tables } from '../platform/tables.ts';
+import type { Tx } from '../platform/transaction.ts';
+import { recordEvent } from '../trips/change-trip.ts';
+import type { OfferOutcome } from './tables.ts';
+import { offerText } from './text.ts';
+
+export type OfferRow = Selectable<Tables['offers']>;
+
+const offerMessage: Kind<{ tripId: string }> = { name: 'offer' };
+const offerEndedMessage: Kind<{ tripId: string }> = { name: 'offer_ended' };
+
+export async function makeOffer(tx: Tx, offer: Omit<OfferRow, 'id' | 'outcome'>): Promise<void> {
+  const { tripId, driverId } = offer;
+  await tx.db.insertInto('offers').values(offer).execute();
+  await recordEvent(tx, tripId, 'offered', { userId: driverId });
+  await queueMessage(tx, driverId, offerMessage, { tripId }, { alerts: true });
+  announce(tx, 'board', { role: 'agent' });
+}
+
+/** Ends a live offer that the caller has locked. */
+export async function endOffer(
+  tx: Tx,
+  { id, tripId, driverId }: OfferRow,
+  outcome: OfferOutcome,
+): Promise<void> {
+  await tx.db.updateTable('offers').set({ outcome }).where('id', '=', id).execute();
+  if (outcome !== 'accepted')
+    await recordEvent(tx, tripId, `offer_${outcome}`, { userId: driverId });
+  await queueMessage(tx, driverId, offerEndedMessage, { tripId });
+  announce(tx, 'board', { role: 'agent' });
+}
+
+export async function readOffer({ db, clock }: Scope, driverId: string): Promise<Offer | null> {
+  const row = await db
+    .selectFrom('offers')
+    .innerJoin('trips', 'trips.id', 'offers.tripId')
+    .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
+    .innerJoin('cabPositions', 'cabPositions.driverId', 'offers.driverId')
+    .innerJoin('shifts', 'shifts.driverId', 'offers.driverId')
+    .select([
+      'tripId',
+      'offeredAt',
+      'expiresAt',
+      'pickup',
+      'dropoff',
+      'estimate',
+      'paymentMethod',
+      'needs',
+      'quotedPath',
+      'marker',
+    ])
+    .where('offers.driverId', '=', driverId)
+    .where('outcome', 'is', null)
+    .where('expiresAt', '>', clock.now())
+    .where('status', '=', 'requested')
+    .where('shifts.endedAt', 'is', null)
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const { marker, needs, quotedPath, offeredAt, expiresAt, ...offer } = row;
+  const cab = marker.fix ?? offer.pickup;
+  return {
+    ...offer,
+    offeredAt: offeredAt.toISOString(),
+    expiresAt: expiresAt.toISOString(),
+    pickupDistanceKm: Math.round(metresBetween(cab, offer.pickup) / 10) / 100,
+    pickupMinutes: waitMinutes(driveSeconds(cab, offer.pickup)),
+    path: quotedPath ?? [],
+    // Not the service animal or the note, which must play no part in whether a driver accepts.
+    needs: { passengers: needs.passengers, skis: needs.skis, wheelchair: needs.wheelchair },
+  };
+}
+
+/** Both messages carry the offer that the driver holds now, whichever trip that is for. */
+export function describeOfferMessages(context: Context, inbox: Inbox): void {
+  inbox.describe(offerMessage, async (driver, { tripId }) => {
+    const offer = await readOffer(context, driver.id);
+    if (offer?.tripId !== tripId) return { type: 'offer', tripId, offer, alert: null };
+    const { title, body } = offerText[driver.language];
+    return {
+      type: 'offer',
+      tripId,
+      offer,
+      alert: {
+        title,
+        body: body(offer.pickup.label, offer.pickupMinutes),
+        href: '/drive',
+        channel: 'offers',
+      },
+    };
+  });
+  inbox.describe(offerEndedMessage, async (driver, { tripId }) => ({
+    type: 'offer_ended',
+    tripId,
+    offer: await readOffer(context, driver.id),
+    alert: null,
+  }));
+}

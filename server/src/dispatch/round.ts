@@ -1,0 +1,108 @@
+import { assignCabs, type WaitingTrip } from '@resort-taxi/domain/dispatch/assign-cabs.ts';
+import { addSeconds } from '@resort-taxi/domain/time.ts';
+import { OFFER_SECONDS } from '@resort-taxi/domain/trip.ts';
+import { sql } from 'kysely';
+import { readConfig } from '../config/read-config.ts';
+import type { Context } from '../platform/context.ts';
+import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
+import { readIdleCabs } from './idle-cabs.ts';
+import { endOffer, makeOffer } from './offers.ts';
+
+async function hasWork({ db }: Context): Promise<boolean> {
+  const work = await db
+    .selectFrom('trips')
+    .select('id')
+    .where('endedAt', 'is', null)
+    .where('status', '=', 'requested')
+    .unionAll(db.selectFrom('offers').select('tripId as id').where('outcome', 'is', null))
+    .executeTakeFirst();
+  return work !== undefined;
+}
+
+/** Ends offers that ran out, or whose trip was cancelled, or whose driver went offline. */
+async function endSpentOffers(tx: Tx, now: Date): Promise<void> {
+  const offers = await tx.db
+    .selectFrom('offers')
+    .innerJoin('trips', 'trips.id', 'offers.tripId')
+    .leftJoin('shifts', (join) =>
+      join.onRef('shifts.driverId', '=', 'offers.driverId').on('shifts.endedAt', 'is', null),
+    )
+    .selectAll('offers')
+    .where('outcome', 'is', null)
+    .where((offer) =>
+      offer('expiresAt', '<=', now).or('status', '!=', 'requested').or('shifts.id', 'is', null),
+    )
+    .forNoKeyUpdate('offers')
+    .skipLocked()
+    .execute();
+  for (const offer of offers)
+    await endOffer(tx, offer, offer.expiresAt <= now ? 'lapsed' : 'withdrawn');
+}
+
+async function lockWaitingTrips(
+  tx: Tx,
+  now: Date,
+): Promise<(WaitingTrip & { searchEndsAt: Date })[]> {
+  // A driver who cancelled this booking's earlier trip is not sent back to it either.
+  const passedBy = sql<string[]>`array(
+    select driver_id::text from offers where trip_id = trips.id and outcome in ('declined', 'lapsed')
+    union
+    select driver_id::text from trips earlier where earlier.booking_id = trips.booking_id and driver_id is not null
+  )`;
+  const trips = await tx.db
+    .selectFrom('trips')
+    .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
+    .select([
+      'trips.id',
+      'pickup',
+      'dropoff',
+      'needs',
+      'waitingSince',
+      'chosenDriverId',
+      'searchEndsAt',
+      passedBy.as('passedBy'),
+    ])
+    .where('endedAt', 'is', null)
+    .where('status', '=', 'requested')
+    .where('awaitsCard', '=', false)
+    .where('searchEndsAt', '>', now)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('offers')
+            .select('offers.id')
+            .whereRef('tripId', '=', 'trips.id')
+            .where('outcome', 'is', null),
+        ),
+      ),
+    )
+    // Whoever holds a trip's lock is changing it, and wakes another round.
+    .forNoKeyUpdate('trips')
+    .skipLocked()
+    .execute();
+  return trips.map((trip) => ({ ...trip, waitingSince: trip.waitingSince.getTime() }));
+}
+
+/** Offers waiting trips to free cabs. One round runs at a time, across all processes. */
+export async function runDispatchRound(context: Context): Promise<void> {
+  if (!(await hasWork(context))) return;
+  const { matchRadiusKm } = await readConfig(context);
+
+  await inTransaction(context, async (tx) => {
+    await takeTurn(tx, 'dispatch');
+    const now = tx.clock.now();
+    await endSpentOffers(tx, now);
+    const waiting = await lockWaitingTrips(tx, now);
+    if (waiting.length === 0) return;
+
+    const cabs = (await readIdleCabs(tx)).filter((cab) => !cab.holdsOffer);
+    const assignments = assignCabs({ now: now.getTime(), waiting, cabs, matchRadiusKm });
+    const driverByTrip = new Map(assignments.map(({ tripId, driverId }) => [tripId, driverId]));
+    const fullTerm = addSeconds(now, OFFER_SECONDS);
+    for (const { id: tripId, searchEndsAt } of waiting) {
+      const driverId = driverByTrip.get(tripId);
+      const expiresAt = searchEndsAt < fullTerm ? searchEndsAt : fullTerm;
+      if (driverId) await makeOffer(tx, { tripId, driverId, offeredAt: now, expiresAt });
+    }
+  });
+}

@@ -1,0 +1,76 @@
+import { driverRefusals, type DriverStatus } from '@resort-taxi/domain/contract/driver.ts';
+import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import { secondsBetween } from '@resort-taxi/domain/time.ts';
+import type { Caller, Context, Scope } from '../platform/context.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { announceDriver, lockDriver, vehicleOf, type Driver } from './drivers.ts';
+
+export async function readDriverStatus({ db }: Scope, driverId: string): Promise<DriverStatus> {
+  const driver = await db
+    .selectFrom('drivers')
+    .leftJoin('shifts', (join) => join.onRef('driverId', '=', 'userId').on('endedAt', 'is', null))
+    .selectAll('drivers')
+    .select('startedAt')
+    .where('userId', '=', driverId)
+    .executeTakeFirstOrThrow();
+  return {
+    online: driver.startedAt !== null,
+    onlineSince: driver.startedAt?.toISOString() ?? null,
+    verification: driver.verification,
+    vehicle: vehicleOf(driver),
+  };
+}
+
+export function assertMayDrive({ verification }: Driver): void {
+  if (verification === 'pending') throw new Refusal(driverRefusals.not_verified);
+  if (verification === 'suspended') throw new Refusal(driverRefusals.suspended);
+}
+
+async function startShift(tx: Tx, driver: Driver): Promise<void> {
+  assertMayDrive(driver);
+  await tx.db
+    .insertInto('shifts')
+    .values({ driverId: driver.userId, plate: driver.plate, startedAt: tx.clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  announceDriver(tx, driver.userId);
+}
+
+export async function endShift(tx: Tx, driver: Driver): Promise<void> {
+  await tx.db
+    .updateTable('shifts')
+    .set({ endedAt: tx.clock.now() })
+    .where('driverId', '=', driver.userId)
+    .where('endedAt', 'is', null)
+    .execute();
+  announceDriver(tx, driver.userId);
+}
+
+export function setOnline(
+  context: Context,
+  caller: Caller,
+  online: boolean,
+): Promise<DriverStatus> {
+  return inTransaction(context, async (tx) => {
+    const driver = await lockDriver(tx, caller.id);
+    await (online ? startShift(tx, driver) : endShift(tx, driver));
+    return readDriverStatus(tx, caller.id);
+  });
+}
+
+export async function secondsOnlineSince(
+  { db, clock }: Scope,
+  driverId: string,
+  since: Date,
+): Promise<number> {
+  const shifts = await db
+    .selectFrom('shifts')
+    .select(['startedAt', 'endedAt'])
+    .where('driverId', '=', driverId)
+    .where((shift) => shift('endedAt', 'is', null).or('endedAt', '>', since))
+    .execute();
+  const seconds = shifts.map(({ startedAt, endedAt }) =>
+    secondsBetween(startedAt > since ? startedAt : since, endedAt ?? clock.now()),
+  );
+  return Math.round(seconds.reduce((sum, each) => sum + each, 0));
+}

@@ -1,0 +1,27 @@
+import { accounts } from './accounts/feature.ts';
+import { alerts } from './alerts/feature.ts';
+import { attention } from './attention/feature.ts';
+import { audit } from './audit/feature.ts';
+import { billing } from './billing/feature.ts';
+import { config } from './config/feature.ts';
+import { dispatch } from './dispatch/feature.ts';
+import { drivers } from './drivers/feature.ts';
+import { fleet } from './fleet/feature.ts';
+import type { Feature } from './platform/feature.ts';
+import { tracking } from './tracking/feature.ts';
+import { trips } from './trips/feature.ts';
+
+/** A feature imports only those above it, and reaches those below by job or signal. */
+export const features: Feature[] = [
+  config,
+  accounts,
+  alerts,
+  audit,
+  attention,
+  drivers,
+  tracking,
+  billing,
+  trips,
+  dispatch,
+  fleet,
+];

@@ -1,0 +1,40 @@
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+import type { Logger } from 'pino';
+import type { Migrations, Tables } from './tables.ts';
+
+export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // A calendar date has no zone, and pg would give it this machine's.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  // Without these listeners a dropped connection would end the process. Its query fails by itself.
+  pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return new Kysely({
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Safe with several processes starting at once: Kysely migrates under a lock, in one transaction. */
+export async function migrate(db: Kysely<Tables>, migrations: Migrations): Promise<void> {
+  const steps = Object.entries(migrations).map(([name, statements]): [string, Migration] => [
+    name,
+    { up: async (tx) => void (await sql.raw(statements).execute(tx)) },
+  ]);
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) },
+  }).migrateToLatest();
+  if (error) throw error as Error;
+}

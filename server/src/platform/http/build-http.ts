@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
+import { answerError } from './errors.ts';
+
+/** For a JSON body or a socket message. The largest real one, 1,000 fixes, is under a third of it. */
+const MOST_BYTES = 512 * 1024;
+
+export async function buildHttp({ db, settings, log }: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = log;
+  const http: FastifyInstance = Fastify({
+    https: settings.tls ?? null,
+    trustProxy: settings.trustedProxies ?? false,
+    bodyLimit: MOST_BYTES,
+    requestTimeout: 120_000,
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    frameworkErrors: answerError,
+  });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(answerError);
+  http.setNotFoundHandler(() => {
+    throw new Refusal(generalRefusals.not_found);
+  });
+  readBodies(http);
+
+  // The route's pattern and not its URL, which can hold a search for a person or a share link.
+  http.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      'Answered',
+    );
+    done();
+  });
+
+  await http.register(cors, {
+    origin: settings.allowedOrigins ?? false,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition'],
+    maxAge: 7200,
+  });
+  await http.register(websocket, {
+    options: { maxPayload: MOST_BYTES },
+    // ws has already sent the close code that names the cause.
+    errorHandler: (_, socket) => socket.close(),
+  });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Resort Taxi', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  http.get('/v1/openapi.json', { schema: { summary: 'This description' } }, () => http.swagger());
+  http.get('/health', { schema: { summary: '200 once the database answers' } }, async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' };
+  });
+  return http;
+}
+
+function readBodies(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.removeAllContentTypeParsers();
+  // Many clients name JSON on every request, also on one that has no body.
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      void parseJson(request, body || '{}', done);
+    },
+  );
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+}

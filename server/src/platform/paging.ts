@@ -1,0 +1,17 @@
+import type { Page } from '@resort-taxi/domain/contract/fields.ts';
+import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+
+/** Makes a page of rows that were read with a limit of one more, to see whether any follow. */
+export function toPage<Item>(
+  rows: Item[],
+  limit: number,
+  cursorOf: (item: Item) => string | number,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), next: last ? String(cursorOf(last)) : null };
+}
+
+export function numberInCursor(cursor: string): number {
+  if (!/^\d{1,15}$/.test(cursor)) throw new Refusal(generalRefusals.invalid_request);
+  return Number(cursor);
+}

@@ -1,0 +1,48 @@
+import { sql, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Context, Scope } from './context.ts';
+import type { Kind } from './kind.ts';
+import { SIGNAL_CHANNEL } from './signals.ts';
+import type { Tables } from './tables.ts';
+
+/** It holds no providers, because none may be called under a lock. */
+export interface Tx extends Scope {
+  db: Transaction<Tables>;
+  /** Reaches every server process after the commit. PostgreSQL takes up to 8,000 bytes. */
+  signal<Payload extends object>(kind: Kind<Payload>, payload: NoInfer<Payload>): void;
+}
+
+const DEADLOCK = '40P01';
+const MOST_ATTEMPTS = 3;
+
+export async function inTransaction<Result>(
+  context: Context,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await context.db.transaction().execute(async (db) => {
+        const signals = new Set<string>();
+        const result = await work({
+          db,
+          clock: context.clock,
+          signal: (kind, payload) => signals.add(JSON.stringify([kind.name, payload])),
+        });
+        if (signals.size > 0) {
+          await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${[...signals]}::text[]))`.execute(
+            db,
+          );
+        }
+        return result;
+      });
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK;
+      if (!isDeadlock || attempt === MOST_ATTEMPTS) throw error;
+    }
+  }
+}
+
+/** Makes transactions that name the same thing take turns, across processes. */
+export async function takeTurn(tx: Tx, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
+}

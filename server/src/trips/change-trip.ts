@@ -1,0 +1,118 @@
+import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
+import { statusAfter, type TripStep } from '@resort-taxi/domain/trip-machine.ts';
+import { isOpen, nextStop, type TripEventKind } from '@resort-taxi/domain/trip.ts';
+import type { Updateable } from 'kysely';
+import type { Context } from '../platform/context.ts';
+import type { Kind } from '../platform/kind.ts';
+import { announce, queueMessage } from '../platform/live/messages.ts';
+import type { Tables } from '../platform/tables.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { statusAlerts, tripChangedMessage, tripStatusMessage } from './messages.ts';
+import { lockTrip, type TripRecord } from './trip-record.ts';
+
+export type TripChanges = Updateable<Tables['trips']>;
+
+export const tripsChanged: Kind<object> = { name: 'trips_changed' };
+
+export function partiesOf(trip: Pick<TripRecord, 'riderId' | 'driverId'>): string[] {
+  return [trip.riderId, trip.driverId].filter((userId) => userId !== null);
+}
+
+export async function recordEvent(
+  tx: Tx,
+  tripId: string,
+  kind: TripEventKind,
+  { userId, at = tx.clock.now() }: { userId?: string | null; at?: Date },
+): Promise<void> {
+  await tx.db.insertInto('tripEvents').values({ tripId, kind, userId, at }).execute();
+}
+
+async function save(tx: Tx, trip: TripRecord, changes: TripChanges): Promise<TripRecord> {
+  const saved = await tx.db
+    .updateTable('trips')
+    .set((row) => ({ ...changes, version: row('version', '+', 1) }))
+    .where('id', '=', trip.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  announce(tx, 'board', { role: 'agent' });
+  tx.signal(tripsChanged, {});
+  return { ...trip, ...saved };
+}
+
+/** Saves a change that leaves the status as it is, and sends both parties the trip again. */
+export async function amendTrip(
+  tx: Tx,
+  trip: TripRecord,
+  changes: TripChanges = {},
+): Promise<TripRecord> {
+  const saved = await save(tx, trip, changes);
+  for (const userId of partiesOf(saved)) {
+    await queueMessage(tx, userId, tripChangedMessage, { tripId: trip.id });
+    announce(tx, 'trips', { userId });
+  }
+  return saved;
+}
+
+/** For a change that shows on a trip but was made outside its row, such as a payment. */
+export function resendTrip(context: Context, { tripId }: { tripId: string }): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    const trip = await lockTrip(tx, tripId);
+    if (trip) await amendTrip(tx, trip);
+  });
+}
+
+interface Occasion {
+  /** Left out where a deadline did it. */
+  userId?: string | null;
+  at?: Date;
+  changes?: TripChanges;
+}
+
+/** Saves a trip that has a new status, puts that on its timeline and tells both parties. */
+export async function enterStatus(
+  tx: Tx,
+  trip: TripRecord,
+  { changes = {}, ...occasion }: Occasion,
+): Promise<TripRecord> {
+  const saved = await save(tx, trip, changes);
+  const { id: tripId, status } = saved;
+  await recordEvent(tx, tripId, status, occasion);
+  for (const userId of partiesOf(saved)) {
+    const alerts = statusAlerts(userId === saved.driverId ? 'driver' : 'rider', saved);
+    await queueMessage(tx, userId, tripStatusMessage, { tripId, status }, { alerts });
+    announce(tx, 'trips', { userId });
+  }
+  return saved;
+}
+
+/** What was known of the road to the old stop is dropped, and the new one is routed at once. */
+export function newStopChanges(tx: Tx, hasStop: boolean): TripChanges {
+  return { aheadPath: null, aheadPace: null, aheadDueAt: hasStop ? tx.clock.now() : null };
+}
+
+/** Moves a locked trip on by one step, or refuses where the machine does. */
+export function takeStep(
+  tx: Tx,
+  trip: TripRecord,
+  step: TripStep,
+  occasion: Occasion = {},
+): Promise<TripRecord> {
+  const status = statusAfter(trip.status, step);
+  if (!status) throw stepRefusal(trip);
+  const { at = tx.clock.now() } = occasion;
+  const stop = nextStop({ ...trip, status });
+  const changes = {
+    ...occasion.changes,
+    ...(stop !== nextStop(trip) && newStopChanges(tx, stop !== null)),
+    status,
+    endedAt: isOpen(status) ? null : at,
+  };
+  return enterStatus(tx, trip, { ...occasion, at, changes });
+}
+
+export function stepRefusal({ status }: TripRecord): Refusal {
+  return new Refusal(
+    status === 'cancelled' ? tripRefusals.trip_cancelled : tripRefusals.step_not_allowed,
+  );
+}

@@ -1,0 +1,42 @@
+import { addSeconds } from '@resort-taxi/domain/time.ts';
+import { SET_OFF_SECONDS } from '@resort-taxi/domain/trip.ts';
+import { raiseAttention } from '../attention/attention.ts';
+import type { Context } from '../platform/context.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { takeStep } from './change-trip.ts';
+import { dropRequest } from './open-trip.ts';
+import { keepHoldBriefly } from './search-again.ts';
+import { lockTrip, type TripRecord } from './trip-record.ts';
+
+async function endSearch(tx: Tx, trip: TripRecord): Promise<void> {
+  if (trip.awaitsCard) return dropRequest(tx, trip);
+  await takeStep(tx, trip, 'give_up');
+  await keepHoldBriefly(tx, trip);
+  await raiseAttention(tx, 'no_driver', trip.id);
+}
+
+/** Takes the steps that time alone brings about. */
+export async function passDeadlines(context: Context): Promise<void> {
+  const now = context.clock.now();
+  const due = await context.db
+    .selectFrom('trips')
+    .select(['id', 'status'])
+    .where('endedAt', 'is', null)
+    .where((trip) =>
+      trip.or([
+        trip('status', '=', 'requested').and('searchEndsAt', '<=', now),
+        trip('status', '=', 'accepted').and('acceptedAt', '<=', addSeconds(now, -SET_OFF_SECONDS)),
+      ]),
+    )
+    .execute();
+
+  for (const { id, status } of due) {
+    await inTransaction(context, async (tx) => {
+      const trip = await lockTrip(tx, id);
+      if (trip?.status !== status) return;
+      if (trip.acceptedAt)
+        await takeStep(tx, trip, 'set_off', { at: addSeconds(trip.acceptedAt, SET_OFF_SECONDS) });
+      else if (trip.searchEndsAt <= now) await endSearch(tx, trip);
+    });
+  }
+}

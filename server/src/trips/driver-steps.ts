@@ -1,0 +1,120 @@
+import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
+import { CLOCK_TOLERANCE_SECONDS } from '@resort-taxi/domain/fix.ts';
+import { addSeconds, secondsBetween } from '@resort-taxi/domain/time.ts';
+import { isAtPickup } from '@resort-taxi/domain/trip.ts';
+import { raiseAttention } from '../attention/attention.ts';
+import type { Context } from '../platform/context.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { lastGoodFix } from '../tracking/tracks.ts';
+import { recordEvent, stepRefusal, takeStep } from './change-trip.ts';
+import { completeTrip, prepareBill } from './complete-trip.ts';
+import { findTrip, lockTrip, type TripRecord, type Viewer } from './trip-record.ts';
+
+/** An End that took this long to arrive was made without a connection. */
+const OFFLINE_AFTER_SECONDS = 30;
+
+interface Tap {
+  at?: string;
+}
+
+function drivenBy(driver: Viewer, trip: TripRecord | undefined): TripRecord {
+  if (trip?.driverId !== driver.id) throw new Refusal(generalRefusals.not_found);
+  return trip;
+}
+
+/** A step counts from its tap, but from no earlier than the step before it and no later than now. */
+function stepTime(trip: TripRecord, tap: Tap, now: Date): Date {
+  const previous = trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
+  const tapped = tap.at ? Math.min(Date.parse(tap.at), now.getTime()) : now.getTime();
+  return new Date(Math.max(tapped, previous.getTime()));
+}
+
+/** The ride may have happened all the same, so agents get its times and can bill it from the track. */
+async function reportRefusedTap(
+  tx: Tx,
+  trip: TripRecord,
+  kind: 'start_refused' | 'end_refused',
+  tap: Tap,
+): Promise<void> {
+  if (!tap.at) return;
+  const at = stepTime(trip, tap, tx.clock.now());
+  const reported = await tx.db
+    .selectFrom('tripEvents')
+    .select('id')
+    .where('tripId', '=', trip.id)
+    .where('kind', '=', kind)
+    .executeTakeFirst();
+  if (reported) return;
+  await recordEvent(tx, trip.id, kind, { userId: trip.driverId, at });
+  await raiseAttention(tx, 'unbilled_ride', trip.id);
+}
+
+export function arrive(context: Context, driver: Viewer, tripId: string, tap: Tap): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    let trip = drivenBy(driver, await lockTrip(tx, tripId));
+    if (trip.status === 'cancelled') throw stepRefusal(trip);
+    if (trip.arrivedAt) return;
+
+    const now = tx.clock.now();
+    const at = stepTime(trip, tap, now);
+    // A tap made just now follows every stored fix, also one stamped slightly ahead of our clock.
+    const fix = await lastGoodFix(
+      tx,
+      driver.id,
+      at < now ? at : addSeconds(now, CLOCK_TOLERANCE_SECONDS),
+    );
+    if (!fix || !isAtPickup(fix, trip.pickup)) throw new Refusal(tripRefusals.too_far_from_pickup);
+
+    if (trip.status === 'accepted') trip = await takeStep(tx, trip, 'set_off', { at });
+    await takeStep(tx, trip, 'arrive', { userId: driver.id, at, changes: { arrivedAt: at } });
+  });
+}
+
+export async function start(
+  context: Context,
+  driver: Viewer,
+  tripId: string,
+  tap: Tap,
+): Promise<void> {
+  const trip = await inTransaction(context, async (tx) => {
+    const locked = drivenBy(driver, await lockTrip(tx, tripId));
+    if (locked.status === 'arrived') {
+      const at = stepTime(locked, tap, tx.clock.now());
+      return takeStep(tx, locked, 'start', { userId: driver.id, at, changes: { startedAt: at } });
+    }
+    if (!locked.startedAt) await reportRefusedTap(tx, locked, 'start_refused', tap);
+    return locked;
+  });
+  if (!trip.startedAt) throw stepRefusal(trip);
+}
+
+export async function end(
+  context: Context,
+  driver: Viewer,
+  tripId: string,
+  tap: Tap & { offline?: boolean },
+): Promise<void> {
+  const trip = drivenBy(driver, await findTrip(context, tripId));
+  if (trip.status === 'completed') return;
+  if (!trip.startedAt) {
+    await inTransaction(context, (tx) => reportRefusedTap(tx, trip, 'end_refused', tap));
+    throw stepRefusal(trip);
+  }
+
+  const now = context.clock.now();
+  const endedAt = stepTime(trip, tap, now);
+  // The driver has collected what the phone's meter said, and that knows only straight lines.
+  const wasOffline = tap.offline === true || secondsBetween(endedAt, now) > OFFLINE_AFTER_SECONDS;
+  const bridgeByRoad = !(wasOffline && trip.paymentMethod === 'driver');
+  const ride = await prepareBill(
+    context,
+    { driverId: driver.id, startedAt: trip.startedAt, endedAt },
+    { bridgeByRoad },
+  );
+
+  await inTransaction(context, async (tx) => {
+    const locked = drivenBy(driver, await lockTrip(tx, tripId));
+    if (locked.status !== 'completed') await completeTrip(tx, locked, ride, driver.id);
+  });
+}

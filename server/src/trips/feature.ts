@@ -1,0 +1,81 @@
+import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { chargeSettledJob } from '../billing/advance-payment.ts';
+import { readReceipt } from '../billing/receipts.ts';
+import { readConfig } from '../config/read-config.ts';
+import type { Caller, Context } from '../platform/context.ts';
+import type { Feature } from '../platform/feature.ts';
+import { cancelTrip } from './cancel-trip.ts';
+import { resendTrip, tripsChanged } from './change-trip.ts';
+import { passDeadlines } from './deadlines.ts';
+import { arrive, end, start } from './driver-steps.ts';
+import { readDriverToday } from './driver-today.ts';
+import { alertNearRiders, relayPositions } from './following.ts';
+import { readLines, refreshRoutesAhead } from './lines.ts';
+import { describeTripMessages } from './messages.ts';
+import { quoteJourney } from './quote.ts';
+import { rateTrip } from './rate-trip.ts';
+import { requestTrip } from './request-trip.ts';
+import { releaseUnusedHold, releaseUnusedHoldJob, searchAgain } from './search-again.ts';
+import { migrations } from './tables.ts';
+import { findTripFor } from './trip-record.ts';
+import { listTrips, viewCurrentTrip, viewTrip } from './trip-view.ts';
+
+export const trips: Feature = {
+  migrations,
+  wire(wiring) {
+    const { context, serve, sweep, handleJob, live } = wiring;
+
+    /** A handler that acts on a trip and answers with the trip as it then stands. */
+    const onTrip =
+      <Body>(
+        act: (context: Context, caller: Caller, tripId: string, body: Body) => Promise<void>,
+      ) =>
+      async ({
+        caller,
+        params,
+        body,
+      }: {
+        caller: Caller;
+        params: { id: string };
+        body: Body;
+      }): Promise<Trip> => {
+        await act(context, caller, params.id, body);
+        return viewTrip(context, caller, params.id);
+      };
+
+    serve(quoteRoute, async ({ body }) =>
+      quoteJourney(context, (await readConfig(context)).fareConfig, body),
+    );
+    serve(tripRoutes.request, ({ caller, body }) => requestTrip(context, caller, body));
+    serve(tripRoutes.searchAgain, ({ caller, params, body }) =>
+      searchAgain(context, caller, params.id, body.id),
+    );
+    serve(tripRoutes.arrive, onTrip(arrive));
+    serve(tripRoutes.start, onTrip(start));
+    serve(tripRoutes.end, onTrip(end));
+    serve(tripRoutes.cancel, onTrip(cancelTrip));
+    serve(tripRoutes.rate, onTrip(rateTrip));
+
+    serve(tripRoutes.list, ({ caller, query }) => listTrips(context, caller, query));
+    serve(tripRoutes.current, async ({ caller }) => ({
+      trip: await viewCurrentTrip(context, caller),
+    }));
+    serve(tripRoutes.get, ({ caller, params }) => viewTrip(context, caller, params.id));
+    serve(tripRoutes.lines, ({ caller, params }) => readLines(context, caller, params.id));
+    serve(tripRoutes.receipt, async ({ caller, params }) =>
+      readReceipt(context, (await findTripFor(context, caller, params.id)).id),
+    );
+    serve(driverRoutes.today, ({ caller }) => readDriverToday(context, caller.id));
+
+    describeTripMessages(context, live.inbox);
+    relayPositions(wiring);
+    sweep(passDeadlines);
+    sweep(refreshRoutesAhead, { wakeOn: [tripsChanged] });
+    sweep(alertNearRiders);
+    handleJob(releaseUnusedHoldJob, releaseUnusedHold, { mostAttempts: Infinity });
+    handleJob(chargeSettledJob, resendTrip);
+  },
+};

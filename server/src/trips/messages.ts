@@ -1,0 +1,79 @@
+import type { Alert } from '@resort-taxi/domain/contract/live.ts';
+import type { Role } from '@resort-taxi/domain/contract/route.ts';
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
+import { isApproaching, type TripStatus } from '@resort-taxi/domain/trip.ts';
+import type { Context, Person } from '../platform/context.ts';
+import type { Kind } from '../platform/kind.ts';
+import type { Inbox } from '../platform/live/inbox.ts';
+import { alertText } from './text.ts';
+import { findTripView } from './trip-view.ts';
+
+/** After this, how a trip ended is history rather than news. */
+const ENDING_IS_NEWS_SECONDS = 15 * MINUTE;
+
+export const tripStatusMessage: Kind<{ tripId: string; status: TripStatus }> = {
+  name: 'trip_status',
+};
+export const tripChangedMessage: Kind<{ tripId: string }> = { name: 'trip_changed' };
+export const driverNearMessage: Kind<{ tripId: string }> = { name: 'driver_near' };
+
+type Headline = 'accepted' | 'near' | 'arrived' | 'cancelled' | 'no_driver';
+
+/** Nobody is alerted to what they did themselves. */
+function headlineFor(
+  role: Role,
+  { status, cancelledBy }: Pick<Trip, 'status' | 'cancelledBy'>,
+): Headline | null {
+  if (status === 'cancelled') return cancelledBy === role ? null : status;
+  const isForRiders = status === 'accepted' || status === 'arrived' || status === 'no_driver';
+  return isForRiders && role === 'rider' ? status : null;
+}
+
+export function statusAlerts(role: Role, trip: Pick<Trip, 'status' | 'cancelledBy'>): boolean {
+  return headlineFor(role, trip) !== null;
+}
+
+function wordAlert(reader: Person, trip: Trip, headline: Headline): Alert {
+  const text = alertText[reader.language];
+  const title = text[headline];
+  if (reader.role === 'driver')
+    return { title, body: text.noPickup, href: '/drive', channel: 'trips' };
+  const body = trip.driver && !trip.endedAt ? text.cab(trip.driver) : text.noCharge;
+  return { title, body, href: `/trips/${trip.id}`, channel: 'trips' };
+}
+
+function isStillNews(status: TripStatus, trip: Trip, now: Date): boolean {
+  if (isApproaching(status)) return isApproaching(trip.status);
+  const isOld =
+    trip.endedAt !== null && secondsBetween(new Date(trip.endedAt), now) > ENDING_IS_NEWS_SECONDS;
+  return trip.status === status && trip.nextTripId === null && !isOld;
+}
+
+export function describeTripMessages(context: Context, inbox: Inbox): void {
+  inbox.describe(tripStatusMessage, async (reader, { tripId, status }) => {
+    const trip = await findTripView(context, reader, tripId);
+    const headline =
+      trip &&
+      isStillNews(status, trip, context.clock.now()) &&
+      headlineFor(reader.role, { ...trip, status });
+    return {
+      type: 'trip_status',
+      tripId,
+      status,
+      trip,
+      alert: headline ? wordAlert(reader, trip, headline) : null,
+    };
+  });
+  inbox.describe(driverNearMessage, async (reader, { tripId }) => {
+    const trip = await findTripView(context, reader, tripId);
+    const alert = trip && isApproaching(trip.status) ? wordAlert(reader, trip, 'near') : null;
+    return { type: 'driver_near', tripId, trip, alert };
+  });
+  inbox.describe(tripChangedMessage, async (reader, { tripId }) => ({
+    type: 'trip_changed',
+    tripId,
+    trip: await findTripView(context, reader, tripId),
+    alert: null,
+  }));
+}
