@@ -1,33 +1,38 @@
+import { pairs } from 'd3-array';
 import createGraph, { type Graph } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 import { distance, nearestOnSegment, type Point } from './plane.ts';
 import { roads } from './roads.ts';
 
-type Segment = [Point, Point];
+/** A short straight piece of road. */
+interface Segment {
+  ends: [Point, Point];
+  /** How much longer a metre of it takes than a metre of highway. */
+  slowness: number;
+}
 
-const segments = roads.flatMap(({ points }) =>
-  points.flatMap((point, index): Segment[] => {
-    const next = points[index + 1];
-    return next ? [[point, next]] : [];
-  }),
+const segments = roads.flatMap(({ points, grade }) =>
+  pairs(points).map((ends): Segment => ({ ends, slowness: grade === 'highway' ? 1 : 1.4 })),
 );
 
 const router = aStar(graphOf(segments), {
-  distance: (from, to) => distance(from.data, to.data),
+  distance: (from, to, link) => distance(from.data, to.data) * link.data.slowness,
   heuristic: (from, to) => distance(from.data, to.data),
 });
 
-function graphOf(links: Segment[]): Graph<Point> {
-  const graph = createGraph<Point>();
-  for (const point of links.flat()) graph.addNode(point.join(), point);
-  for (const [from, to] of links) graph.addLink(from.join(), to.join());
+function graphOf(links: Segment[]): Graph<Point, Segment> {
+  const graph = createGraph<Point, Segment>();
+  for (const link of links) {
+    for (const end of link.ends) graph.addNode(end.join(), end);
+    graph.addLink(link.ends[0].join(), link.ends[1].join(), link);
+  }
   return graph;
 }
 
-/** The nearest point on any road, and the short straight piece that it lies on. */
-export function nearestRoad(point: Point): { at: Point; segment: Segment } {
+/** The nearest point on any road, and the ends of the segment that it lies on. */
+export function nearestRoad(point: Point): { at: Point; segment: Segment['ends'] } {
   return segments
-    .map((segment) => {
+    .map(({ ends: segment }) => {
       const at = nearestOnSegment(point, ...segment);
       return { at, segment, metres: distance(point, at) };
     })

@@ -59,7 +59,15 @@ export function groundLayers({ map }: Theme): LayerSpecification[] {
       filter: ['>', ['get', 'level'], 0],
       paint: {
         'line-color': map.contour,
-        'line-opacity': ['interpolate', ['linear'], ['zoom'], 7, 0.3, 12, 0.8],
+        'line-opacity': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          7,
+          ['match', ['%', ['get', 'level'], 4], 0, 0.6, 0],
+          11,
+          0.8,
+        ],
       },
     },
     {

@@ -1,7 +1,7 @@
 import { bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
 import type { KnownPlace } from '@resort-taxi/domain/places/known-place.ts';
 import { town } from '@resort-taxi/domain/town.ts';
-import { groups, mean } from 'd3-array';
+import { groups, mean, sort } from 'd3-array';
 import type { Feature } from 'geojson';
 import { toPoint, type Point } from '../roads/plane.ts';
 import { roads } from '../roads/roads.ts';
@@ -33,8 +33,14 @@ function ranksOf(place: KnownPlace): LabelRank[] {
   return place.aliases.length > 0 || !isInTown(place) ? ['landmark'] : ['place'];
 }
 
+/** The best known come first, since the earlier of two labels that collide stays. */
 export function labels(): Feature[] {
-  const neighbourhoods = groups(bundledPlaces.filter(isInTown), ({ area }) => area);
+  const neighbourhoods = sort(
+    groups(bundledPlaces.filter(isInTown), ({ area }) => area).filter(
+      ([, { length }]) => length > 1,
+    ),
+    ([, { length }]) => -length,
+  );
   const shields = roads
     .filter(({ grade }) => grade === 'highway')
     .flatMap(({ name, points }) =>
@@ -49,7 +55,7 @@ export function labels(): Feature[] {
     ),
     ...waters.map(({ name, shore }) => label('water', name, middleOf(shore))),
     ...shields,
-    ...bundledPlaces.flatMap((place) =>
+    ...sort(bundledPlaces, ({ aliases }) => -aliases.length).flatMap((place) =>
       ranksOf(place).map((rank) => label(rank, place.label, toPoint(place))),
     ),
   ];

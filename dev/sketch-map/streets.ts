@@ -6,7 +6,7 @@ import { nearestRoad } from '../roads/road-network.ts';
 import { roads } from '../roads/roads.ts';
 import { line } from './features.ts';
 
-const SHORTEST_LANE_M = 60;
+const SHORTEST_LANE_M = 95;
 const LONGEST_LANE_M = 1500;
 const CITY_BLOCK_M = 220;
 

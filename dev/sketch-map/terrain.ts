@@ -1,10 +1,10 @@
-import { bundledPlace, bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
+import { bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
 import { blur2, range } from 'd3-array';
 import { contours } from 'd3-contour';
 import { Delaunay } from 'd3-delaunay';
 import type { Feature } from 'geojson';
 import { distance, toPoint, type Point } from '../roads/plane.ts';
-import { roads } from '../roads/roads.ts';
+import { MOUNTAINS_END, roads } from '../roads/roads.ts';
 import { shape } from './features.ts';
 import { waters } from './waters.ts';
 
@@ -14,25 +14,25 @@ const CELLS = 420;
 const FINEST_CELL_M = 42;
 const STRETCH_M = 1500;
 const CONTOURS = 22;
-const LOWLAND_EDGE = toPoint(bundledPlace('Grouse Mountain Skyride'))[1];
 
 /** Cells widen away from the town centre, so one small grid covers both a street and the coast. */
 function cellToMetres(cell: number): number {
   return STRETCH_M * Math.sinh(((cell - CELLS / 2) * FINEST_CELL_M) / STRETCH_M);
 }
 
-/** Ridges and gullies, between -1 and 1. */
-function folds(column: number, row: number): number {
-  const across = Math.sin(column / 5.3 + 2 * Math.sin(row / 11.7));
-  const along = Math.sin(row / 4.6 + 2 * Math.sin(column / 13.1));
-  return (across + along) / 2;
+/** Ridges and gullies, between -1 and 1, that widen as the cells do. */
+function folds([x, y]: Point): number {
+  const fromCentreM = Math.hypot(x, y);
+  const scale = (Math.asinh(fromCentreM / STRETCH_M) * 8) / fromCentreM;
+  const [u, v] = [x * scale, y * scale];
+  return (Math.sin(u + 2 * Math.sin(v / 2.3)) + Math.sin(v + 2 * Math.sin(u / 2.7))) / 2;
 }
 
 /** In contours above the edge of the forest. */
 function heightAt([x, y]: Point, fromValleyM: number, fold: number): number {
-  const valleyWidthM = 190 + Math.hypot(x, y) / 45;
+  const valleyWidthM = 160 + Math.hypot(x, y) / 60;
   const slope = Math.log((fromValleyM / valleyWidthM + 3) / 4) * 9;
-  const upland = Math.min(1, Math.max(0, 1 + (y - LOWLAND_EDGE) / 5000));
+  const upland = Math.min(1, Math.max(0, 0.5 + fold / 4 + (y - MOUNTAINS_END) / 14_000));
   return (slope + 2) * upland - 2 + fold * 0.55;
 }
 
@@ -49,7 +49,7 @@ export function terrain(): Feature[] {
     const [column, row] = [cell % CELLS, Math.floor(cell / CELLS)];
     const point: Point = [cellToMetres(column + 0.5), cellToMetres(row + 0.5)];
     nearest = index.find(...point, nearest);
-    return heightAt(point, distance(point, valley[nearest] ?? point), folds(column, row));
+    return heightAt(point, distance(point, valley[nearest] ?? point), folds(point));
   });
   blur2({ data: heights, width: CELLS }, 1.5);
 

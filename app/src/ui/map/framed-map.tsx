@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 're
 import { useText } from '../../text/language.tsx';
 import { IconButton } from '../icon-button.tsx';
 import { useReducedMotion } from '../reduced-motion.ts';
+import { useBreakpoints } from '../theme.ts';
 import { space } from '../tokens.ts';
 import type { Size } from './camera.ts';
 import { MapCanvas } from './map-canvas';
@@ -37,11 +38,16 @@ export function FramedMap({
     width: Math.max(1, size.width - left - right),
     height: Math.max(1, size.height - top - bottom),
   };
+  // A wide window has room to spare, and zoom buttons to keep clear of.
+  const margin = useBreakpoints().isWide && !still ? 64 : 0;
   const movingCars = useMovingCars(cars);
   const subjects = subjectsOf(frame, pins, movingCars);
   const { camera, isReleased, release, recentre } = useCamera({
     subjects,
-    view,
+    view: {
+      width: Math.max(1, view.width - margin * 2),
+      height: Math.max(1, view.height - margin),
+    },
     closestZoom: subjects.length === 1 && !picker ? NEIGHBOURHOOD_ZOOM : STREET_ZOOM,
     frameKey: [frameKey, picker?.kind].join(),
   });

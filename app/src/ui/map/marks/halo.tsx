@@ -6,6 +6,6 @@ import { centred } from './anchor.tsx';
 
 export function Halo({ size, tone = 'accent' }: { size: number; tone?: MapTone }): ReactNode {
   const color = useTheme().colors[tone];
-  const paint = { backgroundColor: `${color}1A`, borderColor: `${color}4D`, borderWidth: 1 };
+  const paint = { backgroundColor: `${color}16`, borderColor: `${color}4D`, borderWidth: 1 };
   return <View style={[centred(size), paint, { borderRadius: size / 2 }]} />;
 }
