@@ -29,7 +29,7 @@ export function labelLayers({ map, colors }: Theme): LayerSpecification[] {
     id: `${rank}-names`,
     type: 'symbol',
     ...ranked(rank, minzoom),
-    layout: { ...lettering, ...layout },
+    layout: { ...lettering, 'symbol-sort-key': ['-', ['get', 'fame']], ...layout },
     paint,
   });
   // The dot is the label's first line, so that the two come and go together.
@@ -57,6 +57,7 @@ export function labelLayers({ map, colors }: Theme): LayerSpecification[] {
       type: 'symbol',
       source: 'streets',
       minzoom: 14,
+      filter: ['!=', ['get', 'grade'], 'highway'],
       layout: { ...lettering, 'symbol-placement': 'line', 'text-size': 11, 'symbol-spacing': 320 },
       paint: { ...paint, 'text-halo-color': map.road },
     },

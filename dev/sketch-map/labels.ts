@@ -1,7 +1,7 @@
 import { bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
 import type { KnownPlace } from '@resort-taxi/domain/places/known-place.ts';
 import { town } from '@resort-taxi/domain/town.ts';
-import { groups, mean, sort } from 'd3-array';
+import { groups, mean } from 'd3-array';
 import type { Feature } from 'geojson';
 import { toPoint, type Point } from '../roads/plane.ts';
 import { roads } from '../roads/roads.ts';
@@ -13,8 +13,8 @@ export type LabelRank = 'town' | 'neighbourhood' | 'water' | 'shield' | 'landmar
 const TOWN_RADIUS_M = 9000;
 const POINTS_PER_SHIELD = 45;
 
-function label(rank: LabelRank, name: string, at: Point): Feature {
-  return spot(at, { rank, name });
+function label(rank: LabelRank, name: string, at: Point, fame = 0): Feature {
+  return spot(at, { rank, name, fame });
 }
 
 function middleOf(points: Point[]): Point {
@@ -33,14 +33,14 @@ function ranksOf(place: KnownPlace): LabelRank[] {
   return place.aliases.length > 0 || !isInTown(place) ? ['landmark'] : ['place'];
 }
 
-/** The best known come first, since the earlier of two labels that collide stays. */
+/** Where two labels collide, the one with more places and names to it stays. */
+function fameOf(name: string, aliases: readonly string[] = []): number {
+  return aliases.length + bundledPlaces.filter(({ area }) => area === name).length;
+}
+
 export function labels(): Feature[] {
-  const neighbourhoods = sort(
-    groups(bundledPlaces.filter(isInTown), ({ area }) => area).filter(
-      ([, { length }]) => length > 1,
-    ),
-    ([, { length }]) => -length,
-  );
+  const areas = groups(bundledPlaces.filter(isInTown), ({ area }) => area);
+  const neighbourhoods = areas.filter(([, places]) => places.length > 1);
   const shields = roads
     .filter(({ grade }) => grade === 'highway')
     .flatMap(({ name, points }) =>
@@ -49,14 +49,16 @@ export function labels(): Feature[] {
         .map((point) => label('shield', name.replace(/\D/g, ''), point)),
     );
   return [
-    label('town', town.name, toPoint(town.centre)),
+    label('town', town.name, toPoint(town.centre), bundledPlaces.length),
     ...neighbourhoods.map(([area, places]) =>
-      label('neighbourhood', area, middleOf(places.map(toPoint))),
+      label('neighbourhood', area, middleOf(places.map(toPoint)), fameOf(area)),
     ),
     ...waters.map(({ name, shore }) => label('water', name, middleOf(shore))),
     ...shields,
-    ...sort(bundledPlaces, ({ aliases }) => -aliases.length).flatMap((place) =>
-      ranksOf(place).map((rank) => label(rank, place.label, toPoint(place))),
+    ...bundledPlaces.flatMap((place) =>
+      ranksOf(place).map((rank) =>
+        label(rank, place.label, toPoint(place), fameOf(place.label, place.aliases)),
+      ),
     ),
   ];
 }

@@ -21,6 +21,6 @@ test('no place lies under water, and roads cross it only where there are bridges
     points.map(toLatLng).flatMap((point) => waterAt(point) ?? []),
   );
 
-  expect(bundledPlaces.filter(waterAt).map(({ label }) => label)).toEqual(['Alta Lake']);
+  expect(bundledPlaces.filter(waterAt).map(({ label }) => label)).toEqual([]);
   expect(new Set(crossed)).toEqual(new Set(['Burrard Inlet', 'Fraser River']));
 });
