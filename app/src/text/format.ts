@@ -1,5 +1,5 @@
+import type { Format } from '@resort-taxi/domain/format.ts';
 import { createContext, use } from 'react';
-import type { Format } from './create-format.ts';
 
 export const FormatContext = createContext<Format | null>(null);
 

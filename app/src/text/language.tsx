@@ -1,8 +1,8 @@
+import { createFormat } from '@resort-taxi/domain/format.ts';
 import { languageOf, type Catalogue, type Language } from '@resort-taxi/domain/language.ts';
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { createFormat } from './create-format.ts';
 import { FormatContext } from './format.ts';
 
 const LanguageContext = createContext<Language>('en');

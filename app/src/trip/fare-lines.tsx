@@ -1,7 +1,8 @@
 import type { Fare, Tariff } from '@resort-taxi/domain/fare.ts';
+import { listFareLines } from '@resort-taxi/domain/receipt-wording.ts';
 import type { ReactNode } from 'react';
 import { useFormat } from '../text/format.ts';
-import { useText } from '../text/language.tsx';
+import { useLanguage, useText } from '../text/language.tsx';
 import { Column, Divider, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
 import { tripText } from './text.ts';
@@ -15,26 +16,8 @@ interface FareLinesProps {
 /** Every line that is not zero, and the total that they add up to. */
 export function FareLines({ fare, tariff }: FareLinesProps): ReactNode {
   const text = useText(tripText);
-  const { money, km, exactDuration, percent } = useFormat();
-  const lines = [
-    { name: text.baseFare, cents: fare.baseFareCents },
-    {
-      name: text.distance,
-      cents: fare.distanceFareCents,
-      basis: `${km(fare.distanceKm, 2)} × ${money(tariff.perKmCents)}`,
-    },
-    {
-      name: text.time,
-      cents: fare.timeFareCents,
-      basis: `${exactDuration(fare.seconds)} × ${money(tariff.perMinuteCents)}`,
-    },
-    {
-      name: fare.adjustmentCents > 0 ? text.minimumTopUp : text.capDiscount,
-      cents: fare.adjustmentCents,
-    },
-    { name: text.cancelFee, cents: fare.cancelFeeCents },
-    { name: text.tax, cents: fare.taxCents, basis: percent(tariff.taxBasisPoints / 10_000) },
-  ].filter(({ cents }) => cents !== 0);
+  const format = useFormat();
+  const lines = listFareLines(fare, tariff, useLanguage(), format);
 
   return (
     <Column role="list" gap="sm">
@@ -48,14 +31,14 @@ export function FareLines({ fare, tariff }: FareLinesProps): ReactNode {
               </Text>
             ) : null}
           </Row>
-          <Text tabular>{money(cents)}</Text>
+          <Text tabular>{format.money(cents)}</Text>
         </Row>
       ))}
       <Column accessible role="listitem" gap="sm">
         <Divider />
         <Row wrap justify="space-between">
           <Text variant="heading">{text.total}</Text>
-          <Text variant="display">{money(fare.totalCents)}</Text>
+          <Text variant="display">{format.money(fare.totalCents)}</Text>
         </Row>
       </Column>
     </Column>

@@ -1,7 +1,9 @@
 import { catalogue } from '@resort-taxi/domain/language.ts';
+import { receiptWording } from '@resort-taxi/domain/receipt-wording.ts';
 
 export const tripText = catalogue({
   en: {
+    ...receiptWording.en,
     status: {
       requested: 'Requested',
       accepted: 'Accepted',
@@ -12,31 +14,15 @@ export const tripText = catalogue({
       cancelled: 'Cancelled',
       no_driver: 'No driver',
     },
-    payment: {
-      none: 'Owing',
-      authorized: 'Charging card',
-      captured: 'Paid by card',
-      failed: 'Card payment failed',
-      paid_to_driver: 'Paid to driver',
-    },
-    cardEnding: (last4: string) => `Card ending ${last4}`,
     payDriver: 'Pay the driver',
-    baseFare: 'Base fare',
-    distance: 'Distance',
-    time: 'Time',
-    minimumTopUp: 'Top-up to minimum fare',
-    capDiscount: 'Fare cap',
-    cancelFee: 'Cancel fee',
-    tax: 'GST',
-    total: 'Total',
     noCharge: 'No charge',
-    receiptNumber: (number: number) => `Receipt ${number}`,
     noDestination: 'No destination',
     routeMap: 'Map of the route',
     plate: (plate: string) => `Plate ${plate}`,
     reconnecting: 'Reconnecting…',
   },
   fr: {
+    ...receiptWording.fr,
     status: {
       requested: 'Demandée',
       accepted: 'Acceptée',
@@ -47,25 +33,8 @@ export const tripText = catalogue({
       cancelled: 'Annulée',
       no_driver: 'Aucun chauffeur',
     },
-    payment: {
-      none: 'À payer',
-      authorized: 'Paiement en cours',
-      captured: 'Payé par carte',
-      failed: 'Échec du paiement par carte',
-      paid_to_driver: 'Payé au chauffeur',
-    },
-    cardEnding: (last4) => `Carte se terminant par ${last4}`,
     payDriver: 'Payer le chauffeur',
-    baseFare: 'Prise en charge',
-    distance: 'Distance',
-    time: 'Durée',
-    minimumTopUp: 'Complément au tarif minimum',
-    capDiscount: 'Plafond du tarif',
-    cancelFee: 'Frais d’annulation',
-    tax: 'TPS',
-    total: 'Total',
     noCharge: 'Sans frais',
-    receiptNumber: (number) => `Reçu ${number}`,
     noDestination: 'Aucune destination',
     routeMap: 'Carte du trajet',
     plate: (plate) => `Plaque ${plate}`,

@@ -1,6 +1,6 @@
-import { waitMinutes } from '@resort-taxi/domain/eta.ts';
-import type { Language } from '@resort-taxi/domain/language.ts';
-import { town } from '@resort-taxi/domain/town.ts';
+import { waitMinutes } from './eta.ts';
+import type { Language } from './language.ts';
+import { town } from './town.ts';
 
 type Instant = Date | string;
 

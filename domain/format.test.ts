@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createFormat } from './create-format.ts';
+import { createFormat } from './format.ts';
 
 const english = createFormat('en', false);
 const french = createFormat('fr', false);

@@ -1,0 +1,81 @@
+import type { Fare, Tariff } from './fare.ts';
+import type { Format } from './format.ts';
+import { catalogue, type Language } from './language.ts';
+
+/** The wording that the receipt screen, the e-mail and the PDF share. */
+export const receiptWording = catalogue({
+  en: {
+    receiptNumber: (number: number) => `Receipt ${number}`,
+    baseFare: 'Base fare',
+    distance: 'Distance',
+    time: 'Time',
+    minimumTopUp: 'Top-up to minimum fare',
+    capDiscount: 'Fare cap',
+    cancelFee: 'Cancel fee',
+    tax: 'GST',
+    total: 'Total',
+    payment: {
+      none: 'Owing',
+      authorized: 'Charging card',
+      captured: 'Paid by card',
+      failed: 'Card payment failed',
+      paid_to_driver: 'Paid to driver',
+    },
+    cardEnding: (last4: string) => `Card ending ${last4}`,
+  },
+  fr: {
+    receiptNumber: (number) => `Reçu ${number}`,
+    baseFare: 'Prise en charge',
+    distance: 'Distance',
+    time: 'Durée',
+    minimumTopUp: 'Complément au tarif minimum',
+    capDiscount: 'Plafond du tarif',
+    cancelFee: 'Frais d’annulation',
+    tax: 'TPS',
+    total: 'Total',
+    payment: {
+      none: 'À payer',
+      authorized: 'Paiement en cours',
+      captured: 'Payé par carte',
+      failed: 'Échec du paiement par carte',
+      paid_to_driver: 'Payé au chauffeur',
+    },
+    cardEnding: (last4) => `Carte se terminant par ${last4}`,
+  },
+});
+
+export interface FareLine {
+  name: string;
+  /** The quantity and rate behind the amount, such as "5.00 km × $2.20". */
+  basis?: string;
+  cents: number;
+}
+
+/** The non-zero lines of `fare`, which add up to its total. */
+export function listFareLines(
+  fare: Fare,
+  tariff: Tariff,
+  language: Language,
+  { money, km, exactDuration, percent }: Format,
+): FareLine[] {
+  const text = receiptWording[language];
+  return [
+    { name: text.baseFare, cents: fare.baseFareCents },
+    {
+      name: text.distance,
+      cents: fare.distanceFareCents,
+      basis: `${km(fare.distanceKm, 2)} × ${money(tariff.perKmCents)}`,
+    },
+    {
+      name: text.time,
+      cents: fare.timeFareCents,
+      basis: `${exactDuration(fare.seconds)} × ${money(tariff.perMinuteCents)}`,
+    },
+    {
+      name: fare.adjustmentCents > 0 ? text.minimumTopUp : text.capDiscount,
+      cents: fare.adjustmentCents,
+    },
+    { name: text.cancelFee, cents: fare.cancelFeeCents },
+    { name: text.tax, cents: fare.taxCents, basis: percent(tariff.taxBasisPoints / 10_000) },
+  ].filter(({ cents }) => cents !== 0);
+}
