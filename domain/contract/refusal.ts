@@ -59,3 +59,14 @@ export const generalRefusals = refusals({
     fr: 'Un problème est survenu de notre côté. Réessayez',
   },
 });
+
+/** `too_large`, with the limit in its message. */
+export function createTooLargeRefusal(maxBytes: number): RefusalKind {
+  const { en, fr, ...kind } = generalRefusals.too_large;
+  const megabytes = maxBytes / 2 ** 20;
+  return {
+    ...kind,
+    en: `${en}: the limit is ${megabytes} MB`,
+    fr: `${fr} : la limite est de ${megabytes} Mo`,
+  };
+}

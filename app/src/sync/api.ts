@@ -6,6 +6,7 @@ import {
   type RouteOutput,
 } from '@resort-taxi/domain/contract/route.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
+import type { DownloadedFile } from '../device/files/files.ts';
 import { isRefusal, Refused, Unreachable } from './errors.ts';
 import type { Timers } from './timers.ts';
 
@@ -26,17 +27,12 @@ export function callOf<R extends Route>(route: R, input: RouteInput<R>): Call {
   return { method, path, topics, url: routeUrl(route, input), input };
 }
 
-export interface Upload {
-  content: Blob | Uint8Array<ArrayBuffer>;
-  contentType: string;
-}
-
 /** Every method fails with `Refused` or `Unreachable`. */
 export interface Api {
   call<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>;
   send(call: Call, signal?: AbortSignal): Promise<unknown>;
-  upload<R extends Route>(route: R, input: RouteInput<R>, file: Upload): Promise<RouteOutput<R>>;
-  download<R extends Route>(route: R, input: RouteInput<R>): Promise<Blob>;
+  upload<R extends Route>(route: R, input: RouteInput<R>, content: Blob): Promise<RouteOutput<R>>;
+  download<R extends Route>(route: R, input: RouteInput<R>): Promise<DownloadedFile>;
   /** The full address of a path on the server. */
   url(path: string): string;
 }
@@ -55,6 +51,13 @@ interface Exchange<Answer> {
   timeoutMs: number;
   signal?: AbortSignal;
   read: (response: Response) => Promise<Answer>;
+}
+
+async function readFile(response: Response): Promise<DownloadedFile> {
+  return {
+    bytes: new Uint8Array(await response.arrayBuffer()),
+    contentType: response.headers.get('Content-Type') ?? 'application/octet-stream',
+  };
 }
 
 export function createApi({ serverUrl, fetch, timers, language, ...parts }: ApiParts): Api {
@@ -111,9 +114,14 @@ export function createApi({ serverUrl, fetch, timers, language, ...parts }: ApiP
     url,
     send,
     call: (route, input) => send(callOf(route, input)),
-    upload: (route, input, file) =>
-      exchange(callOf(route, input), { body: file, timeoutMs: FILE_MS, read: json<never> }),
+    upload: (route, input, content) =>
+      exchange(callOf(route, input), {
+        // The server detects the type from the bytes; a picker's MIME type comes from the extension.
+        body: { content, contentType: 'application/octet-stream' },
+        timeoutMs: FILE_MS,
+        read: json<never>,
+      }),
     download: (route, input) =>
-      exchange(callOf(route, input), { timeoutMs: FILE_MS, read: (response) => response.blob() }),
+      exchange(callOf(route, input), { timeoutMs: FILE_MS, read: readFile }),
   };
 }

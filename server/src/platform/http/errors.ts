@@ -1,4 +1,8 @@
-import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import {
+  createTooLargeRefusal,
+  generalRefusals,
+  Refusal,
+} from '@resort-taxi/domain/contract/refusal.ts';
 import { languageOf } from '@resort-taxi/domain/language.ts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -7,20 +11,10 @@ function invalid(status: number, cause: string): Refusal {
   return new Refusal({ code, status, en: `${en}: ${cause}`, fr: `${fr} : ${cause}` });
 }
 
-function tooLarge(limitBytes: number): Refusal {
-  const { en, fr, ...kind } = generalRefusals.too_large;
-  const megabytes = limitBytes / 2 ** 20;
-  return new Refusal({
-    ...kind,
-    en: `${en}: the limit is ${megabytes} MB`,
-    fr: `${fr} : la limite est de ${megabytes} Mo`,
-  });
-}
-
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error;
-  if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
+  if (statusCode === 413) return new Refusal(createTooLargeRefusal(request.routeOptions.bodyLimit));
   if (statusCode < 500 && String(error.code).startsWith('FST_'))
     return invalid(statusCode, error.message);
   request.log.error({ err: error }, 'A request failed');
