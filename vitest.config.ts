@@ -11,6 +11,7 @@ export default defineConfig({
           globalSetup: 'test/support/template-database.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          expect: { poll: { timeout: 20_000 } },
           // Each test has a server and a database of its own, so files can share loaded modules.
           isolate: false,
         },

@@ -121,6 +121,16 @@ export async function startWorld({
 
     agent: (details = {}) => person('agent', { name: 'Noor Bakshi', isManager: true, ...details }),
 
+    /** The kinds of the uncleared attention items, sorted. */
+    async listAttentionKinds() {
+      const items = await world.db
+        .selectFrom('attentionItems')
+        .select('kind')
+        .where('clearedAt', 'is', null)
+        .execute();
+      return items.map(({ kind }) => kind).sort();
+    },
+
     /** Stops the server, lets time pass and starts another at the same address. */
     async restart({ downSeconds = 0 } = {}) {
       await server.stop();
