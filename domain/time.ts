@@ -19,6 +19,13 @@ export function townDate(instant: Date): string {
     .slice(0, 10);
 }
 
+/** The town's clock time at an instant, as HH:mm. */
+export function getTownTime(instant: Date): string {
+  return addSeconds(instant, town.utcOffsetHours * HOUR)
+    .toISOString()
+    .slice(11, 16);
+}
+
 /** The instant at which the town's clocks show a YYYY-MM-DD date and an HH:mm time. */
 export function townInstant(date: string, time = '00:00'): Date {
   return addSeconds(new Date(`${date}T${time}Z`), -town.utcOffsetHours * HOUR);
