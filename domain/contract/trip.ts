@@ -65,6 +65,8 @@ export const tripSchema = z.object({
   card: cardSchema.pick({ brand: true, last4: true }).nullable(),
   /** The receipt's total. Null while the trip is open and where there is no charge. */
   totalCents: cents.nullable(),
+  /** A reservation's pick-up time. Null on any other trip. */
+  pickupAt: instant.nullable(),
   requestedAt: instant,
   searchEndsAt: instant,
   acceptedAt: instant.nullable(),
@@ -75,6 +77,7 @@ export const tripSchema = z.object({
   cancelReason: z.string().nullable(),
   rating: z.int().nullable(),
   ratingComment: z.string().nullable(),
+  /** The account holder or the guest of a phone booking. Null on a street hail. */
   rider: z.object({ name: z.string() }).nullable(),
   driver: vehicleSchema
     .extend({

@@ -22,6 +22,7 @@ export function sampleTrip({ position = null, ...changes } = {}) {
     paymentStatus: 'none',
     requestedAt: '2027-01-15T12:00:00Z',
     acceptedAt: '2027-01-15T12:00:00Z',
+    pickupAt: null,
     searchEndsAt: '2027-01-15T12:02:00Z',
     driver: {
       name: 'Sam',

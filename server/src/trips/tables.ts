@@ -15,6 +15,11 @@ declare module '../platform/tables.ts' {
       id: Generated<string>;
       kind: BookingKind;
       riderId: string | null;
+      /** A passenger without an account, booked by an agent. The phone is E.164 and may be a hotel desk's. */
+      guestName: string | null;
+      guestPhone: string | null;
+      /** A reservation's pick-up time. */
+      pickupAt: Date | null;
       pickup: Json<Place>;
       dropoff: Json<Place | null>;
       needs: Json<TripNeeds>;
@@ -78,6 +83,9 @@ export const migrations: Migrations = {
       id uuid primary key default gen_random_uuid(),
       kind text not null check (kind in ('immediate', 'reservation', 'hail')),
       rider_id uuid references users,
+      guest_name text,
+      guest_phone text,
+      pickup_at timestamptz,
       pickup jsonb not null,
       dropoff jsonb,
       needs jsonb not null,
@@ -91,6 +99,7 @@ export const migrations: Migrations = {
     );
     create index on bookings (rider_id);
     create index on bookings (card_id);
+    create index on bookings (guest_phone, created_at) where guest_phone is not null;
 
     create table trips (
       id uuid primary key,

@@ -6,6 +6,9 @@ import type { Tx } from '../platform/transaction.ts';
 
 export const bookingColumns = [
   'bookings.kind',
+  'guestName',
+  'guestPhone',
+  'pickupAt',
   'pickup',
   'dropoff',
   'needs',

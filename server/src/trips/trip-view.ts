@@ -67,6 +67,7 @@ export async function viewTrips(
     .map((row) => {
       const isDriver = viewer.id === row.driverId;
       const position = isActive(row.status) ? positionOf(row) : null;
+      const riderName = row.riderName ?? row.guestName;
       return {
         id: row.id,
         number: row.number,
@@ -85,6 +86,7 @@ export async function viewTrips(
         paymentStatus: row.paymentStatus,
         card: isDriver ? null : row.card,
         totalCents: row.totalCents,
+        pickupAt: iso(row.pickupAt),
         requestedAt: row.requestedAt.toISOString(),
         searchEndsAt: row.searchEndsAt.toISOString(),
         acceptedAt: iso(row.acceptedAt),
@@ -96,7 +98,7 @@ export async function viewTrips(
         // In a small town a driver who knows the rider's address must not also know their verdict.
         rating: isDriver ? null : row.rating,
         ratingComment: isDriver ? null : row.ratingComment,
-        rider: row.riderName === null ? null : { name: row.riderName },
+        rider: riderName === null ? null : { name: riderName },
         driver: row.vehicle && {
           ...row.vehicle,
           name: row.driverName ?? '',
