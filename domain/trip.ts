@@ -13,6 +13,9 @@ export const tripEventKinds = [
   'offer_declined',
   'offer_lapsed',
   'offer_withdrawn',
+  'pickup_moved',
+  'destination_changed',
+  'boarding_code_waived',
   // Taps made without a connection that the trip could no longer take.
   'start_refused',
   'end_refused',

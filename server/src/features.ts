@@ -8,6 +8,7 @@ import { dispatch } from './dispatch/feature.ts';
 import { drivers } from './drivers/feature.ts';
 import { fleet } from './fleet/feature.ts';
 import type { Feature } from './platform/feature.ts';
+import { sharing } from './sharing/feature.ts';
 import { tracking } from './tracking/feature.ts';
 import { trips } from './trips/feature.ts';
 
@@ -22,6 +23,7 @@ export const features: Feature[] = [
   tracking,
   billing,
   trips,
+  sharing,
   dispatch,
   fleet,
 ];
