@@ -2,21 +2,29 @@ import type { AttentionKind } from '@resort-taxi/domain/contract/attention.ts';
 import { announce } from '../platform/live/messages.ts';
 import type { Tx } from '../platform/transaction.ts';
 
-/** Puts something on top of the agents' board, unless it is there already. */
+/** The user and trip that the board shows. Needed only when the subject is not a trip or a booking. */
+export interface AttentionLinks {
+  userId?: string | null;
+  tripId?: string | null;
+}
+
+/** Adds an item to the agents' board, unless one is open for the same `kind` and `subjectId`. */
 export async function raiseAttention(
   tx: Tx,
   kind: AttentionKind,
   subjectId: string,
+  { userId, tripId }: AttentionLinks = {},
 ): Promise<void> {
-  await tx.db
+  const inserted = await tx.db
     .insertInto('attentionItems')
-    .values({ kind, subjectId, raisedAt: tx.clock.now() })
+    .values({ kind, subjectId, userId, tripId, raisedAt: tx.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  announce(tx, 'board', { role: 'agent' });
+    .returning('id')
+    .executeTakeFirst();
+  if (inserted) announce(tx, 'attention', { role: 'agent' });
 }
 
-/** Takes it off again because its cause is gone. */
+/** Closes the open item for `kind` and `subjectId`, because its cause no longer applies. */
 export async function resolveAttention(
   tx: Tx,
   kind: AttentionKind,
@@ -29,5 +37,5 @@ export async function resolveAttention(
     .where('subjectId', '=', subjectId)
     .where('clearedAt', 'is', null)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) announce(tx, 'board', { role: 'agent' });
+  if (numUpdatedRows > 0) announce(tx, 'attention', { role: 'agent' });
 }

@@ -8,7 +8,11 @@ declare module '../platform/tables.ts' {
       id: Generated<string>;
       kind: AttentionKind;
       subjectId: string;
+      userId: string | null;
+      tripId: string | null;
       raisedAt: Date;
+      /** The agent who is handling it. Taking an emergency stops its alarm. */
+      takenBy: string | null;
       clearedAt: Date | null;
       /** Null where the trouble ended by itself. */
       clearedBy: string | null;
@@ -22,7 +26,10 @@ export const migrations: Migrations = {
       id uuid primary key default gen_random_uuid(),
       kind text not null,
       subject_id uuid not null,
+      user_id uuid references users,
+      trip_id uuid,
       raised_at timestamptz not null,
+      taken_by uuid references users,
       cleared_at timestamptz,
       cleared_by uuid references users
     );

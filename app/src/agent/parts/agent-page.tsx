@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { BackButton, type Back } from '../../ui/back-button.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
+import { space } from '../../ui/tokens.ts';
+
+interface AgentPageProps {
+  title: string;
+  /** Rendered beside the title, such as a status pill. */
+  badge?: ReactNode;
+  subtitle?: string;
+  back?: Back;
+  /** Controls at the end of the header. They wrap below the title on a narrow screen. */
+  actions?: ReactNode;
+  /** Set to false when a child scrolls by itself, such as a DataTable in a `fill` Panel. */
+  scroll?: boolean;
+  /** Limits the content width, for forms. */
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** A console page. The shell around it handles the safe area and the keyboard. */
+export function AgentPage({
+  title,
+  badge,
+  subtitle,
+  back,
+  actions,
+  scroll = true,
+  maxWidth,
+  children,
+}: AgentPageProps): ReactNode {
+  const { isWide } = useBreakpoints();
+  const gutter = { paddingHorizontal: isWide ? space.xl : space.md };
+  const contentStyle = [styles.content, gutter, { maxWidth }];
+  return (
+    <Column role="main" fill>
+      <Row wrap gap="md" justify="space-between" style={[styles.header, gutter]}>
+        <Row wrap style={styles.titleGroup}>
+          {back ? <BackButton back={back} /> : null}
+          <Text variant={isWide ? 'title' : 'heading'} heading={1}>
+            {title}
+          </Text>
+          {badge}
+          {subtitle ? (
+            <Text variant="secondary" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Row>
+        {actions ? (
+          <Row wrap style={styles.titleGroup}>
+            {actions}
+          </Row>
+        ) : null}
+      </Row>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Column fill style={contentStyle}>
+          {children}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 84, paddingTop: space.gutter, paddingBottom: space.lg },
+  titleGroup: { flexShrink: 1, columnGap: space.md },
+  content: { flexGrow: 1, gap: space.lg, paddingBottom: space.gutter },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import type { ColorName } from '../../ui/tokens.ts';
+
+interface CellTextProps {
+  primary: string;
+  secondary?: string | null;
+  color?: ColorName;
+  secondaryColor?: ColorName;
+  align?: 'right';
+}
+
+/** A table cell of one or two lines, each truncated to the column width. */
+export function CellText({
+  primary,
+  secondary,
+  color,
+  secondaryColor = 'muted',
+  align,
+}: CellTextProps): ReactNode {
+  const lineProps = { align, tabular: align === 'right', numberOfLines: 1 };
+  return (
+    <Column style={{ maxWidth: '100%' }}>
+      <Text variant="secondary" weight={600} color={color} {...lineProps}>
+        {primary}
+      </Text>
+      {secondary ? (
+        <Text variant="caption" weight={500} color={secondaryColor} {...lineProps}>
+          {secondary}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Column } from '../../ui/layout.tsx';
+import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { getMinTableWidth, HeaderRow, TableRow, type TableColumn } from './table-row.tsx';
+
+export type { TableColumn };
+
+/** The part of a `useRead` or `usePages` result that the table needs. */
+interface TableQuery {
+  data: unknown;
+  error: Error | null;
+  refetch: () => unknown;
+  loadMore?: () => void;
+  isFetchNextPageError?: boolean;
+}
+
+interface DataTableProps<Item> {
+  /** The accessible name of the table. */
+  label: string;
+  columns: readonly TableColumn<Item>[];
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Supplies the loading and failed states, and the next page. */
+  query?: TableQuery;
+  /** Rendered instead of the table when `items` is empty. */
+  empty: ReactNode;
+  /** A pressable row must contain no other control. */
+  onPressRow?: (item: Item) => void;
+  selectedKey?: string | null;
+  /** Set to false for a short table in a scrolling page. Otherwise it needs a bounded height. */
+  scroll?: boolean;
+}
+
+/** A virtualized table. When the columns do not fit, each row becomes a block of labelled cells. */
+export function DataTable<Item>({
+  label,
+  columns,
+  items,
+  getKey,
+  query,
+  empty,
+  onPressRow,
+  selectedKey,
+  scroll = true,
+}: DataTableProps<Item>): ReactNode {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const isStacked = width < getMinTableWidth(columns) || fontScale > 1.3;
+  const failure = query?.error && (
+    <FailedState message={query.error.message} onRetry={query.refetch} />
+  );
+
+  if (query && query.data === undefined) return failure ?? <LoadingState />;
+  if (items.length === 0) return empty;
+
+  const renderRow = (item: Item, key?: string): ReactElement => (
+    <TableRow
+      key={key}
+      item={item}
+      columns={columns}
+      isStacked={isStacked}
+      isSelected={getKey(item) === selectedKey}
+      onPress={onPressRow}
+    />
+  );
+  return (
+    <>
+      <Column
+        role="table"
+        aria-label={label}
+        fill={scroll}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {!isStacked && <HeaderRow columns={columns} />}
+        {scroll ? (
+          <FlashList
+            role="rowgroup"
+            tabIndex={onPressRow ? undefined : 0}
+            data={items}
+            keyExtractor={getKey}
+            renderItem={({ item }) => renderRow(item)}
+            onEndReached={query?.loadMore}
+            keyboardShouldPersistTaps="handled"
+            // The default scroll anchoring would hide a row inserted at the top.
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        ) : (
+          items.map((item) => renderRow(item, getKey(item)))
+        )}
+      </Column>
+      {query?.isFetchNextPageError && <View>{failure}</View>}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { catalogue } from '@resort-taxi/domain/language.ts';
+
+export const shellText = catalogue({
+  en: {
+    sections: {
+      board: 'Live board',
+      bookings: 'Bookings',
+      trips: 'Trips',
+      support: 'Support',
+      drivers: 'Drivers',
+      notices: 'Notices',
+      deletions: 'Deletions',
+      places: 'Places',
+      reports: 'Reports',
+      settings: 'Settings',
+      team: 'Team',
+    },
+    navigation: 'Console',
+    menu: 'Menu',
+    waiting: (section: string, count: number) => `${section}, ${count} waiting`,
+    dispatcher: 'Dispatcher',
+    manager: 'Manager',
+    account: (name: string, role: string) => `${name} ${role}, account`,
+  },
+  fr: {
+    sections: {
+      board: 'En direct',
+      bookings: 'Réservations',
+      trips: 'Courses',
+      support: 'Soutien',
+      drivers: 'Chauffeurs',
+      notices: 'Avis',
+      deletions: 'Suppressions',
+      places: 'Lieux',
+      reports: 'Rapports',
+      settings: 'Réglages',
+      team: 'Équipe',
+    },
+    navigation: 'Console',
+    menu: 'Menu',
+    waiting: (section: string, count: number) => `${section}, ${count} en attente`,
+    dispatcher: 'Répartition',
+    manager: 'Gestionnaire',
+    account: (name: string, role: string) => `${name} ${role}, compte`,
+  },
+});

@@ -1,0 +1,1 @@
+export { AgentLayout as default } from '../../agent/shell/agent-layout.tsx';
