@@ -34,25 +34,25 @@ export const accounts = {
 };
 
 /** The drivers of the simulated cabs, each with the bundled places that it idles between. */
-export const simulatedDrivers: (SeededDriver & { beat: [string, string] })[] = [
+export const simulatedDrivers: (SeededDriver & { idleRoute: [string, string] })[] = [
   {
     ...driver('cab11', 'Maya Ito', [11, 'White', 'Toyota Sienna', 'RT5 11K'], skiVan),
-    beat: ['Village Gondola', 'Olympic Plaza'],
+    idleRoute: ['Village Gondola', 'Olympic Plaza'],
   },
   {
     ...driver('cab12', 'Tom Walsh', [12, 'Black', 'Toyota RAV4', 'RT6 12L'], sedan),
-    beat: ['Olympic Plaza', 'Nesters Mall'],
+    idleRoute: ['Olympic Plaza', 'Nesters Mall'],
   },
   {
     ...driver('cab14', 'Amrit Gill', [14, 'Silver', 'Toyota Sienna', 'RT7 14M'], rampVan),
-    beat: ['Alta Vista', 'Village Gondola'],
+    idleRoute: ['Alta Vista', 'Village Gondola'],
   },
   {
     ...driver('cab15', 'Chloé Roy', [15, 'White', 'Kia Carnival', 'RT8 15N'], skiVan),
-    beat: ['Creekside Gondola', 'Alta Vista'],
+    idleRoute: ['Creekside Gondola', 'Alta Vista'],
   },
   {
     ...driver('cab16', 'Ben Okafor', [16, 'Blue', 'Subaru Forester', 'RT9 16P'], sedan),
-    beat: ['Nesters Mall', 'Meadow Park Sports Centre'],
+    idleRoute: ['Nesters Mall', 'Meadow Park Sports Centre'],
   },
 ];

@@ -1,39 +1,40 @@
 import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
 
-const TOWN_SPEED_MPS = 11;
-/** Just under what the meter and the marker still take for a car. */
-const TOP_SPEED_MPS = 58;
+export const TOWN_SPEED_MPS = 11;
+/** Just under the speed above which the meter and the marker reject a fix. */
+const MAX_SPEED_MPS = 58;
 
-/** How long a demo's drive to each stop should take, so that a whole ride is about two minutes. */
+/** Target duration of the drive to each stop, so that a demo ride takes about two minutes. */
 export const DEMO_SECONDS = { pickup: 25, dropoff: 80 };
 
-export interface Progress {
-  place: LatLng;
-  ahead: LatLng[];
+export interface PathProgress {
+  position: LatLng;
+  remainingPath: LatLng[];
 }
 
-export function afterDriving<Car extends Progress>(metres: number, from: Car): Car {
-  let { place } = from;
-  let left = metres;
-  for (const [index, next] of from.ahead.entries()) {
-    const hop = metresBetween(place, next);
-    if (hop > left) {
-      const share = left / hop;
-      const lat = place.lat + (next.lat - place.lat) * share;
-      const lng = place.lng + (next.lng - place.lng) * share;
-      return { ...from, place: { lat, lng }, ahead: from.ahead.slice(index) };
+/** Returns a copy of `car` moved `metres` along its `remainingPath`. */
+export function advanceAlongPath<Car extends PathProgress>(car: Car, metres: number): Car {
+  let { position } = car;
+  let remainingMetres = metres;
+  for (const [index, next] of car.remainingPath.entries()) {
+    const segmentMetres = metresBetween(position, next);
+    if (segmentMetres > remainingMetres) {
+      const fraction = remainingMetres / segmentMetres;
+      const lat = position.lat + (next.lat - position.lat) * fraction;
+      const lng = position.lng + (next.lng - position.lng) * fraction;
+      return { ...car, position: { lat, lng }, remainingPath: car.remainingPath.slice(index) };
     }
-    left -= hop;
-    place = next;
+    remainingMetres -= segmentMetres;
+    position = next;
   }
-  return { ...from, place, ahead: [] };
+  return { ...car, position, remainingPath: [] };
 }
 
-/** Metres per second that cover the path in about that time, without crawling or flying. */
-export function paceFor(path: LatLng[], seconds: number): number {
+/** Returns the speed that covers `path` in `seconds`, clamped to a plausible range. */
+export function calculateSpeedMps(path: LatLng[], seconds: number): number {
   const metres = path.reduce(
     (sum, point, index) => sum + metresBetween(path[index - 1] ?? point, point),
     0,
   );
-  return Math.min(Math.max(metres / seconds, TOWN_SPEED_MPS), TOP_SPEED_MPS);
+  return Math.min(Math.max(metres / seconds, TOWN_SPEED_MPS), MAX_SPEED_MPS);
 }

@@ -7,22 +7,22 @@ import {
 } from '@resort-taxi/app/device/location/location.ts';
 import { FIX_INTERVAL_SECONDS } from '@resort-taxi/domain/fix.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
-import { afterDriving } from '../driving.ts';
+import { advanceAlongPath } from '../driving.ts';
 import type { LocationControl, LocationMode } from './location-control.ts';
 
-/** Brisk, so that a demo ride is short, yet slow enough for the meter to believe. */
+/** Fast enough for a short demo ride, and below the speed that the meter rejects. */
 const DEMO_KMH = 160;
-const accessIn = {
+const accessByMode = {
   precise: 'precise',
   coarse: 'approximate',
   denied: 'denied',
   silent: 'precise',
 } as const;
 
-interface Whereabouts {
+interface LocationState {
   mode: LocationMode;
-  place: LatLng;
-  ahead: LatLng[];
+  position: LatLng;
+  remainingPath: LatLng[];
   speedMps: number;
 }
 
@@ -31,69 +31,69 @@ export function createStandInLocation({
   storageKey,
 }: {
   start: LatLng;
-  /** In a browser, keeps the whereabouts over a reload. */
+  /** In a browser, the localStorage key that persists the state across reloads. */
   storageKey?: string;
 }): DeviceLocation & { control: LocationControl } {
   const saved = storageKey && globalThis.localStorage?.getItem(storageKey);
-  let now: Whereabouts = saved
-    ? (JSON.parse(saved) as Whereabouts)
-    : { mode: 'precise', place: start, ahead: [], speedMps: 0 };
+  let state: LocationState = saved
+    ? (JSON.parse(saved) as LocationState)
+    : { mode: 'precise', position: start, remainingPath: [], speedMps: 0 };
   const watchers = new Set<(reading: Reading) => void>();
   let shiftListener: ShiftListener | undefined;
   let shiftTimer: ReturnType<typeof setInterval> | undefined;
   let driveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function reading(): Reading | null {
-    if (now.mode === 'denied' || now.mode === 'silent') return null;
+  function getReading(): Reading | null {
+    if (state.mode === 'denied' || state.mode === 'silent') return null;
     return {
-      lat: now.place.lat,
-      lng: now.place.lng,
-      accuracyM: now.mode === 'coarse' ? 1500 : 5,
-      speedMps: now.ahead.length > 0 ? now.speedMps : 0,
+      lat: state.position.lat,
+      lng: state.position.lng,
+      accuracyM: state.mode === 'coarse' ? 1500 : 5,
+      speedMps: state.remainingPath.length > 0 ? state.speedMps : 0,
       ageMs: 0,
     };
   }
 
-  function report(ages = [0]): void {
-    const current = reading();
+  function emitReadings(agesMs = [0]): void {
+    const current = getReading();
     if (!current) return;
     watchers.forEach((watcher) => watcher(current));
-    if (shiftTimer) void shiftListener?.(ages.map((ageMs) => ({ ...current, ageMs })));
+    if (shiftTimer) void shiftListener?.(agesMs.map((ageMs) => ({ ...current, ageMs })));
   }
 
-  function change(changes: Partial<Whereabouts>, ages?: number[]): void {
-    now = { ...now, ...changes };
-    if (storageKey) globalThis.localStorage?.setItem(storageKey, JSON.stringify(now));
-    report(ages);
+  function updateState(changes: Partial<LocationState>, agesMs?: number[]): void {
+    state = { ...state, ...changes };
+    if (storageKey) globalThis.localStorage?.setItem(storageKey, JSON.stringify(state));
+    emitReadings(agesMs);
     clearTimeout(driveTimer);
-    if (now.ahead.length > 0) {
-      driveTimer = setTimeout(() => change(afterDriving(now.speedMps, now)), 1000);
+    if (state.remainingPath.length > 0) {
+      driveTimer = setTimeout(() => updateState(advanceAlongPath(state, state.speedMps)), 1000);
     }
   }
 
   const permission = (): Promise<LocationPermission> =>
-    Promise.resolve({ access: accessIn[now.mode], background: now.mode !== 'denied' });
+    Promise.resolve({ access: accessByMode[state.mode], background: state.mode !== 'denied' });
 
-  // Carries on a drive that a reload interrupted.
-  change({});
+  // Resumes a drive that a reload interrupted.
+  updateState({});
 
   return {
     permission,
     request: permission,
     requestBackground: permission,
     read: () =>
-      now.mode === 'silent'
+      state.mode === 'silent'
         ? new Promise((resolve) => setTimeout(resolve, READ_TIMEOUT_MS, null))
-        : Promise.resolve(reading()),
+        : Promise.resolve(getReading()),
     watch(watcher) {
       watchers.add(watcher);
-      const current = reading();
+      const current = getReading();
       if (current) watcher(current);
       return () => watchers.delete(watcher);
     },
     startShift() {
-      shiftTimer ??= setInterval(() => report(), FIX_INTERVAL_SECONDS * 1000);
-      report();
+      shiftTimer ??= setInterval(() => emitReadings(), FIX_INTERVAL_SECONDS * 1000);
+      emitReadings();
       return Promise.resolve();
     },
     stopShift() {
@@ -105,12 +105,13 @@ export function createStandInLocation({
       shiftListener = listener;
     },
     control: {
-      position: () => now.place,
-      // It takes three fixes that agree for a leap to be believed.
-      moveTo: (place) => change({ place, ahead: [] }, [2, 1, 0]),
-      driveAlong: (ahead, kmh = DEMO_KMH) => change({ ahead, speedMps: kmh / 3.6 }),
-      stop: () => change({ ahead: [] }),
-      setMode: (mode) => change({ mode }),
+      getPosition: () => state.position,
+      // The server accepts a position jump only after three consistent fixes.
+      moveTo: (position) => updateState({ position, remainingPath: [] }, [2, 1, 0]),
+      driveAlong: (remainingPath, kmh = DEMO_KMH) =>
+        updateState({ remainingPath, speedMps: kmh / 3.6 }),
+      stop: () => updateState({ remainingPath: [] }),
+      setMode: (mode) => updateState({ mode }),
     },
   };
 }

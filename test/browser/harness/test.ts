@@ -1,0 +1,94 @@
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { expoCli } from '@resort-taxi/dev/cli/bundler.ts';
+import { serveMapFiles } from '@resort-taxi/dev/server/map-files.ts';
+import { serveDevRoutes } from '@resort-taxi/dev/server/routes.ts';
+import { webApp } from '@resort-taxi/production/http/web-app.ts';
+import { runningClock } from '../../support/clocks.ts';
+import { startWorld } from '../../support/world.ts';
+import { createConsoleMonitor } from './console-monitor.ts';
+
+export { expect };
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+const MAP_RENDER_DELAY_MS = 1500;
+
+export const test = base.extend({
+  /** A server and database for this test alone. The server also serves the exported dev app. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright parses dependencies from this pattern.
+  async world({}, use) {
+    const world = await startWorld({
+      clock: runningClock(),
+      async extend(http, { providers, clock }) {
+        serveDevRoutes(http, providers, (seconds) => world.advance(seconds).then(clock.now));
+        serveMapFiles(http);
+        await webApp(http, { root: join(expoCli.cwd, 'dist'), mapStyles: {} });
+      },
+    });
+    world.context.settings.publicUrl = world.url;
+    await use(world);
+    await world.stop();
+  },
+
+  // eslint-disable-next-line no-empty-pattern
+  async consoleMonitor({}, use) {
+    await use(createConsoleMonitor());
+  },
+
+  /**
+   * Opens the app in a new browser context, signed in as `user`, or signed out if `user` is null.
+   * `position` and `locationMode` configure the location stand-in. Other options go to
+   * `browser.newContext`, such as `colorScheme`, `viewport` or `locale`.
+   */
+  async openApp({ browser, world, consoleMonitor }, use) {
+    const contexts = [];
+    await use(async (user, { position, locationMode, path = '/', ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        baseURL: world.url,
+        viewport: user?.role === 'agent' ? DESKTOP_VIEWPORT : PHONE_VIEWPORT,
+        locale: 'en-CA',
+        // Without a GPU, map animations saturate the CPU.
+        reducedMotion: 'reduce',
+        ...contextOptions,
+      });
+      contexts.push(context);
+      consoleMonitor.watchContext(context);
+      // A named window hides the demo tools.
+      await context.addInitScript(() => (globalThis.name ||= 'test'));
+
+      const page = await context.newPage();
+      await page.goto(user ? '/sign-in' : path);
+      if (position) await setDevicePosition(page, position);
+      if (locationMode) await setLocationMode(page, locationMode);
+      if (user) {
+        await page.evaluate(
+          (contact) => globalThis.remote.signIn(contact),
+          user.email ?? user.phone,
+        );
+        await page.waitForURL(({ pathname }) => !['/', '/sign-in'].includes(pathname));
+        if (path !== '/') await page.goto(path);
+      }
+      return page;
+    });
+    const unexpectedMessages = consoleMonitor.getUnexpectedMessages();
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(unexpectedMessages, 'unexpected browser console messages').toEqual([]);
+  },
+});
+
+export function setDevicePosition(page, { lat, lng }) {
+  return page.evaluate((position) => globalThis.remote.location.moveTo(position), { lat, lng });
+}
+
+export function setLocationMode(page, locationMode) {
+  return page.evaluate((mode) => globalThis.remote.location.setMode(mode), locationMode);
+}
+
+/** Writes `<name>.png` to the directory in `SCREENSHOTS`. Does nothing if that variable is unset. */
+export async function saveScreenshot(page, name) {
+  if (!process.env.SCREENSHOTS) return;
+  // The page exposes no event for the end of map rendering.
+  await page.waitForTimeout(MAP_RENDER_DELAY_MS);
+  await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
+}
