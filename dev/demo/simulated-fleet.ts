@@ -72,7 +72,7 @@ async function hasRequestForManualDriver(context: Context): Promise<boolean> {
         .onRef('cancelled.bookingId', '=', 'bookings.id')
         .onRef('cancelled.driverId', '=', 'users.id'),
     )
-    .select(['users.id as driverId', 'users.email', 'trips.pickup', 'bookings.needs'])
+    .select(['users.id as driverId', 'users.email', 'bookings.pickup', 'bookings.needs'])
     .where('trips.endedAt', 'is', null)
     .where('trips.status', '=', 'requested')
     .where('rejected.id', 'is', null)

@@ -1,7 +1,7 @@
 import { bundledPlace } from '@resort-taxi/domain/places/bundled-places.ts';
 import { curveThrough } from './curve.ts';
 import { distance, toPoint, type Point } from './plane.ts';
-import listed from './roads.json';
+import listed from './roads.json' with { type: 'json' };
 
 /** South of this line, the land is flat and the roads are straight. */
 export const [, MOUNTAINS_END] = toPoint(bundledPlace('Grouse Mountain Skyride'));

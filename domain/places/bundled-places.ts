@@ -1,5 +1,5 @@
 import type { KnownPlace } from './known-place.ts';
-import places from './places.json';
+import places from './places.json' with { type: 'json' };
 
 // JSON has no literal types, so a test checks the kinds instead.
 export const bundledPlaces = places as readonly KnownPlace[];

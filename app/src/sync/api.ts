@@ -47,7 +47,7 @@ export interface ApiParts {
 }
 
 interface Exchange<Answer> {
-  body?: { content: BodyInit; contentType: string };
+  body?: { content: RequestInit['body']; contentType: string };
   timeoutMs: number;
   signal?: AbortSignal;
   read: (response: Response) => Promise<Answer>;
