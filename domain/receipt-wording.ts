@@ -1,3 +1,4 @@
+import type { PaymentStatus, Trip } from './contract/trip.ts';
 import type { Fare, Tariff } from './fare.ts';
 import type { Format } from './format.ts';
 import { catalogue, type Language } from './language.ts';
@@ -20,6 +21,8 @@ export const receiptWording = catalogue({
       captured: 'Paid by card',
       failed: 'Card payment failed',
       paid_to_driver: 'Paid to driver',
+      waived: 'Waived',
+      refunded: 'Refunded',
     },
     cardEnding: (last4: string) => `Card ending ${last4}`,
   },
@@ -39,10 +42,26 @@ export const receiptWording = catalogue({
       captured: 'Payé par carte',
       failed: 'Échec du paiement par carte',
       paid_to_driver: 'Payé au chauffeur',
+      waived: 'Frais annulés',
+      refunded: 'Remboursé',
     },
     cardEnding: (last4) => `Carte se terminant par ${last4}`,
   },
 });
+
+export type DisplayedPaymentStatus = PaymentStatus | 'waived' | 'refunded';
+
+/** `paymentStatus` describes the payment alone. A receipt settled by credit notes reads differently. */
+export function getDisplayedPaymentStatus({
+  paymentStatus,
+  totalCents,
+  owingCents,
+  creditedCents,
+}: Trip): DisplayedPaymentStatus {
+  if (creditedCents === 0 || owingCents > 0) return paymentStatus;
+  if (paymentStatus === 'none') return 'waived';
+  return creditedCents === totalCents ? 'refunded' : paymentStatus;
+}
 
 export interface FareLine {
   name: string;

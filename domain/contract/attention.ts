@@ -5,6 +5,8 @@ export const attentionKinds = [
   // A trip:
   'no_driver',
   'no_track',
+  'fee_owing',
+  'refund_due',
   'unbilled_ride',
   'suspended_on_trip',
 ] as const;

@@ -65,6 +65,10 @@ export const tripSchema = z.object({
   card: cardSchema.pick({ brand: true, last4: true }).nullable(),
   /** The receipt's total. Null while the trip is open and where there is no charge. */
   totalCents: cents.nullable(),
+  /** The part of the total that is neither paid nor waived. */
+  owingCents: cents,
+  /** The part of the total that credit notes refunded or waived. */
+  creditedCents: cents,
   /** A reservation's pick-up time. Null on any other trip. */
   pickupAt: instant.nullable(),
   requestedAt: instant,

@@ -19,6 +19,8 @@ export function sampleTrip({ position = null, ...changes } = {}) {
     tariff: defaultTariff,
     needs: {},
     paymentMethod: 'driver',
+    owingCents: 0,
+    creditedCents: 0,
     paymentStatus: 'none',
     requestedAt: '2027-01-15T12:00:00Z',
     acceptedAt: '2027-01-15T12:00:00Z',

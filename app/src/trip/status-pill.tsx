@@ -1,4 +1,4 @@
-import type { PaymentStatus } from '@resort-taxi/domain/contract/trip.ts';
+import type { DisplayedPaymentStatus } from '@resort-taxi/domain/receipt-wording.ts';
 import type { TripStatus } from '@resort-taxi/domain/trip.ts';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -6,6 +6,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useText } from '../text/language.tsx';
@@ -27,12 +28,14 @@ const tripLooks: Looks<TripStatus> = {
   no_driver: { tone: 'warn', icon: CircleAlert },
 };
 
-const paymentLooks: Looks<PaymentStatus> = {
+const paymentLooks: Looks<DisplayedPaymentStatus> = {
   none: { tone: 'warn', icon: CircleAlert },
   authorized: { tone: 'neutral', icon: Clock },
   captured: { tone: 'ok', icon: Check },
   failed: { tone: 'danger', icon: CircleAlert },
   paid_to_driver: { tone: 'ok', icon: Check },
+  waived: { tone: 'neutral', icon: Check },
+  refunded: { tone: 'neutral', icon: Undo2 },
 };
 
 export function StatusPill({ status }: { status: TripStatus }): ReactNode {
@@ -40,6 +43,6 @@ export function StatusPill({ status }: { status: TripStatus }): ReactNode {
 }
 
 /** How a receipt stands. */
-export function PaymentPill({ status }: { status: PaymentStatus }): ReactNode {
+export function PaymentPill({ status }: { status: DisplayedPaymentStatus }): ReactNode {
   return <Pill label={useText(tripText).payment[status]} {...paymentLooks[status]} />;
 }

@@ -1,4 +1,5 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { getDisplayedPaymentStatus } from '@resort-taxi/domain/receipt-wording.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
 import type { ReactNode } from 'react';
 import { useFormat } from '../text/format.ts';
@@ -14,6 +15,8 @@ import { TripStops } from './trip-stops.tsx';
 export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactNode {
   const text = useText(tripText);
   const format = useFormat();
+  const paymentStatus = getDisplayedPaymentStatus(trip);
+  const isRoutinePayment = ['authorized', 'captured', 'paid_to_driver'].includes(paymentStatus);
   return (
     <Touchable style={{ gap: space.md, paddingVertical: space.lg }} onPress={onPress}>
       <Row wrap justify="space-between">
@@ -35,9 +38,9 @@ export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }):
           <Text color="muted">{text.noCharge}</Text>
         )}
       </Row>
-      {trip.paymentStatus === 'failed' && (
+      {trip.totalCents !== null && !isRoutinePayment && (
         <Row>
-          <PaymentPill status="failed" />
+          <PaymentPill status={paymentStatus} />
         </Row>
       )}
     </Touchable>

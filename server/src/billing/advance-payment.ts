@@ -1,16 +1,13 @@
-import { raiseAttention, resolveAttention } from '../attention/attention.ts';
+import { raiseAttention } from '../attention/attention.ts';
 import type { Context, Scope } from '../platform/context.ts';
-import { enqueue } from '../platform/jobs.ts';
-import type { Kind } from '../platform/kind.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import type { Authorization } from '../providers.ts';
-import { owingCents, writeLedger } from './ledger.ts';
+import { announceBillChange, resolveOwingAttention } from './bill-change.ts';
+import { readLedgerTotals, writeLedger } from './ledger.ts';
 import { unsettledStates, type Payment } from './payments.ts';
 import { askPayments } from './provider.ts';
+import { recheckRefunds } from './refunds.ts';
 import type { PaymentState } from './tables.ts';
-
-/** A charge for this trip has succeeded or failed. */
-export const chargeSettledJob: Kind<{ tripId: string }> = { name: 'charge_settled' };
 
 function lockPayment({ db }: Scope, id: string): Promise<Payment> {
   return db
@@ -22,7 +19,7 @@ function lockPayment({ db }: Scope, id: string): Promise<Payment> {
 }
 
 /** A payment only moves forward, so a late or repeated answer changes nothing. */
-function stageOf(state: PaymentState): number {
+function getStageIndex(state: PaymentState): number {
   const stage = unsettledStates.findIndex((unsettled) => unsettled === state);
   return stage === -1 ? Infinity : stage;
 }
@@ -34,10 +31,10 @@ function recordAnswer(
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
     const { tripId, bookingId, captureCents, ...payment } = await lockPayment(tx, id);
-    if (stageOf(answer.state) <= stageOf(payment.state)) return;
+    if (getStageIndex(answer.state) <= getStageIndex(payment.state)) return;
 
     const endsCharge =
-      tripId !== null && captureCents !== null && stageOf(answer.state) === Infinity;
+      tripId !== null && captureCents !== null && getStageIndex(answer.state) === Infinity;
     const state = endsCharge && answer.state !== 'captured' ? 'failed' : answer.state;
     await tx.db
       .updateTable('payments')
@@ -46,11 +43,15 @@ function recordAnswer(
       .execute();
     if (!endsCharge) return;
 
-    if (state === 'captured') await writeLedger(tx, tripId, { card_payment: -captureCents });
-    if ((await owingCents(tx, tripId)) <= 0)
-      await resolveAttention(tx, 'payment_failed', bookingId);
+    if (state === 'captured') {
+      // A tip is voluntary, so it enters the ledger only with its payment and is never owing.
+      const tip = payment.purpose === 'tip' ? captureCents : 0;
+      await writeLedger(tx, tripId, { tip, card_payment: -captureCents });
+    }
+    const { owingCents } = await readLedgerTotals(tx, tripId);
+    if (owingCents <= 0) await resolveOwingAttention(tx, { id: tripId, bookingId });
     else if (state === 'failed') await raiseAttention(tx, 'payment_failed', bookingId);
-    await enqueue(tx, chargeSettledJob, { tripId });
+    await announceBillChange(tx, tripId);
   });
 }
 
@@ -85,11 +86,12 @@ export async function advancePayment(
 ): Promise<void> {
   // Also before a release, because an unanswered call may have left a hold that only this finds.
   const known = await lockPayment(context, paymentId);
-  const isInDoubt = known.state === 'pending' || (attempt > 1 && stageOf(known.state) < Infinity);
+  const isInDoubt =
+    known.state === 'authorized' ? attempt > 1 : getStageIndex(known.state) < Infinity;
   if (isInDoubt) await authorizePayment(context, known);
 
   const { state, reference, captureCents } = await lockPayment(context, paymentId);
-  if (stageOf(state) === Infinity || reference === null || captureCents === null) return;
+  if (getStageIndex(state) === Infinity || reference === null || captureCents === null) return;
   // A key for each attempt, since a provider replays failures too. It captures a hold only once.
   const call = `${paymentId}:${attempt}`;
   if (state === 'authorized' && captureCents > 0) {
@@ -111,7 +113,8 @@ export async function recheckPayment(context: Context, reference: string): Promi
     .selectFrom('payments')
     .selectAll()
     .where('reference', '=', reference)
-    .where('state', 'in', unsettledStates)
     .executeTakeFirst();
-  if (payment) await authorizePayment(context, payment);
+  if (!payment) return;
+  if (payment.state === 'captured') await recheckRefunds(context, payment.id);
+  else if (getStageIndex(payment.state) < Infinity) await authorizePayment(context, payment);
 }

@@ -1,3 +1,4 @@
+import { billingRoutes } from '@resort-taxi/domain/contract/billing.ts';
 import { cardRoutes } from '@resort-taxi/domain/contract/cards.ts';
 import type { Feature } from '../platform/feature.ts';
 import { advancePayment } from './advance-payment.ts';
@@ -10,12 +11,18 @@ import {
   removeCard,
   saveCard,
 } from './cards.ts';
+import { creditNoteMessage, describeCreditNote } from './credit-note-message.ts';
+import { issueCreditNote } from './credit-notes.ts';
+import { recordManualRefund } from './manual-refunds.ts';
 import { advancePaymentJob } from './payments.ts';
+import { listUnpaidReceipts, readBill } from './read-bill.ts';
+import { advanceRefund, advanceRefundJob } from './refunds.ts';
+import { addTip, payBalance } from './rider-charges.ts';
 import { migrations } from './tables.ts';
 
 export const billing: Feature = {
   migrations,
-  wire({ context, serve, handleJob }) {
+  wire({ context, serve, handleJob, live }) {
     serve(cardRoutes.list, async ({ caller }) => ({
       items: await listCards(context, caller.id),
       next: null,
@@ -26,6 +33,33 @@ export const billing: Feature = {
       makeDefaultCard(context, caller, params.id),
     );
     serve(cardRoutes.remove, ({ caller, params }) => removeCard(context, caller, params.id));
+
+    serve(billingRoutes.bill, ({ caller, params }) => readBill(context, caller, params.id));
+    serve(billingRoutes.unpaid, async ({ caller }) => ({
+      items: await listUnpaidReceipts(context, caller.id),
+      next: null,
+    }));
+    serve(billingRoutes.pay, async ({ caller, params, body }) => {
+      await payBalance(context, caller, params.id, body);
+      return readBill(context, caller, params.id);
+    });
+    serve(billingRoutes.tip, async ({ caller, params, body }) => {
+      await addTip(context, caller, params.id, body);
+      return readBill(context, caller, params.id);
+    });
+    serve(billingRoutes.issueCreditNote, async ({ caller, params, body }) => {
+      await issueCreditNote(context, caller, params.id, body);
+      return readBill(context, caller, params.id);
+    });
+    serve(billingRoutes.recordManualRefund, async ({ caller, params, body }) => {
+      await recordManualRefund(context, caller, params.id, body);
+      return readBill(context, caller, params.id);
+    });
+
+    live.inbox.describe(creditNoteMessage, (reader, { creditNoteId }) =>
+      describeCreditNote(context, reader, creditNoteId),
+    );
+    handleJob(advanceRefundJob, advanceRefund, { mostAttempts: Infinity });
     handleJob(advancePaymentJob, advancePayment, { mostAttempts: Infinity });
     handleJob(forgetCardJob, forgetCard);
   },

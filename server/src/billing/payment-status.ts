@@ -20,3 +20,14 @@ export const paymentStatus = sql<PaymentStatus>`(
   end
   from ledger where ledger.trip_id = trips.id
 )`;
+
+/** What the rider still owes, in a query over `trips`. */
+export const owingCents = sql<number>`(
+  select greatest(sum(ledger.amount_cents), 0) from ledger where ledger.trip_id = trips.id
+)`;
+
+/** The total of the trip's credit notes, in a query over `trips`. */
+export const creditedCents = sql<number>`(
+  select coalesce(sum(credit_notes.total_cents), 0)
+  from credit_notes where credit_notes.trip_id = trips.id
+)`;

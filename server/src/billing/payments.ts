@@ -1,3 +1,4 @@
+import { MIN_CHARGE_CENTS } from '@resort-taxi/domain/billing.ts';
 import type { Insertable, Selectable } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { enqueue } from '../platform/jobs.ts';
@@ -9,9 +10,6 @@ import { writeLedger } from './ledger.ts';
 // What should happen to a payment is decided here, inside the trip's transaction. Making it happen
 // at the provider is left to advance-payment.ts, which can be repeated after any failure.
 
-/** Card networks take nothing smaller. */
-const SMALLEST_CHARGE_CENTS = 50;
-
 export type Payment = Selectable<Tables['payments']>;
 export const unsettledStates = ['pending', 'needs_authentication', 'authorized'] as const;
 
@@ -22,7 +20,7 @@ interface Payer {
   cardId: string | null;
 }
 
-function insertPayment(
+export function insertPayment(
   tx: Tx,
   payment: Omit<Insertable<Tables['payments']>, 'createdAt'>,
 ): Promise<Payment> {
@@ -46,13 +44,23 @@ export function openHolds({ db }: Scope, bookingId: string): Promise<Payment[]> 
     .execute();
 }
 
+/** Returns the trip's charges that have neither succeeded nor failed yet. */
+export function listUnsettledCharges({ db }: Scope, tripId: string): Promise<Payment[]> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('tripId', '=', tripId)
+    .where('state', 'in', unsettledStates)
+    .execute();
+}
+
 /** Records the wish for a hold. `authorizePayment` asks for it after the commit. */
 export function addHold(
   tx: Tx,
   { bookingId, cardId }: Payer,
   hold: { amountCents: number; riderPresent: boolean },
 ): Promise<Payment> {
-  const amountCents = Math.max(hold.amountCents, SMALLEST_CHARGE_CENTS);
+  const amountCents = Math.max(hold.amountCents, MIN_CHARGE_CENTS);
   return insertPayment(tx, { bookingId, cardId, amountCents, riderPresent: hold.riderPresent });
 }
 
@@ -83,14 +91,14 @@ export async function collectByCard(
   let remainder = totalCents;
   for (const hold of await openHolds(tx, bookingId)) {
     const captureCents = hold.state === 'authorized' ? Math.min(remainder, hold.amountCents) : 0;
-    if (captureCents < SMALLEST_CHARGE_CENTS) {
+    if (captureCents < MIN_CHARGE_CENTS) {
       await releaseHold(tx, hold);
     } else {
       await decide(tx, hold, { captureCents, tripId });
       remainder -= captureCents;
     }
   }
-  if (remainder < SMALLEST_CHARGE_CENTS) return writeLedger(tx, tripId, { waived: -remainder });
+  if (remainder < MIN_CHARGE_CENTS) return writeLedger(tx, tripId, { write_off: -remainder });
 
   const charge = { amountCents: remainder, captureCents: remainder, riderPresent: false };
   const { id } = await insertPayment(tx, { bookingId, cardId, tripId, ...charge });

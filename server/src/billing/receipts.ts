@@ -3,12 +3,17 @@ import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.t
 import type { Receipt } from '@resort-taxi/domain/contract/trip.ts';
 import type { Fare } from '@resort-taxi/domain/fare.ts';
 import { sql } from 'kysely';
+import { raiseAttention } from '../attention/attention.ts';
 import type { Scope } from '../platform/context.ts';
+import { enqueue } from '../platform/jobs.ts';
+import type { Kind } from '../platform/kind.ts';
 import { takeTurn, type Tx } from '../platform/transaction.ts';
 import { writeLedger } from './ledger.ts';
 import { collectByCard } from './payments.ts';
 
-interface BilledTrip {
+export const receiptIssuedJob: Kind<{ tripId: string }> = { name: 'receipt_issued' };
+
+interface TripToBill {
   id: string;
   bookingId: string;
   paymentMethod: PaymentMethod;
@@ -21,7 +26,7 @@ interface BilledTrip {
  */
 export async function billTrip(
   tx: Tx,
-  trip: BilledTrip,
+  trip: TripToBill,
   { fare, company, issuedAt }: { fare: Fare; company: Company; issuedAt: Date },
 ): Promise<void> {
   // A sequence would leave a gap in the numbers at every rollback.
@@ -53,6 +58,8 @@ export async function billTrip(
     issuedAt,
   );
   if (trip.paymentMethod === 'card') await collectByCard(tx, trip, trip.id, totalCents);
+  else if (!driverWasPaid) await raiseAttention(tx, 'fee_owing', trip.id);
+  await enqueue(tx, receiptIssuedJob, { tripId: trip.id });
 }
 
 export async function readReceipt({ db }: Scope, tripId: string): Promise<Receipt> {

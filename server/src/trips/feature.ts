@@ -2,7 +2,7 @@ import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
-import { chargeSettledJob } from '../billing/advance-payment.ts';
+import { billChangedJob } from '../billing/bill-change.ts';
 import { readReceipt } from '../billing/receipts.ts';
 import { readConfig } from '../config/read-config.ts';
 import type { Caller, Context } from '../platform/context.ts';
@@ -76,6 +76,6 @@ export const trips: Feature = {
     sweep(refreshRoutesAhead, { wakeOn: [tripsChanged] });
     sweep(alertNearRiders);
     handleJob(releaseUnusedHoldJob, releaseUnusedHold, { mostAttempts: Infinity });
-    handleJob(chargeSettledJob, resendTrip);
+    handleJob(billChangedJob, resendTrip);
   },
 };

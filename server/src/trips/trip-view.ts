@@ -6,7 +6,7 @@ import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { isActive, nextStop, type TripStatus } from '@resort-taxi/domain/trip.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { paymentStatus } from '../billing/payment-status.ts';
+import { creditedCents, owingCents, paymentStatus } from '../billing/payment-status.ts';
 import type { Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
 import type { Tables } from '../platform/tables.ts';
@@ -45,6 +45,8 @@ export async function viewTrips(
     .select([...bookingColumns, 'verification', 'photoUrl', 'marker', 'heading'])
     .select(({ selectFrom }) => [
       paymentStatus.as('paymentStatus'),
+      owingCents.as('owingCents'),
+      creditedCents.as('creditedCents'),
       selectFrom('users').select('name').whereRef('users.id', '=', 'trips.riderId').as('riderName'),
       selectFrom('users')
         .select('name')
@@ -86,6 +88,8 @@ export async function viewTrips(
         paymentStatus: row.paymentStatus,
         card: isDriver ? null : row.card,
         totalCents: row.totalCents,
+        owingCents: row.owingCents,
+        creditedCents: row.creditedCents,
         pickupAt: iso(row.pickupAt),
         requestedAt: row.requestedAt.toISOString(),
         searchEndsAt: row.searchEndsAt.toISOString(),

@@ -1,0 +1,198 @@
+import { z } from 'zod';
+import { MIN_CHARGE_CENTS } from '../billing.ts';
+import { cardSchema } from './cards.ts';
+import { byId, cents, id, instant, page, reason } from './fields.ts';
+import { refusals } from './refusal.ts';
+import { route } from './route.ts';
+
+/**
+ * Sums of ledger entries. Credits and refunds are negative, and always:
+ * revenue + tax + tip = cardPayment + cardRefund + manualRefund + cashKept + writeOff + owing.
+ */
+export const ledgerTotalsSchema = z.object({
+  rideCount: z.int(),
+  fareCents: cents,
+  cancelFeeCents: cents,
+  /** Credit notes, before tax. */
+  creditCents: cents,
+  /** fare + cancelFee + credit. */
+  revenueCents: cents,
+  taxChargedCents: cents,
+  taxCreditedCents: cents,
+  /** taxCharged + taxCredited. */
+  taxCents: cents,
+  tipCents: cents,
+  /** Includes tips. */
+  cardPaymentCents: cents,
+  cardRefundCents: cents,
+  manualRefundCents: cents,
+  cashKeptCents: cents,
+  /** Remainders below the minimum card charge. */
+  writeOffCents: cents,
+  /** Negative when the company owes a refund. Over a date range, the change in the balance. */
+  owingCents: cents,
+});
+export type LedgerTotals = z.infer<typeof ledgerTotalsSchema>;
+
+export const creditNoteSchema = z.object({
+  id,
+  number: z.int(),
+  issuedAt: instant,
+  /** Positive, tax included. */
+  totalCents: cents,
+  taxCents: cents,
+  /** The part of the total that had been paid and is returned. The rest was owing and is waived. */
+  refundCents: cents,
+  /** Null unless the caller is an agent. */
+  audit: z.object({ agentName: z.string(), reason: z.string().nullable() }).nullable(),
+});
+export type CreditNote = z.infer<typeof creditNoteSchema>;
+
+/** The server charges a `fare` automatically. The rider initiates a `balance` or `tip` payment. */
+const paymentPurposes = ['fare', 'balance', 'tip'] as const;
+export type PaymentPurpose = (typeof paymentPurposes)[number];
+
+const billSchema = z.object({
+  /** The receipt's total. */
+  totalCents: cents,
+  owingCents: cents,
+  tipCents: cents,
+  /** The maximum for the next credit note. */
+  creditableCents: cents,
+  /** Refunds that the payment provider has not completed yet. */
+  refundPendingCents: cents,
+  /** Owed to the rider, but not refundable to a card: a cash fare or a failed card refund. */
+  refundDueCents: cents,
+  canPay: z.boolean(),
+  canTip: z.boolean(),
+  creditNotes: z.array(creditNoteSchema),
+  /** Captured payments, oldest first. */
+  cardPayments: z.array(
+    z.object({
+      id,
+      purpose: z.enum(paymentPurposes),
+      amountCents: cents,
+      last4: cardSchema.shape.last4.nullable(),
+    }),
+  ),
+});
+export type Bill = z.infer<typeof billSchema>;
+
+export const creditNoteRequestSchema = z.object({
+  id,
+  /** Tax included. */
+  amountCents: z.int32().positive(),
+  reason: reason.min(1),
+});
+export type CreditNoteRequest = z.infer<typeof creditNoteRequestSchema>;
+
+/** Without `cardId` the default card is charged. */
+const chargeRequestSchema = z.object({ id, cardId: id.optional() });
+export type ChargeRequest = z.infer<typeof chargeRequestSchema>;
+
+export const billingRoutes = {
+  bill: route({
+    method: 'GET',
+    path: '/v1/trips/:id/bill',
+    summary: 'The balance, payments, tip and credit notes of a trip’s receipt',
+    access: ['rider', 'agent'],
+    params: byId,
+    response: billSchema,
+    topics: ['billing', 'config'],
+  }),
+  unpaid: route({
+    method: 'GET',
+    path: '/v1/me/unpaid',
+    summary: 'The caller’s receipts with an unpaid balance, oldest first',
+    access: ['rider'],
+    response: page(z.object({ tripId: id, issuedAt: instant, owingCents: cents })),
+    topics: ['trips'],
+  }),
+  pay: route({
+    method: 'POST',
+    path: '/v1/trips/:id/payments',
+    summary: 'Pay a receipt’s balance by card',
+    access: ['rider'],
+    params: byId,
+    body: chargeRequestSchema,
+    response: billSchema,
+    topics: ['billing', 'trips'],
+  }),
+  tip: route({
+    method: 'POST',
+    path: '/v1/trips/:id/tip',
+    summary: 'Add one tip, free of tax, to a ride that was paid by card',
+    access: ['rider'],
+    params: byId,
+    body: chargeRequestSchema.extend({ amountCents: cents.min(MIN_CHARGE_CENTS) }),
+    response: billSchema,
+    topics: ['billing'],
+  }),
+  issueCreditNote: route({
+    method: 'POST',
+    path: '/v1/trips/:id/credit-notes',
+    summary: 'Credit all or part of a receipt: waives what is owing first, then refunds the rest',
+    access: 'manager',
+    params: byId,
+    body: creditNoteRequestSchema,
+    response: billSchema,
+    topics: ['billing', 'reports'],
+  }),
+  recordManualRefund: route({
+    method: 'POST',
+    path: '/v1/trips/:id/manual-refunds',
+    summary: 'Record that a refund due was paid back outside the payment provider',
+    access: 'manager',
+    params: byId,
+    body: z.object({ id, amountCents: z.int32().positive() }),
+    response: billSchema,
+    topics: ['billing', 'reports'],
+  }),
+  creditNotePdf: route({
+    method: 'GET',
+    path: '/v1/credit-notes/:id/pdf',
+    summary: 'A credit note as a PDF',
+    access: ['rider', 'agent'],
+    params: byId,
+  }),
+};
+
+export const billingRefusals = refusals({
+  payment_in_progress: {
+    status: 409,
+    en: 'A card payment for this ride is still going through. Try again in a few minutes',
+    fr: 'Un paiement par carte est en cours pour cette course. Réessayez dans quelques minutes',
+  },
+  payment_unconfirmed: {
+    status: 503,
+    en: 'We couldn’t confirm this payment yet. Try again: you won’t be charged twice',
+    fr: 'Ce paiement n’est pas encore confirmé. Réessayez : il ne sera pas débité deux fois',
+  },
+  nothing_owing: {
+    status: 409,
+    en: 'Nothing is owing on this ride',
+    fr: 'Il n’y a rien à payer pour cette course',
+  },
+  /** Carries `maxCents`. */
+  refund_too_large: {
+    status: 409,
+    en: 'That is more than is left to refund',
+    fr: 'Ce montant dépasse ce qu’il reste à rembourser',
+  },
+  tip_not_available: {
+    status: 409,
+    en: 'A tip can only be added to a ride that was paid by card',
+    fr: 'Un pourboire ne peut être ajouté qu’à une course payée par carte',
+  },
+  already_tipped: {
+    status: 409,
+    en: 'You already added a tip to this ride',
+    fr: 'Vous avez déjà ajouté un pourboire à cette course',
+  },
+  /** Carries `maxCents`. */
+  tip_too_large: {
+    status: 422,
+    en: 'That tip is over the limit for this ride',
+    fr: 'Ce pourboire dépasse la limite pour cette course',
+  },
+});
