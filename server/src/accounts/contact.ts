@@ -27,9 +27,14 @@ export function parsePhone(typed: string): string | null {
   return phone?.isValid() ? phone.number : null;
 }
 
+/** The lower-case address, or null if `typed` is not one e-mail address. */
+export function parseEmail(typed: string): string | null {
+  return z.email().safeParse(visible(typed).toLowerCase()).data ?? null;
+}
+
 export function parseContact(typed: string): Contact {
-  const email = z.email().safeParse(visible(typed).toLowerCase());
-  if (email.success) return { kind: 'email', value: email.data };
+  const email = parseEmail(typed);
+  if (email) return { kind: 'email', value: email };
   const phone = parsePhone(typed);
   if (phone) return { kind: 'phone', value: phone };
   throw new Refusal(accountRefusals.invalid_contact);
