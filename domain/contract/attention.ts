@@ -9,5 +9,8 @@ export const attentionKinds = [
   'refund_due',
   'unbilled_ride',
   'suspended_on_trip',
+  // A support thread:
+  'safety_thread',
+  'thread_waiting',
 ] as const;
 export type AttentionKind = (typeof attentionKinds)[number];
