@@ -1,15 +1,12 @@
 import type { Scope } from '../platform/context.ts';
+import { listTripPhones } from './trip-phones.ts';
 
-/** Whom to ring for a call to the company's number: the other party of the caller's open trip. */
-export async function findCallee({ db }: Scope, from: string): Promise<string | null> {
-  const phones = await db
-    .selectFrom('trips')
-    .innerJoin('users as rider', 'rider.id', 'trips.riderId')
-    .innerJoin('users as driver', 'driver.id', 'trips.driverId')
-    .select(['rider.phone as rider', 'driver.phone as driver'])
-    .where('endedAt', 'is', null)
-    .where((trip) => trip('rider.phone', '=', from).or('driver.phone', '=', from))
-    .executeTakeFirst();
-  if (!phones) return null;
-  return phones.rider === from ? phones.driver : phones.rider;
+/**
+ * Returns the number of the other party on the active trip of `from`. Returns null, which routes
+ * the call to dispatch, when `from` has no such trip or, like a hotel desk, has several.
+ */
+export async function findCallee(scope: Scope, from: string): Promise<string | null> {
+  const [phones, ...otherTrips] = await listTripPhones(scope, { phone: from });
+  if (!phones || otherTrips.length > 0) return null;
+  return phones.passenger === from ? phones.driver : phones.passenger;
 }
