@@ -60,6 +60,8 @@ export const tripSchema = z.object({
   /** The highest fare before tax. Null once the destination has changed. */
   capCents: cents.nullable(),
   needs: needsSchema,
+  /** Null unless a boarding code is required to start. Only the rider receives `code`. */
+  boarding: z.object({ code: z.string().nullable(), isLocked: z.boolean() }).nullable(),
   paymentMethod: z.enum(paymentMethods),
   paymentStatus: z.enum(paymentStatuses),
   card: cardSchema.pick({ brand: true, last4: true }).nullable(),

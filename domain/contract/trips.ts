@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boardingCodeField } from './boarding-code.ts';
 import { paymentMethods } from './config.ts';
 import {
   byId,
@@ -103,7 +104,12 @@ export const tripRoutes = {
     summary: 'Start the meter',
     access: ['driver'],
     params: byId,
-    body: tapped,
+    body: tapped.extend({
+      /** Required when the trip's `boarding` is not null. */
+      boardingCode: boardingCodeField.optional(),
+      /** The driver left without waiting for the server to check `boardingCode`. */
+      offline: z.boolean().optional(),
+    }),
     response: tripSchema,
   }),
   end: route({

@@ -18,6 +18,7 @@ export function sampleTrip({ position = null, ...changes } = {}) {
     pickup: { label: 'Fairmont', lat: 50.1167, lng: -122.9468 },
     tariff: defaultTariff,
     needs: {},
+    boarding: null,
     paymentMethod: 'driver',
     owingCents: 0,
     creditedCents: 0,

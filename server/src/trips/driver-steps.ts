@@ -3,10 +3,11 @@ import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import { CLOCK_TOLERANCE_SECONDS } from '@resort-taxi/domain/fix.ts';
 import { addSeconds, secondsBetween } from '@resort-taxi/domain/time.ts';
 import { isAtPickup } from '@resort-taxi/domain/trip.ts';
-import { raiseAttention } from '../attention/attention.ts';
+import { raiseAttention, resolveAttention } from '../attention/attention.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { lastGoodFix } from '../tracking/tracks.ts';
+import { checkBoardingCode } from './boarding-code.ts';
 import { recordEvent, stepRefusal, takeStep } from './change-trip.ts';
 import { completeTrip, prepareBill } from './complete-trip.ts';
 import { findTrip, lockTrip, type TripRecord, type Viewer } from './trip-record.ts';
@@ -71,22 +72,51 @@ export function arrive(context: Context, driver: Viewer, tripId: string, tap: Ta
   });
 }
 
-export async function start(
+/**
+ * An offline Start with a mistyped boarding code is refused once it reaches the server. If the cab
+ * has left the pick-up by the time the code is corrected, the meter counts from that first tap.
+ */
+async function findStartTime(tx: Tx, driver: Viewer, trip: TripRecord, tap: Tap): Promise<Date> {
+  const tappedAt = stepTime(trip, tap, tx.clock.now());
+  const refusedStart = await tx.db
+    .selectFrom('tripEvents')
+    .select('at')
+    .where('tripId', '=', trip.id)
+    .where('kind', '=', 'start_refused')
+    .where('at', '>=', trip.arrivedAt)
+    .executeTakeFirst();
+  if (!refusedStart) return tappedAt;
+  const fix = await lastGoodFix(tx, driver.id, tappedAt);
+  return fix && !isAtPickup(fix, trip.pickup) ? refusedStart.at : tappedAt;
+}
+
+export async function startTrip(
   context: Context,
   driver: Viewer,
   tripId: string,
-  tap: Tap,
+  tap: Tap & { boardingCode?: string; offline?: boolean },
 ): Promise<void> {
-  const trip = await inTransaction(context, async (tx) => {
-    const locked = drivenBy(driver, await lockTrip(tx, tripId));
-    if (locked.status === 'arrived') {
-      const at = stepTime(locked, tap, tx.clock.now());
-      return takeStep(tx, locked, 'start', { userId: driver.id, at, changes: { startedAt: at } });
+  const refusal = await inTransaction(context, async (tx) => {
+    const trip = drivenBy(driver, await lockTrip(tx, tripId));
+    if (trip.startedAt) return null;
+
+    const startRefusal =
+      trip.status === 'arrived'
+        ? await checkBoardingCode(tx, trip, tap.boardingCode)
+        : stepRefusal(trip);
+    if (startRefusal) {
+      const isWaitingForCodeCheck = trip.boardingCode !== null && !tap.offline;
+      if (!isWaitingForCodeCheck) await reportRefusedTap(tx, trip, 'start_refused', tap);
+      return startRefusal;
     }
-    if (!locked.startedAt) await reportRefusedTap(tx, locked, 'start_refused', tap);
-    return locked;
+
+    const at = await findStartTime(tx, driver, trip, tap);
+    await takeStep(tx, trip, 'start', { userId: driver.id, at, changes: { startedAt: at } });
+    await resolveAttention(tx, 'unbilled_ride', trip.id);
+    return null;
   });
-  if (!trip.startedAt) throw stepRefusal(trip);
+  // Thrown after the commit, so that the failed attempt stays on record.
+  if (refusal) throw refusal;
 }
 
 export async function end(

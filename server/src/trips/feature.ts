@@ -1,3 +1,4 @@
+import { waiveBoardingCodeRoute } from '@resort-taxi/domain/contract/boarding-code.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
@@ -7,10 +8,11 @@ import { readReceipt } from '../billing/receipts.ts';
 import { readConfig } from '../config/read-config.ts';
 import type { Caller, Context } from '../platform/context.ts';
 import type { Feature } from '../platform/feature.ts';
+import { waiveBoardingCode } from './boarding-code.ts';
 import { cancelTrip } from './cancel-trip.ts';
 import { resendTrip, tripsChanged } from './change-trip.ts';
 import { passDeadlines } from './deadlines.ts';
-import { arrive, end, start } from './driver-steps.ts';
+import { arrive, end, startTrip } from './driver-steps.ts';
 import { readDriverToday } from './driver-today.ts';
 import { alertNearRiders, relayPositions } from './following.ts';
 import { readLines, refreshRoutesAhead } from './lines.ts';
@@ -54,7 +56,8 @@ export const trips: Feature = {
       searchAgain(context, caller, params.id, body.id),
     );
     serve(tripRoutes.arrive, onTrip(arrive));
-    serve(tripRoutes.start, onTrip(start));
+    serve(tripRoutes.start, onTrip(startTrip));
+    serve(waiveBoardingCodeRoute, onTrip(waiveBoardingCode));
     serve(tripRoutes.end, onTrip(end));
     serve(tripRoutes.cancel, onTrip(cancelTrip));
     serve(tripRoutes.rate, onTrip(rateTrip));

@@ -5,6 +5,7 @@ import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { chooseCard } from '../billing/cards.ts';
 import { addHold, openHolds, releaseHolds } from '../billing/payments.ts';
 import { takeTurn, type Tx } from '../platform/transaction.ts';
+import { generateBoardingCode } from './boarding-code.ts';
 import { amendTrip, enterStatus } from './change-trip.ts';
 import { findTrip, lockOpenTrip, lockTrip, type TripRecord } from './trip-record.ts';
 import { resolveAttention } from '../attention/attention.ts';
@@ -89,6 +90,7 @@ export async function openTrip(
     .values({
       ...identity,
       awaitsCard: true,
+      boardingCode: await generateBoardingCode(tx, identity.riderId),
       replaceableAt: addSeconds(now, SLOT_KEPT_SECONDS),
       waitingSince: waitingSince ?? now,
       requestedAt: now,

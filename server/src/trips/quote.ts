@@ -6,21 +6,32 @@ import { journeyProblem } from '@resort-taxi/domain/service-area.ts';
 import type { Insertable } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import type { Tables } from '../platform/tables.ts';
+import type { RoadRoute } from '../providers.ts';
 import { thinLine } from './thin-line.ts';
 
-export async function quoteJourney(
+/** Calls the router, and converts an outage or a missing road into a refusal. */
+export async function findRoute(
   { providers, log }: Context,
+  from: LatLng,
+  to: LatLng,
+): Promise<RoadRoute> {
+  const route = await providers.routing.route(from, to).catch((error: unknown) => {
+    log.error({ err: error }, 'The router gave no answer');
+    throw new Refusal(quoteRefusals.routing_unavailable);
+  });
+  if (!route) throw new Refusal(quoteRefusals.no_route);
+  return route;
+}
+
+export async function quoteJourney(
+  context: Context,
   tariff: Tariff,
   { pickup, dropoff }: { pickup: LatLng; dropoff: LatLng },
 ): Promise<Quote> {
   const problem = journeyProblem(pickup, dropoff);
   if (problem) throw new Refusal(quoteRefusals[problem]);
 
-  const route = await providers.routing.route(pickup, dropoff).catch((error: unknown) => {
-    log.error({ err: error }, 'The router gave no answer');
-    throw new Refusal(quoteRefusals.routing_unavailable);
-  });
-  if (!route) throw new Refusal(quoteRefusals.no_route);
+  const route = await findRoute(context, pickup, dropoff);
   return {
     ...estimateFare(tariff, route),
     approximate: route.approximate,

@@ -55,6 +55,9 @@ declare module '../platform/tables.ts' {
       vehicle: Json<Vehicle | null>;
       nearAlertedAt: Date | null;
       arrivedAt: Date | null;
+      /** Required to start. Null when the rider has codes turned off or this one was waived. */
+      boardingCode: string | null;
+      wrongBoardingCodes: Generated<string[]>;
       startedAt: Date | null;
       endedAt: Date | null;
       cancelledBy: Role | null;
@@ -121,6 +124,8 @@ export const migrations: Migrations = {
       vehicle jsonb,
       near_alerted_at timestamptz,
       arrived_at timestamptz,
+      boarding_code text,
+      wrong_boarding_codes text[] not null default '{}',
       started_at timestamptz,
       ended_at timestamptz,
       cancelled_by text,

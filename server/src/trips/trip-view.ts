@@ -11,6 +11,7 @@ import type { Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
 import type { Tables } from '../platform/tables.ts';
 import { positionOf } from '../tracking/position.ts';
+import { viewBoarding } from './boarding-code.ts';
 import { bookingColumns, maySee, type TripRecord, type Viewer } from './trip-record.ts';
 
 type TripQuery = SelectQueryBuilder<Tables, 'trips', object>;
@@ -84,6 +85,7 @@ export async function viewTrips(
         tariff: row.tariff,
         capCents: row.capCents,
         needs: row.needs,
+        boarding: viewBoarding(viewer, row),
         paymentMethod: row.paymentMethod,
         paymentStatus: row.paymentStatus,
         card: isDriver ? null : row.card,
