@@ -3,12 +3,15 @@ import { alerts } from './alerts/feature.ts';
 import { attention } from './attention/feature.ts';
 import { audit } from './audit/feature.ts';
 import { billing } from './billing/feature.ts';
+import { calls } from './calls/feature.ts';
 import { config } from './config/feature.ts';
 import { dispatch } from './dispatch/feature.ts';
 import { drivers } from './drivers/feature.ts';
 import { fleet } from './fleet/feature.ts';
 import type { Feature } from './platform/feature.ts';
+import { safety } from './safety/feature.ts';
 import { sharing } from './sharing/feature.ts';
+import { stops } from './stops/feature.ts';
 import { tracking } from './tracking/feature.ts';
 import { trips } from './trips/feature.ts';
 
@@ -24,6 +27,9 @@ export const features: Feature[] = [
   billing,
   trips,
   sharing,
+  calls,
+  stops,
+  safety,
   dispatch,
   fleet,
 ];
