@@ -12,5 +12,7 @@ export const attentionKinds = [
   // A support thread:
   'safety_thread',
   'thread_waiting',
+  // An emergency:
+  'emergency',
 ] as const;
 export type AttentionKind = (typeof attentionKinds)[number];
