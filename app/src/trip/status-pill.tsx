@@ -38,8 +38,8 @@ const paymentLooks: Looks<DisplayedPaymentStatus> = {
   refunded: { tone: 'neutral', icon: Undo2 },
 };
 
-export function StatusPill({ status }: { status: TripStatus }): ReactNode {
-  return <Pill label={useText(tripText).status[status]} {...tripLooks[status]} />;
+export function StatusPill({ status, size }: { status: TripStatus; size?: 'small' }): ReactNode {
+  return <Pill label={useText(tripText).status[status]} size={size} {...tripLooks[status]} />;
 }
 
 /** How a receipt stands. */

@@ -33,6 +33,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof variants;
   size?: keyof typeof sizes;
   icon?: Glyph;
+  trailing?: ReactNode;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
 }
@@ -42,6 +43,7 @@ export function Button({
   variant = 'primary',
   size = 'phone',
   icon,
+  trailing,
   busy,
   disabled,
   style,
@@ -71,6 +73,7 @@ export function Button({
       <Text variant={type} weight={700} color={color} align="center">
         {label}
       </Text>
+      {trailing}
     </Touchable>
   );
 }

@@ -10,15 +10,20 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: Glyph;
+  size?: 'regular' | 'small';
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
+export function Pill({ label, tone = 'neutral', icon, size = 'regular' }: PillProps): ReactNode {
   const { colors } = useTheme();
   const { color, ground } = tones[tone];
+  const isSmall = size === 'small';
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: colors[ground] }]}>
-      {icon && <Icon icon={icon} color={color} size={15} />}
-      <Text variant="secondary" weight={600} color={color}>
+    <Row
+      gap="xs"
+      style={[styles.pill, isSmall && styles.small, { backgroundColor: colors[ground] }]}
+    >
+      {icon && <Icon icon={icon} color={color} size={isSmall ? 13 : 15} />}
+      <Text variant={isSmall ? 'caption' : 'secondary'} weight={600} color={color}>
         {label}
       </Text>
     </Row>
@@ -35,6 +40,7 @@ export function FloatingPill({ style, ...rest }: FlowProps): ReactNode {
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.full, paddingHorizontal: 10, paddingVertical: 3, maxWidth: '100%' },
+  small: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   floating: {
     borderRadius: radius.full,
     minHeight: MIN_TARGET,

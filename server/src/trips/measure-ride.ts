@@ -12,7 +12,10 @@ export interface Ride {
 }
 
 /** How much longer the road across a gap is than the straight line that the meter counted. */
-async function extraRoadMetres({ providers, log }: Context, gap: Gap): Promise<number> {
+export async function measureExtraRoadMetres(
+  { providers, log }: Context,
+  gap: Gap,
+): Promise<number> {
   try {
     const road = await providers.routing.route(gap.from, gap.to);
     const isBelievable =
@@ -35,7 +38,7 @@ export async function measureRide(
   );
   if (!reading) return null;
   const extras = bridgeByRoad
-    ? await Promise.all(reading.gaps.map((gap) => extraRoadMetres(context, gap)))
+    ? await Promise.all(reading.gaps.map((gap) => measureExtraRoadMetres(context, gap)))
     : [];
   return extras.reduce((sum, extra) => sum + extra, reading.metres);
 }

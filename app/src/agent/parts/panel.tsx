@@ -29,7 +29,7 @@ export function Panel({
   style,
   children,
 }: PanelProps): ReactNode {
-  const hasHeader = Boolean(title ?? actions);
+  const hasHeader = Boolean(title) || Boolean(actions);
   return (
     <Card variant="outlined" fill={fill} style={[styles.panel, style]}>
       {hasHeader && (

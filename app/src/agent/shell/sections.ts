@@ -29,7 +29,7 @@ export const sections: Section[] = [
   { name: 'support', href: '/agent/support', icon: MessageCircle },
   { name: 'drivers', href: '/agent/drivers', icon: CarTaxiFront },
   { name: 'notices', href: '/agent/notices', icon: Megaphone },
-  { name: 'places', href: '/agent/places', icon: MapPin, isForManagers: true },
+  { name: 'places', href: '/agent/places', icon: MapPin },
   { name: 'reports', href: '/agent/reports', icon: ChartColumn, isForManagers: true },
   { name: 'settings', href: '/agent/settings', icon: Settings, isForManagers: true },
   { name: 'team', href: '/agent/team', icon: Users, isForManagers: true },

@@ -2,7 +2,7 @@ import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export type MapTone = 'ink' | 'accent' | 'ok' | 'danger';
+export type MapTone = 'ink' | 'accent' | 'ok' | 'warn' | 'danger';
 
 /** A call-out such as "Meet here" or "3 min". */
 export interface MapTag {
