@@ -71,11 +71,13 @@ export const tripSchema = z.object({
   owingCents: cents,
   /** The part of the total that credit notes refunded or waived. */
   creditedCents: cents,
-  /** A reservation's pick-up time. Null on any other trip. */
+  /** When the passenger wants the cab. Set on reservations and phone bookings only. */
   pickupAt: instant.nullable(),
   requestedAt: instant,
   searchEndsAt: instant,
   acceptedAt: instant.nullable(),
+  /** The last instant at which the rider cancels for free. Null until a driver accepts. */
+  freeCancelUntil: instant.nullable(),
   arrivedAt: instant.nullable(),
   startedAt: instant.nullable(),
   endedAt: instant.nullable(),

@@ -1,6 +1,8 @@
+import type { Company } from '@resort-taxi/domain/contract/config.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import { cancellationFare } from '@resort-taxi/domain/fare.ts';
+import { getFreeCancelDeadline } from '@resort-taxi/domain/reservations/free-cancel.ts';
 import { recordAction } from '../audit/record-action.ts';
 import { releaseHolds } from '../billing/payments.ts';
 import { billTrip } from '../billing/receipts.ts';
@@ -34,26 +36,41 @@ export async function cancelForCompany(
   await keepHoldBriefly(tx, trip);
 }
 
+export interface CancelRequest {
+  reason?: string;
+  agreedFeeCents?: number;
+}
+
+export async function cancelLockedTrip(
+  tx: Tx,
+  trip: TripRecord,
+  caller: Viewer,
+  { reason, agreedFeeCents = Infinity, company }: CancelRequest & { company: Company },
+): Promise<void> {
+  if (trip.status === 'cancelled') return;
+  if (caller.role === 'agent')
+    await recordAction(tx, caller, { action: 'cancel_trip', subjectId: trip.id, reason });
+  if (caller.role !== 'rider') return cancelForCompany(tx, trip, caller, reason);
+
+  const now = tx.clock.now();
+  const fare = cancellationFare(trip.tariff, trip.acceptedAt, now);
+  // Dispatch secured this cab before it had to depart, so dispatch cancels it for the rider.
+  const isCabEarly = fare !== null && now <= (getFreeCancelDeadline(trip) ?? now);
+  await markCancelled(tx, trip, isCabEarly ? { ...caller, role: 'agent' } : caller, reason);
+  if (!fare || isCabEarly) return releaseHolds(tx, trip.bookingId);
+  if (fare.totalCents > agreedFeeCents)
+    throw new Refusal(tripRefusals.cancel_fee_due, { feeCents: fare.totalCents });
+  await billTrip(tx, trip, { fare, company, issuedAt: now });
+}
+
 export async function cancelTrip(
   context: Context,
   caller: Viewer,
   tripId: string,
-  { reason, agreedFeeCents = Infinity }: { reason?: string; agreedFeeCents?: number },
+  request: CancelRequest,
 ): Promise<void> {
   const { company } = await readConfig(context);
-  await inTransaction(context, async (tx) => {
-    const trip = await lockTripFor(tx, caller, tripId);
-    if (trip.status === 'cancelled') return;
-    if (caller.role === 'agent')
-      await recordAction(tx, caller, { action: 'cancel_trip', subjectId: tripId, reason });
-    if (caller.role !== 'rider') return cancelForCompany(tx, trip, caller, reason);
-
-    const now = tx.clock.now();
-    await markCancelled(tx, trip, caller, reason);
-    const fare = cancellationFare(trip.tariff, trip.acceptedAt, now);
-    if (!fare) return releaseHolds(tx, trip.bookingId);
-    if (fare.totalCents > agreedFeeCents)
-      throw new Refusal(tripRefusals.cancel_fee_due, { feeCents: fare.totalCents });
-    await billTrip(tx, trip, { fare, company, issuedAt: now });
-  });
+  await inTransaction(context, async (tx) =>
+    cancelLockedTrip(tx, await lockTripFor(tx, caller, tripId), caller, { ...request, company }),
+  );
 }

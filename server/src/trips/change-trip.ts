@@ -1,9 +1,10 @@
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import { statusAfter, type TripStep } from '@resort-taxi/domain/trip-machine.ts';
-import { isOpen, nextStop, type TripEventKind } from '@resort-taxi/domain/trip.ts';
+import { isOpen, nextStop, type TripEventKind, type TripStatus } from '@resort-taxi/domain/trip.ts';
 import type { Updateable } from 'kysely';
 import type { Context } from '../platform/context.ts';
+import { enqueue } from '../platform/jobs.ts';
 import type { Kind } from '../platform/kind.ts';
 import { announce, queueMessage } from '../platform/live/messages.ts';
 import type { Tables } from '../platform/tables.ts';
@@ -14,6 +15,10 @@ import { lockTrip, type TripRecord } from './trip-record.ts';
 export type TripChanges = Updateable<Tables['trips']>;
 
 export const tripsChanged: Kind<object> = { name: 'trips_changed' };
+/** A guest has no inbox, so a new status reaches them through a job. */
+export const guestTripStatusJob: Kind<{ tripId: string; status: TripStatus }> = {
+  name: 'guest_trip_status',
+};
 
 export function partiesOf(trip: Pick<TripRecord, 'riderId' | 'driverId'>): string[] {
   return [trip.riderId, trip.driverId].filter((userId) => userId !== null);
@@ -78,6 +83,7 @@ export async function enterStatus(
   const saved = await save(tx, trip, changes);
   const { id: tripId, status } = saved;
   await recordEvent(tx, tripId, status, occasion);
+  if (saved.guestPhone) await enqueue(tx, guestTripStatusJob, { tripId, status });
   for (const userId of partiesOf(saved)) {
     const alerts = statusAlerts(userId === saved.driverId ? 'driver' : 'rider', saved);
     await queueMessage(tx, userId, tripStatusMessage, { tripId, status }, { alerts });

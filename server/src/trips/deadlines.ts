@@ -1,3 +1,4 @@
+import { isInRetryWindow } from '@resort-taxi/domain/reservations/schedule.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { SET_OFF_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { raiseAttention } from '../attention/attention.ts';
@@ -12,7 +13,9 @@ async function endSearch(tx: Tx, trip: TripRecord): Promise<void> {
   if (trip.awaitsCard) return dropRequest(tx, trip);
   await takeStep(tx, trip, 'give_up');
   await keepHoldBriefly(tx, trip);
-  await raiseAttention(tx, 'no_driver', trip.id);
+  // A booking that searches again by itself has one attention item for all of its searches.
+  if (!isInRetryWindow(trip.pickupAt, tx.clock.now()))
+    await raiseAttention(tx, 'no_driver', trip.id);
 }
 
 /** Takes the steps that time alone brings about. */

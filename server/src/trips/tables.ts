@@ -18,7 +18,7 @@ declare module '../platform/tables.ts' {
       /** A passenger without an account, booked by an agent. The phone is E.164 and may be a hotel desk's. */
       guestName: string | null;
       guestPhone: string | null;
-      /** A reservation's pick-up time. */
+      /** When the passenger wants the cab. Set on reservations and phone bookings only. */
       pickupAt: Date | null;
       pickup: Json<Place>;
       dropoff: Json<Place | null>;

@@ -3,6 +3,7 @@ import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.t
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { driveSeconds } from '@resort-taxi/domain/eta.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { getFreeCancelDeadline } from '@resort-taxi/domain/reservations/free-cancel.ts';
 import { isActive, nextStop, type TripStatus } from '@resort-taxi/domain/trip.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -96,6 +97,7 @@ export async function viewTrips(
         requestedAt: row.requestedAt.toISOString(),
         searchEndsAt: row.searchEndsAt.toISOString(),
         acceptedAt: iso(row.acceptedAt),
+        freeCancelUntil: iso(getFreeCancelDeadline(row)),
         arrivedAt: iso(row.arrivedAt),
         startedAt: iso(row.startedAt),
         endedAt: iso(row.endedAt),
