@@ -3,11 +3,10 @@ import type pg from 'pg';
 import { SetupError } from '../setup-error.ts';
 
 /**
- * The mark is the schema `resort_taxi_dev`, which a dump or a copy of the database keeps. The
- * production entry refuses a database that has it. It also stores the state that all dev servers
- * on one database share.
+ * The mark is the schema `resort_taxi_dev`, which a dump or a copy of the database preserves. It
+ * also stores the state that all dev servers on the database share.
  */
-export async function markDatabase(client: pg.Client): Promise<void> {
+async function markDatabase(client: pg.Client): Promise<void> {
   await client.query(`
     create schema resort_taxi_dev;
     create table resort_taxi_dev.state (

@@ -15,7 +15,7 @@ const simulatedEmails = simulatedDrivers.map(({ email }) => email);
 
 /** Runs the simulated cabs in real time. Returns a function that stops them. */
 export function startSimulatedFleet(server: RunningServer): () => Promise<void> {
-  const fleet = createSimulatedFleet(server);
+  const fleet = createSimulatedFleet(server, simulatedDrivers);
   const abortController = new AbortController();
   const { signal } = abortController;
 
@@ -32,9 +32,12 @@ export function startSimulatedFleet(server: RunningServer): () => Promise<void> 
   };
 }
 
-export function createSimulatedFleet(server: RunningServer): Simulation {
+export function createSimulatedFleet(
+  server: Pick<RunningServer, 'url' | 'context'>,
+  drivers: typeof simulatedDrivers,
+): Simulation {
   const { context } = server;
-  const cabs = simulatedDrivers.map(({ email, idleRoute }) =>
+  const cabs = drivers.map(({ email, idleRoute }) =>
     createSimulatedCab({
       api: createApiClient(server, email),
       clock: context.clock,
