@@ -6,10 +6,11 @@ import { sketchMapStyles } from '../sketch-map/sketch-map-styles.ts';
 const WORKER_URL = new URL(import.meta.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'));
 const hiddenFromOpenApi = { schema: { hide: true } };
 
+/** Built on the first request, because that takes about a second. */
+let sketchStyles: ReturnType<typeof sketchMapStyles> | undefined;
+
 /** Serves the browser's map: the sketch, or the style at `styleUrl`. */
 export function serveMapFiles(http: FastifyInstance, styleUrl?: string): void {
-  let sketchStyles: ReturnType<typeof sketchMapStyles> | undefined;
-
   http.get(mapPaths.worker, hiddenFromOpenApi, (_, reply) =>
     reply.type('text/javascript').send(createReadStream(WORKER_URL)),
   );

@@ -12,17 +12,21 @@ export { expect };
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-const MAP_RENDER_DELAY_MS = 1500;
+const EMPTY_MAP_STYLE_PATH = '/dev/map/empty.json';
+const SCREENSHOT_DELAY_MS = 700;
 
 export const test = base.extend({
+  /** Rendering the sketch map without a GPU is slow, so by default maps show only markers and routes. */
+  hasSketchMap: [Boolean(process.env.SCREENSHOTS), { option: true }],
+
   /** A server and database for this test alone. The server also serves the exported dev app. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright parses dependencies from this pattern.
-  async world({}, use) {
+  async world({ hasSketchMap }, use) {
     const world = await startWorld({
       clock: runningClock(),
       async extend(http, { providers, clock }) {
         serveDevRoutes(http, providers, (seconds) => world.advance(seconds).then(clock.now));
-        serveMapFiles(http);
+        serveMapFiles(http, hasSketchMap ? undefined : EMPTY_MAP_STYLE_PATH);
+        http.get(EMPTY_MAP_STYLE_PATH, () => ({ version: 8, sources: {}, layers: [] }));
         await webApp(http, { root: join(expoCli.cwd, 'dist'), mapStyles: {} });
       },
     });
@@ -31,7 +35,7 @@ export const test = base.extend({
     await world.stop();
   },
 
-  // eslint-disable-next-line no-empty-pattern
+  // eslint-disable-next-line no-empty-pattern -- Playwright parses dependencies from this pattern.
   async consoleMonitor({}, use) {
     await use(createConsoleMonitor());
   },
@@ -88,7 +92,10 @@ export function setLocationMode(page, locationMode) {
 /** Writes `<name>.png` to the directory in `SCREENSHOTS`. Does nothing if that variable is unset. */
 export async function saveScreenshot(page, name) {
   if (!process.env.SCREENSHOTS) return;
-  // The page exposes no event for the end of map rendering.
-  await page.waitForTimeout(MAP_RENDER_DELAY_MS);
+  await expect(
+    page.locator('[aria-busy=true]:has(.maplibregl-map, [role=region])').filter({ visible: true }),
+  ).toHaveCount(0);
+  // Camera moves and label fades emit no DOM event.
+  await page.waitForTimeout(SCREENSHOT_DELAY_MS);
   await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
 }

@@ -1,4 +1,6 @@
-import * as maplibre from 'maplibre-gl';
+// Types only: react-map-gl imports MapLibre dynamically, and a static import as well would move it
+// into the common chunk that every page loads first.
+import type { StyleSpecification } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AttributionControl, Map, type MapRef } from 'react-map-gl/maplibre';
@@ -17,7 +19,7 @@ import { PlainCanvas } from './plain-canvas.tsx';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
 /** Lines need some style to be drawn in. The ground behind the canvas shows through this one. */
-const BARE_STYLE: maplibre.StyleSpecification = { version: 8, sources: {}, layers: [] };
+const BARE_STYLE: StyleSpecification = { version: 8, sources: {}, layers: [] };
 
 export function MapLibreCanvas(props: CanvasProps): ReactNode {
   const { label, cars, pins, lines, camera, isReleased, insets, still, animates } = props;
@@ -29,6 +31,7 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
   const [map, setMap] = useState<MapRef | null>(null);
   const [canDraw, setCanDraw] = useState(true);
   const [failedStyleUrl, setFailedStyleUrl] = useState<string | null>(null);
+  const [renderedStyleUrl, setRenderedStyleUrl] = useState<string | null>(null);
 
   useEffect(() => {
     // North stays up, which is what the cars' headings are drawn against.
@@ -49,10 +52,9 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
 
   if (!canDraw) return <PlainCanvas {...props} />;
   return (
-    <>
+    <div aria-busy={renderedStyleUrl !== styleUrl} style={{ position: 'absolute', inset: 0 }}>
       <Map
         ref={setMap}
-        mapLib={maplibre}
         workerUrl={settings.workerUrl}
         mapStyle={styleUrl === failedStyleUrl ? BARE_STYLE : styleUrl}
         initialViewState={{
@@ -73,6 +75,7 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
         onMoveEnd={({ viewState }) =>
           onRest?.({ lat: viewState.latitude, lng: viewState.longitude })
         }
+        onIdle={() => setRenderedStyleUrl(styleUrl)}
         onError={({ target, error }) => {
           console.warn('Map:', error.message);
           // No target means that the map could not even be made, as where WebGL is off.
@@ -99,7 +102,8 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
           />
         ))}
       </Map>
+      {!map && <PlainCanvas {...props} />}
       {isWide && !still && <ZoomButtons insets={insets} onZoom={zoomBy} />}
-    </>
+    </div>
   );
 }
