@@ -1,6 +1,7 @@
 import { accounts } from '@resort-taxi/dev/accounts.ts';
 import { SIDE_BY_SIDE_PATH } from '@resort-taxi/dev/contract.ts';
 import { seedAccounts } from '@resort-taxi/dev/server/seed-accounts.ts';
+import { bookRide, goOnline } from './harness/actions.ts';
 import { DESKTOP_VIEWPORT, expect, saveScreenshot, test } from './harness/test.ts';
 
 test('rider and driver sign in with a click each, and a control drives the car', async ({
@@ -15,19 +16,13 @@ test('rider and driver sign in with a click each, and a control drives the car',
 
   await page.getByRole('button', { name: 'Sign in as rider' }).click();
   await page.getByRole('button', { name: 'Sign in as driver' }).click();
-  await driver.getByRole('switch', { name: 'Online' }).click();
-  await rider.getByRole('button', { name: 'Where to?' }).click();
-  await rider.getByRole('textbox', { name: 'Destination' }).fill('Creekside Gondola');
-  await rider
-    .getByRole('button', { name: /^Creekside Gondola/ })
-    .first()
-    .click();
-  await rider.getByRole('button', { name: 'Request ride' }).click();
+  await goOnline(driver);
+  await bookRide(rider);
   await driver.getByRole('button', { name: 'Accept' }).click();
 
-  const distanceLeft = page.getByText(/km to Fairmont/);
-  const before = await distanceLeft.innerText();
+  const remainingDistance = page.getByText(/km to Fairmont/);
+  const initialText = await remainingDistance.innerText();
   await page.getByRole('button', { name: 'Drive to pick-up' }).click();
-  await expect(distanceLeft).not.toHaveText(before);
+  await expect(remainingDistance).not.toHaveText(initialText);
   await saveScreenshot(page, 'side-by-side');
 });
