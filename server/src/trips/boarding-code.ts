@@ -4,22 +4,15 @@ import {
   boardingCodeRefusals,
 } from '@resort-taxi/domain/contract/boarding-code.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
-import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { isBoardingLocked, MAX_WRONG_CODES } from './boarding-status.ts';
 import { amendTrip, recordEvent, stepRefusal } from './change-trip.ts';
 import { lockTripFor, type TripRecord, type Viewer } from './trip-record.ts';
 
 // Only the server checks a code. Anything that let the driver's app check it offline, a hash
 // included, would reveal it after at most 10,000 guesses.
-
-const MAX_WRONG_CODES = 5;
-
-type BoardingColumns = Pick<
-  TripRecord,
-  'riderId' | 'boardingCode' | 'wrongBoardingCodes' | 'startedAt' | 'endedAt'
->;
 
 /** Returns a random code if the rider has turned boarding codes on, and null otherwise. */
 export async function generateBoardingCode(
@@ -36,15 +29,6 @@ export async function generateBoardingCode(
   return String(randomInt(10 ** BOARDING_CODE_DIGITS)).padStart(BOARDING_CODE_DIGITS, '0');
 }
 
-function isLocked({ wrongBoardingCodes }: BoardingColumns): boolean {
-  return wrongBoardingCodes.length >= MAX_WRONG_CODES;
-}
-
-export function viewBoarding(viewer: Viewer, trip: BoardingColumns): Trip['boarding'] {
-  if (!trip.boardingCode || trip.startedAt || trip.endedAt) return null;
-  return { code: viewer.id === trip.riderId ? trip.boardingCode : null, isLocked: isLocked(trip) };
-}
-
 /**
  * Checks `enteredCode` against a locked trip row. The refusal is returned instead of thrown, so
  * that the transaction commits the failed attempt. A resent wrong code counts once.
@@ -55,7 +39,7 @@ export async function checkBoardingCode(
   enteredCode: string | undefined,
 ): Promise<Refusal | null> {
   if (!trip.boardingCode) return null;
-  if (isLocked(trip)) return new Refusal(boardingCodeRefusals.boarding_code_locked);
+  if (isBoardingLocked(trip)) return new Refusal(boardingCodeRefusals.boarding_code_locked);
   if (!enteredCode) return new Refusal(boardingCodeRefusals.boarding_code_required);
   if (enteredCode === trip.boardingCode) return null;
 

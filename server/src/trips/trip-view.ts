@@ -12,7 +12,7 @@ import type { Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
 import type { Tables } from '../platform/tables.ts';
 import { positionOf } from '../tracking/position.ts';
-import { viewBoarding } from './boarding-code.ts';
+import { viewBoarding } from './boarding-status.ts';
 import { bookingColumns, maySee, type TripRecord, type Viewer } from './trip-record.ts';
 
 type TripQuery = SelectQueryBuilder<Tables, 'trips', object>;
