@@ -45,6 +45,7 @@ test('after a driver cancels with a reason, the rider finds another cab in one t
   await expect(riderPage.getByRole('group', { name: `Plate ${driver.plate}` })).toBeVisible();
   const driverPage = await openApp(driver, { position: pickup });
 
+  await driverPage.getByRole('button', { name: 'More actions' }).click();
   await driverPage.getByRole('button', { name: 'Cancel trip' }).click();
   await driverPage.getByRole('radio', { name: 'Problem with my cab' }).click();
   await saveScreenshot(driverPage, 'driver-cancel');

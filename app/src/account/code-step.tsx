@@ -5,9 +5,10 @@ import { useSync } from '../sync/context.ts';
 import { useWrite } from '../sync/use-write.ts';
 import { useText } from '../text/language.tsx';
 import { Button } from '../ui/button.tsx';
+import { CodeField } from '../ui/code-field.tsx';
 import { Screen } from '../ui/screen.tsx';
-import { FieldError, TextField } from '../ui/text-field.tsx';
-import { Text, textStyle } from '../ui/text.tsx';
+import { FieldError } from '../ui/text-field.tsx';
+import { Text } from '../ui/text.tsx';
 import { useToast } from '../ui/toast.tsx';
 import { FORM_WIDTH } from './contact-step.tsx';
 import { useSignInFailure } from './sign-in-failure.ts';
@@ -31,9 +32,7 @@ export function CodeStep({ contact, onBack }: { contact: string; onBack: () => v
     else if (!signIn.isPending) signIn.mutate(digits);
   }
 
-  function type(typed: string): void {
-    const digits = typed.replace(/\D/g, '').slice(0, CODE_DIGITS);
-    if (digits === code) return;
+  function changeCode(digits: string): void {
     setCode(digits);
     setShort(false);
     if (signIn.isError) signIn.reset();
@@ -43,19 +42,17 @@ export function CodeStep({ contact, onBack }: { contact: string; onBack: () => v
   return (
     <Screen title={text.enterCode} back={onBack} maxWidth={FORM_WIDTH}>
       <Text color="muted">{text.codeSentTo(contact)}</Text>
-      <TextField
+      <CodeField
         label={text.code}
         value={code}
         error={isShort ? text.codeMissing : failure}
-        autoFocus
-        inputMode="numeric"
+        digitCount={CODE_DIGITS}
         autoComplete="one-time-code"
-        onChangeText={type}
+        onChangeDigits={changeCode}
         onSubmitEditing={() => submit(code)}
-        style={[textStyle('title'), { minHeight: 64, letterSpacing: 10, textAlign: 'center' }]}
       />
       <Button label={text.signIn} busy={signIn.isPending} onPress={() => submit(code)} />
-      <Resend contact={contact} onSent={() => type('')} />
+      <Resend contact={contact} onSent={() => changeCode('')} />
     </Screen>
   );
 }

@@ -1,8 +1,13 @@
+import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { EmergencyButton, EmergencyProvider } from '../safety/emergency-button.tsx';
+import { useRead } from '../sync/use-read.ts';
+import { Row } from '../ui/layout.tsx';
 import { MapScreen } from '../ui/map-screen.tsx';
 import { DriveMap } from './drive-map.tsx';
 import { HomeHeader } from './home/home-header.tsx';
@@ -65,18 +70,30 @@ export function DriveScreen(): ReactNode {
   const cab = useCab();
   const isOnShift = useStore(useShift().duty.state, ({ trackedSince }) => trackedSince !== null);
   const isHome = stage.kind === 'home';
+  const vehicle = useRead(driverRoutes.status, {}).data?.vehicle ?? null;
+  const { top, ...sheetParts } = partsOf(stage, cab);
   useAttention(stage);
 
   return (
-    <>
+    <EmergencyProvider trip={'trip' in stage ? stage.trip : null} vehicle={vehicle} cab={cab}>
       <Tabs.Screen options={{ tabBarStyle: { display: isHome ? 'flex' : 'none' } }} />
       {isOnShift && <KeepAwake />}
       <MapScreen
         map={(insets) => <DriveMap stage={stage} cab={cab} insets={insets} />}
         banner={<ShiftBanner isOnTrip={stage.kind === 'trip'} />}
         aboveTabs={isHome}
-        {...partsOf(stage, cab)}
+        top={
+          <>
+            <Row fill justify="space-between" style={styles.topControls}>
+              {top}
+            </Row>
+            <EmergencyButton />
+          </>
+        }
+        {...sheetParts}
       />
-    </>
+    </EmergencyProvider>
   );
 }
+
+const styles = StyleSheet.create({ topControls: { pointerEvents: 'box-none' } });

@@ -17,6 +17,7 @@ const variants = {
   secondary: { color: 'ink', ground: 'bg', border: 'line' },
   outline: { color: 'ink', ground: 'surface', border: 'outline' },
   danger: { color: 'danger', ground: 'dangerSoft' },
+  emergency: { color: 'surface', ground: 'danger' },
   link: { color: 'accent' },
 } satisfies Record<string, Paint>;
 

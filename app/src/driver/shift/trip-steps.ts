@@ -16,6 +16,8 @@ export type Arrival = 'arrived' | 'too_far' | 'no_position';
 export interface TripSteps {
   arrive: () => Promise<Arrival>;
   start: () => Promise<void>;
+  /** Waits for the server to check the code, unless `offline` queues it like any other step. */
+  startWithCode: (entry: { boardingCode: string; offline: boolean }) => Promise<void>;
   end: () => Promise<void>;
   cancel: (reason: string) => Promise<void>;
 }
@@ -50,6 +52,14 @@ export function createTripSteps(sync: Sync, timers: Timers, job: Job, fixes: Fix
       const { trip } = job.state.getState();
       if (trip?.status !== 'arrived') return;
       await outbox.add(tripRoutes.start, { params: { id: trip.id }, body: { at } });
+    },
+    async startWithCode(entry) {
+      const at = (await fixes.markTap()).toISOString();
+      const { trip } = job.state.getState();
+      if (trip?.status !== 'arrived') return;
+      const input = { params: { id: trip.id }, body: { at, ...entry } };
+      if (entry.offline) await outbox.add(tripRoutes.start, input);
+      else await outbox.attempt(tripRoutes.start, input);
     },
     async end() {
       const at = (await fixes.markTap()).toISOString();

@@ -6,7 +6,7 @@ import { isOpen } from '@resort-taxi/domain/trip.ts';
 import { isWriteOf } from '../../sync/outbox/batch.ts';
 import type { Write } from '../../sync/outbox/write-queue.ts';
 
-function changesBy(write: Write<unknown>, tripId: string): Partial<Trip> {
+function getTripChanges(write: Write<unknown>, tripId: string): Partial<Trip> {
   if (isWriteOf(tripRoutes.cancel, write) && write.input.params.id === tripId) {
     return { status: 'cancelled', cancelledBy: 'driver' };
   }
@@ -14,7 +14,9 @@ function changesBy(write: Write<unknown>, tripId: string): Partial<Trip> {
     return { status: 'arrived', arrivedAt: write.input.body.at };
   }
   if (isWriteOf(tripRoutes.start, write) && write.input.params.id === tripId) {
-    return { status: 'in_progress', startedAt: write.input.body.at };
+    const { at, boardingCode, offline } = write.input.body;
+    const isAwaitingCodeCheck = boardingCode !== undefined && !offline;
+    return isAwaitingCodeCheck ? {} : { status: 'in_progress', startedAt: at };
   }
   if (isWriteOf(tripRoutes.end, write) && write.input.params.id === tripId) {
     return { status: 'completed', endedAt: write.input.body.at };
@@ -25,7 +27,7 @@ function changesBy(write: Write<unknown>, tripId: string): Partial<Trip> {
 /** The trip as it will be once the server has the steps that wait in the outbox. */
 export function withUnsentSteps(trip: Trip, pending: Write[]): Trip {
   if (!isOpen(trip.status)) return trip;
-  return pending.reduce((known, write) => ({ ...known, ...changesBy(write, trip.id) }), trip);
+  return pending.reduce((known, write) => ({ ...known, ...getTripChanges(write, trip.id) }), trip);
 }
 
 export function isGoingOffline(pending: Write[]): boolean {

@@ -3,14 +3,13 @@ import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
 import { isAtPickup } from '@resort-taxi/domain/trip.ts';
 import Check from 'lucide-react-native/icons/check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { CallButton } from '../../calls/call-button.tsx';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Card } from '../../ui/card.tsx';
-import { IconButton } from '../../ui/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
@@ -20,8 +19,8 @@ import { useTheme } from '../../ui/theme.ts';
 import { radius, space } from '../../ui/tokens.ts';
 import { uiText } from '../../ui/ui-text.ts';
 import { useRideFacts } from '../use-ride-facts.ts';
-import { CancelDialog } from './cancel-dialog.tsx';
 import { driverTripText } from './text.ts';
+import { TripMenu } from './trip-menu.tsx';
 
 interface PickupProps {
   trip: Trip;
@@ -95,7 +94,6 @@ function Progress({ trip, cab }: PickupProps): ReactNode {
 export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
   const text = useText(driverTripText);
   const facts = useRideFacts(trip);
-  const [isCancelling, setCancelling] = useState(false);
   const name = trip.rider?.name || text.rider;
   return (
     <>
@@ -110,13 +108,8 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
             {facts.map(({ label }) => label).join(' · ')}
           </Text>
         </Column>
-        <IconButton
-          icon={X}
-          label={text.cancelTrip}
-          variant="tile"
-          size={56}
-          onPress={() => setCancelling(true)}
-        />
+        <CallButton tripId={trip.id} callee="rider" />
+        <TripMenu trip={trip} />
       </Row>
       {trip.needs.note ? (
         <Card style={{ paddingVertical: space.md }}>
@@ -126,7 +119,6 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
           </Row>
         </Card>
       ) : null}
-      {isCancelling && <CancelDialog onClose={() => setCancelling(false)} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Column, Divider, Row } from '../../ui/layout.tsx';
 import { StopMark } from '../../ui/stops.tsx';
 import { Text } from '../../ui/text.tsx';
 import { driverTripText } from './text.ts';
+import { TripMenu } from './trip-menu.tsx';
 import { usePhoneFare } from './use-phone-fare.ts';
 import { useWayAhead } from './use-trip-lines.ts';
 
@@ -43,9 +44,9 @@ export function RunningFare({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
         </Row>
       </Column>
       <Divider />
-      <Row accessible gap="md">
+      <Row gap="md">
         <StopMark kind="dropoff" />
-        <Column fill>
+        <Column fill accessible>
           <Text variant="row" numberOfLines={2}>
             {trip.dropoff?.label ?? noDestination}
           </Text>
@@ -53,6 +54,7 @@ export function RunningFare({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
             {notes.filter(Boolean).join(' · ')}
           </Text>
         </Column>
+        <TripMenu trip={trip} />
       </Row>
     </>
   );

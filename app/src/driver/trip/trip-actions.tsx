@@ -4,7 +4,7 @@ import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { isApproaching, isAtPickup, nextStop } from '@resort-taxi/domain/trip.ts';
 import { useMutation } from '@tanstack/react-query';
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
@@ -12,6 +12,7 @@ import { Button } from '../../ui/button.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { useShift } from '../shift/context.ts';
 import { StepButton } from '../step-button.tsx';
+import { BoardingCodeDialog } from './boarding-code-dialog.tsx';
 import { directionsUrl } from './directions-url.ts';
 import { driverTripText } from './text.ts';
 
@@ -35,6 +36,8 @@ export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
   } = useMutation({ mutationFn: async () => steps[step]() });
   const isInRange = cab !== null && isAtPickup(cab, trip.pickup);
   const stop = nextStop(trip);
+  const boarding = step === 'start' ? trip.boarding : null;
+  const [isAskingForCode, setAskingForCode] = useState(false);
 
   return (
     <>
@@ -45,7 +48,14 @@ export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
         <Banner title={text.noPosition} message={text.noPositionHint} />
       )}
       {stop && <NavigateButton to={stop} />}
-      <StepButton label={text[step]} busy={isPending} onPress={() => mutate()} />
+      <StepButton
+        label={text[step]}
+        busy={isPending}
+        onPress={() => (boarding ? setAskingForCode(true) : mutate())}
+      />
+      {boarding && isAskingForCode && (
+        <BoardingCodeDialog isLocked={boarding.isLocked} onClose={() => setAskingForCode(false)} />
+      )}
     </>
   );
 }

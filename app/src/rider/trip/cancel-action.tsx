@@ -3,7 +3,9 @@ import { tripRefusals, tripRoutes } from '@resort-taxi/domain/contract/trips.ts'
 import { cancellationFare, FREE_CANCEL_SECONDS, type Fare } from '@resort-taxi/domain/fare.ts';
 import { addSeconds, secondsBetween } from '@resort-taxi/domain/time.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSync } from '../../sync/context.ts';
 import { isRefusal } from '../../sync/errors.ts';
 import { useIsConnected } from '../../sync/use-connection.ts';
@@ -11,12 +13,14 @@ import { useNow } from '../../sync/use-now.ts';
 import { usePending } from '../../sync/use-outbox.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
+import { ActionTile } from '../../ui/action-tile.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Text } from '../../ui/text.tsx';
 import { cancelText } from './text.ts';
 
+/** A button during the search. Once a driver accepts, the last tile of a wrapping action row. */
 export function CancelAction({ trip }: { trip: Trip }): ReactNode {
   const text = useText(cancelText);
   const format = useFormat();
@@ -47,16 +51,31 @@ export function CancelAction({ trip }: { trip: Trip }): ReactNode {
   }
 
   if (isQueued && !isConnected)
-    return <Banner icon={CloudOff} title={text.queued} message={text.queuedHint} />;
+    return (
+      <View style={styles.fullWidth}>
+        <Banner icon={CloudOff} title={text.queued} message={text.queuedHint} />
+      </View>
+    );
   return (
     <>
-      <Button
-        variant="secondary"
-        label={trip.acceptedAt ? text.cancelRide : text.cancelRequest}
-        busy={isQueued}
-        onPress={() => (trip.acceptedAt ? setAsking(true) : void cancel())}
-      />
-      <Text variant="secondary" color="muted" align="center" tabular>
+      {trip.acceptedAt ? (
+        <ActionTile
+          icon={X}
+          iconColor="danger"
+          label={text.cancel}
+          aria-label={text.cancelRide}
+          busy={isQueued}
+          onPress={() => setAsking(true)}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={text.cancelRequest}
+          busy={isQueued}
+          onPress={() => void cancel()}
+        />
+      )}
+      <Text variant="secondary" color="muted" align="center" tabular style={styles.fullWidth}>
         {isQueued ? text.sending : terms()}
       </Text>
       {isAsking && (
@@ -109,3 +128,5 @@ function CancelDialog({ fee, onConfirm, onClose }: CancelDialogProps): ReactNode
     />
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } });

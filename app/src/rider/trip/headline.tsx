@@ -1,5 +1,5 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
-import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
+import { isActive, SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { LogoMark } from '../../ui/logo.tsx';
 import { ProgressRing } from '../../ui/progress-ring.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ChangeStopButton } from '../change-stop/change-stop-button.tsx';
 import { liveText } from './text.ts';
 
 function useHeadline(trip: Trip): [title: string, hint: string | null] {
@@ -53,6 +54,7 @@ export function Headline({ trip }: { trip: Trip }): ReactNode {
           <LogoMark size={34} />
         </ProgressRing>
       )}
+      {isActive(trip.status) && <ChangeStopButton trip={trip} />}
       {/* Each stage is said once; the title would interrupt with every minute of the ETA. */}
       <Announcer message={text.statusIs(status[trip.status])} />
     </Row>

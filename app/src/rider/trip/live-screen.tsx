@@ -3,11 +3,15 @@ import { isActive, isOpen } from '@resort-taxi/domain/trip.ts';
 import { useRouter } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { BoardingCodeCard } from '../../safety/boarding-code-card.tsx';
+import { EmergencyButton } from '../../safety/emergency-button.tsx';
 import { useText } from '../../text/language.tsx';
 import { ReconnectingBanner } from '../../trip/reconnecting-banner.tsx';
+import { TrackingPill } from '../../trip/tracking-pill.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Stops } from '../../ui/stops.tsx';
+import { ActiveTripActions } from './active-trip-actions.tsx';
 import { CancelAction } from './cancel-action.tsx';
 import { DriverCard } from './driver-card.tsx';
 import { Headline } from './headline.tsx';
@@ -16,14 +20,14 @@ import { PaymentLine } from './payment-line.tsx';
 import { SearchAgainActions } from './search-again-actions.tsx';
 import { StatusSteps } from './status-steps.tsx';
 import { liveText } from './text.ts';
-import { TrackingPill } from './tracking-pill.tsx';
 
 /** Searching and Trip live share one map, so that it glides from one to the other. */
 export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
   const text = useText(liveText);
   const router = useRouter();
   const driver = isActive(trip.status) ? trip.driver : null;
-  const Actions = isOpen(trip.status) ? CancelAction : SearchAgainActions;
+  const SearchActions = isOpen(trip.status) ? CancelAction : SearchAgainActions;
+  const Actions = driver ? ActiveTripActions : SearchActions;
 
   return (
     <MapScreen
@@ -37,14 +41,16 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
             onPress={() => router.dismissTo(`/ride?aside=${trip.id}`)}
           />
           {driver?.position && <TrackingPill seenAt={driver.position.at} />}
+          {driver && <EmergencyButton />}
         </>
       }
       banner={<ReconnectingBanner message={driver ? text.lastPosition : undefined} />}
-      footer={trip.status !== 'in_progress' && <Actions key={trip.id} trip={trip} />}
+      footer={<Actions key={trip.id} trip={trip} />}
     >
       <Headline trip={trip} />
       {driver ? (
         <>
+          <BoardingCodeCard trip={trip} />
           <StatusSteps status={trip.status} />
           <DriverCard driver={driver} />
         </>

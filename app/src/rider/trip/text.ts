@@ -4,9 +4,9 @@ export const liveText = catalogue({
   en: {
     map: 'Map of your trip',
     putAside: 'Back to the home map',
-    trackedLive: 'Trip tracked live',
+    share: 'Share',
+    support: 'Support',
     lastPosition: "Showing your cab's last known position.",
-    lastSeen: (ago: string) => `Last seen ${ago} ago`,
     yourCab: 'Your cab',
     meetHere: 'Meet here',
     notFound: "We can't find this ride",
@@ -37,9 +37,9 @@ export const liveText = catalogue({
   fr: {
     map: 'Carte de votre course',
     putAside: 'Revenir à la carte d’accueil',
-    trackedLive: 'Course suivie en direct',
+    share: 'Partager',
+    support: 'Soutien',
     lastPosition: 'Voici la dernière position connue de votre taxi.',
-    lastSeen: (ago) => `Vu il y a ${ago}`,
     yourCab: 'Votre taxi',
     meetHere: 'Rendez-vous ici',
     notFound: 'Cette course est introuvable',
@@ -72,6 +72,7 @@ export const liveText = catalogue({
 export const cancelText = catalogue({
   en: {
     cancelRequest: 'Cancel request',
+    cancel: 'Cancel',
     cancelRide: 'Cancel ride',
     freeWhileSearching: 'Free to cancel while we search',
     freeFor: (left: string) => `Free to cancel for ${left}`,
@@ -90,6 +91,7 @@ export const cancelText = catalogue({
   },
   fr: {
     cancelRequest: 'Annuler la demande',
+    cancel: 'Annuler',
     cancelRide: 'Annuler la course',
     freeWhileSearching: 'Annulation gratuite pendant la recherche',
     freeFor: (left) => `Annulation gratuite pendant ${left}`,

@@ -3,6 +3,7 @@ import { isOpen } from '@resort-taxi/domain/trip.ts';
 import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactNode } from 'react';
+import { EmergencyProvider } from '../../safety/emergency-button.tsx';
 import { isFinal } from '../../sync/errors.ts';
 import { useTrip } from '../../sync/use-trip.ts';
 import { useText } from '../../text/language.tsx';
@@ -39,10 +40,14 @@ export function TripScreen(): ReactNode {
 
   if (view === 'home') return null;
   if (trip) {
-    return view === 'receipt' ? (
-      <ReceiptScreen trip={trip} isFromHistory={isFromHistory} />
-    ) : (
-      <LiveScreen trip={trip} />
+    return (
+      <EmergencyProvider trip={trip} vehicle={trip.driver}>
+        {view === 'receipt' ? (
+          <ReceiptScreen trip={trip} isFromHistory={isFromHistory} />
+        ) : (
+          <LiveScreen trip={trip} />
+        )}
+      </EmergencyProvider>
     );
   }
   return (

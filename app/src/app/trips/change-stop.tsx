@@ -1,0 +1,1 @@
+export { ChangeStopScreen as default } from '../../rider/change-stop/change-stop-screen.tsx';
