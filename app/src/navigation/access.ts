@@ -8,6 +8,7 @@ type ScreenAccess = 'public' | readonly Role[];
 const screens: Record<string, ScreenAccess> = {
   'sign-in': 'public',
   welcome: 'public',
+  share: 'public',
   '+not-found': 'public',
   ride: ['rider'],
   book: ['rider'],
@@ -15,6 +16,7 @@ const screens: Record<string, ScreenAccess> = {
   history: ['rider'],
   drive: ['driver'],
   'driver-trips': ['driver'],
+  support: ['rider', 'driver'],
   '(tabs)': ['rider', 'driver'],
   agent: ['agent'],
 };

@@ -1,4 +1,5 @@
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
+import { supportRoutes } from '@resort-taxi/domain/contract/support.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { catalogue } from '@resort-taxi/domain/language.ts';
 
@@ -9,6 +10,7 @@ export const navigationText = catalogue({
     history: 'History',
     drive: 'Drive',
     trips: 'Trips',
+    support: 'Support',
     account: 'Account',
     notFound: 'Page not found',
     notFoundHint: 'This link leads nowhere. It may be old or mistyped.',
@@ -23,6 +25,8 @@ export const navigationText = catalogue({
       [tripRoutes.end.path]: "The trip wasn't ended",
       [tripRoutes.cancel.path]: "The ride wasn't cancelled",
       [tripRoutes.rate.path]: "Your rating wasn't saved",
+      [supportRoutes.create.path]: "Your message to support wasn't sent",
+      [supportRoutes.sendMessage.path]: "Your message wasn't sent",
       [accountRoutes.updateMe.path]: "Your account wasn't changed",
     } as Record<string, string>,
   },
@@ -32,6 +36,7 @@ export const navigationText = catalogue({
     history: 'Historique',
     drive: 'Conduire',
     trips: 'Courses',
+    support: 'Soutien',
     account: 'Compte',
     notFound: 'Page introuvable',
     notFoundHint: 'Ce lien ne mène nulle part. Il est peut-être périmé ou mal saisi.',
@@ -46,6 +51,8 @@ export const navigationText = catalogue({
       [tripRoutes.end.path]: 'La course n’a pas été terminée',
       [tripRoutes.cancel.path]: 'La course n’a pas été annulée',
       [tripRoutes.rate.path]: 'Votre évaluation n’a pas été enregistrée',
+      [supportRoutes.create.path]: 'Votre message au soutien n’a pas été envoyé',
+      [supportRoutes.sendMessage.path]: 'Votre message n’a pas été envoyé',
       [accountRoutes.updateMe.path]: 'Votre compte n’a pas été modifié',
     },
   },

@@ -13,6 +13,14 @@ export function usePending<R extends Route>(route: R): Write<RouteInput<R>>[] {
   );
 }
 
+/** The writes to `route` that the server refused and the user has not dismissed, oldest first. */
+export function useRefused<R extends Route>(route: R): Write<RouteInput<R>>[] {
+  return useStore(
+    useSync().outbox.state,
+    useShallow(({ refused }) => refused.filter((write) => isWriteOf(route, write))),
+  );
+}
+
 export function usePendingCount(): number {
   return useStore(useSync().outbox.state, ({ pending }) => pending.length);
 }

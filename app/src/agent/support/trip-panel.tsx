@@ -1,0 +1,69 @@
+import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { isOpen } from '@resort-taxi/domain/trip.ts';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { supportText } from '../../support/text.ts';
+import { useRead } from '../../sync/use-read.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { ReceiptView } from '../../trip/receipt-view.tsx';
+import { RouteCard } from '../../trip/route-card.tsx';
+import { StatusPill } from '../../trip/status-pill.tsx';
+import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { space } from '../../ui/tokens.ts';
+import { ActionButton } from '../parts/action-button.tsx';
+import { CellText } from '../parts/cell-text.tsx';
+import { Panel } from '../parts/panel.tsx';
+import { inboxText } from './text.ts';
+
+function TripDetails({ trip }: { trip: Trip }): ReactNode {
+  const text = useText(inboxText);
+  const format = useFormat();
+  const { rider, driver } = trip;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <CellText
+        primary={format.dateTime(trip.requestedAt)}
+        secondary={rider && `${text.roles.rider} · ${rider.name}`}
+      />
+      {driver && (
+        <CellText
+          primary={`${text.cab(driver.cabNumber)} · ${driver.plate}`}
+          secondary={`${text.roles.driver} · ${driver.name}`}
+        />
+      )}
+      <RouteCard trip={trip} />
+      {!isOpen(trip.status) && <ReceiptView trip={trip} />}
+    </ScrollView>
+  );
+}
+
+export function TripPanel({ tripId, onOpen }: { tripId: string; onOpen: () => void }): ReactNode {
+  const text = useText(supportText);
+  const { openTrip } = useText(inboxText);
+  const { data: trip, error, refetch } = useRead(tripRoutes.get, { params: { id: tripId } });
+  const fallback = error ? (
+    <FailedState message={error.message} onRetry={refetch} />
+  ) : (
+    <LoadingState />
+  );
+  return (
+    <View role="region" aria-label={text.linkedTrip} style={styles.panel}>
+      <Panel
+        fill
+        flush
+        title={trip ? text.trip(trip.number) : text.linkedTrip}
+        actions={trip && <StatusPill status={trip.status} />}
+        footer={<ActionButton label={openTrip} onPress={onOpen} />}
+      >
+        {trip ? <TripDetails trip={trip} /> : fallback}
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { width: 320 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,1 @@
+export { ThreadListScreen as default } from '../../support/thread-list-screen.tsx';

@@ -1,0 +1,1 @@
+export { ThreadPane as default } from '../../../agent/support/thread-pane.tsx';

@@ -1,0 +1,1 @@
+export { NoThreadPane as default } from '../../../agent/support/no-thread-pane.tsx';

@@ -1,0 +1,1 @@
+export { NewThreadScreen as default } from '../../support/new-thread-screen.tsx';
