@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { TripSupportLinks } from '../support/trip-support-links.tsx';
 import { useTrip } from '../sync/use-trip.ts';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
@@ -30,6 +31,7 @@ export function PastTripScreen(): ReactNode {
     >
       <RouteCard trip={trip} />
       <ReceiptView trip={trip} />
+      <TripSupportLinks trip={trip} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { getDisplayedPaymentStatus } from '@resort-taxi/domain/receipt-wording.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 import type { ReactNode } from 'react';
 import { useRead } from '../sync/use-read.ts';
@@ -44,7 +45,7 @@ export function ReceiptView({ trip }: { trip: Trip }): ReactNode {
     <Column gap="sm">
       <FareLines fare={receipt} tariff={trip.tariff} />
       <Row wrap justify="space-between">
-        <PaymentPill status={trip.paymentStatus} />
+        <PaymentPill status={getDisplayedPaymentStatus(trip)} />
         <Text variant="secondary" color="muted">
           {trip.card ? `${text.cardEnding(trip.card.last4)} · ${town.currency}` : town.currency}
         </Text>

@@ -1,8 +1,11 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { TripSupportLinks } from '../../support/trip-support-links.tsx';
+import { useMe } from '../../sync/use-session.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
+import { ReceiptActions } from '../../trip/receipt-actions.tsx';
 import { ReceiptView } from '../../trip/receipt-view.tsx';
 import { RouteCard } from '../../trip/route-card.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -22,6 +25,7 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
   const text = useText(receiptText);
   const format = useFormat();
   const router = useRouter();
+  const { email } = useMe();
 
   function title(): string {
     if (trip.status === 'cancelled') return text.cancelled;
@@ -49,6 +53,8 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
       {trip.status === 'completed' && trip.driver && (
         <RatingCard trip={trip} driverName={trip.driver.name} />
       )}
+      {trip.totalCents !== null && <ReceiptActions tripId={trip.id} defaultAddress={email} />}
+      <TripSupportLinks trip={trip} />
     </Screen>
   );
 }
