@@ -63,7 +63,6 @@ const billSchema = z.object({
   refundPendingCents: cents,
   /** Owed to the rider, but not refundable to a card: a cash fare or a failed card refund. */
   refundDueCents: cents,
-  canPay: z.boolean(),
   canTip: z.boolean(),
   creditNotes: z.array(creditNoteSchema),
   /** Captured payments, oldest first. */

@@ -10,6 +10,7 @@ import { drivers } from './drivers/feature.ts';
 import { fleet } from './fleet/feature.ts';
 import type { Feature } from './platform/feature.ts';
 import { safety } from './safety/feature.ts';
+import { reports } from './reports/feature.ts';
 import { sharing } from './sharing/feature.ts';
 import { stops } from './stops/feature.ts';
 import { tracking } from './tracking/feature.ts';
@@ -32,4 +33,5 @@ export const features: Feature[] = [
   safety,
   dispatch,
   fleet,
+  reports,
 ];

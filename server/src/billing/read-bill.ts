@@ -6,7 +6,6 @@ import { getCreditableCents } from './credit-notes.ts';
 import { readLedgerTotals } from './ledger.ts';
 import { readRefundBalance } from './manual-refunds.ts';
 import { owingCents, paymentStatus } from './payment-status.ts';
-import { listUnsettledCharges } from './payments.ts';
 
 export function isPaidCardRide(trip: BilledTrip, totals: LedgerTotals): boolean {
   return trip.paymentMethod === 'card' && trip.cancelFeeCents === 0 && totals.owingCents <= 0;
@@ -48,8 +47,6 @@ function listCardPayments({ db }: Scope, tripId: string): Promise<Bill['cardPaym
 export async function readBill(context: Context, viewer: Person, tripId: string): Promise<Bill> {
   const trip = await getBilledTripFor(context, viewer, tripId);
   const acceptsCards = (await readConfig(context)).paymentMethods.includes('card');
-  const unsettledCharges = await listUnsettledCharges(context, tripId);
-  const hasAutomaticCharge = unsettledCharges.some(({ purpose }) => purpose === 'fare');
   const totals = await readLedgerTotals(context, tripId);
   return {
     totalCents: trip.totalCents,
@@ -57,7 +54,6 @@ export async function readBill(context: Context, viewer: Person, tripId: string)
     tipCents: totals.tipCents,
     creditableCents: getCreditableCents(totals),
     ...(await readRefundBalance(context, tripId)),
-    canPay: acceptsCards && totals.owingCents > 0 && !hasAutomaticCharge,
     canTip: acceptsCards && isPaidCardRide(trip, totals) && totals.tipCents === 0,
     creditNotes: await listCreditNotes(context, viewer, tripId),
     cardPayments: await listCardPayments(context, tripId),

@@ -1,0 +1,85 @@
+import { Readable } from 'node:stream';
+import type { Page } from '@resort-taxi/domain/contract/fields.ts';
+import {
+  getCsvFilename,
+  type DateRange,
+  type ListQuery,
+} from '@resort-taxi/domain/contract/reports.ts';
+import { formatDollars } from '@resort-taxi/domain/money.ts';
+import { addSeconds, HOUR } from '@resort-taxi/domain/time.ts';
+import { town } from '@resort-taxi/domain/town.ts';
+import { stringify, type Options } from 'csv-stringify/sync';
+import type { Scope } from '../platform/context.ts';
+import type { FileAnswer } from '../platform/http/serve.ts';
+
+/** Bounds an export's memory, and how long it blocks the event loop at a time. */
+export const EXPORT_BATCH_SIZE = 1000;
+
+export interface CsvColumn<Row> {
+  header: string;
+  getValue: (row: Row) => string | number | boolean | null | undefined;
+  /** The value is in cents and is written in dollars. */
+  isMoney?: boolean;
+}
+
+export type ListRows<Row> = (scope: Scope, query: ListQuery) => Promise<Page<Row>>;
+
+type Batches<Row> = Iterable<Row[]> | AsyncIterable<Row[]>;
+
+/** Formats an ISO instant as "YYYY-MM-DD HH:mm:ss" in town time, which Excel parses as a date. */
+export function formatTownTimestamp(instant: string | null): string | null {
+  if (instant === null) return null;
+  const shifted = addSeconds(new Date(instant), town.utcOffsetHours * HOUR);
+  return shifted.toISOString().slice(0, 19).replace('T', ' ');
+}
+
+/** Reads a list page by page, so a slow download holds no database connection. */
+export async function* readBatches<Row>(
+  scope: Scope,
+  listRows: ListRows<Row>,
+  range: DateRange,
+): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await listRows(scope, { ...range, cursor, limit: EXPORT_BATCH_SIZE });
+    yield page.items;
+    cursor = page.next ?? undefined;
+  } while (cursor);
+}
+
+async function* generateCsv<Row>(
+  columns: CsvColumn<Row>[],
+  batches: Batches<Row>,
+): AsyncGenerator<string> {
+  const options: Options = {
+    record_delimiter: 'windows',
+    // A custom record delimiter would otherwise leave a lone CR or LF in a field unquoted.
+    quote_record_delimiter: true,
+    // Prefixes text such as "=1+1" with an apostrophe. Negative numbers are exempt.
+    escape_formulas: true,
+    cast: {
+      boolean: (value) => (value ? 'Y' : 'N'),
+      number: (value, { index }) =>
+        columns[index]?.isMoney ? formatDollars(value) : String(value),
+    },
+  };
+  // Excel needs the byte-order mark to read the file as UTF-8.
+  yield stringify([columns.map(({ header }) => header)], { ...options, bom: true });
+  for await (const rows of batches) {
+    const records = rows.map((row) => columns.map(({ getValue }) => getValue(row)));
+    yield stringify(records, options);
+  }
+}
+
+export function createCsvFile<Row>(
+  name: string,
+  range: DateRange,
+  columns: CsvColumn<Row>[],
+  batches: Batches<Row>,
+): FileAnswer {
+  return {
+    contentType: 'text/csv; charset=utf-8',
+    filename: getCsvFilename(name, range),
+    content: Readable.from(generateCsv(columns, batches), { objectMode: false }),
+  };
+}
