@@ -8,11 +8,14 @@ import { config } from './config/feature.ts';
 import { dispatch } from './dispatch/feature.ts';
 import { drivers } from './drivers/feature.ts';
 import { fleet } from './fleet/feature.ts';
+import { notices } from './notices/feature.ts';
 import type { Feature } from './platform/feature.ts';
+import { receipts } from './receipts/feature.ts';
 import { safety } from './safety/feature.ts';
 import { reports } from './reports/feature.ts';
 import { sharing } from './sharing/feature.ts';
 import { stops } from './stops/feature.ts';
+import { support } from './support/feature.ts';
 import { tracking } from './tracking/feature.ts';
 import { trips } from './trips/feature.ts';
 
@@ -27,11 +30,14 @@ export const features: Feature[] = [
   tracking,
   billing,
   trips,
+  receipts,
   sharing,
   calls,
   stops,
   safety,
   dispatch,
+  support,
+  notices,
   fleet,
   reports,
 ];

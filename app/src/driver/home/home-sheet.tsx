@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/context.ts';
+import { ActiveNotices } from '../../notices/active-notices.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
@@ -59,6 +60,7 @@ export function HomeSheet(): ReactNode {
         onPress={() => (isOnline ? void duty.goOffline() : goOnline.mutate())}
       />
       {!isOnline && whyOffline()}
+      <ActiveNotices />
       {status.verification !== 'pending' && <TodayTotals isOnline={isOnline} />}
       {isOnline && goOnline.isSuccess && permission?.background === false && (
         <BackgroundLocationDialog onClose={goOnline.reset} />

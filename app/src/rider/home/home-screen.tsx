@@ -1,6 +1,7 @@
 import { town } from '@resort-taxi/domain/town.ts';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ActiveNotices } from '../../notices/active-notices.tsx';
 import { useCurrentTrip } from '../../sync/use-trip.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -56,10 +57,12 @@ export function HomeScreen(): ReactNode {
             <TripStops trip={trip} />
           </Card>
           <Button label={text.backToRide} onPress={() => router.navigate(`/trips/${trip.id}`)} />
+          <ActiveNotices />
         </>
       ) : (
         <>
           <WhereToButton onPress={() => router.navigate('/book')} />
+          <ActiveNotices />
           {isDenied && (
             <Text variant="secondary" color="muted">
               {text.locationOff}
