@@ -55,7 +55,8 @@ export const bookingSchema = rideSchema.extend({
   arriveBy: instant.nullable(),
   estimate: estimateSchema,
   passengerName: z.string(),
-  /** Sent to agents only. */
+  /** This and `guest` are sent to agents only. */
+  passengerPhone: z.string().nullable(),
   guest: guestSchema.nullable(),
   /** Not sent to riders. */
   promisedDriver: promisedDriverSchema.nullable(),

@@ -1,0 +1,297 @@
+import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
+import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
+import { fleetRoutes } from '@resort-taxi/domain/contract/fleet.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { HOUR, MINUTE } from '@resort-taxi/domain/time.ts';
+import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
+import { describe, expect } from 'vitest';
+import { test } from '@resort-taxi/test/support/api-test.ts';
+import {
+  acceptCurrentOffer,
+  advanceAndSettle,
+  advanceToMinutesBefore,
+  buildBookingBody,
+  createBooking,
+  listTexts,
+  readBooking,
+  skiVan,
+} from '@resort-taxi/test/support/bookings.ts';
+import { about, cards, north, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
+
+/** A card reservation whose cab, 2 km away, accepted 25 minutes before the pick-up. */
+async function setUpAcceptedReservation(world) {
+  const position = north(pickup, 2000);
+  const rider = await world.rider({ card: cards.good });
+  const driver = await world.driver({ at: position });
+  const booking = await createBooking(world, rider, { paymentMethod: 'card' });
+  await advanceToMinutesBefore(world, booking, 25, [[driver, position]]);
+  return { rider, driver, booking, trip: await acceptCurrentOffer(driver) };
+}
+
+/** A card reservation whose first search has just failed. */
+async function setUpFailedSearch(world) {
+  const rider = await world.rider({ card: cards.good });
+  const booking = await createBooking(world, rider, { paymentMethod: 'card' });
+  await advanceToMinutesBefore(world, booking, 25);
+  await advanceAndSettle(world, SEARCH_SECONDS);
+  return { rider, booking };
+}
+
+describe('dispatch', () => {
+  test('offers the fitting van the pick-up time, though a sedan is nearer', async ({ world }) => {
+    const position = north(pickup, 8000);
+    const sedan = await world.driver({ at: pickup });
+    const van = await world.driver({ at: position, cab: skiVan });
+    const booking = await createBooking(world, await world.rider(), {
+      needs: { passengers: 5, skis: true },
+    });
+    await advanceToMinutesBefore(world, booking, 27, [
+      [sedan, pickup],
+      [van, position],
+    ]);
+    expect((await van.call(dispatchRoutes.offer)).offer).toMatchObject({
+      pickupAt: booking.pickupAt,
+    });
+  });
+
+  test('waits while a spare cab is near', async ({ world }) => {
+    const cabs = [
+      [await world.driver({ at: pickup }), pickup],
+      [await world.driver({ at: pickup }), pickup],
+    ];
+    const rider = await world.rider();
+    const booking = await createBooking(world, rider);
+    const statuses = [];
+    for (const minutes of [8, 7]) {
+      await advanceToMinutesBefore(world, booking, minutes, cabs);
+      statuses.push((await readBooking(rider, booking)).status);
+    }
+    expect(statuses).toEqual(['scheduled', 'dispatched']);
+  });
+
+  test('two servers place one hold', async ({ world }) => {
+    const secondServer = await world.addServer();
+    await createBooking(world, await world.rider({ card: cards.good }), { paymentMethod: 'card' });
+    await Promise.all([world.advance(170 * MINUTE), secondServer.catchUp()]);
+    await expect
+      .poll(() => world.providers.payments.holds())
+      .toMatchObject([{ state: 'authorized' }]);
+  });
+
+  test('a completed ride closes its booking', async ({ world }) => {
+    const { rider, driver, booking, trip } = await setUpAcceptedReservation(world);
+    await advanceToMinutesBefore(world, booking, 0, [[driver, pickup]]);
+    for (const step of ['arrive', 'start', 'end']) await driver.call(tripRoutes[step], about(trip));
+    await world.advance();
+    expect((await rider.call(bookingRoutes.list)).items).toEqual([]);
+  });
+});
+
+describe('a failed search', () => {
+  test('is repeated until a cab accepts, which clears the board', async ({ world }) => {
+    const { rider, booking } = await setUpFailedSearch(world);
+    const driver = await world.driver({ at: pickup });
+    await world.advance();
+    await acceptCurrentOffer(driver);
+    await world.advance();
+    expect(await readBooking(rider, booking)).toMatchObject({
+      tripStatus: 'accepted',
+      problem: null,
+    });
+    expect(await world.listAttentionKinds()).toEqual([]);
+  });
+
+  test('raises one attention item for all repeats', async ({ world }) => {
+    await setUpFailedSearch(world);
+    await advanceAndSettle(world, SEARCH_SECONDS);
+    expect(await world.db.selectFrom('attentionItems').select('kind').execute()).toEqual([
+      { kind: 'reservation_no_driver' },
+    ]);
+  });
+
+  test('keeps the first hold', async ({ world }) => {
+    await setUpFailedSearch(world);
+    await advanceAndSettle(world, SEARCH_SECONDS);
+    expect(world.providers.payments.holds()).toMatchObject([{ state: 'authorized' }]);
+  });
+
+  test('is reported as missed 30 minutes after the pick-up time', async ({ world }) => {
+    const { rider, booking } = await setUpFailedSearch(world);
+    await advanceToMinutesBefore(world, booking, -30);
+    expect((await readBooking(rider, booking)).status).toBe('missed');
+    expect(listTexts(world, rider.email).at(-1)).toContain('couldn’t send your cab');
+    expect(await world.listAttentionKinds()).toEqual(['reservation_no_driver']);
+  });
+
+  test('releases the hold once missed', async ({ world }) => {
+    const { booking } = await setUpFailedSearch(world);
+    await advanceToMinutesBefore(world, booking, -30);
+    await advanceAndSettle(world, 5 * MINUTE);
+    expect(world.providers.payments.holds()).toMatchObject([{ state: 'released' }]);
+  });
+
+  test('stops when the rider cancels the booking', async ({ world }) => {
+    const { rider, booking } = await setUpFailedSearch(world);
+    await rider.call(bookingRoutes.cancel, about(booking));
+    await advanceAndSettle(world, SEARCH_SECONDS);
+    expect(await readBooking(rider, booking)).toMatchObject({
+      status: 'cancelled',
+      tripStatus: 'cancelled',
+    });
+  });
+});
+
+describe('a cancelled trip', () => {
+  test('is replaced if the driver withdrew', async ({ world }) => {
+    const { rider, driver, booking, trip } = await setUpAcceptedReservation(world);
+    await driver.call(tripRoutes.cancel, about(trip, { reason: 'Flat tire' }));
+    await world.advance();
+    expect((await readBooking(rider, booking)).tripStatus).toBe('requested');
+  });
+
+  test('is replaced if the driver was suspended', async ({ world }) => {
+    const { rider, driver, booking } = await setUpAcceptedReservation(world);
+    const agent = await world.agent();
+    await agent.call(fleetRoutes.suspend, {
+      params: { userId: driver.id },
+      body: { reason: 'Licence' },
+    });
+    await world.advance();
+    expect((await readBooking(rider, booking)).tripStatus).toBe('requested');
+  });
+
+  test('is not replaced after a no-show', async ({ world }) => {
+    const { rider, driver, booking, trip } = await setUpAcceptedReservation(world);
+    await advanceToMinutesBefore(world, booking, -5, [[driver, pickup]]);
+    await driver.call(tripRoutes.arrive, about(trip));
+    await driver.call(tripRoutes.cancel, about(trip, { reason: 'No-show' }));
+    await world.advance();
+    expect((await readBooking(rider, booking)).status).toBe('cancelled');
+  });
+
+  test('is not replaced if an agent cancelled it', async ({ world }) => {
+    const { rider, booking, trip } = await setUpAcceptedReservation(world);
+    await (await world.agent()).call(tripRoutes.cancel, about(trip));
+    await world.advance();
+    expect((await readBooking(rider, booking)).status).toBe('cancelled');
+  });
+});
+
+describe('the cancel fee', () => {
+  test('is not charged before the cab has to depart', async ({ world }) => {
+    const { rider, booking, trip } = await setUpAcceptedReservation(world);
+    await advanceToMinutesBefore(world, booking, 10);
+    const cancelled = await rider.call(tripRoutes.cancel, about(trip));
+    await world.advance();
+    expect(cancelled).toMatchObject({ cancelledBy: 'agent', totalCents: null });
+    expect(world.providers.payments.holds()).toMatchObject([{ state: 'released' }]);
+  });
+
+  test('is charged from three minutes after the cab had to depart', async ({ world }) => {
+    const { rider, booking, trip } = await setUpAcceptedReservation(world);
+    await advanceToMinutesBefore(world, booking, 0);
+    await rider.call(bookingRoutes.cancel, about(booking));
+    expect((await rider.call(tripRoutes.receipt, about(trip))).totalCents).toBe(525);
+  });
+});
+
+describe('a rider with an open trip', () => {
+  async function setUpBusyRider(world) {
+    const ride = await rideUntil(world, 'in_progress');
+    const booking = await createBooking(world, ride.rider);
+    await advanceToMinutesBefore(world, booking, 5, [[ride.driver, pickup]]);
+    return { ...ride, booking };
+  }
+
+  test('makes the reservation wait and alerts the board', async ({ world }) => {
+    const { rider, booking } = await setUpBusyRider(world);
+    expect(await readBooking(rider, booking)).toMatchObject({
+      tripId: null,
+      problem: 'rider_busy',
+    });
+    expect(await world.listAttentionKinds()).toContain('reservation_rider_busy');
+  });
+
+  test('is dispatched when that trip ends', async ({ world }) => {
+    const { rider, driver, booking, trip } = await setUpBusyRider(world);
+    await driver.call(tripRoutes.end, about(trip));
+    await advanceAndSettle(world);
+    expect(await readBooking(rider, booking)).toMatchObject({
+      status: 'dispatched',
+      problem: null,
+    });
+  });
+});
+
+describe('a server that was down', () => {
+  test('dispatches what fell due', async ({ world }) => {
+    const rider = await world.rider();
+    const booking = await createBooking(world, rider);
+    await world.restart({ downSeconds: 4 * HOUR });
+    await world.advance();
+    expect((await readBooking(rider, booking)).tripStatus).toBe('requested');
+  });
+
+  test('reports a pick-up over two hours old instead of sending a cab', async ({ world }) => {
+    const rider = await world.rider();
+    const booking = await createBooking(world, rider);
+    await world.restart({ downSeconds: 6 * HOUR });
+    await world.advance();
+    expect(await readBooking(rider, booking)).toMatchObject({ status: 'missed', tripId: null });
+    expect(await world.listAttentionKinds()).toEqual(['reservation_no_driver']);
+    expect(listTexts(world, rider.email)).toEqual([expect.stringContaining('couldn’t send')]);
+  });
+});
+
+describe('a promise', () => {
+  async function setUpPromise(world, driver, details = {}) {
+    const [rider, agent] = [await world.rider(), await world.agent()];
+    const booking = await createBooking(world, rider, details);
+    await agent.call(bookingRoutes.promise, about(booking, { driverId: driver.id }));
+    return { rider, agent, booking };
+  }
+
+  test('is listed for the driver', async ({ world }) => {
+    const driver = await world.driver();
+    const { booking } = await setUpPromise(world, driver);
+    expect((await driver.call(bookingRoutes.list)).items).toMatchObject([{ id: booking.id }]);
+  });
+
+  test('gives the first offer to that driver, at any distance', async ({ world }) => {
+    const position = north(pickup, 15_000);
+    const promised = await world.driver({ at: position });
+    const nearest = await world.driver({ at: pickup });
+    const { booking } = await setUpPromise(world, promised);
+    await advanceToMinutesBefore(world, booking, 35, [
+      [promised, position],
+      [nearest, pickup],
+    ]);
+    expect((await acceptCurrentOffer(promised)).bookingId).toBe(booking.id);
+  });
+
+  test('falls back to another cab if that driver is offline', async ({ world }) => {
+    const other = await world.driver({ at: pickup });
+    const { booking } = await setUpPromise(world, await world.driver());
+    await advanceToMinutesBefore(world, booking, 20, [[other, pickup]]);
+    expect((await acceptCurrentOffer(other)).bookingId).toBe(booking.id);
+  });
+
+  test('is refused for a cab that does not fit', async ({ world }) => {
+    await world.driver({ cab: skiVan });
+    await expect(
+      setUpPromise(world, await world.driver(), { needs: { skis: true } }),
+    ).rejects.toMatchObject({ code: 'driver_does_not_fit' });
+  });
+
+  test('is withdrawn when new needs no longer fit the cab', async ({ world }) => {
+    await world.driver({ cab: skiVan });
+    const sedan = await world.driver();
+    const { rider, booking } = await setUpPromise(world, sedan);
+    await rider.call(
+      bookingRoutes.update,
+      about(booking, buildBookingBody(world, { needs: { skis: true } })),
+    );
+    const live = await sedan.connect({ after: 0 });
+    expect((await live.next({ about: 'promise_withdrawn' })).alert).not.toBeNull();
+  });
+});
