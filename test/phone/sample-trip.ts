@@ -8,6 +8,7 @@ const blank = (names) => Object.fromEntries(names.split(' ').map((name) => [name
 export function sampleTrip({ position = null, ...changes } = {}) {
   return tripSchema.parse({
     ...blank('nextTripId dropoff estimate capCents card totalCents rider etaSeconds'),
+    freeCancelUntil: null,
     ...blank('arrivedAt startedAt endedAt cancelledBy cancelReason rating ratingComment'),
     id: TRIP_ID,
     bookingId: TRIP_ID,
