@@ -1,100 +1,100 @@
-import { apart, centreOf, type Point } from './plane.ts';
-import { mapTriples, median, runsOf, sum } from './series.ts';
-import { straighten } from './straighten.ts';
-import { stretchesOf } from './stretches.ts';
+import {
+  averageNeighbours,
+  estimateDrivingJitter,
+  estimateJitter,
+  removeJitter,
+} from './jitter.ts';
+import { getCentroid, getDistance, type Point } from './plane.ts';
+import { PARKED_RADIUS_M, splitBySpeed } from './segments.ts';
+import { mapTriples, splitIntoRuns, sum } from './series.ts';
+import { simplifyLine } from './simplify.ts';
 
-/** Long enough to average noise away, short enough to follow a crawl round a corner. */
-const BLEND_SECONDS = 20;
-/** Two fixes within this many standard deviations of noise may be the same place. */
-const BLEND_DEVIATIONS = 5;
-/** Noise of one metre puts a fix this far from midway between its neighbours, at the median. */
-const MEDIAN_KINK_PER_METRE = 1.44;
-/** A cab that stays this near one fix for this long is parked, whatever shape its fixes draw. */
-const PARKED_REACH_M = 21;
+/** Averaging leaves about this many standard deviations of the noise. */
+const RESIDUAL_DEVIATIONS = 2.5;
+/** A cab that stays within `PARKED_RADIUS_M` of one fix for this long is parked. */
 const PARKED_SECONDS = 60;
-/** Drift seldom strays further than this many times the root of its summed backtracking. */
-const REACH_PER_BACKTRACK = 5;
-/** A detour wider than this was driven. */
-const WIDEST_DRIFT_M = 80;
-/** A receiver takes this long to find the road again once the cab moves off. */
+/** Drift seldom exceeds this many times the square root of its summed backtrack. */
+const DRIFT_PER_ROOT_BACKTRACK = 5;
+/** A stop is collapsed to its centroid, so its drift counts only up to about `PARKED_RADIUS_M`. */
+const MAX_PARKED_BACKTRACK = 18;
+/** A wider deviation was driven. */
+const MAX_DRIFT_M = 80;
+/** A receiver takes this long to converge on the road again once the cab moves off. */
 const RECOVERY_SECONDS = 5;
 
-interface Place extends Point {
-  /** How much of the way here was undone straight after, in square metres. Cabs seldom do that. */
+interface SlowPoint extends Point {
+  /** How much of the step to this point the next step reverses, in square metres. */
   backtrack: number;
 }
 
-function kinkAt(before: Point, point: Point, after: Point): number {
-  return Math.hypot(point.x - (before.x + after.x) / 2, point.y - (before.y + after.y) / 2);
-}
-
-/** Averages fixes that differ only by noise. Clean fixes are left as they are. */
-function blend(points: readonly Point[]): Point[] {
-  const noiseM = median(mapTriples(points, kinkAt)) / MEDIAN_KINK_PER_METRE;
-  return runsOf(
-    points,
-    (point, [first]) =>
-      point.seconds - first.seconds < BLEND_SECONDS &&
-      apart(first, point) <= BLEND_DEVIATIONS * noiseM,
-  ).map(centreOf);
-}
-
-function backtrackAt(before: Point, point: Point, after: Point): number {
-  const onward =
+function computeBacktrack(before: Point, point: Point, after: Point): number {
+  const dotProduct =
     (point.x - before.x) * (after.x - point.x) + (point.y - before.y) * (after.y - point.y);
-  // A random step undoes a quarter of its own square on average.
-  const admitted = before.saysStill && point.saysStill ? apart(before, point) ** 2 / 4 : 0;
-  return Math.max(-onward, admitted);
+  // A random step is reversed by a quarter of its own square on average.
+  const isStationary = before.isReportedStationary && point.isReportedStationary;
+  return Math.max(-dotProduct, isStationary ? getDistance(before, point) ** 2 / 4 : 0);
 }
 
-function backtrackOf(places: readonly Place[]): number {
-  return sum(places.map(({ backtrack }) => backtrack));
+function sumBacktrack(points: readonly SlowPoint[]): number {
+  return sum(points.map(({ backtrack }) => backtrack));
 }
 
-function reachOfDrift(places: readonly Place[]): number {
-  return Math.min(REACH_PER_BACKTRACK * Math.sqrt(backtrackOf(places)), WIDEST_DRIFT_M);
+/** Drift reverses direction often and cabs seldom do, so backtrack measures the drift's extent. */
+function estimateDriftRadius(points: readonly SlowPoint[]): number {
+  return Math.min(DRIFT_PER_ROOT_BACKTRACK * Math.sqrt(sumBacktrack(points)), MAX_DRIFT_M);
 }
 
-/** The places that a slow cab passed through, with one for each time that it parked. */
-function placesOf(points: readonly Point[]): Place[] {
-  const blended = blend(points);
-  const backtracks = mapTriples(blended, backtrackAt);
-  const places = blended.map((point, index) => ({
+/** Adds each point's backtrack, and replaces the points of each stop with their centroid. */
+function collapseStops(averaged: readonly Point[]): SlowPoint[] {
+  const backtracks = mapTriples(averaged, computeBacktrack);
+  const points = averaged.map((point, index) => ({
     ...point,
     backtrack: backtracks[index - 1] ?? 0,
   }));
-  return runsOf(places, (place, [first]) => apart(first, place) <= PARKED_REACH_M).flatMap(
-    (run) => {
-      const isParked = run.some(({ seconds }) => seconds - run[0].seconds >= PARKED_SECONDS);
-      return isParked ? [{ ...centreOf(run), backtrack: backtrackOf(run) }] : run;
-    },
+  const runs = splitIntoRuns(
+    points,
+    (point, [first]) => getDistance(first, point) <= PARKED_RADIUS_M,
   );
-}
-
-/** The line from where a cab slowed to where it is seen driving on, if it ever is. */
-function settle(slow: readonly Point[], movingOff: readonly Point[]): Point[] {
-  const places = placesOf(slow).concat(movingOff.map((point) => ({ ...point, backtrack: 0 })));
-  const line = straighten(places, reachOfDrift);
-  const [lastBend, end] = line.slice(-2);
-  if (movingOff.length > 0 || !lastBend || !end) return line;
-  const endsAdrift = apart(lastBend, end) <= reachOfDrift(places.slice(places.indexOf(lastBend)));
-  return endsAdrift ? line.slice(0, -1) : line;
-}
-
-/** Where the cab stood or crawled, keeps only the bends that drift cannot account for. */
-export function withoutDrift(points: readonly Point[]): Point[] {
-  const stretches = stretchesOf(points);
-  return runsOf(stretches, ({ isSlow }) => !isSlow).flatMap(([first, driven]) => {
-    if (!first.isSlow) return first.points;
-    const onward = driven?.points ?? [];
-    const recoveredAt = (onward[0]?.seconds ?? 0) + RECOVERY_SECONDS;
-    const movingOff = onward.filter(({ seconds }) => seconds < recoveredAt);
-    return settle(first.points, movingOff).concat(onward.slice(movingOff.length));
+  return runs.flatMap((run) => {
+    const isParked = run.some(({ seconds }) => seconds - run[0].seconds >= PARKED_SECONDS);
+    if (!isParked) return run;
+    return [{ ...getCentroid(run), backtrack: Math.min(sumBacktrack(run), MAX_PARKED_BACKTRACK) }];
   });
 }
 
-/** Whether a whole track, however brief, is one parked cab. */
-export function neverLeft(points: readonly Point[]): boolean {
+/** `departure` holds the first driven points after `slow`, and is empty at the end of the track. */
+function simplifySlowSegment(slow: Point[], departure: readonly Point[]): Point[] {
+  const jitterM = estimateJitter([slow]);
+  const points = collapseStops(averageNeighbours(slow, jitterM)).concat(
+    departure.map((point) => ({ ...point, backtrack: 0 })),
+  );
+  const line = simplifyLine(points, (between) =>
+    Math.max(estimateDriftRadius(between), RESIDUAL_DEVIATIONS * jitterM),
+  );
+  const [lastVertex, end] = line.slice(-2);
+  if (departure.length > 0 || !lastVertex || !end) return line;
+  const endRadiusM = estimateDriftRadius(points.slice(points.indexOf(lastVertex)));
+  return getDistance(lastVertex, end) <= endRadiusM ? line.slice(0, -1) : line;
+}
+
+/** Where the cab was parked or crawling, keeps only the vertices that drift cannot explain. */
+export function removeDrift(points: readonly Point[]): Point[] {
+  const segments = splitBySpeed(points);
+  const jitterM = estimateDrivingJitter(
+    segments.filter(({ isSlow }) => !isSlow).map((driven) => driven.points),
+  );
+  return splitIntoRuns(segments, ({ isSlow }) => !isSlow).flatMap(([first, second]) => {
+    if (!first.isSlow) return removeJitter(first.points, jitterM);
+    const driven = second?.points ?? [];
+    const recoveredAt = (driven[0]?.seconds ?? 0) + RECOVERY_SECONDS;
+    const departure = driven.filter(({ seconds }) => seconds < recoveredAt);
+    const rest = removeJitter(driven.slice(departure.length), jitterM);
+    return simplifySlowSegment(first.points, averageNeighbours(departure, jitterM)).concat(rest);
+  });
+}
+
+/** Whether all of `points`, however few, lie within the parked radius of the first. */
+export function isStationaryTrack(points: readonly Point[]): boolean {
   const [first] = points;
-  return !first || points.every((point) => apart(first, point) <= PARKED_REACH_M);
+  return !first || points.every((point) => getDistance(first, point) <= PARKED_RADIUS_M);
 }

@@ -1,31 +1,65 @@
-import { apart, type Point } from './plane.ts';
-import { mapPairs, mapTriples, quantile } from './series.ts';
-import { straighten } from './straighten.ts';
+import { getCentroid, getDistance, type Point } from './plane.ts';
+import { mapPairs, mapTriples, quantile, splitIntoRuns } from './series.ts';
+import { simplifyLine } from './simplify.ts';
 
-/** Noise of one metre changes the sideways offset by less than this a quarter of the time. */
-const LOWER_QUARTILE_PER_METRE = 0.71;
-/** More than this is a road that never stops winding, not noise. */
-const MOST_JITTER_M = 5;
-/** Nearly all noise stays within this many standard deviations of the road. */
-const DEVIATIONS = 2.5;
+/** The lower quartile of third differences, lateral or longitudinal, when the noise is 1 m. */
+const LOWER_QUARTILE_PER_METRE = 1.42;
+/** A moving receiver is never noisier. A higher estimate comes from an undersampled road. */
+const MAX_JITTER_M = 5;
+/** The longitudinal estimate is too low where steps are hardly longer than the noise. */
+const SHORT_STEP_CORRECTION = 1.3;
+/** Most noise stays within this many standard deviations of the road. */
+const ROAD_DEVIATIONS = 2.5;
+/** Two fixes within this many standard deviations may have the same true position. */
+const SAME_POSITION_DEVIATIONS = 5;
+/** Long enough to average out noise, short enough to follow a crawl round a corner. */
+const AVERAGING_WINDOW_SECONDS = 20;
 
-function leftOfNeighbours(before: Point, point: Point, after: Point): number {
-  const area =
-    (after.x - before.x) * (point.y - before.y) - (after.y - before.y) * (point.x - before.x);
-  return area / (apart(before, after) || 1);
+type Step = [east: number, north: number];
+
+/** The third difference of four points, perpendicular to their least-squares direction. */
+function getLateralDifference([ax, ay]: Step, [bx, by]: Step, [cx, cy]: Step): number {
+  const east = 3 * ax + 4 * bx + 3 * cx;
+  const north = 3 * ay + 4 * by + 3 * cy;
+  const crossProduct = east * (ay - 2 * by + cy) - north * (ax - 2 * bx + cx);
+  return Math.abs(crossProduct) / (Math.hypot(east, north) || 1);
+}
+
+function listLateralDifferences(points: readonly Point[]): number[] {
+  const steps = mapPairs(points, (from, to): Step => [to.x - from.x, to.y - from.y]);
+  return mapTriples(steps, getLateralDifference);
+}
+
+function listLongitudinalDifferences(points: readonly Point[]): number[] {
+  return mapTriples(mapPairs(points, getDistance), (a, b, c) => Math.abs(a - 2 * b + c));
 }
 
 /**
- * The standard deviation of the noise from fix to fix, in metres. A road keeps its curve from one
- * fix to the next and noise does not; the lower quartile leaves the corners out.
+ * The standard deviation of the fix-to-fix noise, in metres. A road keeps its curvature from one
+ * fix to the next and noise does not; taking the lower quartile excludes the corners.
  */
-export function jitterOf(points: readonly Point[]): number {
-  const offsets = mapTriples(points, leftOfNeighbours);
-  const changes = mapPairs(offsets, (from, to) => Math.abs(to - from));
-  return Math.min(quantile(changes, 0.25) / LOWER_QUARTILE_PER_METRE, MOST_JITTER_M);
+export function estimateJitter(lines: readonly Point[][]): number {
+  return quantile(lines.flatMap(listLateralDifferences), 0.25) / LOWER_QUARTILE_PER_METRE;
 }
 
-/** Takes out the zigzag of noise, which only ever lengthens a track. */
-export function withoutJitter(points: readonly Point[], jitterM: number): Point[] {
-  return straighten(points, () => DEVIATIONS * jitterM);
+/** Noise also makes step lengths alternate, which a winding road does not. */
+export function estimateDrivingJitter(lines: readonly Point[][]): number {
+  const longitudinalM =
+    quantile(lines.flatMap(listLongitudinalDifferences), 0.25) / LOWER_QUARTILE_PER_METRE;
+  return Math.min(estimateJitter(lines), SHORT_STEP_CORRECTION * longitudinalM, MAX_JITTER_M);
+}
+
+/** Averages consecutive points that differ only by noise. With `jitterM` 0, distinct points stay. */
+export function averageNeighbours(points: readonly Point[], jitterM: number): Point[] {
+  return splitIntoRuns(
+    points,
+    (point, [first]) =>
+      point.seconds - first.seconds < AVERAGING_WINDOW_SECONDS &&
+      getDistance(first, point) <= SAME_POSITION_DEVIATIONS * jitterM,
+  ).map(getCentroid);
+}
+
+/** Smooths a driven segment, because noise only ever adds distance. */
+export function removeJitter(points: readonly Point[], jitterM: number): Point[] {
+  return simplifyLine(averageNeighbours(points, jitterM), () => ROAD_DEVIATIONS * jitterM);
 }

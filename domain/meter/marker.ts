@@ -1,6 +1,6 @@
 import type { Fix } from '../fix.ts';
 import { metresBetween } from '../geo.ts';
-import { rejectionOf, TOP_SPEED_MPS } from './rejections.ts';
+import { findRejection, MAX_SPEED_MPS } from './rejections.ts';
 
 /** Where a cab is believed to be. Plain data, stored as JSON between uploads. */
 export interface Marker {
@@ -20,7 +20,7 @@ const MOST_DOUBTED = 4;
 function agree(one: Fix, other: Fix): boolean {
   const seconds = Math.abs(other.at - one.at) / 1000;
   // Written so that antipodes, whose distance is NaN, disagree.
-  return metresBetween(one, other) <= Math.max(FREE_HOP_M, TOP_SPEED_MPS * seconds);
+  return metresBetween(one, other) <= Math.max(FREE_HOP_M, MAX_SPEED_MPS * seconds);
 }
 
 function moveTo(fix: Fix, marker: Marker): Marker {
@@ -29,7 +29,7 @@ function moveTo(fix: Fix, marker: Marker): Marker {
 
 /** Takes in one more fix. Where it does not move the marker, `fix` stays the same object. */
 export function advanceMarker(marker: Marker, fix: Fix): Marker {
-  if (rejectionOf(fix)) return marker;
+  if (findRejection(fix)) return marker;
   if (!marker.fix) return moveTo(fix, marker);
   if (fix.at <= marker.fix.at || marker.doubted.some(({ at }) => at === fix.at)) return marker;
   if (agree(marker.fix, fix)) return moveTo(fix, marker);

@@ -2,23 +2,23 @@ import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
 import { mean } from './series.ts';
 
-/** A fix on a flat map of the trip: good for judging shapes quickly, and never billed from. */
+/** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
 export interface Point extends LatLng {
-  /** Metres east and north of the map's origin. */
+  /** Metres east and north of the projection's origin. */
   x: number;
   y: number;
   seconds: number;
-  /** 0 where the phone did not say. */
+  /** 0 if the device reported no accuracy. */
   accuracyM: number;
-  /** The phone's own speed reading says that it stood still. */
-  saysStill: boolean;
+  /** The device's own speed reading is below `STATIONARY_MPS`. */
+  isReportedStationary: boolean;
 }
 
 const METRES_PER_DEGREE = 111_200;
-/** A receiver at rest reads up to this. A negative speed means that it does not know. */
-const STILL_MPS = 0.3;
+/** A receiver at rest reads up to this speed. A negative speed means unknown. */
+const STATIONARY_MPS = 0.3;
 
-export function toPoint(fix: Fix, origin: LatLng): Point {
+export function projectFix(fix: Fix, origin: LatLng): Point {
   const speedMps = fix.speedMps ?? -1;
   return {
     lat: fix.lat,
@@ -27,25 +27,27 @@ export function toPoint(fix: Fix, origin: LatLng): Point {
     y: (fix.lat - origin.lat) * METRES_PER_DEGREE,
     seconds: fix.at / 1000,
     accuracyM: Math.max(fix.accuracyM || 0, 0),
-    saysStill: speedMps >= 0 && speedMps < STILL_MPS,
+    isReportedStationary: speedMps >= 0 && speedMps < STATIONARY_MPS,
   };
 }
 
-export function apart(from: Point, to: Point): number {
+export function getDistance(from: Point, to: Point): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
-/** How far a point lies from the nearest part of the straight line between two others. */
-export function offLine(point: Point, from: Point, to: Point): number {
+/** The distance from `point` to the line segment between `from` and `to`. */
+export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
   const east = to.x - from.x;
   const north = to.y - from.y;
   const x = point.x - from.x;
   const y = point.y - from.y;
-  const along = Math.min(Math.max((x * east + y * north) / (east ** 2 + north ** 2 || 1), 0), 1);
-  return Math.sqrt((x - along * east) ** 2 + (y - along * north) ** 2);
+  const fraction = Math.min(Math.max((x * east + y * north) / (east ** 2 + north ** 2 || 1), 0), 1);
+  return Math.sqrt((x - fraction * east) ** 2 + (y - fraction * north) ** 2);
 }
 
-export function centreOf(points: readonly Point[]): Point {
+export function getCentroid(points: readonly Point[]): Point {
+  const [only] = points;
+  if (only && points.length === 1) return only;
   return {
     lat: mean(points.map(({ lat }) => lat)),
     lng: mean(points.map(({ lng }) => lng)),
@@ -53,6 +55,6 @@ export function centreOf(points: readonly Point[]): Point {
     y: mean(points.map(({ y }) => y)),
     seconds: mean(points.map(({ seconds }) => seconds)),
     accuracyM: mean(points.map(({ accuracyM }) => accuracyM)),
-    saysStill: points.every(({ saysStill }) => saysStill),
+    isReportedStationary: points.every((point) => point.isReportedStationary),
   };
 }

@@ -1,0 +1,117 @@
+import { getDistance, type Point } from './plane.ts';
+import { MAX_SPEED_MPS } from './rejections.ts';
+import { computeRewards } from './rewards.ts';
+import { mapPairs, median, sum } from './series.ts';
+
+/** Ordinary braking and cornering change the velocity by this much between consecutive steps. */
+const ALLOWED_VELOCITY_CHANGE_MPS = 6;
+/** The error of a good fix, which over a short step looks like a velocity change. */
+const FIX_ERROR_M = 5;
+/** Some phones round timestamps to the whole second. */
+const TIMESTAMP_ERROR_SECONDS = 1;
+/** Above a median of 144 km/h every bend exceeds the allowed change, so no penalty applies. */
+const MAX_PENALISED_SPEED_MPS = 40;
+/** Outliers come in runs, so the first fix after skipped ones gets only this much of its reward. */
+const AFTER_SKIP_WEIGHT = 0.3;
+/** A path may skip this many fixes anywhere, and any number after a discontinuity. */
+const LOOKBACK_FIX_COUNT = 8;
+const MAX_DISCONTINUITY_COUNT = 6;
+/** The second-best path is kept because an outlier shows its full penalty only two fixes later. */
+const BEAM_WIDTH = 2;
+
+/** A candidate path, as a list linked backwards from its last point. */
+interface Path {
+  last: Point;
+  previous: Path | null;
+  /** The rewards of its points minus its penalties. */
+  score: number;
+}
+
+type GetPenalty = (next: Point, path: Path) => number;
+
+/** The velocity change, above the allowed amount, that extending the path to `next` implies. */
+function getExcessVelocityChange(next: Point, { last, previous }: Path): number {
+  if (!previous) return 0;
+  const secondsIn = Math.max(last.seconds - previous.last.seconds, TIMESTAMP_ERROR_SECONDS);
+  const secondsOut = Math.max(next.seconds - last.seconds, TIMESTAMP_ERROR_SECONDS);
+  const east = (next.x - last.x) / secondsOut - (last.x - previous.last.x) / secondsIn;
+  const north = (next.y - last.y) / secondsOut - (last.y - previous.last.y) / secondsIn;
+  const allowed = ALLOWED_VELOCITY_CHANGE_MPS + FIX_ERROR_M / secondsIn + FIX_ERROR_M / secondsOut;
+  const velocityChange = Math.sqrt(east ** 2 + north ** 2);
+  if (velocityChange <= allowed) return 0;
+  // Cabs change direction more abruptly than speed, so a change of speed is counted again.
+  const speedChange = Math.abs(
+    getDistance(last, next) / secondsOut - getDistance(previous.last, last) / secondsIn,
+  );
+  return velocityChange - allowed + Math.max(speedChange - allowed, 0);
+}
+
+function createPenaltyFunction(points: readonly Point[]): GetPenalty {
+  const speeds = mapPairs(
+    points,
+    (from, to) => getDistance(from, to) / (to.seconds - from.seconds),
+  );
+  const medianSpeed = median(speeds.filter((speed) => speed > 0 && speed <= MAX_SPEED_MPS));
+  return (next, path) => {
+    const seconds = next.seconds - path.last.seconds + TIMESTAMP_ERROR_SECONDS;
+    if (getDistance(path.last, next) > MAX_SPEED_MPS * seconds) return Infinity;
+    return medianSpeed > MAX_PENALISED_SPEED_MPS ? 0 : getExcessVelocityChange(next, path);
+  };
+}
+
+/** Inserts `path` into `ranking`, which is sorted by descending score and holds `capacity` paths. */
+function insertByScore(ranking: Path[], path: Path, capacity: number): void {
+  if (path.score <= (ranking[capacity - 1]?.score ?? -Infinity)) return;
+  const index = ranking.findIndex(({ score }) => score < path.score);
+  ranking.splice(index < 0 ? ranking.length : index, 0, path);
+  if (ranking.length > capacity) ranking.pop();
+}
+
+function listPoints(path: Path | null): Point[] {
+  const points: Point[] = [];
+  for (let node = path; node; node = node.previous) points.push(node.last);
+  return points.reverse();
+}
+
+/**
+ * Beam search for the subsequence of `points` that keeps the most points with the least implausible
+ * acceleration. Dropping a spike saves the penalty out and back, while dropping the apex of a real
+ * U-turn saves nothing, since the cab must still turn round. Even the first fix may be dropped.
+ */
+export function findLikeliestPath(points: readonly Point[]): Point[] {
+  const rewards = computeRewards(points);
+  const getPenalty = createPenaltyFunction(points);
+  const recent: Path[] = [];
+  const beforeDiscontinuity: Path[] = [];
+  const best: Path[] = [];
+  // Skipping interior points only cuts a corner, but skipping an end loses distance, so it also
+  // costs their rewards. The first and last fixes are the most often stale, and are exempt.
+  const endPenalties = rewards.slice(1, -1);
+  let lateStartPenalty = 0;
+  let earlyEndPenalty = sum(endPenalties);
+
+  points.forEach((point, index) => {
+    const reward = rewards[index] ?? 0;
+    lateStartPenalty += endPenalties[index - 2] ?? 0;
+    earlyEndPenalty -= endPenalties[index - 1] ?? 0;
+    const beam: [Path, ...Path[]] = [
+      { last: point, previous: null, score: reward - lateStartPenalty },
+    ];
+    const candidates = recent.concat(beforeDiscontinuity.filter((path) => !recent.includes(path)));
+    for (const previous of candidates) {
+      const gain = previous.last === points[index - 1] ? reward : reward * AFTER_SKIP_WEIGHT;
+      const score = previous.score + gain - getPenalty(point, previous);
+      insertByScore(beam, { last: point, previous, score }, BEAM_WIDTH);
+    }
+
+    const [top] = beam;
+    insertByScore(best, { ...top, score: top.score - earlyEndPenalty }, 1);
+    const next = points[index + 1];
+    if (next && (getPenalty(next, top) > 0 || (rewards[index + 1] ?? 0) < reward / 2)) {
+      insertByScore(beforeDiscontinuity, top, MAX_DISCONTINUITY_COUNT);
+    }
+    recent.unshift(...beam);
+    recent.splice(LOOKBACK_FIX_COUNT * BEAM_WIDTH);
+  });
+  return listPoints(best[0] ?? null);
+}

@@ -1,0 +1,239 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { defaultTariff, tripFare } from '../fare.ts';
+import { createTrack, baseTrip, offsetFix, insertStop } from './test/tracks.ts';
+import { readMeter } from './read-meter.ts';
+
+const seeded = { seed: 4, numRuns: 100 };
+const measureMetres = (fixes) => readMeter(fixes).metres;
+const computeFare = (fixes, seconds = 600) =>
+  tripFare(defaultTariff, { metres: measureMetres(fixes), seconds }, null);
+const replaceFixes = (first, last, change, fixes = baseTrip) =>
+  fixes.flatMap((fix, n) => (n >= first && n <= last ? change(fix, n) : fix));
+const createOffsetArbitrary = (nearest, farthest) =>
+  fc
+    .tuple(fc.integer({ min: nearest, max: farthest }), fc.integer({ min: 0, max: 628 }))
+    .map(([metres, angle]) => [metres * Math.cos(angle / 100), metres * Math.sin(angle / 100)]);
+
+describe('a 5 km trip of ten minutes bills 20.48', () => {
+  it.each(
+    Object.entries({
+      clean: baseTrip,
+      'a fix 2 km to the east': replaceFixes(60, 60, (fix) => offsetFix(fix, 2000, 0)),
+      'a fix at 0,0': replaceFixes(60, 60, (fix) => ({ ...fix, lat: 0, lng: 0 })),
+      'more fixes at 0,0 than on the road': replaceFixes(20, 100, (fix) => ({
+        ...fix,
+        lat: 0,
+        lng: 0,
+      })),
+      'a fix at latitude 999': [{ lat: 999, lng: 0, at: baseTrip[0].at }, ...baseTrip],
+      'a fix at the antipodes': replaceFixes(60, 60, (fix) => ({
+        ...fix,
+        lat: -fix.lat,
+        lng: 57.05,
+      })),
+      'a minute of cell-tower fixes': replaceFixes(50, 62, (fix) => ({
+        ...offsetFix(fix, 90, 0),
+        accuracyM: 900,
+      })),
+      'a minute of far fixes that claim to be good': replaceFixes(50, 62, (fix) =>
+        offsetFix(fix, 900, 0),
+      ),
+      'half a minute one street over': replaceFixes(50, 55, (fix) => offsetFix(fix, 100, 0)),
+      'a reflection every half minute': replaceFixes(3, 117, (fix, n) =>
+        offsetFix(fix, n % 6 ? 0 : 70, 0),
+      ),
+      'an old position repeated': replaceFixes(60, 61, (fix) => ({ ...baseTrip[55], at: fix.at })),
+      'a frozen position': replaceFixes(50, 70, (fix) => ({ ...baseTrip[50], at: fix.at })),
+      'accuracy and speed of -1': baseTrip.map((fix) => ({ ...fix, accuracyM: -1, speedMps: -1 })),
+      'a speed that always reads 0': baseTrip.map((fix) => ({ ...fix, speedMps: 0 })),
+      'an accuracy that is always 65 m': baseTrip.map((fix) => ({ ...fix, accuracyM: 65 })),
+      'only its first and last fix': replaceFixes(1, 119, () => []),
+    }),
+  )('%s', (_, fixes) => {
+    expect(computeFare(fixes)).toMatchObject({ distanceKm: 5, totalCents: 2048 });
+  });
+
+  it('wherever up to five fixes in a row are displaced', () => {
+    const start = fc.integer({ min: 5, max: 110 });
+    fc.assert(
+      fc.property(start, fc.nat(4), createOffsetArbitrary(80, 5000), (first, more, offset) => {
+        const fixes = replaceFixes(first, first + more, (fix) => offsetFix(fix, ...offset));
+        expect(computeFare(fixes).totalCents).toBe(2048);
+      }),
+      seeded,
+    );
+  });
+
+  it('in whatever order and however often its fixes arrive', () => {
+    const fixes = [...baseTrip, ...baseTrip.slice(40, 80), offsetFix(baseTrip[9], -300, 0)];
+    fc.assert(
+      fc.property(fc.shuffledSubarray(fixes, { minLength: fixes.length }), (shuffled) => {
+        expect(readMeter(Object.freeze(shuffled))).toEqual(readMeter(fixes));
+      }),
+      seeded,
+    );
+    expect(computeFare(fixes).totalCents).toBe(2048);
+  });
+});
+
+describe('a bad fix at either end', () => {
+  it.each([0, 120])('is left out at fix %i', (n) => {
+    fc.assert(
+      fc.property(createOffsetArbitrary(120, 5000), (offset) => {
+        expect(computeFare(replaceFixes(n, n, (fix) => offsetFix(fix, ...offset))).distanceKm).toBe(
+          4.96,
+        );
+      }),
+      seeded,
+    );
+  });
+
+  it('is left out when the phone repeats it for half a minute', () => {
+    const fixes = replaceFixes(0, 5, (fix) => ({ ...offsetFix(baseTrip[0], 800, 0), at: fix.at }));
+    expect(computeFare(fixes).distanceKm).toBe(4.75);
+  });
+});
+
+describe('five parked minutes wandering 7 m either side', () => {
+  const side = fc.integer({ min: -7, max: 7 });
+  const createOffsets = (offsetAt) => Array.from({ length: 60 }, (_, n) => offsetAt(n));
+  const turning = fc.integer({ min: 1, max: 314 }).map((step) => step / 100);
+  const readings = fc.record({
+    accuracyM: fc.constantFrom(undefined, null, -1, 5, 30),
+    speedMps: fc.constantFrom(undefined, null, -1, 0, 0.5),
+  });
+
+  it.each(
+    Object.entries({
+      'to and fro': fc
+        .tuple(side, side)
+        .map(([e, n]) => createOffsets((i) => (i % 2 ? [e, n] : [-e, -n]))),
+      'in loops': fc
+        .tuple(turning, turning)
+        .map(([e, n]) => createOffsets((i) => [7 * Math.cos(e * i), 7 * Math.sin(n * i)])),
+      'at random': fc.array(fc.tuple(side, side), { minLength: 60, maxLength: 60 }),
+      'in long holds': fc
+        .array(fc.tuple(side, side), { minLength: 6, maxLength: 6 })
+        .map((holds) => createOffsets((i) => holds[Math.floor(i / 10)])),
+    }),
+  )('%s bill 5.00 km and 22.84', (_, wander) => {
+    fc.assert(
+      fc.property(fc.integer({ min: 10, max: 110 }), wander, readings, (n, offsets, reading) => {
+        const fare = computeFare(insertStop(baseTrip, n, offsets, reading), 900);
+        expect(fare).toMatchObject({ distanceKm: 5, totalCents: 2284 });
+      }),
+      seeded,
+    );
+  });
+
+  it('are a usable track of 0 m when the cab never moves, however few of them there are', () => {
+    const wander = fc.array(fc.tuple(side, side), { minLength: 1, maxLength: 60, size: 'max' });
+    fc.assert(
+      fc.property(wander, readings, (offsets, reading) => {
+        expect(measureMetres(insertStop([baseTrip[0]], 0, offsets, reading))).toBe(0);
+      }),
+      seeded,
+    );
+  });
+});
+
+describe('real driving is not taken for a fault', () => {
+  const switchbacks = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((leg) => [
+    [(leg % 2) * 200, leg * 40],
+    [((leg + 1) % 2) * 200, leg * 40],
+  ]);
+  const createOutAndBack = (metres) => [
+    [0, 0],
+    [0, metres],
+    [0, 0],
+  ];
+  const createSquare = (side) => [
+    [0, 0],
+    [0, side],
+    [side, side],
+    [side, 0],
+    [0, 0],
+  ];
+
+  it.each([
+    ['switchbacks', switchbacks, 8, 5, 1880],
+    ['a U-turn', createOutAndBack(700), 14, 5, 1400],
+    ['a U-turn, a fix each second', createOutAndBack(700), 7, 1, 1400],
+    ['a short way up a drive and back', createOutAndBack(75), 5, 5, 150],
+    ['round the block', createSquare(100), 10, 5, 400],
+    ['round the block, a fix each half minute', createSquare(300), 10, 30, 1200],
+    ['a crawl at walking pace', createSquare(100), 1, 5, 400],
+    ['a crawl at half that, a fix each second', createSquare(100), 0.5, 1, 400],
+    ['a crawl there and back', createOutAndBack(200), 1, 5, 400],
+    ['square corners at 50 m/s', createSquare(1000), 50, 5, 4000],
+    ['square corners at 50 m/s, a fix each second', createSquare(1000), 50, 1, 4000],
+  ])('%s', (_, corners, speedMps, interval, metres) => {
+    const measured = measureMetres(createTrack(corners, speedMps, interval));
+    expect(measured / metres).toBeCloseTo(1, 2);
+  });
+
+  it('a crawl whose noise is as large as its steps', () => {
+    const noise = fc.sample(fc.noBias(fc.integer({ min: -5, max: 5 })), { seed: 4, numRuns: 500 });
+    const fixes = createTrack(createSquare(300), 1, 5).map((fix, n) =>
+      offsetFix(fix, noise[n], noise[n + 250]),
+    );
+    expect(Math.abs(measureMetres(fixes) / 1200 - 1)).toBeLessThan(0.02);
+  });
+});
+
+describe('gaps', () => {
+  it.each(
+    Object.entries({
+      missing: () => [],
+      coarse: (fix) => ({ ...fix, accuracyM: 1500 }),
+      frozen: (fix) => ({ ...baseTrip[36], at: fix.at }),
+      'far off': (fix) => offsetFix(fix, 30_000, 0),
+    }),
+  )('four minutes of fixes that are %s make one', (_, change) => {
+    const { gaps, metres, path } = readMeter(replaceFixes(37, 83, change));
+    const [from, to] = [36, 84].map((n) => ({ lat: baseTrip[n].lat, lng: baseTrip[n].lng }));
+    expect(gaps).toEqual([{ from, to, seconds: 240, metres: expect.closeTo(2000, -1) }]);
+    expect(path[path.indexOf(gaps[0].from) + 1]).toBe(gaps[0].to);
+    expect(metres).toBeCloseTo(5000, -1);
+  });
+
+  it.each([
+    [30, 900, 0],
+    [31, 510, 1],
+    [300, 490, 0],
+  ])('%i s and %i m make %i', (seconds, metres, count) => {
+    const later = { ...offsetFix(baseTrip[0], 0, metres), at: baseTrip[0].at + seconds * 1000 };
+    expect(readMeter([baseTrip[0], later]).gaps).toHaveLength(count);
+  });
+});
+
+describe('no usable track', () => {
+  it.each(
+    Object.entries({
+      'no fixes': [],
+      'one fix, twice': [baseTrip[0], baseTrip[0]],
+      'two fixes that no cab could join': [baseTrip[0], offsetFix(baseTrip[1], 2000, 0)],
+      'only coarse fixes': baseTrip.map((fix) => ({ ...fix, accuracyM: 1500 })),
+    }),
+  )('%s', (_, fixes) => {
+    expect(readMeter(fixes)).toBeNull();
+  });
+});
+
+it('gives a finite distance or none for any numbers at all', () => {
+  const number = (usual) => fc.oneof(fc.double(), fc.integer({ min: -usual, max: usual }));
+  const fix = fc.record({
+    lat: number(90),
+    lng: number(180),
+    at: number(1e10),
+    accuracyM: fc.option(number(50)),
+    speedMps: fc.option(number(50)),
+  });
+  fc.assert(
+    fc.property(fc.array(fix, { maxLength: 60, size: 'max' }), (fixes) => {
+      expect(readMeter(fixes)?.metres ?? 0).toSatisfy(Number.isFinite);
+    }),
+    seeded,
+  );
+});
