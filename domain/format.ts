@@ -7,6 +7,8 @@ type Instant = Date | string;
 export interface Format {
   /** "$20.48" */
   money: (cents: number) => string;
+  /** "$20" */
+  wholeMoney: (cents: number) => string;
   /** "120 m" or "5.0 km" */
   distance: (metres: number) => string;
   /** "5.0 km", or "5.04 km" with the two decimals that a fare is worked out from. */
@@ -25,6 +27,12 @@ export interface Format {
   time: (instant: Instant) => string;
   /** "Thu, Jan 7" */
   date: (instant: Instant) => string;
+  /** "Jan 7" */
+  shortDate: (instant: Instant) => string;
+  /** "January 2027" */
+  month: (instant: Instant) => string;
+  /** "Jan 2027" */
+  shortMonth: (instant: Instant) => string;
   /** "Jan 7, 2027" */
   fullDate: (instant: Instant) => string;
   /** "Thu, Jan 7 · 9:41 a.m." */
@@ -47,6 +55,12 @@ export function createFormat(language: Language, uses24HourClock: boolean): Form
   };
 
   const dollars = numbers({ style: 'currency', currency: town.currency });
+  const formatWholeDollars = numbers({
+    style: 'currency',
+    currency: town.currency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
   const withDecimals = {
     1: numbers({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     2: numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 }),
@@ -61,6 +75,7 @@ export function createFormat(language: Language, uses24HourClock: boolean): Form
 
   return {
     money: (cents) => dollars(cents / 100),
+    wholeMoney: (cents) => formatWholeDollars(cents / 100),
     distance: (metres) => {
       const rounded = Math.round(metres / 10) * 10;
       return rounded < 1000 ? `${rounded} m` : km(metres / 1000);
@@ -73,6 +88,9 @@ export function createFormat(language: Language, uses24HourClock: boolean): Form
     percent: numbers({ style: 'percent', maximumFractionDigits: 2 }),
     time,
     date,
+    shortDate: instants({ month: 'short', day: 'numeric' }),
+    month: instants({ year: 'numeric', month: 'long' }),
+    shortMonth: instants({ year: 'numeric', month: 'short' }),
     fullDate: instants({ year: 'numeric', month: 'short', day: 'numeric' }),
     dateTime: (instant) => `${date(instant)} · ${time(instant)}`,
   };

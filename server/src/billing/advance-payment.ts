@@ -24,30 +24,50 @@ function getStageIndex(state: PaymentState): number {
   return stage === -1 ? Infinity : stage;
 }
 
-function recordAnswer(
+async function recordCapture(
+  tx: Tx,
+  {
+    tripId,
+    bookingId,
+    cardId,
+    purpose,
+    captureCents,
+  }: Payment & { tripId: string; captureCents: number },
+): Promise<void> {
+  await writeLedger(tx, tripId, { card_payment: -captureCents });
+  // A tip is voluntary, so it enters the ledger only with its payment and is never owing.
+  if (purpose === 'tip') return writeLedger(tx, tripId, { tip: captureCents });
+
+  // The receipt names the booking's card, and a balance may have been paid with another one.
+  await tx.db
+    .updateTable('bookings')
+    .set({ cardId })
+    .where('id', '=', bookingId)
+    .where('cardId', 'is distinct from', cardId)
+    .execute();
+}
+
+function recordProviderResult(
   context: Context,
   id: string,
-  answer: { state: PaymentState; reference?: string },
+  result: { state: PaymentState; reference?: string },
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
-    const { tripId, bookingId, captureCents, ...payment } = await lockPayment(tx, id);
-    if (getStageIndex(answer.state) <= getStageIndex(payment.state)) return;
+    const payment = await lockPayment(tx, id);
+    const { tripId, bookingId, captureCents } = payment;
+    if (getStageIndex(result.state) <= getStageIndex(payment.state)) return;
 
     const endsCharge =
-      tripId !== null && captureCents !== null && getStageIndex(answer.state) === Infinity;
-    const state = endsCharge && answer.state !== 'captured' ? 'failed' : answer.state;
+      tripId !== null && captureCents !== null && getStageIndex(result.state) === Infinity;
+    const state = endsCharge && result.state !== 'captured' ? 'failed' : result.state;
     await tx.db
       .updateTable('payments')
-      .set({ state, reference: answer.reference })
+      .set({ state, reference: result.reference })
       .where('id', '=', id)
       .execute();
     if (!endsCharge) return;
 
-    if (state === 'captured') {
-      // A tip is voluntary, so it enters the ledger only with its payment and is never owing.
-      const tip = payment.purpose === 'tip' ? captureCents : 0;
-      await writeLedger(tx, tripId, { tip, card_payment: -captureCents });
-    }
+    if (state === 'captured') await recordCapture(tx, { ...payment, tripId, captureCents });
     const { owingCents } = await readLedgerTotals(tx, tripId);
     if (owingCents <= 0) await resolveOwingAttention(tx, { id: tripId, bookingId });
     else if (state === 'failed') await raiseAttention(tx, 'payment_failed', bookingId);
@@ -74,7 +94,7 @@ async function askForAuthorization(context: Context, payment: Payment): Promise<
 /** Asks the provider for the authorisation, or how it stands. Safe to repeat and to race. */
 export async function authorizePayment(context: Context, payment: Payment): Promise<Authorization> {
   const authorization = await askForAuthorization(context, payment);
-  await recordAnswer(context, payment.id, authorization);
+  await recordProviderResult(context, payment.id, authorization);
   return authorization;
 }
 
@@ -97,14 +117,14 @@ export async function advancePayment(
   if (state === 'authorized' && captureCents > 0) {
     const capture = { key: `capture:${call}`, reference, amountCents: captureCents };
     if ((await askPayments(context, (payments) => payments.capture(capture))) === 'captured') {
-      return recordAnswer(context, paymentId, { state: 'captured' });
+      return recordProviderResult(context, paymentId, { state: 'captured' });
     }
     // It may have been refused only because an earlier attempt got through after all.
     const authorization = await authorizePayment(context, { ...known, reference });
     if (authorization.state !== 'authorized') return;
   }
   await askPayments(context, (payments) => payments.release({ key: `release:${call}`, reference }));
-  await recordAnswer(context, paymentId, { state: 'released' });
+  await recordProviderResult(context, paymentId, { state: 'released' });
 }
 
 /** For a webhook, which may repeat or come late: only the provider's present answer counts. */

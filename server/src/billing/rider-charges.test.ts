@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { billingRoutes } from '@resort-taxi/domain/contract/billing.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import {
   addTip,
@@ -10,7 +11,7 @@ import {
   readBill,
   saveCard,
 } from '@resort-taxi/test/support/billing.ts';
-import { cards, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { about, cards, rideUntil } from '@resort-taxi/test/support/rides.ts';
 import { describe, expect } from 'vitest';
 import { inTransaction } from '../platform/transaction.ts';
 import { readLedgerTotals } from './ledger.ts';
@@ -42,6 +43,16 @@ describe('paying a balance', () => {
     expect(await listUnpaid(rider)).toEqual([]);
     expect(listCapturedCents(world)).toEqual([2048]);
     expect(await world.listAttentionKinds()).not.toContain('payment_failed');
+  });
+
+  test('the trip names the card that paid its balance', async ({ world }) => {
+    const { rider, trip } = await rideUntil(world, 'completed', { card: cards.failsAtCapture });
+    await saveCard(rider, cards.good);
+    await payBalance(rider, trip);
+    expect(await rider.call(tripRoutes.get, about(trip))).toMatchObject({
+      paymentStatus: 'captured',
+      card: { last4: '4242' },
+    });
   });
 
   test('a fare that is still being captured is neither listed nor payable', async ({ world }) => {

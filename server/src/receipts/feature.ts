@@ -1,6 +1,9 @@
+import { billingRoutes } from '@resort-taxi/domain/contract/billing.ts';
 import { receiptRoutes } from '@resort-taxi/domain/contract/receipts.ts';
+import { creditNoteIssuedJob } from '../billing/credit-notes.ts';
 import { receiptIssuedJob } from '../billing/receipts.ts';
 import type { Feature } from '../platform/feature.ts';
+import { buildCreditNoteDocument, mailCreditNote } from './credit-note-document.ts';
 import { emailReceipt } from './email-receipt.ts';
 import { deferredReceiptMailJob, mailIssuedReceipt } from './mail-issued-receipt.ts';
 import { buildReceiptDocument } from './receipt-document.ts';
@@ -16,6 +19,10 @@ export const receipts: Feature = {
     serve(receiptRoutes.email, ({ caller, params, body }) =>
       emailReceipt(context, caller, params.id, body.address),
     );
+    serve(billingRoutes.creditNotePdf, async ({ caller, params }) =>
+      renderPdf(await buildCreditNoteDocument(context, caller, params.id)),
+    );
+    handleJob(creditNoteIssuedJob, mailCreditNote);
     handleJob(receiptIssuedJob, mailIssuedReceipt);
     handleJob(deferredReceiptMailJob, mailIssuedReceipt);
   },

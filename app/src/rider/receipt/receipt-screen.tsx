@@ -12,6 +12,8 @@ import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { BalanceNotice } from '../billing/balance-notice.tsx';
+import { BillDetails } from '../billing/bill-details.tsx';
 import { RatingCard } from './rating-card.tsx';
 import { receiptText } from './text.ts';
 
@@ -42,8 +44,10 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
         !isFromHistory && <Button label={text.done} onPress={() => router.dismissTo('/ride')} />
       }
     >
+      <BalanceNotice trip={trip} />
       <RouteCard trip={trip} />
       <ReceiptView trip={trip} />
+      <BillDetails trip={trip} />
       {trip.cancelledBy && (
         <Card gap="xs">
           <Text weight={600}>{text.cancelledBy[trip.cancelledBy]}</Text>

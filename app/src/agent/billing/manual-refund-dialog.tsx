@@ -1,0 +1,47 @@
+import { billingRoutes } from '@resort-taxi/domain/contract/billing.ts';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useWrite } from '../../sync/use-write.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
+import { agentBillingText } from './text.ts';
+
+interface ManualRefundDialogProps {
+  tripId: string;
+  amountCents: number;
+  onClose: () => void;
+}
+
+export function ManualRefundDialog({
+  tripId,
+  amountCents,
+  onClose,
+}: ManualRefundDialogProps): ReactNode {
+  const text = useText(agentBillingText);
+  const { money } = useFormat();
+  const recordRefund = useWrite(billingRoutes.recordManualRefund);
+  // Fixed when the dialog opens, so a retry repeats the same request.
+  const [body] = useState(() => ({ id: randomUUID(), amountCents }));
+  return (
+    <Dialog
+      title={text.markPaidBack}
+      message={text.markPaidBackMessage(money(body.amountCents))}
+      onClose={onClose}
+      actions={
+        <Button
+          label={text.markPaidBack}
+          size="compact"
+          busy={recordRefund.isPending}
+          onPress={() =>
+            recordRefund.mutate({ params: { id: tripId }, body }, { onSuccess: onClose })
+          }
+        />
+      }
+    >
+      <FieldError message={recordRefund.error?.message} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import type { ReactNode } from 'react';
+import { useText } from '../../../text/language.tsx';
+import { Banner } from '../../../ui/banner.tsx';
+import { EmptyState, FailedState, LoadingState } from '../../../ui/states.tsx';
+import { reportText } from '../text.ts';
+
+export function EmptyReport(): ReactNode {
+  const text = useText(reportText);
+  return <EmptyState icon={CalendarSearch} title={text.empty} message={text.emptyHint} />;
+}
+
+interface ReportContentProps<Data> {
+  result: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a report's loading and failed states, and warns when cached figures may be stale. */
+export function ReportContent<Data>({ result, children }: ReportContentProps<Data>): ReactNode {
+  const { data, error, refetch } = result;
+  if (data === undefined)
+    return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
+  return (
+    <>
+      {error && <Banner title={error.message} />}
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { ReportsScreen as default } from '../../agent/reports/reports-screen.tsx';
