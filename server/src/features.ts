@@ -3,6 +3,7 @@ import { alerts } from './alerts/feature.ts';
 import { attention } from './attention/feature.ts';
 import { audit } from './audit/feature.ts';
 import { billing } from './billing/feature.ts';
+import { board } from './board/feature.ts';
 import { calls } from './calls/feature.ts';
 import { config } from './config/feature.ts';
 import { dispatch } from './dispatch/feature.ts';
@@ -14,6 +15,7 @@ import { receipts } from './receipts/feature.ts';
 import { safety } from './safety/feature.ts';
 import { reports } from './reports/feature.ts';
 import { sharing } from './sharing/feature.ts';
+import { staff } from './staff/feature.ts';
 import { stops } from './stops/feature.ts';
 import { support } from './support/feature.ts';
 import { tracking } from './tracking/feature.ts';
@@ -40,4 +42,6 @@ export const features: Feature[] = [
   notices,
   fleet,
   reports,
+  staff,
+  board,
 ];

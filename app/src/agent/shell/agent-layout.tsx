@@ -1,31 +1,71 @@
+import { boardRoutes } from '@resort-taxi/domain/contract/board.ts';
 import { Slot, useRouter } from 'expo-router';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useRead } from '../../sync/use-read.ts';
+import { useText } from '../../text/language.tsx';
+import { Announcer } from '../../ui/announcer.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { Pill } from '../../ui/pill.tsx';
 import { useBreakpoints, useTheme } from '../../ui/theme.ts';
+import { isUntakenEmergency, useAttentionSounds } from '../board/attention/use-attention-sounds.ts';
+import { useUnansweredCount } from '../support/use-unanswered-count.ts';
+import { ConsoleBanners } from './console-banners.tsx';
 import { Sidebar } from './sidebar.tsx';
+import { shellText } from './text.ts';
 import { TopBar } from './top-bar.tsx';
+import { useChimeOnIncrease } from './use-chime-on-increase.ts';
+import { useIsSoundBlocked } from './use-is-sound-blocked.ts';
 import { useShortcuts } from './use-shortcuts.ts';
 
+const EXPANDED_SIDEBAR_MIN_WIDTH = 1240;
+/** Polling updates the cab positions in attention items, and recovers from a failed read. */
+const ATTENTION_REFRESH_MS = 15_000;
+
 export function AgentLayout(): ReactNode {
+  const text = useText(shellText);
   const { colors } = useTheme();
-  const { isWide, isDesktop } = useBreakpoints();
+  const { isWide } = useBreakpoints();
+  const { width } = useWindowDimensions();
   const router = useRouter();
-  const Navigation = isWide ? Sidebar : TopBar;
+  const isSoundBlocked = useIsSoundBlocked();
+  const { data: attention } = useRead(
+    boardRoutes.listAttention,
+    {},
+    { refetchInterval: ATTENTION_REFRESH_MS },
+  );
+  const unansweredCount = useUnansweredCount();
+  const counts = { board: attention?.totalCount ?? 0, support: unansweredCount ?? 0 };
+  useAttentionSounds(attention?.items);
+  useChimeOnIncrease(unansweredCount);
   useShortcuts();
+
+  const Navigation = isWide ? Sidebar : TopBar;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.surface }}>
       <SafeAreaView style={{ flex: 1, flexDirection: isWide ? 'row' : 'column' }}>
         <Navigation
-          counts={{}}
-          isCollapsed={!isDesktop}
+          counts={counts}
+          isCollapsed={width < EXPANDED_SIDEBAR_MIN_WIDTH}
           onNavigate={(href) => router.navigate(href)}
         />
         <Column fill style={{ backgroundColor: colors.bg }}>
+          <ConsoleBanners emergency={attention?.items.findLast(isUntakenEmergency)} />
           <Slot />
+          {isSoundBlocked && (
+            <View role="status" style={styles.soundHint}>
+              <Pill size="small" tone="warn" icon={VolumeX} label={text.soundBlocked} />
+            </View>
+          )}
+          <Announcer message={text.waiting(text.sections.board, counts.board)} />
         </Column>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  soundHint: { position: 'absolute', top: 2, alignSelf: 'center', pointerEvents: 'none' },
+});

@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '../../account/account-screen.tsx';
+export { BoardScreen as default } from '../../agent/board/board-screen.tsx';

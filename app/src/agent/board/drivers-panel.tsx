@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { tripText } from '../../trip/text.ts';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { radius, space, tones, type Tone } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { ActionButton } from '../parts/action-button.tsx';
+import { getSecondsSince, type CabState } from '../parts/cab-state.ts';
+import { CellText } from '../parts/cell-text.tsx';
+import { Panel } from '../parts/panel.tsx';
+import { boardText } from './text.ts';
+import type { LiveCab } from './use-live-cabs.ts';
+
+const stateOrder: CabState[] = ['silent', 'free', 'pickup', 'onTrip', 'onBreak'];
+const stateTones: Record<CabState, Tone> = {
+  silent: 'danger',
+  free: 'ok',
+  pickup: 'accent',
+  onTrip: 'neutral',
+  onBreak: 'warn',
+};
+
+interface DriverTileProps extends Pick<LiveCab, 'driverId' | 'cabNumber' | 'name' | 'state'> {
+  activity: string;
+  onPress: (driverId: string) => void;
+}
+
+const DriverTile = memo(function DriverTile(props: DriverTileProps): ReactNode {
+  const { colors } = useTheme();
+  const { color, ground } = tones[stateTones[props.state]];
+  return (
+    <Touchable style={styles.tile} onPress={() => props.onPress(props.driverId)}>
+      <Column justify="center" style={[styles.cabNumber, { backgroundColor: colors[ground] }]}>
+        <Text variant="secondary" weight={700} color={color} align="center">
+          {props.cabNumber}
+        </Text>
+      </Column>
+      <Column fill>
+        <CellText primary={props.name} secondary={props.activity} />
+      </Column>
+    </Touchable>
+  );
+});
+
+interface DriversPanelProps {
+  cabs: LiveCab[];
+  nowMs: number;
+  columnCount: number;
+  onPressCab: (driverId: string) => void;
+}
+
+export function DriversPanel({
+  cabs,
+  nowMs,
+  columnCount,
+  onPressCab,
+}: DriversPanelProps): ReactNode {
+  const text = useText(boardText);
+  const statusNames = useText(tripText).status;
+  const format = useFormat();
+  const router = useRouter();
+
+  function describeActivity({ state, trip, position, idleSince }: LiveCab): string {
+    const stateName = text.cabStates[state];
+    const appendDuration = (since: string): string =>
+      `${stateName} ${format.wait(getSecondsSince(since, nowMs))}`;
+    if (state === 'pickup' && trip) return statusNames[trip.status];
+    if (state === 'silent' && position) return appendDuration(position.at);
+    if (state === 'free' && idleSince) return appendDuration(idleSince);
+    return stateName;
+  }
+
+  return (
+    <Panel
+      fill
+      flush
+      title={text.driversOnline}
+      count={cabs.length}
+      actions={
+        <ActionButton
+          role="link"
+          variant="link"
+          label={text.viewAll}
+          onPress={() => router.navigate('/agent/drivers')}
+        />
+      }
+    >
+      <FlashList
+        data={stateOrder.flatMap((state) => cabs.filter((cab) => cab.state === state))}
+        keyExtractor={({ driverId }) => driverId}
+        numColumns={columnCount}
+        renderItem={({ item }) => (
+          <DriverTile
+            driverId={item.driverId}
+            cabNumber={item.cabNumber}
+            name={item.name}
+            state={item.state}
+            activity={describeActivity(item)}
+            onPress={onPressCab}
+          />
+        )}
+        ListEmptyComponent={
+          <Text variant="secondary" color="muted">
+            {text.noDrivers}
+          </Text>
+        }
+        nestedScrollEnabled
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 48,
+    paddingRight: space.xs,
+  },
+  cabNumber: { minWidth: 32, minHeight: 32, paddingHorizontal: 2, borderRadius: radius.plate },
+});

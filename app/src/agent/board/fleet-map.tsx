@@ -1,0 +1,112 @@
+import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import { town } from '@resort-taxi/domain/town.ts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRead } from '../../sync/use-read.ts';
+import { useText } from '../../text/language.tsx';
+import { Row } from '../../ui/layout.tsx';
+import type { MapCar, MapTone } from '../../ui/map/map-props.ts';
+import { TaxiMap } from '../../ui/map/taxi-map';
+import { Text } from '../../ui/text.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { radius, space } from '../../ui/tokens.ts';
+import type { CabState } from '../parts/cab-state.ts';
+import { joinDetails } from '../parts/join-details.ts';
+import { Panel } from '../parts/panel.tsx';
+import { agentTripText } from '../trips/text.ts';
+import { buildTripPins } from '../trips/trip-pins.ts';
+import { boardText } from './text.ts';
+import type { LiveCab } from './use-live-cabs.ts';
+
+/** The overview frames only the cabs this close to town, so that an airport run does not shrink it. */
+const OVERVIEW_RADIUS_M = 12_000;
+const ROUTE_REFRESH_MS = 15_000;
+
+const legendStates = ['free', 'pickup', 'onTrip', 'silent'] as const;
+const stateTones: Record<CabState, MapTone> = {
+  free: 'ok',
+  pickup: 'accent',
+  onTrip: 'ink',
+  silent: 'danger',
+  onBreak: 'warn',
+};
+
+interface FleetMapProps {
+  cabs: LiveCab[];
+  selectedCab: LiveCab | undefined;
+  selectedTrip: TripSummary | undefined;
+  onPressCab: (driverId: string) => void;
+}
+
+export function FleetMap({
+  cabs,
+  selectedCab,
+  selectedTrip,
+  onPressCab,
+}: FleetMapProps): ReactNode {
+  const text = useText(boardText);
+  const tripText = useText(agentTripText);
+  const { colors } = useTheme();
+  const paths = useRead(
+    tripRoutes.lines,
+    selectedTrip ? { params: { id: selectedTrip.id } } : null,
+    { refetchInterval: ROUTE_REFRESH_MS },
+  ).data;
+
+  const cars = cabs.flatMap(({ driverId, cabNumber, position, state }): MapCar[] => {
+    if (!position) return [];
+    const isHighlighted = state === 'silent' || driverId === selectedCab?.driverId;
+    const tone = stateTones[state];
+    return [
+      {
+        id: driverId,
+        at: position,
+        heading: position.heading,
+        tone,
+        halo: isHighlighted,
+        label: joinDetails(tripText.cabNumber(cabNumber), text.cabStates[state]),
+        tag: { text: String(cabNumber), small: true, tone: isHighlighted ? tone : 'surface' },
+      },
+    ];
+  });
+  const pins = selectedTrip ? buildTripPins(selectedTrip) : [];
+  const route = paths?.quoted ?? [];
+  const selectionFrame: LatLng[] = [...pins.map(({ at }) => at), ...route];
+  if (selectedCab?.position) selectionFrame.push(selectedCab.position);
+  const overviewFrame = cars
+    .map(({ at }) => at)
+    .filter((position) => metresBetween(position, town.centre) <= OVERVIEW_RADIUS_M);
+
+  return (
+    <Panel fill flush>
+      <TaxiMap
+        label={text.map}
+        cars={cars}
+        pins={pins}
+        lines={[{ kind: 'route', points: route }]}
+        frame={selectionFrame.length > 0 ? selectionFrame : overviewFrame}
+        frameKey={selectedTrip?.id ?? selectedCab?.driverId}
+        onCarPress={onPressCab}
+        style={{ flex: 1 }}
+      />
+      <Row wrap justify="space-between" style={[styles.legend, { borderColor: colors.line }]}>
+        {legendStates.map((state) => (
+          <Row key={state} gap="xs" accessible>
+            <View style={[styles.dot, { backgroundColor: colors[stateTones[state]] }]} />
+            <Text variant="caption" weight={500} color="muted">
+              {text.cabStates[state]}
+            </Text>
+            <Text variant="caption">{cabs.filter((cab) => cab.state === state).length}</Text>
+          </Row>
+        ))}
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { paddingHorizontal: space.lg, paddingVertical: 10, borderTopWidth: 1 },
+  dot: { width: 10, height: 10, borderRadius: radius.full },
+});

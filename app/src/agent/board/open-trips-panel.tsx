@@ -1,0 +1,123 @@
+import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
+import { openStatuses, type TripStatus } from '@resort-taxi/domain/trip.ts';
+import Radar from 'lucide-react-native/icons/radar';
+import { memo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { DataTable, type TableColumn } from '../parts/data-table.tsx';
+import { FilterChips } from '../parts/filter-chips.tsx';
+import { Panel } from '../parts/panel.tsx';
+import { agentTripText } from '../trips/text.ts';
+import { useTripColumns } from '../trips/use-trip-columns.tsx';
+import { SelectedTripActions } from './selected-trip-actions.tsx';
+import { boardText } from './text.ts';
+import { DriverCell, WaitingCell } from './trip-cells.tsx';
+
+/** In a narrower window the table omits the trip number and the fare. */
+const ALL_COLUMNS_MIN_WIDTH = 1400;
+
+const filterNames = ['all', 'unassigned', 'pickup', 'inProgress'] as const;
+type FilterName = (typeof filterNames)[number];
+
+const filterStatuses: Record<FilterName, readonly TripStatus[]> = {
+  all: openStatuses,
+  unassigned: ['requested'],
+  pickup: ['accepted', 'arriving', 'arrived'],
+  inProgress: ['in_progress'],
+};
+
+interface OpenTripsPanelProps {
+  trips: TripSummary[];
+  silentDriverIds: string[];
+  selectedTrip: TripSummary | undefined;
+  /** Fills its parent and scrolls, instead of growing with its rows. */
+  fill: boolean;
+  onPressTrip: (tripId: string) => void;
+}
+
+/** Memoized, because its parent renders on every batch of cab positions. */
+export const OpenTripsPanel = memo(function OpenTripsPanel({
+  trips,
+  silentDriverIds,
+  selectedTrip,
+  fill,
+  onPressTrip,
+}: OpenTripsPanelProps): ReactNode {
+  const text = useText(boardText);
+  const tripText = useText(agentTripText);
+  const format = useFormat();
+  const hasAllColumns = useWindowDimensions().width >= ALL_COLUMNS_MIN_WIDTH;
+  const [filterName, setFilterName] = useState<FilterName>('all');
+  const filterTrips = (name: FilterName): TripSummary[] =>
+    trips.filter(({ status }) => filterStatuses[name].includes(status));
+
+  const { number: numberColumn, status, rider, stops } = useTripColumns();
+  const mainColumns: TableColumn<TripSummary>[] = [
+    status,
+    rider,
+    stops,
+    {
+      title: tripText.driver,
+      width: 104,
+      render: (trip) => (
+        <DriverCell trip={trip} isSilent={silentDriverIds.some((id) => id === trip.driver?.id)} />
+      ),
+    },
+    {
+      title: text.waiting,
+      width: 58,
+      align: 'right',
+      render: (trip) => <WaitingCell trip={trip} />,
+    },
+  ];
+  const fareColumn: TableColumn<TripSummary> = {
+    title: tripText.estimate,
+    width: 66,
+    align: 'right',
+    render: ({ estimateCents }) => (estimateCents === null ? '–' : format.money(estimateCents)),
+  };
+
+  return (
+    <Panel
+      flush
+      fill={fill}
+      title={text.openTrips}
+      actions={
+        <FilterChips
+          label={text.filter}
+          options={filterNames.map((name) => ({
+            value: name,
+            label: text.filters[name],
+            count: filterTrips(name).length,
+          }))}
+          value={filterName}
+          onChange={setFilterName}
+        />
+      }
+      footer={
+        <>
+          {(hasAllColumns || !selectedTrip) && (
+            <Text variant="caption" weight={500} color="muted">
+              {text.sortOrder}
+            </Text>
+          )}
+          {selectedTrip && <SelectedTripActions key={selectedTrip.id} trip={selectedTrip} />}
+        </>
+      }
+    >
+      <DataTable
+        label={text.openTrips}
+        columns={hasAllColumns ? [numberColumn, ...mainColumns, fareColumn] : mainColumns}
+        items={filterTrips(filterName)}
+        getKey={({ id }) => id}
+        selectedKey={selectedTrip?.id}
+        onPressRow={({ id }) => onPressTrip(id)}
+        scroll={fill}
+        empty={<EmptyState icon={Radar} title={text.noTrips} message={text.noTripsHint} />}
+      />
+    </Panel>
+  );
+});

@@ -1,0 +1,71 @@
+import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
+import { MINUTE } from '@resort-taxi/domain/time.ts';
+import type { ReactNode } from 'react';
+import { useNow } from '../../sync/use-now.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { Text } from '../../ui/text.tsx';
+import { getSecondsSince } from '../parts/cab-state.ts';
+import { CellText } from '../parts/cell-text.tsx';
+import { agentTripText } from '../trips/text.ts';
+import { boardText } from './text.ts';
+
+const LONG_SEARCH_SECONDS = MINUTE;
+const RIDER_LATE_SECONDS = 5 * MINUTE;
+
+export function DriverCell({
+  trip,
+  isSilent,
+}: {
+  trip: TripSummary;
+  isSilent: boolean;
+}): ReactNode {
+  const text = useText(boardText);
+  const { unassigned, cabNumber } = useText(agentTripText);
+  const { driver, offeredCabNumber } = trip;
+  if (!driver) {
+    const progress = offeredCabNumber === null ? text.searching : text.offeredTo(offeredCabNumber);
+    return <CellText primary={unassigned} color="warn" secondary={progress} />;
+  }
+  return (
+    <CellText
+      primary={driver.name}
+      secondary={isSilent ? text.silentCab(driver.cabNumber) : cabNumber(driver.cabNumber)}
+      secondaryColor={isSilent ? 'danger' : 'muted'}
+    />
+  );
+}
+
+/** How long the rider has waited for the cab, or the cab for the rider once it has arrived. */
+export function WaitingCell({ trip }: { trip: TripSummary }): ReactNode {
+  const text = useText(boardText);
+  const format = useFormat();
+  const seconds = getSecondsSince(trip.arrivedAt ?? trip.waitingSince, useNow());
+  const renderTimer = (secondary: string | null, isOverdue: boolean): ReactNode => (
+    <CellText
+      align="right"
+      primary={format.stopwatch(seconds)}
+      secondary={secondary}
+      color={isOverdue ? 'danger' : 'ink'}
+    />
+  );
+
+  switch (trip.status) {
+    case 'requested': {
+      const limitSeconds = getSecondsSince(trip.waitingSince, Date.parse(trip.searchEndsAt));
+      return renderTimer(text.outOf(format.stopwatch(limitSeconds)), seconds > LONG_SEARCH_SECONDS);
+    }
+    case 'arrived': {
+      const isLate = seconds > RIDER_LATE_SECONDS;
+      return renderTimer(isLate ? text.riderLate : text.atPickup, isLate);
+    }
+    case 'in_progress':
+      return (
+        <Text variant="caption" weight={500} color="muted">
+          {text.onBoard}
+        </Text>
+      );
+    default:
+      return renderTimer(null, false);
+  }
+}

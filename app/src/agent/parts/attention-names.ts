@@ -1,0 +1,41 @@
+import type { AttentionKind } from '@resort-taxi/domain/contract/attention.ts';
+import { catalogue } from '@resort-taxi/domain/language.ts';
+
+export const attentionNames = catalogue<Record<AttentionKind, string>>({
+  en: {
+    emergency: 'Emergency',
+    safety_thread: 'Safety message',
+    suspended_on_trip: 'Suspended driver on a trip',
+    cab_silent: 'Cab silent',
+    cab_stalled: 'Cab not nearing its pick-up',
+    reservation_no_driver: 'Reservation has no cab',
+    reservation_card_declined: 'Reservation’s card declined',
+    reservation_rider_busy: 'Reservation due, rider on another trip',
+    no_driver: 'No driver found',
+    thread_waiting: 'Message unanswered',
+    payment_failed: 'Card capture failed',
+    unbilled_ride: 'Ride not billed',
+    no_track: 'No track, billed from the estimate',
+    fee_owing: 'Cancel fee owing',
+    refund_due: 'Refund to pay back by hand',
+    document_expiring: 'Driver’s document needs renewing',
+  },
+  fr: {
+    emergency: 'Urgence',
+    safety_thread: 'Message de sécurité',
+    suspended_on_trip: 'Chauffeur suspendu en course',
+    cab_silent: 'Taxi sans signal',
+    cab_stalled: 'Le taxi n’approche pas du départ',
+    reservation_no_driver: 'Réservation sans taxi',
+    reservation_card_declined: 'Carte refusée pour une réservation',
+    reservation_rider_busy: 'Réservation due, client déjà en course',
+    no_driver: 'Aucun chauffeur trouvé',
+    thread_waiting: 'Message sans réponse',
+    payment_failed: 'Échec du paiement',
+    unbilled_ride: 'Course non facturée',
+    no_track: 'Aucun tracé, facturée selon l’estimation',
+    fee_owing: 'Frais d’annulation dus',
+    refund_due: 'Remboursement à faire manuellement',
+    document_expiring: 'Document de chauffeur à renouveler',
+  },
+});

@@ -1,0 +1,71 @@
+import type { TripDetail } from '@resort-taxi/domain/contract/agent-trips.ts';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { tripText } from '../../trip/text.ts';
+import { Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { CallButton } from '../parts/call-button.tsx';
+import { formatPhone } from '../parts/format-phone.ts';
+import { joinDetails } from '../parts/join-details.ts';
+import { Panel } from '../parts/panel.tsx';
+import { agentTripText } from './text.ts';
+
+export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail }): ReactNode {
+  const text = useText(agentTripText);
+  const { payDriver, cardEnding } = useText(tripText);
+  const format = useFormat();
+  const { rider, driver } = summary;
+  const { needs, driver: cab } = trip;
+  const facts: [label: string, value: string | null][] = [
+    [
+      text.rider,
+      rider ? joinDetails(rider.name, rider.phone && formatPhone(rider.phone)) : text.streetHail,
+    ],
+    [text.driver, driver && joinDetails(driver.name, driver.phone && formatPhone(driver.phone))],
+    [
+      text.cab,
+      cab && joinDetails(String(cab.cabNumber), cab.plate, cab.vehicleMake, cab.vehicleColour),
+    ],
+    [text.reservedFor, trip.pickupAt && format.dateTime(trip.pickupAt)],
+    [
+      text.needs,
+      joinDetails(
+        text.passengers(needs.passengers),
+        needs.skis && text.skis,
+        needs.wheelchair && text.wheelchair,
+        needs.serviceAnimal && text.serviceAnimal,
+      ),
+    ],
+    [text.note, needs.note],
+    [text.estimate, trip.estimate && format.money(trip.estimate.totalCents)],
+    [
+      text.payment,
+      trip.paymentMethod === 'driver' ? payDriver : trip.card && cardEnding(trip.card.last4),
+    ],
+    [text.cancelReason, trip.cancelReason],
+    [text.rating, joinDetails(trip.rating !== null && `${trip.rating}/5`, trip.ratingComment)],
+  ];
+  return (
+    <Panel title={text.details}>
+      {facts
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <Row key={label} accessible align="flex-start">
+            <Text variant="secondary" color="muted" style={{ flex: 1 }}>
+              {label}
+            </Text>
+            <Text variant="secondary" weight={600} selectable style={{ flex: 3 }}>
+              {value}
+            </Text>
+          </Row>
+        ))}
+      {(rider?.phone ?? driver?.phone) && (
+        <Row wrap>
+          {rider?.phone && <CallButton label={text.callRider} phone={rider.phone} />}
+          {driver?.phone && <CallButton label={text.callDriver} phone={driver.phone} />}
+        </Row>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,1 @@
+export { TripDetailScreen as default } from '../../../agent/trips/trip-detail-screen.tsx';

@@ -1,0 +1,79 @@
+import { agentTripRoutes } from '@resort-taxi/domain/contract/agent-trips.ts';
+import { addSeconds, secondsBetween, townDate, townInstant } from '@resort-taxi/domain/time.ts';
+import { pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { startWorld } from '@resort-taxi/test/support/world.ts';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const COMPLETED_TRIP = 1001;
+const GUEST_TRIP = 1002;
+const NEXT_DAY_TRIP = 1003;
+
+let world;
+let agent;
+let firstDate;
+
+beforeAll(async () => {
+  world = await startWorld();
+  agent = await world.agent();
+  firstDate = townDate(world.clock.now());
+  await rideUntil(world, 'completed', {
+    rider: await world.rider({
+      name: 'Amélie O’Brien-Côté',
+      phone: '+16045550152',
+      email: 'amelie@example.com',
+    }),
+    driver: await world.driver({ at: pickup, cab: { cabNumber: 12, plate: 'WX7 42K' } }),
+  });
+
+  const lastSecondOfDay = addSeconds(townInstant(firstDate, '23:59'), 59);
+  await world.advance(secondsBetween(world.clock.now(), lastSecondOfDay));
+  const { bookingId } = await requestRide(await world.rider());
+  await world.db
+    .updateTable('bookings')
+    .set({ guestName: 'Yuki Tanaka', guestPhone: '+16045550199' })
+    .where('id', '=', bookingId)
+    .execute();
+
+  await world.advance(1);
+  await requestRide(await world.rider({ name: 'Amelia Li' }));
+});
+
+afterAll(() => world.stop());
+
+const searchTrips = (query) => agent.call(agentTripRoutes.search, { query });
+const findNumbers = async (query) => (await searchTrips(query)).items.map(({ number }) => number);
+
+test.for([
+  ['', [NEXT_DAY_TRIP, GUEST_TRIP, COMPLETED_TRIP]],
+  ['AMEL', [NEXT_DAY_TRIP, COMPLETED_TRIP]],
+  ['cote amelie', [COMPLETED_TRIP]],
+  ["O'Brien-Côté", [COMPLETED_TRIP]],
+  ['Li', [NEXT_DAY_TRIP]],
+  ['(604) 555-0152', [COMPLETED_TRIP]],
+  ['Amelie@Example.com', [COMPLETED_TRIP]],
+  ['tanaka', [GUEST_TRIP]],
+  ['604.555.0199', [GUEST_TRIP]],
+  ['Kaur', [COMPLETED_TRIP]],
+  ['wx7-42k', [COMPLETED_TRIP]],
+  ['12', [COMPLETED_TRIP]],
+  ['#1002', [GUEST_TRIP]],
+  ['1', [COMPLETED_TRIP]],
+  ["%' | !a:* \\", []],
+  ['99999999999999999999', []],
+])('searching for "%s" finds %j', async ([q, expected]) => {
+  expect(await findNumbers({ q })).toEqual(expected);
+});
+
+test('a field restricts how a number is interpreted', async () => {
+  expect(await findNumbers({ q: '12', field: 'cab' })).toEqual([COMPLETED_TRIP]);
+  expect(await findNumbers({ q: '12', field: 'receipt' })).toEqual([]);
+});
+
+test('a date ends at midnight in town time', async () => {
+  expect(await findNumbers({ date: firstDate })).toEqual([GUEST_TRIP, COMPLETED_TRIP]);
+});
+
+test('a cursor continues the same search', async () => {
+  const { next: cursor } = await searchTrips({ q: 'amel', limit: 1 });
+  expect(await findNumbers({ q: 'amel', cursor })).toEqual([COMPLETED_TRIP]);
+});
