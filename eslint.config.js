@@ -34,6 +34,11 @@ export default defineConfig(
     },
   },
   {
+    // Kysely's documented style destructures its expression builder, whose methods do not use `this`.
+    files: ['server/**'],
+    rules: { '@typescript-eslint/unbound-method': 'off' },
+  },
+  {
     files: untyped,
     extends: [typescript.configs.recommended],
     languageOptions: { globals: globals.node },

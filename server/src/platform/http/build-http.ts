@@ -51,6 +51,13 @@ export async function buildHttp({ db, settings, log }: Context): Promise<Fastify
     done();
   });
 
+  // `close()` ends only the connections that are idle at that moment. One that is still writing a
+  // response would otherwise delay the shutdown by the whole keep-alive timeout.
+  http.addHook('preClose', (done) => {
+    http.server.keepAliveTimeout = 1;
+    done();
+  });
+
   await http.register(cors, {
     origin: settings.allowedOrigins ?? false,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
