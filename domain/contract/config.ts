@@ -16,11 +16,12 @@ export const tariffSchema = z.object({
   taxBasisPoints: z.int().min(0).max(5000),
 }) satisfies z.ZodType<Tariff>;
 
-const configSchema = z.object({
+export const configSchema = z.object({
   fareConfig: tariffSchema,
   matchRadiusKm: z.number(),
   paymentMethods: z.array(z.enum(paymentMethods)),
   company: z.object({ name: z.string(), gstNumber: z.string(), phone: z.string() }),
+  canTakeCards: z.boolean(),
   canText: z.boolean(),
   canMaskCalls: z.boolean(),
   /** The public key that the payment provider's card form needs. */
@@ -35,6 +36,7 @@ export const defaultConfig: Config = {
   matchRadiusKm: 10,
   paymentMethods: ['driver'],
   company: { name: 'Resort Taxi', gstNumber: '', phone: '' },
+  canTakeCards: false,
   canText: true,
   canMaskCalls: false,
   cardFormKey: null,

@@ -14,6 +14,7 @@ export const placeKinds = [
   'shop',
   'attraction',
   'school',
+  'other',
 ] as const;
 export type PlaceKind = (typeof placeKinds)[number];
 
@@ -24,4 +25,6 @@ export interface KnownPlace extends Place {
   area: string;
   /** What else people call it. */
   aliases: readonly string[];
+  /** Where to meet the cab. Shown to the rider and the driver. */
+  pickupNote?: string;
 }

@@ -20,7 +20,7 @@ import { useFormat } from '../text/format.ts';
 import type { Glyph } from '../ui/icon.tsx';
 import { ListDivider, ListRow } from '../ui/list-row.tsx';
 
-const icons: Record<PlaceKind, Glyph> = {
+export const placeIcons: Record<PlaceKind, Glyph> = {
   lodging: BedDouble,
   lift: CableCar,
   street: Signpost,
@@ -34,6 +34,7 @@ const icons: Record<PlaceKind, Glyph> = {
   shop: ShoppingBag,
   attraction: Landmark,
   school: GraduationCap,
+  other: MapPin,
 };
 
 /** A known place, or a spot that has only a label. */
@@ -51,16 +52,16 @@ export function PlaceList({ label, places, from, onChoose }: PlaceListProps): Re
   const format = useFormat();
   return (
     <View role="list" aria-label={label}>
-      {places.map(({ kind, area, aliases, ...place }, index) => (
+      {places.map(({ kind = 'other', area, ...place }, index) => (
         <View key={place.label} role="listitem">
           {index > 0 && <ListDivider />}
           <ListRow
-            icon={kind ? icons[kind] : MapPin}
+            icon={placeIcons[kind]}
             title={place.label}
             subtitle={[area, from && format.distance(metresBetween(from, place))]
               .filter(Boolean)
               .join(' · ')}
-            onPress={() => onChoose(place)}
+            onPress={() => onChoose({ label: place.label, lat: place.lat, lng: place.lng })}
           />
         </View>
       ))}

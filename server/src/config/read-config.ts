@@ -1,23 +1,36 @@
 import { defaultConfig, paymentMethods, type Config } from '@resort-taxi/domain/contract/config.ts';
-import type { Context } from '../platform/context.ts';
+import type { Context, Scope } from '../platform/context.ts';
+import type { ConfigOverrides } from './tables.ts';
 
-/** The bundled defaults under the company's overrides, limited to what its providers can do. */
-export async function readConfig({ db, settings, providers }: Context): Promise<Config> {
+export async function readOverrides({ db }: Scope): Promise<ConfigOverrides> {
   const newest = await db
     .selectFrom('configVersions')
     .select('overrides')
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
+  return newest?.overrides ?? {};
+}
+
+/** The bundled defaults under the company's `overrides`, limited to what its providers can do. */
+export function applyOverrides(
+  { settings, providers }: Context,
+  overrides: ConfigOverrides,
+): Config {
   return {
     ...defaultConfig,
     company: settings.company,
-    ...newest?.overrides,
+    ...overrides,
     paymentMethods: providers.payments
-      ? (newest?.overrides.paymentMethods ?? [...paymentMethods])
+      ? (overrides.paymentMethods ?? [...paymentMethods])
       : ['driver'],
+    canTakeCards: providers.payments !== undefined,
     canText: providers.sms !== undefined,
     canMaskCalls: providers.calls !== undefined,
     cardFormKey: providers.payments?.cardFormKey ?? null,
   };
+}
+
+export async function readConfig(context: Context): Promise<Config> {
+  return applyOverrides(context, await readOverrides(context));
 }

@@ -1,4 +1,5 @@
 import type { Config } from '@resort-taxi/domain/contract/config.ts';
+import type { Tariff } from '@resort-taxi/domain/fare.ts';
 import type { Generated } from 'kysely';
 import type { Json, Migrations } from '../platform/tables.ts';
 
@@ -12,6 +13,9 @@ declare module '../platform/tables.ts' {
     configVersions: {
       id: Generated<number>;
       overrides: Json<ConfigOverrides>;
+      /** Null unless this version changed the tariff. */
+      previousTariff: Json<Tariff | null>;
+      reason: string | null;
       changedBy: string | null;
       changedAt: Date;
     };
@@ -23,6 +27,8 @@ export const migrations: Migrations = {
     create table config_versions (
       id bigint generated always as identity primary key,
       overrides jsonb not null,
+      previous_tariff jsonb,
+      reason text,
       changed_by uuid references users,
       changed_at timestamptz not null
     );

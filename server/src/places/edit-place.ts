@@ -1,0 +1,95 @@
+import {
+  placeRefusals,
+  positionRefusals,
+  type PlaceFields,
+  type StoredPlace,
+} from '@resort-taxi/domain/contract/places.ts';
+import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import { findPositionError } from '@resort-taxi/domain/places/coordinates.ts';
+import { getLabelKey } from '@resort-taxi/domain/places/place-text.ts';
+import type { Selectable } from 'kysely';
+import { recordAction } from '../audit/record-action.ts';
+import type { Caller, Context } from '../platform/context.ts';
+import type { Tables } from '../platform/tables.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { lockPlaceList, publishPlaceList } from './place-list.ts';
+
+async function lockPlace(tx: Tx, id: string): Promise<Selectable<Tables['places']> | undefined> {
+  await lockPlaceList(tx);
+  return tx.db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+async function validatePlace(tx: Tx, place: StoredPlace): Promise<void> {
+  const positionError = findPositionError(place);
+  if (positionError) throw new Refusal(positionRefusals[positionError]);
+
+  const duplicate = await tx.db
+    .selectFrom('places')
+    .select('retiredAt')
+    .where('labelKey', '=', getLabelKey(place.label))
+    .where('id', '<>', place.id)
+    .executeTakeFirst();
+  if (duplicate?.retiredAt) throw new Refusal(placeRefusals.label_retired);
+  if (duplicate) throw new Refusal(placeRefusals.label_taken);
+}
+
+export function addPlace(
+  context: Context,
+  agent: Caller,
+  place: StoredPlace,
+): Promise<StoredPlace> {
+  return inTransaction(context, async (tx) => {
+    const existing = await lockPlace(tx, place.id);
+    if (existing) return existing;
+    await validatePlace(tx, place);
+    await tx.db
+      .insertInto('places')
+      .values({ ...place, labelKey: getLabelKey(place.label) })
+      .execute();
+    await recordAction(tx, agent, { action: 'add_place', subjectId: place.id });
+    await publishPlaceList(tx);
+    return place;
+  });
+}
+
+export function updatePlace(
+  context: Context,
+  agent: Caller,
+  id: string,
+  fields: PlaceFields,
+): Promise<StoredPlace> {
+  return inTransaction(context, async (tx) => {
+    if (!(await lockPlace(tx, id))) throw new Refusal(generalRefusals.not_found);
+    const place = { id, ...fields };
+    await validatePlace(tx, place);
+    await tx.db
+      .updateTable('places')
+      .set({ ...fields, labelKey: getLabelKey(fields.label) })
+      .where('id', '=', id)
+      .execute();
+    await recordAction(tx, agent, { action: 'update_place', subjectId: id });
+    await publishPlaceList(tx);
+    return place;
+  });
+}
+
+export function setPlaceRetired(
+  context: Context,
+  agent: Caller,
+  { id, isRetired }: { id: string; isRetired: boolean },
+): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    const place = await lockPlace(tx, id);
+    if (!place) throw new Refusal(generalRefusals.not_found);
+    const wasRetired = place.retiredAt !== null;
+    if (wasRetired === isRetired) return;
+    await tx.db
+      .updateTable('places')
+      .set({ retiredAt: isRetired ? tx.clock.now() : null })
+      .where('id', '=', id)
+      .execute();
+    const action = isRetired ? 'retire_place' : 'restore_place';
+    await recordAction(tx, agent, { action, subjectId: id });
+    await publishPlaceList(tx);
+  });
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { StoredPlace } from '@resort-taxi/domain/contract/places.ts';
+import { roles } from '@resort-taxi/domain/contract/route.ts';
+import type { Scope } from '../platform/context.ts';
+import { announce } from '../platform/live/messages.ts';
+import type { Tx } from '../platform/transaction.ts';
+
+export const placeFieldColumns = [
+  'label',
+  'lat',
+  'lng',
+  'kind',
+  'area',
+  'aliases',
+  'pickupNote',
+] as const;
+
+export function listPlaces({ db }: Scope, status: 'active' | 'retired'): Promise<StoredPlace[]> {
+  return db
+    .selectFrom('places')
+    .select(['id', ...placeFieldColumns])
+    .where('retiredAt', status === 'active' ? 'is' : 'is not', null)
+    .orderBy('labelKey')
+    .execute();
+}
+
+export function readListVersion({ db }: Scope): Promise<{ version: string }> {
+  return db.selectFrom('placeList').select('version').executeTakeFirstOrThrow();
+}
+
+export async function readPlaceList(
+  scope: Scope,
+): Promise<{ version: string; items: StoredPlace[] }> {
+  // Version first: a write between the two reads then causes a refetch, never a stale cache.
+  const { version } = await readListVersion(scope);
+  return { version, items: await listPlaces(scope, 'active') };
+}
+
+/** Serialises writers of `places`. */
+export async function lockPlaceList(tx: Tx): Promise<void> {
+  await tx.db.selectFrom('placeList').select('version').forUpdate().execute();
+}
+
+/** Invalidates every app's cached list. */
+export async function publishPlaceList(tx: Tx): Promise<void> {
+  await tx.db.updateTable('placeList').set({ version: randomUUID() }).execute();
+  announce(tx, 'places', ...roles.map((role) => ({ role })));
+}
