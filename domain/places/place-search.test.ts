@@ -4,9 +4,9 @@ import { metresBetween } from '../geo.ts';
 import { isInServiceArea } from '../service-area.ts';
 import { town } from '../town.ts';
 import { bundledPlaces } from './bundled-places.ts';
-import { placeSearch } from './place-search.ts';
+import { createPlaceSearch } from './place-search.ts';
 
-const search = placeSearch(bundledPlaces);
+const search = createPlaceSearch(bundledPlaces);
 const labels = (query, stop = 'dropoff') => search(query, stop).places.map(({ label }) => label);
 
 describe('what a visitor types', () => {
@@ -51,7 +51,7 @@ test('the five matches nearest to the town centre are offered, nearest first', (
     area: '',
     aliases: [],
   }));
-  const { places } = placeSearch(cabins)('cabin', 'pickup');
+  const { places } = createPlaceSearch(cabins)('cabin', 'pickup');
   expect(places.map(({ label }) => label)).toEqual([1, 2, 3, 4, 5].map((n) => `Cabin ${n}`));
 });
 

@@ -3,11 +3,12 @@ import { isInServiceArea, type Stop } from '../service-area.ts';
 import { town } from '../town.ts';
 import type { KnownPlace } from './known-place.ts';
 import { kindWords, usualSpelling, withOneSlip, withoutFiller, wordsOf } from './search-words.ts';
+import { createWordIndex } from './word-index.ts';
 
-const SHOWN = 5;
-const LONGEST_QUERY = 200;
+export const MAX_RESULT_COUNT = 5;
+const MAX_QUERY_LENGTH = 200;
 const IN_TOWN_M = 10_000;
-const LETTERS_THAT_NAME_A_TOWN = 4;
+const MIN_TOWN_PREFIX_LENGTH = 4;
 
 export interface PlaceMatches<Found extends KnownPlace = KnownPlace> {
   /** At most five, nearest to the town centre first. */
@@ -16,102 +17,119 @@ export interface PlaceMatches<Found extends KnownPlace = KnownPlace> {
   onlyOutsideArea: boolean;
 }
 
+export type PlaceSearch<Found extends KnownPlace = KnownPlace> = (
+  query: string,
+  stop: Stop,
+) => PlaceMatches<Found>;
+
 interface Entry<Found> {
   place: Found;
   metresFromCentre: number;
-  /** The label and each alias, with their words run together. */
+  /** The label and each alias, with their words joined. */
   names: string[];
-  /** The words of the label and aliases, each after a space. */
-  nameWords: string;
-  /** The same with area, kind and town, for "Legends Creekside" or "Westin hotel Whistler". */
-  allWords: string;
+  nameWords: string[];
+  /** Area, kind and town, for "Legends Creekside" or "Westin hotel Whistler". */
+  contextWords: string[];
 }
 
-/** Indexes the places once, and gives the function to call on each keystroke. */
-export function placeSearch<Found extends KnownPlace>(
+/** Indexes `places` once, and returns the function to call on each keystroke. */
+export function createPlaceSearch<Found extends KnownPlace>(
   places: readonly Found[],
-): (query: string, stop: Stop) => PlaceMatches<Found> {
-  const entries = places.map(toEntry).sort(nearestFirst);
+): PlaceSearch<Found> {
+  const findMatches = createMatcher(createEntries(places).sort(compareDistance));
 
   return (query, stop) => {
-    const words = withoutFiller(wordsOf(query.slice(0, LONGEST_QUERY)));
-    const matches = words.length > 0 ? matching(entries, words) : [];
-    const shown = [...new Set([...plainlyMeant(matches, words), ...matches.slice(0, SHOWN)])]
+    const words = withoutFiller(wordsOf(query.slice(0, MAX_QUERY_LENGTH)));
+    const matches = words.length > 0 ? findMatches(words) : [];
+    const candidates = [
+      ...findPriorityMatches(matches, words),
+      ...matches.slice(0, MAX_RESULT_COUNT),
+    ];
+    const results = [...new Set(candidates)]
       .filter(({ place }) => isInServiceArea(place, stop))
-      .slice(0, SHOWN)
-      .sort(nearestFirst);
+      .slice(0, MAX_RESULT_COUNT)
+      .sort(compareDistance);
     return {
-      places: shown.map(({ place }) => place),
-      onlyOutsideArea: shown.length === 0 && matches.length > 0,
+      places: results.map(({ place }) => place),
+      onlyOutsideArea: results.length === 0 && matches.length > 0,
     };
   };
 }
 
-function toEntry<Found extends KnownPlace>(place: Found): Entry<Found> {
-  const names = [place.label, ...place.aliases].map(wordsOf);
-  const nameWords = spaced(names.flat());
-  const metresFromCentre = metresBetween(town.centre, place);
-  const context = [
-    place.area,
-    kindWords[place.kind],
-    metresFromCentre < IN_TOWN_M ? town.name : '',
-  ];
-  return {
-    place,
-    metresFromCentre,
-    names: names.map((words) => runTogether(withoutFiller(words))),
-    nameWords,
-    allWords: nameWords + spaced(wordsOf(context.join(' '))),
-  };
+function createEntries<Found extends KnownPlace>(places: readonly Found[]): Entry<Found>[] {
+  const wordsByContext = new Map<string, string[]>();
+  return places.map((place) => {
+    const names = [place.label, ...place.aliases].map(wordsOf);
+    const metresFromCentre = metresBetween(town.centre, place);
+    const townName = metresFromCentre < IN_TOWN_M ? town.name : '';
+    const context = [place.area, kindWords[place.kind], townName].join(' ');
+    const contextWords = wordsByContext.get(context) ?? addUsualSpellings(wordsOf(context));
+    wordsByContext.set(context, contextWords);
+    return {
+      place,
+      metresFromCentre,
+      names: names.map((words) => joinWords(withoutFiller(words))),
+      nameWords: addUsualSpellings(names.flat()),
+      contextWords,
+    };
+  });
 }
 
-function spaced(words: string[]): string {
-  return ['', ...new Set([...words, ...words.map(usualSpelling)])].join(' ');
+function addUsualSpellings(words: string[]): string[] {
+  return [...new Set(words.concat(words.map(usualSpelling)))];
 }
 
-function runTogether(words: string[]): string {
+function joinWords(words: string[]): string {
   return words.map(usualSpelling).join('');
 }
 
-function nearestFirst(a: Entry<unknown>, b: Entry<unknown>): number {
+function compareDistance(a: Entry<unknown>, b: Entry<unknown>): number {
   return a.metresFromCentre - b.metresFromCentre;
 }
 
-/** The matches of the strictest reading of the query that finds any. */
-function matching<Found>(entries: Entry<Found>[], words: string[]): Entry<Found>[] {
-  const exact = words.map((word) => new RegExp(` (?:${word}|${usualSpelling(word)}\\b)`, 'u'));
-  const slipped = words.map((word) => new RegExp(` (?:${withOneSlip(usualSpelling(word))})`, 'u'));
-  const typed = runTogether(words);
-  const readings: ((entry: Entry<Found>) => boolean)[] = [
-    ({ nameWords }) => exact.every((word) => word.test(nameWords)),
-    ({ allWords }) => exact.every((word) => word.test(allWords)),
-    ({ names }) => names.some((name) => name.includes(typed)),
-    ({ nameWords }) => slipped.every((word) => word.test(nameWords)),
-    ({ allWords }) => slipped.every((word) => word.test(allWords)),
-  ];
-  for (const fits of readings) {
-    const matches = entries.filter(fits);
-    if (matches.length > 0) return matches;
+/** The returned function gives the matches of the strictest strategy that finds any. */
+function createMatcher<Found>(entries: Entry<Found>[]): (words: string[]) => Entry<Found>[] {
+  const nameIndex = createWordIndex(entries, (entry) => entry.nameWords);
+  const fullIndex = createWordIndex(entries, (entry) => entry.nameWords.concat(entry.contextWords));
+  const joinedNames = entries.map(({ names }) => names.join(' '));
+
+  function findBySubstring(words: string[]): Entry<Found>[] {
+    const joinedQuery = joinWords(words);
+    return entries.filter((_, index) => joinedNames[index]?.includes(joinedQuery));
   }
-  return [];
+
+  const strategies = [
+    nameIndex.findByPrefix,
+    fullIndex.findByPrefix,
+    findBySubstring,
+    nameIndex.findWithTypo,
+    fullIndex.findWithTypo,
+  ];
+  return (words) => {
+    for (const findMatches of strategies) {
+      const matches = findMatches(words);
+      if (matches.length > 0) return matches;
+    }
+    return [];
+  };
 }
 
 /**
- * Matches that nearer ones must not crowd out. By distance alone, five places with "Vancouver" in
+ * Matches that nearer ones must not displace. By distance alone, five places with "Vancouver" in
  * their names would hide both the city and its airport.
  */
-function plainlyMeant<Found extends KnownPlace>(
+function findPriorityMatches<Found extends KnownPlace>(
   matches: Entry<Found>[],
   words: string[],
 ): Entry<Found>[] {
-  const typed = runTogether(words);
-  const start = new RegExp(`^(?:${withOneSlip(typed)})`, 'u');
-  const named = matches.filter(({ names }) => names.includes(typed));
-  const begun = matches.filter(
+  const joinedQuery = joinWords(words);
+  const prefixPattern = new RegExp(`^(?:${withOneSlip(joinedQuery)})`, 'u');
+  const exactMatches = matches.filter(({ names }) => names.includes(joinedQuery));
+  const townMatches = matches.filter(
     ({ place, names }) =>
-      typed.length >= LETTERS_THAT_NAME_A_TOWN &&
+      joinedQuery.length >= MIN_TOWN_PREFIX_LENGTH &&
       (place.kind === 'town' || place.kind === 'airport') &&
-      names.some((name) => start.test(name)),
+      names.some((name) => prefixPattern.test(name)),
   );
-  return [...named.slice(0, SHOWN), ...begun.slice(0, SHOWN)];
+  return [...exactMatches.slice(0, MAX_RESULT_COUNT), ...townMatches.slice(0, MAX_RESULT_COUNT)];
 }

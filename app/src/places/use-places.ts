@@ -1,16 +1,36 @@
+import { placeRoutes } from '@resort-taxi/domain/contract/places.ts';
+import type { RouteOutput } from '@resort-taxi/domain/contract/route.ts';
 import { metresBetween, type LatLng, type Place } from '@resort-taxi/domain/geo.ts';
 import { bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
 import type { KnownPlace } from '@resort-taxi/domain/places/known-place.ts';
 import { nearestPlace } from '@resort-taxi/domain/places/nearest-place.ts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useSync } from '../sync/context.ts';
 import { useText } from '../text/language.tsx';
 import { placesText } from './text.ts';
 
 const AT_A_PLACE_M = 50;
 const NEAR_A_PLACE_M = 1500;
 
+/** The server's list. A refetch downloads it only if its version has changed. */
+export function usePlaceList(): UseQueryResult<RouteOutput<typeof placeRoutes.list>> {
+  const { api, reads } = useSync();
+  return useQuery({
+    ...reads.options(placeRoutes.list, {}),
+    async queryFn() {
+      const cached = reads.peek(placeRoutes.list, {});
+      const { version } = await api.call(placeRoutes.getVersion, {});
+      return cached?.version === version ? cached : api.call(placeRoutes.list, {});
+    },
+    // The version replaces the deep comparison of thousands of places.
+    structuralSharing: false,
+  });
+}
+
+/** The server's list, else the copy on the device, else the bundled list. */
 export function usePlaces(): readonly KnownPlace[] {
-  return bundledPlaces;
+  return usePlaceList().data?.items ?? bundledPlaces;
 }
 
 /** A GPS fix or a pin, named after the nearest known place so that a driver can read it. */
