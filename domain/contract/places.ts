@@ -42,6 +42,9 @@ const storedPlaceSchema = z.object({
 });
 export type StoredPlace = z.infer<typeof storedPlaceSchema>;
 
+const placeDetailSchema = storedPlaceSchema.extend({ isRetired: z.boolean() });
+export type PlaceDetail = z.infer<typeof placeDetailSchema>;
+
 const placeChangeSchema = z.object({
   row: z.int(),
   action: z.enum(['update', 'restore', 'add']),
@@ -94,6 +97,15 @@ export const placeRoutes = {
     response: z.object({ items: z.array(storedPlaceSchema) }),
     topics,
   }),
+  get: route({
+    method: 'GET',
+    path: '/v1/places/:id',
+    summary: 'One place, in use or retired',
+    access: ['agent'],
+    params: byId,
+    response: placeDetailSchema,
+    topics,
+  }),
   add: route({
     method: 'POST',
     path: '/v1/places',
@@ -110,7 +122,7 @@ export const placeRoutes = {
     access: ['agent'],
     params: byId,
     body: placeFieldsSchema,
-    response: storedPlaceSchema,
+    response: placeDetailSchema,
     topics,
   }),
   retire: route({

@@ -1,3 +1,4 @@
+import { computeDestinationPoint } from 'geolib';
 import type { LatLng } from '../geo.ts';
 import { isInServiceArea } from '../service-area.ts';
 
@@ -35,4 +36,10 @@ export function findPositionError({ lat, lng }: LatLng): PositionError | null {
   if (isServed({ lat: lng, lng: lat })) return 'swapped_axes';
   if (isServed({ lat, lng: -lng })) return 'missing_minus_sign';
   return 'outside_service_area';
+}
+
+/** `heading` is in degrees clockwise from north. */
+export function movePoint(point: LatLng, metres: number, heading: number): LatLng {
+  const { latitude, longitude } = computeDestinationPoint(point, metres, heading);
+  return { lat: latitude, lng: longitude };
 }

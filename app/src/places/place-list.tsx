@@ -20,7 +20,7 @@ import { useFormat } from '../text/format.ts';
 import type { Glyph } from '../ui/icon.tsx';
 import { ListDivider, ListRow } from '../ui/list-row.tsx';
 
-export const placeIcons: Record<PlaceKind, Glyph> = {
+const placeIcons: Record<PlaceKind, Glyph> = {
   lodging: BedDouble,
   lift: CableCar,
   street: Signpost,
@@ -53,7 +53,7 @@ export function PlaceList({ label, places, from, onChoose }: PlaceListProps): Re
   return (
     <View role="list" aria-label={label}>
       {places.map(({ kind = 'other', area, ...place }, index) => (
-        <View key={place.label} role="listitem">
+        <View key={`${place.label} ${place.lat} ${place.lng}`} role="listitem">
           {index > 0 && <ListDivider />}
           <ListRow
             icon={placeIcons[kind]}

@@ -1,23 +1,17 @@
 import {
   placeRefusals,
   positionRefusals,
+  type PlaceDetail,
   type PlaceFields,
   type StoredPlace,
 } from '@resort-taxi/domain/contract/places.ts';
-import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { findPositionError } from '@resort-taxi/domain/places/coordinates.ts';
 import { getLabelKey } from '@resort-taxi/domain/places/place-text.ts';
-import type { Selectable } from 'kysely';
 import { recordAction } from '../audit/record-action.ts';
 import type { Caller, Context } from '../platform/context.ts';
-import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
-import { lockPlaceList, publishPlaceList } from './place-list.ts';
-
-async function lockPlace(tx: Tx, id: string): Promise<Selectable<Tables['places']> | undefined> {
-  await lockPlaceList(tx);
-  return tx.db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
-}
+import { findPlace, lockPlaceList, publishPlaceList, readPlace } from './place-list.ts';
 
 async function validatePlace(tx: Tx, place: StoredPlace): Promise<void> {
   const positionError = findPositionError(place);
@@ -39,7 +33,8 @@ export function addPlace(
   place: StoredPlace,
 ): Promise<StoredPlace> {
   return inTransaction(context, async (tx) => {
-    const existing = await lockPlace(tx, place.id);
+    await lockPlaceList(tx);
+    const existing = await findPlace(tx, place.id);
     if (existing) return existing;
     await validatePlace(tx, place);
     await tx.db
@@ -57,10 +52,10 @@ export function updatePlace(
   agent: Caller,
   id: string,
   fields: PlaceFields,
-): Promise<StoredPlace> {
+): Promise<PlaceDetail> {
   return inTransaction(context, async (tx) => {
-    if (!(await lockPlace(tx, id))) throw new Refusal(generalRefusals.not_found);
-    const place = { id, ...fields };
+    await lockPlaceList(tx);
+    const place = { ...(await readPlace(tx, id)), ...fields };
     await validatePlace(tx, place);
     await tx.db
       .updateTable('places')
@@ -79,10 +74,9 @@ export function setPlaceRetired(
   { id, isRetired }: { id: string; isRetired: boolean },
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
-    const place = await lockPlace(tx, id);
-    if (!place) throw new Refusal(generalRefusals.not_found);
-    const wasRetired = place.retiredAt !== null;
-    if (wasRetired === isRetired) return;
+    await lockPlaceList(tx);
+    const place = await readPlace(tx, id);
+    if (place.isRetired === isRetired) return;
     await tx.db
       .updateTable('places')
       .set({ retiredAt: isRetired ? tx.clock.now() : null })

@@ -4,7 +4,7 @@ import { formatPlacesCsv } from './csv/format-places.ts';
 import { parsePlacesCsv } from './csv/parse-places.ts';
 import { addPlace, setPlaceRetired, updatePlace } from './edit-place.ts';
 import { importPlaces, previewImport } from './import-places.ts';
-import { listPlaces, readListVersion, readPlaceList } from './place-list.ts';
+import { listPlaces, readListVersion, readPlace, readPlaceList } from './place-list.ts';
 import { migrations } from './tables.ts';
 
 export const places: Feature = {
@@ -14,6 +14,7 @@ export const places: Feature = {
     serve(placeRoutes.getVersion, () => readListVersion(context));
     serve(placeRoutes.listRetired, async () => ({ items: await listPlaces(context, 'retired') }));
 
+    serve(placeRoutes.get, ({ params }) => readPlace(context, params.id));
     serve(placeRoutes.add, ({ caller, body }) => addPlace(context, caller, body));
     serve(placeRoutes.update, ({ caller, params, body }) =>
       updatePlace(context, caller, params.id, body),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { StoredPlace } from '@resort-taxi/domain/contract/places.ts';
+import type { PlaceDetail, StoredPlace } from '@resort-taxi/domain/contract/places.ts';
+import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { roles } from '@resort-taxi/domain/contract/route.ts';
 import type { Scope } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
@@ -22,6 +23,23 @@ export function listPlaces({ db }: Scope, status: 'active' | 'retired'): Promise
     .where('retiredAt', status === 'active' ? 'is' : 'is not', null)
     .orderBy('labelKey')
     .execute();
+}
+
+export async function findPlace({ db }: Scope, id: string): Promise<PlaceDetail | null> {
+  const row = await db
+    .selectFrom('places')
+    .select(['id', 'retiredAt', ...placeFieldColumns])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { retiredAt, ...place } = row;
+  return { ...place, isRetired: retiredAt !== null };
+}
+
+export async function readPlace(scope: Scope, id: string): Promise<PlaceDetail> {
+  const place = await findPlace(scope, id);
+  if (!place) throw new Refusal(generalRefusals.not_found);
+  return place;
 }
 
 export function readListVersion({ db }: Scope): Promise<{ version: string }> {

@@ -33,10 +33,11 @@ export interface MapCar extends MapMark {
 }
 
 export interface MapPin extends MapMark {
-  /** A ring, a peak pin, or a dot with a halo. */
-  kind: Stop | 'me';
+  /** A ring, a peak pin, a dot with a halo, or a small dot. */
+  kind: Stop | 'me' | 'place';
   /** Rings spread from the pin, as while a cab is searched for. */
   pulse?: boolean;
+  onPress?: () => void;
   /** Makes the pin draggable. */
   onDragEnd?: (to: LatLng) => void;
 }

@@ -2,7 +2,7 @@ import type { CSSProperties, ReactNode } from 'react';
 import type { MapPin } from '../map-props.ts';
 import { centred } from '../marks/anchor.tsx';
 import { CarBody, carSize } from '../marks/car-body.tsx';
-import { PinBody, pinSize } from '../marks/pin-body.tsx';
+import { PinBody, pinSizes } from '../marks/pin-body.tsx';
 import { Surround } from '../marks/surround.tsx';
 import { TURN_MS, type MovingCar } from '../moving-cars.ts';
 
@@ -49,7 +49,10 @@ export function Mark({ mark, animates, onPress }: MarkProps): ReactNode {
 }
 
 function pinStyle({ kind, onDragEnd }: MapPin): CSSProperties {
-  return { ...centred(pinSize(kind)), ...(onDragEnd && { pointerEvents: 'auto', cursor: 'move' }) };
+  return {
+    ...centred(pinSizes[kind]),
+    ...(onDragEnd && { pointerEvents: 'auto', cursor: 'move' }),
+  };
 }
 
 function carStyle(car: MovingCar, animates: boolean): CSSProperties {

@@ -19,7 +19,7 @@ export function PinMarker({ pin, animates }: { pin: MapPin; animates: boolean })
         pin.onDragEnd?.({ lat, lng });
       }}
     >
-      <Mark mark={pin} animates={animates} />
+      <Mark mark={pin} animates={animates} onPress={pin.onPress} />
     </Marker>
   );
 }

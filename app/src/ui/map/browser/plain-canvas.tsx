@@ -48,7 +48,7 @@ export function PlainCanvas(props: CanvasProps): ReactNode {
       </svg>
       {pins.map((pin) => (
         <Anchor key={pin.id} {...onScreen(pin.at)}>
-          <Mark mark={pin} animates={false} />
+          <Mark mark={pin} animates={false} onPress={pin.onPress} />
         </Anchor>
       ))}
       {cars.map((car) => (

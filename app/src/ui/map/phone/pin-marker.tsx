@@ -16,6 +16,7 @@ export function PinMarker({ pin, animates }: { pin: MapPin; animates: boolean })
         coordinate={coordinate}
         zIndex={2}
         accessibilityLabel={pin.label}
+        onPress={pin.onPress}
         draggable={pin.onDragEnd !== undefined}
         onDragEnd={({ nativeEvent }: MarkerDragStartEndEvent) =>
           pin.onDragEnd?.(fromCoordinate(nativeEvent.coordinate))

@@ -1,0 +1,66 @@
+import { catalogue } from '@resort-taxi/domain/language.ts';
+
+export const importText = catalogue({
+  en: {
+    title: 'Import places',
+    format: (maxRows: number) =>
+      `Save your spreadsheet as “CSV UTF-8”, with the columns label, lat and lng, and up to ${maxRows.toLocaleString('en-CA')} rows. The columns kind, area, other_names and pickup_note are optional.`,
+    effect:
+      'A label that exists already updates that place, and any other adds one. Nothing is removed, and nothing changes until you confirm. To edit today’s places, start from the export.',
+    chooseFile: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    unreadableFile: 'That file couldn’t be opened. Choose it again',
+    preview: (filename: string) => `Preview of ${filename}`,
+    added: (count: number) => `${count} new`,
+    updated: (count: number) => `${count} changed`,
+    restored: (count: number) => `${count} restored`,
+    unchanged: (count: number) => `${count} unchanged`,
+    ignoredColumns: (names: string[]) => `Columns that won’t be imported: ${names.join(', ')}`,
+    row: 'Row',
+    change: 'Change',
+    details: 'Details',
+    actions: { add: 'New', update: 'Changed', restore: 'Restored' },
+    fieldChange: (name: string, value: string) => `${name}: ${value || 'removed'}`,
+    noChanges: 'Nothing to import',
+    noChangesHint: 'Every place in this file is already up to date.',
+    listLimit: (shown: number, total: number) => `Showing the first ${shown} of ${total}.`,
+    confirm: (count: number) => `Import ${count} ${count === 1 ? 'place' : 'places'}`,
+    imported: (count: number) => `${count} ${count === 1 ? 'place' : 'places'} imported`,
+    failed: (filename: string) => `${filename} can’t be imported`,
+    rowErrors: (count: number) =>
+      `Fix ${count === 1 ? 'this row' : `these ${count} rows`}, then choose the file again. Nothing was changed.`,
+    problem: 'Problem',
+    problems: 'Problems by row',
+  },
+  fr: {
+    title: 'Importer des lieux',
+    format: (maxRows) =>
+      `Enregistrez votre feuille en « CSV UTF-8 », avec les colonnes label, lat et lng, et au plus ${maxRows.toLocaleString('fr-CA')} lignes. Les colonnes kind, area, other_names et pickup_note sont facultatives.`,
+    effect:
+      'Un nom qui existe déjà met ce lieu à jour; tout autre en ajoute un. Rien n’est supprimé, et rien ne change avant votre confirmation. Pour modifier les lieux actuels, partez de l’exportation.',
+    chooseFile: 'Choisir un fichier',
+    chooseAnother: 'Choisir un autre fichier',
+    unreadableFile: 'Impossible d’ouvrir ce fichier. Choisissez-le de nouveau',
+    preview: (filename) => `Aperçu de ${filename}`,
+    added: (count) => `Ajouts : ${count}`,
+    updated: (count) => `Modifications : ${count}`,
+    restored: (count) => `Rétablissements : ${count}`,
+    unchanged: (count) => `Sans changement : ${count}`,
+    ignoredColumns: (names) => `Colonnes qui ne seront pas importées : ${names.join(', ')}`,
+    row: 'Ligne',
+    change: 'Changement',
+    details: 'Détails',
+    actions: { add: 'Nouveau', update: 'Modifié', restore: 'Rétabli' },
+    fieldChange: (name, value) => `${name} : ${value || 'valeur retirée'}`,
+    noChanges: 'Rien à importer',
+    noChangesHint: 'Tous les lieux de ce fichier sont déjà à jour.',
+    listLimit: (shown, total) => `Affichage des ${shown} premières lignes sur ${total}.`,
+    confirm: (count) => `Importer ${count} ${count === 1 ? 'lieu' : 'lieux'}`,
+    imported: (count) => `${count} ${count > 1 ? 'lieux importés' : 'lieu importé'}`,
+    failed: (filename) => `Impossible d’importer ${filename}`,
+    rowErrors: (count) =>
+      `Corrigez ${count === 1 ? 'cette ligne' : `ces ${count} lignes`}, puis choisissez de nouveau le fichier. Rien n’a été modifié.`,
+    problem: 'Problème',
+    problems: 'Problèmes par ligne',
+  },
+});

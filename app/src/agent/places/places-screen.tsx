@@ -1,0 +1,128 @@
+import { placeRoutes, type StoredPlace } from '@resort-taxi/domain/contract/places.ts';
+import { useRouter } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactNode } from 'react';
+import { usePlaceList } from '../../places/use-places.ts';
+import { useRead } from '../../sync/use-read.ts';
+import { useMe } from '../../sync/use-session.ts';
+import { useText } from '../../text/language.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
+import { AgentPage } from '../parts/agent-page.tsx';
+import { CellText } from '../parts/cell-text.tsx';
+import { DataTable, type TableColumn } from '../parts/data-table.tsx';
+import { FilterChips } from '../parts/filter-chips.tsx';
+import { joinDetails } from '../parts/join-details.ts';
+import { Panel } from '../parts/panel.tsx';
+import { ExportButton } from './export-button.tsx';
+import { PlacesMap } from './places-map.tsx';
+import { agentPlacesText } from './text.ts';
+import { useFilteredPlaces } from './use-filtered-places.ts';
+
+const statuses = ['active', 'retired'] as const;
+
+export function PlacesScreen(): ReactNode {
+  const text = useText(agentPlacesText);
+  const router = useRouter();
+  const { isWide } = useBreakpoints();
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState<(typeof statuses)[number]>('active');
+  const lists = { active: usePlaceList(), retired: useRead(placeRoutes.listRetired, {}) };
+  const places = useFilteredPlaces(lists[status].data?.items, query);
+
+  const columns: TableColumn<StoredPlace>[] = [
+    {
+      title: text.place,
+      flex: 2,
+      render: (place) => (
+        <CellText
+          primary={place.label}
+          secondary={joinDetails(text.kinds[place.kind], place.area)}
+        />
+      ),
+    },
+    { title: text.pickupNote, flex: 1.4, render: (place) => place.pickupNote || '–' },
+  ];
+  const emptyText =
+    status === 'retired' && !query
+      ? { title: text.noRetired, message: text.noRetiredHint }
+      : { title: text.noMatch, message: text.noMatchHint };
+  const filters = (
+    <>
+      <Column style={{ flexGrow: 1, flexBasis: 180 }}>
+        <TextField
+          role="searchbox"
+          label={text.search}
+          placeholder={text.search}
+          hideLabel
+          icon={Search}
+          size="desktop"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Column>
+      <FilterChips
+        label={text.status}
+        options={statuses.map((value) => ({
+          value,
+          label: text[value],
+          count: lists[value].data?.items.length,
+        }))}
+        value={status}
+        onChange={setStatus}
+      />
+    </>
+  );
+
+  return (
+    <AgentPage title={text.title} scroll={false} actions={<PageActions />}>
+      <Row fill gap="lg" align="stretch">
+        <Panel fill flush actions={filters} style={isWide && { maxWidth: 520 }}>
+          <DataTable
+            label={text.title}
+            columns={columns}
+            items={places}
+            getKey={(place) => place.id}
+            query={lists[status]}
+            empty={<EmptyState icon={MapPin} {...emptyText} />}
+            onPressRow={(place) => router.navigate(`/agent/places/${place.id}`)}
+          />
+        </Panel>
+        {isWide && <PlacesMap places={places} fitsPlaces={query !== '' || status === 'retired'} />}
+      </Row>
+    </AgentPage>
+  );
+}
+
+function PageActions(): ReactNode {
+  const text = useText(agentPlacesText);
+  const router = useRouter();
+  const { isManager } = useMe();
+  return (
+    <>
+      <ExportButton />
+      {isManager && (
+        <Button
+          label={text.importCsv}
+          icon={Upload}
+          variant="outline"
+          size="desktop"
+          onPress={() => router.navigate('/agent/places/import')}
+        />
+      )}
+      <Button
+        label={text.add}
+        icon={Plus}
+        size="desktop"
+        onPress={() => router.navigate('/agent/places/new')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { ImportScreen as default } from '../../../agent/places/import/import-screen.tsx';

@@ -1,0 +1,1 @@
+export { RatesScreen as default } from '../rider/rates/rates-screen.tsx';

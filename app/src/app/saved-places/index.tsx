@@ -1,0 +1,1 @@
+export { SavedPlacesScreen as default } from '../../rider/saved-places/saved-places-screen.tsx';

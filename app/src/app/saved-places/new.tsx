@@ -1,0 +1,1 @@
+export { NewSavedPlaceScreen as default } from '../../rider/saved-places/saved-place-screen.tsx';
