@@ -10,10 +10,13 @@ import { dispatch } from './dispatch/feature.ts';
 import { drivers } from './drivers/feature.ts';
 import { fleet } from './fleet/feature.ts';
 import { notices } from './notices/feature.ts';
+import { places } from './places/feature.ts';
 import type { Feature } from './platform/feature.ts';
 import { receipts } from './receipts/feature.ts';
 import { safety } from './safety/feature.ts';
 import { reports } from './reports/feature.ts';
+import { savedPlaces } from './saved-places/feature.ts';
+import { settings } from './settings/feature.ts';
 import { sharing } from './sharing/feature.ts';
 import { staff } from './staff/feature.ts';
 import { stops } from './stops/feature.ts';
@@ -27,6 +30,9 @@ export const features: Feature[] = [
   accounts,
   alerts,
   audit,
+  settings,
+  places,
+  savedPlaces,
   attention,
   drivers,
   tracking,
