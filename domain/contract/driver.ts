@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { documentKinds, documentNames, type DocumentKind } from '../driver-documents.ts';
+import type { Language } from '../language.ts';
 import { cents, instant } from './fields.ts';
-import { refusals } from './refusal.ts';
+import { refusals, type RefusalKind } from './refusal.ts';
 import { route } from './route.ts';
 import { vehicleSchema } from './trip.ts';
 
@@ -10,7 +12,11 @@ export type Verification = (typeof verifications)[number];
 const driverStatusSchema = z.object({
   online: z.boolean(),
   onlineSince: instant.nullable(),
+  /** Set while the driver is online but takes no offers. */
+  breakStartedAt: instant.nullable(),
   verification: z.enum(verifications),
+  /** Any entry prevents going online. */
+  expiredDocuments: z.array(z.enum(documentKinds)),
   vehicle: vehicleSchema,
 });
 export type DriverStatus = z.infer<typeof driverStatusSchema>;
@@ -27,9 +33,9 @@ export const driverRoutes = {
   setStatus: route({
     method: 'PUT',
     path: '/v1/driver/status',
-    summary: 'Go online or offline',
+    summary: 'Go online or offline, or start or end a break within the shift',
     access: ['driver'],
-    body: z.object({ online: z.boolean() }),
+    body: z.object({ online: z.boolean(), onBreak: z.boolean().default(false) }),
     response: driverStatusSchema,
   }),
   today: route({
@@ -58,4 +64,21 @@ export const driverRefusals = refusals({
     en: 'Your account is suspended. Contact dispatch',
     fr: 'Votre compte est suspendu. Communiquez avec la centrale',
   },
+  documents_expired: {
+    status: 403,
+    en: 'You can go online once dispatch accepts a renewal',
+    fr: 'Vous pourrez passer en ligne quand la centrale aura accepté un renouvellement',
+  },
 });
+
+/** `documents_expired`, with the names of `kinds` in its message. */
+export function createExpiredDocumentsRefusal(kinds: DocumentKind[]): RefusalKind {
+  const { en, fr, ...refusal } = driverRefusals.documents_expired;
+  const joinNames = (language: Language): string =>
+    kinds.map((kind) => documentNames[language][kind]).join(', ');
+  return {
+    ...refusal,
+    en: `Expired: ${joinNames('en')}. ${en}`,
+    fr: `Expiré : ${joinNames('fr')}. ${fr}`,
+  };
+}

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { contactField } from './accounts.ts';
-import { id, nothing, reason, text } from './fields.ts';
+import { documentSchema } from './documents.ts';
+import { verifications } from './driver.ts';
+import { byId, id, instant, nothing, page, pageQuery, reason, text } from './fields.ts';
 import { refusals } from './refusal.ts';
-import { route } from './route.ts';
+import { roles, route } from './route.ts';
 
 export const driverProfileSchema = z.object({
   licenceNo: text(40),
@@ -16,10 +18,71 @@ export const driverProfileSchema = z.object({
 });
 export type DriverProfile = z.infer<typeof driverProfileSchema>;
 
+const fleetDriverSchema = driverProfileSchema.extend({
+  userId: id,
+  /** Empty until the driver first signs in. */
+  name: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  verification: z.enum(verifications),
+  verifiedAt: instant.nullable(),
+  duty: z.enum(['offline', 'online', 'on_break', 'on_trip']),
+  documents: z.array(documentSchema),
+});
+export type FleetDriver = z.infer<typeof fleetDriverSchema>;
+export type DutyStatus = FleetDriver['duty'];
+
+const driverDetailSchema = fleetDriverSchema.extend({
+  /** Agents' changes to this driver, newest first. */
+  history: z.array(
+    z.object({
+      id: z.int(),
+      at: instant,
+      agentName: z.string(),
+      action: z.string(),
+      reason: z.string().nullable(),
+    }),
+  ),
+});
+export type DriverDetail = z.infer<typeof driverDetailSchema>;
+
+/** `documents_due`: a document awaits review, has expired or expires within 30 days. */
+export const driverFilters = ['all', ...verifications, 'documents_due'] as const;
+export type DriverFilter = (typeof driverFilters)[number];
+
 const byUser = z.object({ userId: id });
 const why = z.object({ reason: reason.optional() });
 
 export const fleetRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/v1/drivers',
+    summary: 'Drivers by cab number; `search` matches name, contact, cab, plate or licence number',
+    access: ['agent'],
+    query: pageQuery.extend({
+      search: text(100).optional(),
+      filter: z.enum(driverFilters).default('all'),
+    }),
+    response: page(fleetDriverSchema),
+    topics: ['fleet', 'board'],
+  }),
+  get: route({
+    method: 'GET',
+    path: '/v1/drivers/:userId',
+    summary: 'One driver, with documents and history',
+    access: ['agent'],
+    params: byUser,
+    response: driverDetailSchema,
+    topics: ['fleet', 'board'],
+  }),
+  photo: route({
+    method: 'GET',
+    path: '/v1/driver-photos/:id',
+    summary: 'A driver’s accepted photo, for the driver, their riders and agents',
+    access: roles,
+    params: byId,
+  }),
   add: route({
     method: 'POST',
     path: '/v1/drivers',
@@ -27,6 +90,17 @@ export const fleetRoutes = {
     access: ['agent'],
     body: driverProfileSchema.extend({ contact: contactField, ...why.shape }),
     response: byUser,
+    topics: ['fleet'],
+  }),
+  update: route({
+    method: 'PUT',
+    path: '/v1/drivers/:userId',
+    summary: 'Edit a driver’s vehicle and licence number',
+    access: ['agent'],
+    params: byUser,
+    body: driverProfileSchema.extend(why.shape),
+    response: driverDetailSchema,
+    topics: ['fleet'],
   }),
   verify: route({
     method: 'POST',
@@ -36,6 +110,7 @@ export const fleetRoutes = {
     params: byUser,
     body: why,
     response: nothing,
+    topics: ['fleet'],
   }),
   suspend: route({
     method: 'POST',
@@ -45,6 +120,7 @@ export const fleetRoutes = {
     params: byUser,
     body: why,
     response: nothing,
+    topics: ['fleet'],
   }),
 };
 

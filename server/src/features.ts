@@ -7,8 +7,10 @@ import { board } from './board/feature.ts';
 import { calls } from './calls/feature.ts';
 import { config } from './config/feature.ts';
 import { dispatch } from './dispatch/feature.ts';
+import { documents } from './documents/feature.ts';
 import { drivers } from './drivers/feature.ts';
 import { fleet } from './fleet/feature.ts';
+import { hails } from './hails/feature.ts';
 import { notices } from './notices/feature.ts';
 import { places } from './places/feature.ts';
 import type { Feature } from './platform/feature.ts';
@@ -34,6 +36,7 @@ export const features: Feature[] = [
   places,
   savedPlaces,
   attention,
+  documents,
   drivers,
   tracking,
   billing,
@@ -46,6 +49,7 @@ export const features: Feature[] = [
   dispatch,
   support,
   notices,
+  hails,
   fleet,
   reports,
   staff,

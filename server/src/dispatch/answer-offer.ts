@@ -29,9 +29,9 @@ export async function acceptOffer(context: Context, driver: Viewer, tripId: stri
     if (offer.outcome === 'accepted') return;
 
     const at = tx.clock.now();
-    const { online, vehicle } = await readDriverStatus(tx, driver.id);
+    const { online, breakStartedAt, vehicle } = await readDriverStatus(tx, driver.id);
     const isLive = offer.outcome === null && offer.expiresAt > at;
-    const isFree = online && !(await lockOpenTrip(tx, 'driverId', driver.id));
+    const isFree = online && !breakStartedAt && !(await lockOpenTrip(tx, 'driverId', driver.id));
     if (!isLive || !isFree || trip?.status !== 'requested')
       throw new Refusal(dispatchRefusals.offer_ended);
 

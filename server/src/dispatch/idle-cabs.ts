@@ -7,7 +7,7 @@ export interface IdleCab extends FreeCab {
   holdsOffer: boolean;
 }
 
-/** Verified, online, lately seen and on no trip. */
+/** Verified, online, recently seen, and on neither a break nor a trip. */
 export async function readIdleCabs({ db, clock }: Scope): Promise<IdleCab[]> {
   // One statement, so that a cab whose offer is turning into a trip shows as having one or the other.
   const cabs = await db
@@ -27,6 +27,7 @@ export async function readIdleCabs({ db, clock }: Scope): Promise<IdleCab[]> {
       'offers.id as offerId',
     ])
     .where('shifts.endedAt', 'is', null)
+    .where('shifts.breakStartedAt', 'is', null)
     .where('verification', '=', 'verified')
     .where('seenAt', '>=', seenSince(clock.now()))
     .where(({ not, exists, selectFrom }) =>

@@ -62,6 +62,7 @@ export async function readOffer({ db, clock }: Scope, driverId: string): Promise
     .where('expiresAt', '>', clock.now())
     .where('status', '=', 'requested')
     .where('shifts.endedAt', 'is', null)
+    .where('shifts.breakStartedAt', 'is', null)
     .executeTakeFirst();
   if (!row) return null;
 

@@ -19,7 +19,7 @@ async function hasWork({ db }: Context): Promise<boolean> {
   return work !== undefined;
 }
 
-/** Ends offers that ran out, or whose trip was cancelled, or whose driver went offline. */
+/** Ends offers that expired, or whose trip was cancelled, or whose driver is no longer available. */
 async function endSpentOffers(tx: Tx, now: Date): Promise<void> {
   const offers = await tx.db
     .selectFrom('offers')
@@ -27,10 +27,19 @@ async function endSpentOffers(tx: Tx, now: Date): Promise<void> {
     .leftJoin('shifts', (join) =>
       join.onRef('shifts.driverId', '=', 'offers.driverId').on('shifts.endedAt', 'is', null),
     )
+    .leftJoin('trips as driverTrip', (join) =>
+      join
+        .onRef('driverTrip.driverId', '=', 'offers.driverId')
+        .on('driverTrip.endedAt', 'is', null),
+    )
     .selectAll('offers')
     .where('outcome', 'is', null)
     .where((offer) =>
-      offer('expiresAt', '<=', now).or('status', '!=', 'requested').or('shifts.id', 'is', null),
+      offer('expiresAt', '<=', now)
+        .or('trips.status', '!=', 'requested')
+        .or('shifts.id', 'is', null)
+        .or('shifts.breakStartedAt', 'is not', null)
+        .or('driverTrip.id', 'is not', null),
     )
     .forNoKeyUpdate('offers')
     .skipLocked()

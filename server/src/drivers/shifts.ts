@@ -1,33 +1,45 @@
-import { driverRefusals, type DriverStatus } from '@resort-taxi/domain/contract/driver.ts';
+import {
+  createExpiredDocumentsRefusal,
+  driverRefusals,
+  type DriverStatus,
+} from '@resort-taxi/domain/contract/driver.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { secondsBetween } from '@resort-taxi/domain/time.ts';
+import { listExpiredKinds } from '../documents/read-documents.ts';
 import type { Caller, Context, Scope } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { announceDriver, lockDriver, vehicleOf, type Driver } from './drivers.ts';
 
-export async function readDriverStatus({ db }: Scope, driverId: string): Promise<DriverStatus> {
-  const driver = await db
+export async function readDriverStatus(scope: Scope, driverId: string): Promise<DriverStatus> {
+  const driver = await scope.db
     .selectFrom('drivers')
     .leftJoin('shifts', (join) => join.onRef('driverId', '=', 'userId').on('endedAt', 'is', null))
     .selectAll('drivers')
-    .select('startedAt')
+    .select(['startedAt', 'breakStartedAt'])
     .where('userId', '=', driverId)
     .executeTakeFirstOrThrow();
   return {
     online: driver.startedAt !== null,
     onlineSince: driver.startedAt?.toISOString() ?? null,
+    breakStartedAt: driver.breakStartedAt?.toISOString() ?? null,
     verification: driver.verification,
+    expiredDocuments: await listExpiredKinds(scope, driverId),
     vehicle: vehicleOf(driver),
   };
 }
 
-export function assertMayDrive({ verification }: Driver): void {
+export async function assertMayDrive(
+  scope: Scope,
+  { userId, verification }: Driver,
+): Promise<void> {
   if (verification === 'pending') throw new Refusal(driverRefusals.not_verified);
   if (verification === 'suspended') throw new Refusal(driverRefusals.suspended);
+  const expiredKinds = await listExpiredKinds(scope, userId);
+  if (expiredKinds.length > 0) throw new Refusal(createExpiredDocumentsRefusal(expiredKinds));
 }
 
 async function startShift(tx: Tx, driver: Driver): Promise<void> {
-  assertMayDrive(driver);
+  await assertMayDrive(tx, driver);
   await tx.db
     .insertInto('shifts')
     .values({ driverId: driver.userId, plate: driver.plate, startedAt: tx.clock.now() })
@@ -46,14 +58,27 @@ export async function endShift(tx: Tx, driver: Driver): Promise<void> {
   announceDriver(tx, driver.userId);
 }
 
-export function setOnline(
+/** Starts or ends a break in the open shift. Repeating a start keeps the first start time. */
+export async function setBreak(tx: Tx, driverId: string, onBreak: boolean): Promise<void> {
+  await tx.db
+    .updateTable('shifts')
+    .set({ breakStartedAt: onBreak ? tx.clock.now() : null })
+    .where('driverId', '=', driverId)
+    .where('endedAt', 'is', null)
+    .where('breakStartedAt', onBreak ? 'is' : 'is not', null)
+    .execute();
+  announceDriver(tx, driverId);
+}
+
+export function setDriverStatus(
   context: Context,
   caller: Caller,
-  online: boolean,
+  { online, onBreak }: { online: boolean; onBreak: boolean },
 ): Promise<DriverStatus> {
   return inTransaction(context, async (tx) => {
     const driver = await lockDriver(tx, caller.id);
     await (online ? startShift(tx, driver) : endShift(tx, driver));
+    if (online) await setBreak(tx, caller.id, onBreak);
     return readDriverStatus(tx, caller.id);
   });
 }

@@ -20,6 +20,8 @@ declare module '../platform/tables.ts' {
       plate: string;
       startedAt: Date;
       endedAt: Date | null;
+      /** Set during a break, in which the cab gets no offers. */
+      breakStartedAt: Date | null;
     };
   }
 }
@@ -46,7 +48,8 @@ export const migrations: Migrations = {
       driver_id uuid not null references drivers,
       plate text not null,
       started_at timestamptz not null,
-      ended_at timestamptz
+      ended_at timestamptz,
+      break_started_at timestamptz
     );
     create unique index one_open_shift_per_driver on shifts (driver_id) where ended_at is null;
     create index on shifts (driver_id, ended_at);

@@ -5,7 +5,7 @@ import { findOrCreateUser } from '../accounts/users.ts';
 import { recordAction } from '../audit/record-action.ts';
 import { makeDriver } from '../drivers/drivers.ts';
 import type { Caller, Context } from '../platform/context.ts';
-import { inTransaction } from '../platform/transaction.ts';
+import { inTransaction, takeTurn } from '../platform/transaction.ts';
 import { lockOpenTrip } from '../trips/trip-record.ts';
 
 export function addDriver(
@@ -16,6 +16,7 @@ export function addDriver(
   return inTransaction(context, async (tx) => {
     const { id: userId, role } = await findOrCreateUser(tx, parseContact(contact));
     if (role !== 'rider') throw new Refusal(fleetRefusals.not_a_rider);
+    await takeTurn(tx, `rider ${userId}`);
     if (await lockOpenTrip(tx, 'riderId', userId)) throw new Refusal(fleetRefusals.rider_on_trip);
     await makeDriver(tx, { userId, ...profile });
     await recordAction(tx, agent, { action: 'add_driver', subjectId: userId, reason });

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { id, instant, place } from './fields.ts';
+import { refusals } from './refusal.ts';
+import { route } from './route.ts';
+import { tripSchema } from './trip.ts';
+
+const hailRequestSchema = z.object({
+  /** The id of the new trip. */
+  id,
+  pickup: place,
+  dropoff: place.nullable().default(null),
+  /** When the driver started the meter, if that was before the request could be sent. */
+  at: instant.optional(),
+  /** The phone could not get a quote for `dropoff`, so the trip has no estimate and no cap. */
+  skipEstimate: z.boolean().default(false),
+});
+export type HailRequest = z.infer<typeof hailRequestSchema>;
+
+export const startHailRoute = route({
+  method: 'POST',
+  path: '/v1/driver/hails',
+  summary: 'Start the meter for a street hail; the passenger pays the driver',
+  access: ['driver'],
+  body: hailRequestSchema,
+  response: tripSchema,
+});
+
+export const hailRefusals = refusals({
+  driver_offline: {
+    status: 409,
+    en: 'Go online before you start the meter',
+    fr: 'Passez en ligne avant de démarrer le compteur',
+  },
+  driver_on_trip: {
+    status: 409,
+    en: 'Finish your current trip first',
+    fr: 'Terminez d’abord votre course en cours',
+  },
+});
