@@ -1,6 +1,6 @@
 import { raiseAttention } from '../attention/attention.ts';
 import type { Context, Scope } from '../platform/context.ts';
-import { inTransaction } from '../platform/transaction.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
 import type { Authorization } from '../providers.ts';
 import { announceBillChange, resolveOwingAttention } from './bill-change.ts';
 import { readLedgerTotals, writeLedger } from './ledger.ts';
