@@ -1,8 +1,14 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { themes, type Theme } from './tokens.ts';
 
+// On the web, `useColorScheme` queries the browser on every render. A query between a scheme change
+// and its event makes Chromium drop the event, which leaves a live screen in two themes.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
 export function useTheme(): Theme {
-  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return themes[useAppearance().colorScheme === 'dark' ? 'dark' : 'light'];
 }
 
 interface Breakpoints {

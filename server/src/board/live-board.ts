@@ -46,7 +46,7 @@ export async function listBoardCabs({ db }: Scope): Promise<BoardCab[]> {
       'hasRamp',
       'marker',
       'heading',
-      sql<Date | null>`null`.as('breakStartedAt'),
+      'shifts.breakStartedAt',
       'trips.id as tripId',
       'trips.status',
       idleSince.as('idleSince'),

@@ -68,7 +68,7 @@ export const OpenTripsPanel = memo(function OpenTripsPanel({
     },
     {
       title: text.waiting,
-      width: 58,
+      width: 62,
       align: 'right',
       render: (trip) => <WaitingCell trip={trip} />,
     },

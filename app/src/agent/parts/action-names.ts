@@ -1,4 +1,5 @@
 import { attentionKinds } from '@resort-taxi/domain/contract/attention.ts';
+import { documentKinds, documentNames } from '@resort-taxi/domain/driver-documents.ts';
 import type { Catalogue, Language } from '@resort-taxi/domain/language.ts';
 import { attentionNames } from './attention-names.ts';
 
@@ -50,6 +51,16 @@ for (const kind of attentionKinds) {
   const [en, fr] = [attentionNames.en[kind], attentionNames.fr[kind]];
   actionNames[`take_${kind}`] = { en: `Took: ${en}`, fr: `A pris en charge : ${fr}` };
   actionNames[`clear_${kind}`] = { en: `Cleared: ${en}`, fr: `A retiré : ${fr}` };
+}
+
+for (const kind of documentKinds) {
+  const [en, fr] = [documentNames.en[kind], documentNames.fr[kind]];
+  actionNames[`accept_${kind}`] = { en: `Accepted: ${en}`, fr: `A accepté : ${fr}` };
+  actionNames[`reject_${kind}`] = { en: `Rejected: ${en}`, fr: `A refusé : ${fr}` };
+  actionNames[`correct_${kind}_expiry`] = {
+    en: `Corrected the expiry date: ${en}`,
+    fr: `A corrigé la date d’expiration : ${fr}`,
+  };
 }
 
 /** Falls back to the identifier for an `action` that a newer server recorded. */

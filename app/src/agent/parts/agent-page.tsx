@@ -74,7 +74,12 @@ export function AgentPage({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 84, paddingTop: space.gutter, paddingBottom: space.lg },
+  header: {
+    minHeight: 84,
+    alignContent: 'center',
+    paddingTop: space.gutter,
+    paddingBottom: space.lg,
+  },
   titleGroup: { flexShrink: 1, columnGap: space.md },
   content: { flexGrow: 1, gap: space.lg, paddingBottom: space.gutter },
 });

@@ -19,14 +19,20 @@ export function CellText({
   secondaryColor = 'muted',
   align,
 }: CellTextProps): ReactNode {
-  const lineProps = { align, tabular: align === 'right', numberOfLines: 1 };
   return (
     <Column style={{ maxWidth: '100%' }}>
-      <Text variant="secondary" weight={600} color={color} {...lineProps}>
+      <Text
+        variant="secondary"
+        weight={600}
+        color={color}
+        align={align}
+        tabular={align === 'right'}
+        numberOfLines={1}
+      >
         {primary}
       </Text>
       {secondary ? (
-        <Text variant="caption" weight={500} color={secondaryColor} {...lineProps}>
+        <Text variant="caption" weight={500} color={secondaryColor} align={align} numberOfLines={1}>
           {secondary}
         </Text>
       ) : null}

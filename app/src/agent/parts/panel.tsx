@@ -62,7 +62,12 @@ export function Panel({
 
 const styles = StyleSheet.create({
   panel: { padding: 0, gap: 0, overflow: 'hidden' },
-  bar: { minHeight: 54, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: {
+    minHeight: 54,
+    alignContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   title: { flexShrink: 1 },
   content: { padding: space.lg, gap: space.md },
 });

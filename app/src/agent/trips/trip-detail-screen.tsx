@@ -13,6 +13,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { space } from '../../ui/tokens.ts';
+import { BillingPanel } from '../billing/billing-panel.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
@@ -71,6 +72,7 @@ export function TripDetailScreen(): ReactNode {
               {trip.totalCents !== null && <ReceiptActions tripId={trip.id} size="desktop" />}
             </Panel>
           )}
+          <BillingPanel trip={trip} />
         </Column>
         <Column gap="lg" style={styles.mainColumn}>
           <Panel

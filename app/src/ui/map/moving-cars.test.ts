@@ -27,3 +27,14 @@ test('a glide keeps pace with the fixes, and ends before the next is due', () =>
   expect(glideMs(1000)).toBe(1000);
   expect(glideMs(60_000)).toBeLessThan(5000);
 });
+
+test('only a changed car becomes a new object', () => {
+  const buildCars = (tone) => [
+    { id: 'unchanged', at: { ...start } },
+    { id: 'changed', at: { ...start }, tone },
+  ];
+  const previous = moveCars([], buildCars('ok'));
+  const [unchanged, changed] = moveCars(previous, buildCars('danger'));
+  expect(unchanged).toBe(previous[0]);
+  expect(changed.tone).toBe('danger');
+});

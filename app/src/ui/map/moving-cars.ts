@@ -17,10 +17,17 @@ export const TURN_MS = 600;
 const DRIFT_M = 4;
 const LONGEST_GLIDE_M = 1000;
 
+function isSameCar({ from, glides, rotation, ...previous }: MovingCar, car: MapCar): boolean {
+  return JSON.stringify(previous) === JSON.stringify(car);
+}
+
+/** An unchanged car keeps its object identity, so that its memoized marker does not render. */
 export function moveCars(before: readonly MovingCar[], cars: readonly MapCar[]): MovingCar[] {
   const known = new Map(before.map((car) => [car.id, car]));
   return cars.map((car) => {
-    const was = known.get(car.id) ?? { at: car.at, from: car.at, glides: false, rotation: 0 };
+    const previous = known.get(car.id);
+    if (previous && isSameCar(previous, car)) return previous;
+    const was = previous ?? { at: car.at, from: car.at, glides: false, rotation: 0 };
     const metres = metresBetween(was.at, car.at);
     const heading =
       car.heading ?? (metres > DRIFT_M ? headingBetween(was.at, car.at) : was.rotation);

@@ -96,14 +96,16 @@ export function AttentionCard({ item, onAssignCab, onClear }: AttentionCardProps
           {kind === 'emergency' && <EmergencyLocation emergencyId={item.subjectId} />}
         </Column>
       </Touchable>
-      {renderMainAction()}
-      <IconButton
-        icon={X}
-        label={text.clearItem(title)}
-        color="muted"
-        size={44}
-        onPress={() => onClear(item)}
-      />
+      <Row gap="xs">
+        {renderMainAction()}
+        <IconButton
+          icon={X}
+          label={text.clearItem(title)}
+          color="muted"
+          size={44}
+          onPress={() => onClear(item)}
+        />
+      </Row>
     </Row>
   );
 }

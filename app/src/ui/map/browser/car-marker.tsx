@@ -1,5 +1,5 @@
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Marker, useMap, type MarkerInstance } from 'react-map-gl/maplibre';
 import { pixelsBetween } from '../mercator.ts';
 import { glideMs, type MovingCar } from '../moving-cars.ts';
@@ -23,7 +23,12 @@ interface CarMarkerProps {
   onPress?: (id: string) => void;
 }
 
-export function CarMarker({ car, glides, turns, onPress }: CarMarkerProps): ReactNode {
+export const CarMarker = memo(function CarMarker({
+  car,
+  glides,
+  turns,
+  onPress,
+}: CarMarkerProps): ReactNode {
   const { current: map } = useMap();
   const marker = useRef<MarkerInstance>(null);
   const latest = useRef<Glide>(null);
@@ -62,7 +67,7 @@ export function CarMarker({ car, glides, turns, onPress }: CarMarkerProps): Reac
       <Mark mark={car} animates={turns} onPress={onPress} />
     </Marker>
   );
-}
+});
 
 const abovePins = { zIndex: 1 };
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { Animated, Easing, Platform, useAnimatedValue } from 'react-native';
 import { CarBody, carSize } from '../marks/car-body.tsx';
 import { glideMs, TURN_MS, type MovingCar } from '../moving-cars.ts';
@@ -11,7 +11,11 @@ interface CarMarkerProps {
   onPress?: (id: string) => void;
 }
 
-export function CarMarker({ car, animates, onPress }: CarMarkerProps): ReactNode {
+export const CarMarker = memo(function CarMarker({
+  car,
+  animates,
+  onPress,
+}: CarMarkerProps): ReactNode {
   const { lat, lng } = car.at;
   const latitude = useAnimatedValue(lat);
   const longitude = useAnimatedValue(lng);
@@ -53,7 +57,7 @@ export function CarMarker({ car, animates, onPress }: CarMarkerProps): ReactNode
       </PictureMarker>
     </>
   );
-}
+});
 
 function move(value: Animated.Value, toValue: number, duration: number): void {
   // The native driver cannot set a marker's properties.
