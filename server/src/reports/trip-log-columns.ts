@@ -1,6 +1,11 @@
 import type { TripLogRow } from '@resort-taxi/domain/contract/reports.ts';
-import { MINUTE } from '@resort-taxi/domain/time.ts';
+import { MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
 import { formatTownTimestamp, type CsvColumn } from './csv.ts';
+
+function getAnswerSeconds({ requestedAt, acceptedAt }: TripLogRow): number | null {
+  if (!acceptedAt) return null;
+  return Math.round(secondsBetween(new Date(requestedAt), new Date(acceptedAt)));
+}
 
 /** Covers the trip data that BC asks of licensees. It is not the province's submission format. */
 export const tripLogColumns: CsvColumn<TripLogRow>[] = [
@@ -18,6 +23,7 @@ export const tripLogColumns: CsvColumn<TripLogRow>[] = [
   { header: 'requested_at', getValue: (row) => formatTownTimestamp(row.requestedAt) },
   { header: 'requested_lat', getValue: (row) => row.requestedPosition?.lat },
   { header: 'requested_lng', getValue: (row) => row.requestedPosition?.lng },
+  { header: 'answer_seconds', getValue: getAnswerSeconds },
   { header: 'assigned_at', getValue: (row) => formatTownTimestamp(row.acceptedAt) },
   { header: 'assigned_lat', getValue: (row) => row.acceptedPosition?.lat },
   { header: 'assigned_lng', getValue: (row) => row.acceptedPosition?.lng },

@@ -77,7 +77,7 @@ export const reportText = catalogue({
     ended: 'Ended',
     stillOnline: 'Still online',
     logNote:
-      'The CSV has the fields that BC asks licensees to report. It is not the province’s submission format.',
+      'Use the CSV to prepare the trip data that BC asks of licensees. It is not the province’s submission format.',
   },
   fr: {
     title: 'Rapports',
@@ -155,6 +155,6 @@ export const reportText = catalogue({
     ended: 'Fin',
     stillOnline: 'Encore en ligne',
     logNote:
-      'Le CSV contient les champs que la C.-B. demande aux titulaires de permis. Ce n’est pas le format de transmission de la province.',
+      'Le CSV sert à préparer les données que la C.-B. demande aux titulaires de permis. Ce n’est pas le format de transmission de la province.',
   },
 });

@@ -1,3 +1,4 @@
+import type { LedgerTotals } from '@resort-taxi/domain/contract/billing.ts';
 import {
   csvRoutes,
   getCsvFilename,
@@ -36,6 +37,17 @@ export function StatementDetails({ statement, range }: StatementDetailsProps): R
   if (periods.length === 0)
     return <EmptyState icon={ReceiptText} title={text.empty} message={text.emptyHint} />;
 
+  function describeDay(day: LedgerTotals): string {
+    const creditedCents = -(day.creditCents + day.taxCreditedCents);
+    const parts = [
+      text.rideCount(day.rideCount),
+      day.cashKeptCents > 0 && text.cash(money(day.cashKeptCents)),
+      day.tipCents > 0 && text.tips(money(day.tipCents)),
+      creditedCents > 0 && text.credited(money(creditedCents)),
+    ];
+    return parts.filter(Boolean).join(' · ');
+  }
+
   return (
     <>
       <Column accessible align="center">
@@ -55,11 +67,7 @@ export function StatementDetails({ statement, range }: StatementDetailsProps): R
         <AmountRow
           key={day.date}
           label={date(townInstant(day.date))}
-          detail={[
-            text.rideCount(day.rideCount),
-            text.cash(money(day.cashKeptCents)),
-            text.tips(money(day.tipCents)),
-          ].join(' · ')}
+          detail={describeDay(day)}
           cents={getGrossCents(day)}
         />
       ))}
