@@ -36,7 +36,7 @@ export function createRemote(sync: Sync, location: LocationControl): Remote {
       await sync.ready;
       await api.call(accountRoutes.sendCode, { body: { contact } });
       if (getUser()) await session.signOut();
-      await session.signIn(await fetchLatestCode(contact, api));
+      await session.signIn({ contact, code: await fetchLatestCode(contact, api) });
     },
     async driveTo(stop) {
       const to = getTrip()?.[stop];

@@ -4,14 +4,10 @@ import { carryOn } from '@resort-taxi/app/sync/errors.ts';
 import { createListeners } from '@resort-taxi/app/sync/listeners.ts';
 import { useText } from '@resort-taxi/app/text/language.tsx';
 import { Card } from '@resort-taxi/app/ui/card.tsx';
-import { IconButton } from '@resort-taxi/app/ui/icon-button.tsx';
-import { IconTile } from '@resort-taxi/app/ui/icon.tsx';
-import { Column, Row } from '@resort-taxi/app/ui/layout.tsx';
 import { Text } from '@resort-taxi/app/ui/text.tsx';
 import { space } from '@resort-taxi/app/ui/tokens.ts';
+import { Touchable } from '@resort-taxi/app/ui/touchable.tsx';
 import { CODE_DIGITS } from '@resort-taxi/domain/contract/accounts.ts';
-import Inbox from 'lucide-react-native/icons/inbox';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,16 +16,11 @@ import { standInText } from './text.ts';
 
 const CODE_PATTERN = new RegExp(`\\b\\d{${CODE_DIGITS}}\\b`);
 
-interface SentCode {
-  contact: string;
-  code: string;
-}
-
-export async function fetchLatestCode(contact: string, api: Api): Promise<SentCode> {
+export async function fetchLatestCode(contact: string, api: Api): Promise<string> {
   const { items } = await api.call(devRoutes.messages, { query: { to: contact } });
   const code = items.map(({ text }) => CODE_PATTERN.exec(text)?.[0]).findLast(Boolean);
   if (!code) throw new Error(`No code was sent to ${contact}`);
-  return { contact, code };
+  return code;
 }
 
 /** Returns a `fetch` that detects sign-in code requests, and a `Notice` that displays the code. */
@@ -46,48 +37,39 @@ export function createCodeInbox(): { fetch: typeof fetch; Notice: ComponentType 
     },
     Notice: function LatestCode() {
       const { api, session } = useSync();
-      const [sent, setSent] = useState<SentCode | null>(null);
+      const [code, setCode] = useState<string | null>(null);
       useEffect(
         () =>
-          codeRequests.add((contact) => void fetchLatestCode(contact, api).then(setSent, carryOn)),
+          codeRequests.add((contact) => void fetchLatestCode(contact, api).then(setCode, carryOn)),
         [api],
       );
-      useEffect(() => session.state.subscribe(() => setSent(null)), [session]);
-      return sent && <CodeNotice {...sent} onDismiss={() => setSent(null)} />;
+      useEffect(() => session.state.subscribe(() => setCode(null)), [session]);
+      return code !== null && <CodeNotice code={code} onDismiss={() => setCode(null)} />;
     },
   };
 }
 
-function CodeNotice({ contact, code, onDismiss }: SentCode & { onDismiss: () => void }): ReactNode {
+/** Narrow enough to leave the screen's back button and title visible. A tap dismisses it. */
+function CodeNotice({ code, onDismiss }: { code: string; onDismiss: () => void }): ReactNode {
   const text = useText(standInText);
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.region, { top: top + space.sm }]}>
-      <Card variant="floating" role="status" style={styles.card}>
-        <Row gap="md">
-          <IconTile icon={Inbox} tone="accent" />
-          <Column fill>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {text.codeSentTo(contact)}
-            </Text>
-            <Text variant="heading" tabular selectable>
-              {code}
-            </Text>
-          </Column>
-          <IconButton icon={X} label={text.dismiss} color="muted" onPress={onDismiss} />
-        </Row>
-      </Card>
+    <View role="status" style={[styles.region, { top: top + space.xs }]}>
+      <Touchable accessibilityHint={text.dismiss} onPress={onDismiss}>
+        <Card variant="floating" style={styles.card}>
+          <Text variant="caption" color="muted">
+            {text.testCode}
+          </Text>
+          <Text variant="heading" color="accent" tabular>
+            {code}
+          </Text>
+        </Card>
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  region: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  card: { width: '100%', maxWidth: 420, padding: space.sm },
+  region: { position: 'absolute', right: space.sm },
+  card: { gap: 0, alignItems: 'center', paddingVertical: space.xs, paddingHorizontal: space.md },
 });

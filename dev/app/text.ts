@@ -9,7 +9,7 @@ export const standInText = catalogue({
     challengeMessage: 'The test bank asks you to confirm this payment.',
     approve: 'Approve payment',
     refuse: 'Refuse payment',
-    codeSentTo: (contact: string) => `Test inbox of ${contact}`,
+    testCode: 'Test code',
     dismiss: 'Dismiss',
   },
   fr: {
@@ -20,7 +20,7 @@ export const standInText = catalogue({
     challengeMessage: 'La banque d’essai vous demande de confirmer ce paiement.',
     approve: 'Approuver le paiement',
     refuse: 'Refuser le paiement',
-    codeSentTo: (contact: string) => `Boîte d’essai de ${contact}`,
+    testCode: 'Code d’essai',
     dismiss: 'Masquer',
   },
 });

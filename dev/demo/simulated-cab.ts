@@ -23,6 +23,8 @@ interface SimulatedCabOptions {
   /** The two points that the cab drives between while it has no trip. */
   idleRoute: [LatLng, LatLng];
   shouldGoOffline: () => Promise<boolean>;
+  /** Replaces the rider reading the code aloud. The API never gives it to a driver. */
+  readBoardingCode: (tripId: string) => Promise<string | undefined>;
 }
 
 export interface Simulation {
@@ -34,7 +36,7 @@ export interface Simulation {
  * status, so restarts, cancellations and clock jumps need no special handling.
  */
 export function createSimulatedCab(options: SimulatedCabOptions): Simulation {
-  const { api, clock, shouldGoOffline } = options;
+  const { api, clock, shouldGoOffline, readBoardingCode } = options;
   let { idleRoute } = options;
   let car = { position: idleRoute[0], remainingPath: [] as LatLng[], speedMps: 0 };
   let uploadedAt: Date | undefined;
@@ -79,7 +81,8 @@ export function createSimulatedCab(options: SimulatedCabOptions): Simulation {
     } else if (trip.status === 'in_progress') {
       await api.call(tripRoutes.end, input);
     } else if (getSecondsSince(trip.arrivedAt) >= START_DELAY_SECONDS) {
-      await api.call(tripRoutes.start, input);
+      const boardingCode = await readBoardingCode(trip.id);
+      await api.call(tripRoutes.start, { ...input, body: { boardingCode } });
     }
   }
 

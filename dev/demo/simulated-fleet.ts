@@ -43,6 +43,7 @@ export function createSimulatedFleet(
       clock: context.clock,
       idleRoute: [bundledPlace(idleRoute[0]), bundledPlace(idleRoute[1])],
       shouldGoOffline: () => hasRequestForManualDriver(context),
+      readBoardingCode: (tripId) => readBoardingCode(context, tripId),
     }),
   );
 
@@ -56,6 +57,15 @@ export function createSimulatedFleet(
       await Promise.all(cabs.map((cab) => cab.simulateSecond().catch(logError)));
     },
   };
+}
+
+async function readBoardingCode({ db }: Context, tripId: string): Promise<string | undefined> {
+  const { boardingCode } = await db
+    .selectFrom('trips')
+    .select('boardingCode')
+    .where('id', '=', tripId)
+    .executeTakeFirstOrThrow();
+  return boardingCode ?? undefined;
 }
 
 /** Whether a pending request is, or can still be, offered to a driver who is not simulated. */

@@ -42,3 +42,9 @@ test('a cab that asks again part-way is not sent back, in either direction', () 
     });
   }
 });
+
+test('two points that are closer to each other than to a road are joined directly', () => {
+  const from = { lat: 50.101, lng: -122.95 };
+  const to = { lat: 50.1, lng: -122.95 };
+  expect(roadPath(from, to)).toEqual([from, to]);
+});

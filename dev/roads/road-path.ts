@@ -8,6 +8,10 @@ const SAME_SPOT_M = 1;
 export function roadPath(from: LatLng, to: LatLng): LatLng[] {
   const [start, end] = [toPoint(from), toPoint(to)];
   const [entry, exit] = [nearestRoad(start), nearestRoad(end)];
+  const offRoadMetres = distance(start, entry.at) + distance(exit.at, end);
+  if (distance(start, end) <= offRoadMetres)
+    return [from, to].map(({ lat, lng }) => ({ lat, lng }));
+
   const way = entry.segment === exit.segment ? [] : shortestWay(entry.segment[0], exit.segment[0]);
   // A way that runs the length of the first or last segment would double back to its end.
   if (isAt(way[1], entry.segment[1])) way.shift();

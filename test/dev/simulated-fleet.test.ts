@@ -16,11 +16,11 @@ const pickup = bundledPlace('Fairmont Chateau Whistler');
 const dropoff = bundledPlace('Creekside Gondola');
 
 /** Brings one simulated cab online, then requests a ride. */
-async function requestDemoRide(world) {
+async function requestDemoRide(world, riderDetails = {}) {
   await seedAccounts(world.context, [simulatedDriver]);
   const fleet = createSimulatedFleet(world, [simulatedDriver]);
   await fleet.simulateSecond();
-  const rider = await world.rider();
+  const rider = await world.rider(riderDetails);
   const trip = await requestRide(rider, { pickup, dropoff });
 
   async function simulateUntil(predicate) {
@@ -45,6 +45,14 @@ test('a simulated cab completes a metered demo ride in about two minutes', async
   expect(receipt.distanceKm).toBeGreaterThan(metresBetween(pickup, dropoff) / 1000);
   // A track that the meter rejects is billed at the estimated distance.
   expect(receipt.distanceKm).not.toBe(trip.estimate.distanceKm);
+});
+
+test('a simulated cab starts a trip that requires a boarding code', async ({ world }) => {
+  const { simulateUntil, getTrip } = await requestDemoRide(world, { wantsBoardingCode: true });
+
+  await simulateUntil(async () => (await getTrip()).startedAt);
+
+  expect(await getTrip()).toMatchObject({ status: 'in_progress' });
 });
 
 /** Returns once the request is offered to a driver who is farther away than the simulated cab. */

@@ -45,7 +45,6 @@ export function DeviceFrame({
         name={pane.role}
         title={pane.title}
         src="/"
-        allow="autoplay; screen-wake-lock; clipboard-write; web-share"
         style={{ position: 'absolute', width, height, border: 0, scale, transformOrigin: '0 0' }}
       />
     </View>

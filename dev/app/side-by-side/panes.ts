@@ -1,6 +1,7 @@
 import type { Glyph } from '@resort-taxi/app/ui/icon.tsx';
 import type { Role } from '@resort-taxi/domain/contract/route.ts';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Headset from 'lucide-react-native/icons/headset';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { accounts, type SeededPerson } from '../../accounts.ts';
 
@@ -30,5 +31,13 @@ export const panes: Pane[] = [
     account: accounts.driver2,
     device: 'phone',
     hint: 'Go online to take the ride yourself. The simulated cabs then leave it to you.',
+  },
+  {
+    role: 'agent',
+    title: 'Agent',
+    icon: Headset,
+    account: accounts.agent,
+    device: 'desktop',
+    hint: 'Follow the ride on the live board, below the phones.',
   },
 ];
