@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icons/splash.png' },
   extra: { eas: { projectId: EAS_PROJECT_ID } },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
       'expo-splash-screen',

@@ -34,7 +34,7 @@ export async function startBundler(
       env: {
         ...process.env,
         ...expoCli.env,
-        // Otherwise each screen is bundled when it is first opened, which stalls the first ride.
+        // Otherwise the map is bundled when it is first shown, after the page is reported ready.
         EXPO_NO_METRO_LAZY: '1',
         // `expo start` injects this into each bundle that it serves, outside Metro's cache.
         EXPO_PUBLIC_SERVER_PORT: String(serverPort),

@@ -12,7 +12,7 @@ interface ServerAddresses {
   publicUrl: string;
 }
 
-/** Starts the dev server, and prints the first line of each e-mail and SMS that it sends. */
+/** Starts the dev server, and prints a one-line summary of each e-mail and SMS that it sends. */
 export async function runServer(
   databaseUrl: string,
   addresses: ServerAddresses,
@@ -32,7 +32,8 @@ export async function runServer(
     },
   });
   onShutdown(() => server.stop());
-  standIns.mailbox.listen((recipient, { channel, text }) =>
-    console.log(`[${channel} to ${recipient}] ${text.split('\n')[0]}`),
-  );
+  standIns.mailbox.listen((recipient, { channel, subject, text }) => {
+    const summary = [subject, text.split('\n')[0]].filter(Boolean).join(': ');
+    console.log(`[${channel} to ${recipient}] ${summary}`);
+  });
 }
