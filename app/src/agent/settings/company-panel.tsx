@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { isRefusal } from '../../sync/errors.ts';
 import { useText } from '../../text/language.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { formatPhone } from '../parts/format-phone.ts';
+import { formatPhone } from '../../text/format-phone.ts';
 import { FormPanel } from './form-panel.tsx';
 import { settingsText } from './text.ts';
 import { useSettingsForm } from './use-settings-form.ts';
