@@ -45,7 +45,6 @@ export function StatementScreen(): ReactNode {
         <IconButton
           icon={ChevronRight}
           label={text.nextMonth}
-          color={isCurrentMonth ? 'line' : 'ink'}
           disabled={isCurrentMonth}
           onPress={() => changeMonth(1)}
         />
