@@ -5,7 +5,14 @@ import { route } from './route.ts';
 import { needsSchema, tripSchema } from './trip.ts';
 
 export const offerSchema = tripSchema
-  .pick({ pickup: true, dropoff: true, estimate: true, paymentMethod: true })
+  .pick({
+    pickup: true,
+    dropoff: true,
+    estimate: true,
+    paymentMethod: true,
+    kind: true,
+    pickupAt: true,
+  })
   .extend({
     tripId: id,
     offeredAt: instant,

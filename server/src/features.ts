@@ -4,6 +4,7 @@ import { attention } from './attention/feature.ts';
 import { audit } from './audit/feature.ts';
 import { billing } from './billing/feature.ts';
 import { board } from './board/feature.ts';
+import { bookings } from './bookings/feature.ts';
 import { calls } from './calls/feature.ts';
 import { config } from './config/feature.ts';
 import { dispatch } from './dispatch/feature.ts';
@@ -47,6 +48,7 @@ export const features: Feature[] = [
   stops,
   safety,
   dispatch,
+  bookings,
   support,
   notices,
   hails,

@@ -12,6 +12,7 @@ const screens: Record<string, ScreenAccess> = {
   '+not-found': 'public',
   ride: ['rider'],
   book: ['rider'],
+  reservations: ['rider'],
   trips: ['rider'],
   history: ['rider'],
   drive: ['driver'],

@@ -1,15 +1,16 @@
-import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useDevice } from '../device/context.ts';
-import { useCardMutation } from './payment/use-card-mutation.ts';
+import { useCreate } from '../sync/use-create.ts';
+import { useCardAuthentication } from './payment/use-card-authentication.ts';
 
-/** Sends a request that opens a trip, and asks for permission to show that trip's alerts. */
-export function useOpenTrip<Input>(
-  sendRequest: (id: string, input: Input) => Promise<Trip>,
-): UseMutationResult<Trip, Error, Input> {
+/** Sends a request for a cab, and repeats it after the bank's challenge if there is one. */
+export function useOpenTrip<Input, Result>(
+  sendRequest: (id: string, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
   const { notifications } = useDevice();
-  return useCardMutation((id, input) => {
+  const sendWithAuthentication = useCardAuthentication();
+  return useCreate((id, input: Input) => {
     void notifications.askPermission();
-    return sendRequest(id, input);
+    return sendWithAuthentication(() => sendRequest(id, input));
   });
 }

@@ -12,6 +12,7 @@ import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { useShift } from '../shift/context.ts';
 import { BackgroundLocationDialog, LocationNeeded } from './location-notices.tsx';
 import { OnlineSwitch } from './online-switch.tsx';
+import { PromisedRides } from './promised-rides.tsx';
 import { homeText } from './text.ts';
 import { TodayTotals } from './today-totals.tsx';
 
@@ -62,6 +63,7 @@ export function HomeSheet(): ReactNode {
       {!isOnline && whyOffline()}
       <ActiveNotices />
       {status.verification !== 'pending' && <TodayTotals isOnline={isOnline} />}
+      <PromisedRides />
       {isOnline && goOnline.isSuccess && permission?.background === false && (
         <BackgroundLocationDialog onClose={goOnline.reset} />
       )}

@@ -1,6 +1,7 @@
 import type { Offer } from '@resort-taxi/domain/contract/dispatch.ts';
 import { MINUTE } from '@resort-taxi/domain/time.ts';
 import type { ReactNode } from 'react';
+import { ReservedTime } from '../../ride-options/reserved-time.tsx';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -65,6 +66,7 @@ export function RequestCard({ offer }: { offer: Offer }): ReactNode {
         </Column>
         <Countdown offer={offer} />
       </Row>
+      <ReservedTime ride={offer} />
       <Stops
         pickup={offer.pickup.label}
         pickupNote={`${away} · ${duration(offer.pickupMinutes * MINUTE)}`}

@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { CallButton } from '../../calls/call-button.tsx';
+import { ReservedTime } from '../../ride-options/reserved-time.tsx';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -98,6 +99,7 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
   return (
     <>
       <Progress trip={trip} cab={cab} />
+      <ReservedTime ride={trip} />
       <Row gap="md">
         <Avatar name={name} />
         <Column fill accessible>

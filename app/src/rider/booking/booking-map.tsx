@@ -1,7 +1,7 @@
-import type { Quote } from '@resort-taxi/domain/contract/quotes.ts';
 import type { Place } from '@resort-taxi/domain/geo.ts';
 import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import type { ReactNode } from 'react';
+import { fitsAnyCab } from '../../ride-options/needs.ts';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -10,25 +10,29 @@ import type { MapInsets, MapPin } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { useNearbyCabs } from '../use-nearby-cabs.ts';
 import { bookingText } from './text.ts';
+import type { Booking } from './use-booking.ts';
 
 interface BookingMapProps {
   pickup: Place;
   dropoff: Place;
-  quote: Quote | undefined;
+  booking: Booking;
   insets: MapInsets;
 }
 
-export function BookingMap({ pickup, dropoff, quote, insets }: BookingMapProps): ReactNode {
+export function BookingMap({ pickup, dropoff, booking, insets }: BookingMapProps): ReactNode {
   const text = useText(bookingText);
   const { routeMap } = useText(tripText);
   const format = useFormat();
   const now = new Date(useNow(10_000));
   const { pickupMinutes } = useNearbyCabs(pickup);
+  const quote = booking.quote.data;
   const path = quote?.path ?? [];
 
   const from: MapPin = { id: 'pickup', kind: 'pickup', at: pickup };
   const to: MapPin = { id: 'dropoff', kind: 'dropoff', at: dropoff };
-  if (quote && pickupMinutes !== null) {
+  // The nearest cab says nothing about a later ride, or about one that it may not fit.
+  const getsNearestCab = booking.schedule.mode === 'now' && fitsAnyCab(booking.needs);
+  if (quote && getsNearestCab && pickupMinutes !== null) {
     const arrival = addSeconds(now, (pickupMinutes + quote.minutes) * MINUTE);
     from.tag = { text: text.pickupIn(format.duration(pickupMinutes * MINUTE)), tone: 'accent' };
     to.tag = {

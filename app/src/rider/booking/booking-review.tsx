@@ -18,6 +18,7 @@ import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { PaymentRow } from '../payment/payment-row.tsx';
 import { BookingMap } from './booking-map.tsx';
+import { OptionChips } from './option-chips.tsx';
 import { Price } from './price.tsx';
 import type { StopActions } from './stop-search.tsx';
 import { bookingText } from './text.ts';
@@ -36,6 +37,8 @@ export function BookingReview({
 }: BookingReviewProps): ReactNode {
   const text = useText(bookingText);
   const { failure, isRequesting } = booking;
+  const optionError = booking.fitError ?? booking.plan.error;
+  const createLabel = booking.schedule.mode === 'now' ? text.requestRide : text.reserveRide;
 
   const stopRow = (stop: Stop, shortcut: ComponentProps<typeof IconButton>): ReactNode => (
     <Row fill style={{ marginRight: -space.md }}>
@@ -52,12 +55,13 @@ export function BookingReview({
 
   return (
     <MapScreen
-      map={(insets) => <BookingMap {...stops} quote={booking.quote.data} insets={insets} />}
+      map={(insets) => <BookingMap {...stops} booking={booking} insets={insets} />}
       top={<BackButton floating back="/ride" />}
       banner={<ReconnectingBanner />}
       footer={
         <>
-          {failure && (
+          {optionError ? <Banner title={optionError} /> : null}
+          {failure && !optionError && (
             <Banner
               tone="danger"
               title={failure.message}
@@ -67,7 +71,7 @@ export function BookingReview({
             />
           )}
           <Button
-            label={text.requestRide}
+            label={booking.existing ? text.saveChanges : createLabel}
             disabled={!booking.canRequest}
             busy={isRequesting}
             onPress={booking.request}
@@ -87,8 +91,9 @@ export function BookingReview({
           onPress: () => onPin('dropoff'),
         })}
       />
+      <Price booking={booking} pickup={stops.pickup} />
       <Column gap="xs" style={{ marginBottom: -space.xs }}>
-        <Price booking={booking} pickup={stops.pickup} />
+        <OptionChips booking={booking} />
         <PaymentRow
           payment={booking.payment}
           disabled={isRequesting}

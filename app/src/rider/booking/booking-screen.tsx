@@ -8,11 +8,21 @@ import { PinPicker } from '../../places/pin-picker.tsx';
 import { useCurrentTrip } from '../../sync/use-trip.ts';
 import { BookingReview } from './booking-review.tsx';
 import { StopSearch } from './stop-search.tsx';
-import { useBooking, type Booking } from './use-booking.ts';
+import { useBooking, type Booking, type Choices } from './use-booking.ts';
+
+export function BookingScreen(): ReactNode {
+  return <BookingFlow preset={{ dropoff: useLinkedDropoff() }} />;
+}
+
+interface BookingFlowProps {
+  preset?: Partial<Choices>;
+  /** The reservation to change. */
+  existing?: Booking['existing'];
+}
 
 /** Asks for whichever stop is missing or being changed, and otherwise shows the price. */
-export function BookingScreen(): ReactNode {
-  const booking = useBooking(useLinkedDropoff());
+export function BookingFlow({ preset = {}, existing }: BookingFlowProps): ReactNode {
+  const booking = useBooking(preset, existing);
   const currentTrip = useCurrentTrip();
   const [searching, setSearching] = useState<Stop | null>(null);
   const [pinning, setPinning] = useState<Stop | null>(null);
@@ -30,7 +40,7 @@ export function BookingScreen(): ReactNode {
     choose('pickup', null);
   }
 
-  if (trip) return <Redirect href={`/trips/${trip.id}`} />;
+  if (trip && booking.schedule.mode === 'now') return <Redirect href={`/trips/${trip.id}`} />;
   if (pinning) {
     return (
       <PinPicker

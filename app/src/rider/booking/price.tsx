@@ -22,7 +22,7 @@ import type { Booking } from './use-booking.ts';
 
 /** The estimate, or why there is none. */
 export function Price({
-  booking: { problem, quote },
+  booking: { problem, quote, estimate },
   pickup,
 }: {
   booking: Booking;
@@ -34,16 +34,14 @@ export function Price({
   if (problem === 'too_close') return <Banner title={tooClose} />;
   if (problem)
     return <OutsideAreaBanner stop={isInServiceArea(pickup, 'pickup') ? 'dropoff' : 'pickup'} />;
-  if (quote.error && !quote.data) {
+  if (quote.error && !estimate) {
     const retry = (
       <Button label={tryAgain} variant="link" size="compact" onPress={() => void quote.refetch()} />
     );
     return <Banner title={quote.error.message} action={!isFinal(quote.error) && retry} />;
   }
   return (
-    <Column role="status">
-      {quote.data ? <Estimate estimate={quote.data} /> : <LoadingState />}
-    </Column>
+    <Column role="status">{estimate ? <Estimate estimate={estimate} /> : <LoadingState />}</Column>
   );
 }
 

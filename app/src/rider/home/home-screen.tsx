@@ -17,6 +17,7 @@ import type { MapPin } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { Text } from '../../ui/text.tsx';
 import { RecentPlaceList } from '../recent-place-list.tsx';
+import { NextReservation, ReservationsButton } from '../reservations/next-reservation.tsx';
 import { riderText } from '../text.ts';
 import { useMyLocation } from '../use-my-location.ts';
 import { useNearbyCabs } from '../use-nearby-cabs.ts';
@@ -45,7 +46,12 @@ export function HomeScreen(): ReactNode {
       map={(insets) => (
         <TaxiMap label={text.homeMap} cars={cars} pins={pins} frame={[centre]} insets={insets} />
       )}
-      top={<Logo floating />}
+      top={
+        <>
+          <Logo floating />
+          <ReservationsButton />
+        </>
+      }
       banner={<ReconnectingBanner />}
     >
       {trip ? (
@@ -63,6 +69,7 @@ export function HomeScreen(): ReactNode {
         <>
           <WhereToButton onPress={() => router.navigate('/book')} />
           <ActiveNotices />
+          <NextReservation />
           {isDenied && (
             <Text variant="secondary" color="muted">
               {text.locationOff}

@@ -88,12 +88,13 @@ export function CancelAction({ trip }: { trip: Trip }): ReactNode {
 /** Once the server has said that the fee is due, it is, whatever this phone's clock says. */
 function useCancelTerms(trip: Trip, isFeeDue: boolean): { fee: Fare | null; freeSeconds: number } {
   const now = new Date(useNow());
-  if (!trip.acceptedAt) return { fee: null, freeSeconds: Infinity };
+  if (!trip.acceptedAt || !trip.freeCancelUntil) return { fee: null, freeSeconds: Infinity };
   const acceptedAt = new Date(trip.acceptedAt);
-  const freeUntil = addSeconds(acceptedAt, FREE_CANCEL_SECONDS);
+  const freeUntil = new Date(trip.freeCancelUntil);
+  const isLate = isFeeDue || now > freeUntil;
   return {
-    fee: cancellationFare(trip.tariff, acceptedAt, isFeeDue ? addSeconds(freeUntil, 1) : now),
-    freeSeconds: Math.min(FREE_CANCEL_SECONDS, secondsBetween(now, freeUntil)),
+    fee: isLate ? cancellationFare(trip.tariff, acceptedAt, addSeconds(freeUntil, 1)) : null,
+    freeSeconds: secondsBetween(now > acceptedAt ? now : acceptedAt, freeUntil),
   };
 }
 

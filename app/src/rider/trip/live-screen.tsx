@@ -3,6 +3,7 @@ import { isActive, isOpen } from '@resort-taxi/domain/trip.ts';
 import { useRouter } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { ReservedTime } from '../../ride-options/reserved-time.tsx';
 import { BoardingCodeCard } from '../../safety/boarding-code-card.tsx';
 import { EmergencyButton } from '../../safety/emergency-button.tsx';
 import { useText } from '../../text/language.tsx';
@@ -48,6 +49,7 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
       footer={<Actions key={trip.id} trip={trip} />}
     >
       <Headline trip={trip} />
+      {!trip.startedAt && <ReservedTime ride={trip} />}
       {driver ? (
         <>
           <BoardingCodeCard trip={trip} />

@@ -1,0 +1,75 @@
+import { bookingRoutes, type Booking } from '@resort-taxi/domain/contract/bookings.ts';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useConfig } from '../../sync/use-config.ts';
+import { useRead } from '../../sync/use-read.ts';
+import { useWrite } from '../../sync/use-write.ts';
+import { useText } from '../../text/language.tsx';
+import { Banner } from '../../ui/banner.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { joinDetails } from '../parts/join-details.ts';
+import { Panel } from '../parts/panel.tsx';
+import { needsPromise } from './needs-promise.ts';
+import { bookingsText } from './text.ts';
+
+export function PromisePanel({
+  booking,
+  style,
+}: {
+  booking: Booking;
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
+  const text = useText(bookingsText);
+  const { matchRadiusKm } = useConfig();
+  const params = { id: booking.id };
+  const drivers = useRead(bookingRoutes.listFittingDrivers, { params });
+  const promise = useWrite(bookingRoutes.promise);
+
+  function renderOption(driverId: string | null, title: string, subtitle?: string): ReactNode {
+    const isSelected = driverId === (booking.promisedDriver?.id ?? null);
+    return (
+      <ListRow
+        key={driverId}
+        role="radio"
+        aria-checked={isSelected}
+        title={title}
+        subtitle={subtitle}
+        trailing={isSelected && <Icon icon={Check} color="accent" />}
+        onPress={() => promise.mutate({ params, body: { driverId } })}
+      />
+    );
+  }
+
+  return (
+    <Panel title={text.promisedTo} style={style}>
+      <Text variant="secondary" color="muted">
+        {text.promiseHint}
+      </Text>
+      {needsPromise(booking, matchRadiusKm) && (
+        <Banner title={text.remotePickup} message={text.remotePickupHint} />
+      )}
+      <FieldError message={promise.error?.message} />
+      {drivers.data && (
+        <View role="radiogroup" aria-label={text.promisedTo}>
+          {renderOption(null, text.anyCab)}
+          {drivers.data.items.map(({ id, name, cabNumber, vehicleMake, seats }) =>
+            renderOption(
+              id,
+              name,
+              joinDetails(text.cab(cabNumber), vehicleMake, text.seats(seats)),
+            ),
+          )}
+        </View>
+      )}
+      {drivers.isPending && <LoadingState />}
+      {drivers.isLoadingError && (
+        <FailedState message={drivers.error.message} onRetry={drivers.refetch} />
+      )}
+    </Panel>
+  );
+}

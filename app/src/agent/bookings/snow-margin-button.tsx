@@ -1,0 +1,130 @@
+import { bookingRoutes, snowMarginSchema } from '@resort-taxi/domain/contract/bookings.ts';
+import {
+  DEFAULT_MARGIN_MINUTES,
+  MAX_MARGIN_MINUTES,
+  type SnowMargin,
+} from '@resort-taxi/domain/reservations/schedule.ts';
+import { addSeconds, DAY, MINUTE, townDate, townInstant } from '@resort-taxi/domain/time.ts';
+import { FormikProvider, useFormik } from 'formik';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useNow } from '../../sync/use-now.ts';
+import { useRead } from '../../sync/use-read.ts';
+import { useWrite } from '../../sync/use-write.ts';
+import { useFormat } from '../../text/format.ts';
+import { useText } from '../../text/language.tsx';
+import { Button } from '../../ui/button.tsx';
+import { DateField } from '../../ui/date-field/date-field.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { FormField, validateWith } from '../../ui/form.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
+import { useToast } from '../../ui/toast.tsx';
+import { marginText } from './text.ts';
+
+export function SnowMarginButton(): ReactNode {
+  const text = useText(marginText);
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  const current = useRead(bookingRoutes.getSnowMargin, {}).data?.snowMargin ?? null;
+  const label = current
+    ? text.active(
+        format.duration(current.minutes * MINUTE),
+        format.date(townInstant(current.lastDate)),
+      )
+    : text.title;
+  return (
+    <>
+      <Button
+        label={label}
+        icon={Snowflake}
+        variant="outline"
+        size="desktop"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <SnowMarginDialog current={current} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function SnowMarginDialog({
+  current,
+  onClose,
+}: {
+  current: SnowMargin | null;
+  onClose: () => void;
+}): ReactNode {
+  const text = useText(marginText);
+  const showToast = useToast();
+  const now = new Date(useNow(60_000));
+  const update = useWrite(bookingRoutes.setSnowMargin);
+
+  function saveMargin(snowMargin: SnowMargin | null): void {
+    update.mutate(
+      { body: { snowMargin } },
+      {
+        onSuccess({ movedCount }) {
+          showToast(text.moved(movedCount));
+          onClose();
+        },
+      },
+    );
+  }
+
+  const formSchema = z.object({
+    minutes: z.coerce.number().pipe(snowMarginSchema.shape.minutes),
+    lastDate: snowMarginSchema.shape.lastDate.refine((date) => date >= townDate(now)),
+  });
+  const form = useFormik({
+    initialValues: {
+      minutes: current ? String(current.minutes) : '',
+      lastDate: current?.lastDate ?? townDate(addSeconds(now, DAY)),
+    },
+    validate: validateWith(formSchema, {
+      minutes: text.minutesRange(DEFAULT_MARGIN_MINUTES, MAX_MARGIN_MINUTES),
+      lastDate: text.lastDateInvalid,
+    }),
+    onSubmit: (values) => saveMargin(formSchema.parse(values)),
+  });
+  const submitForm = (): void => void form.submitForm();
+
+  return (
+    <Dialog
+      title={text.title}
+      message={text.hint(DEFAULT_MARGIN_MINUTES)}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label={text.apply} size="compact" busy={update.isPending} onPress={submitForm} />
+          {current && (
+            <Button
+              label={text.clear}
+              variant="secondary"
+              size="compact"
+              onPress={() => saveMargin(null)}
+            />
+          )}
+        </>
+      }
+    >
+      <FormikProvider value={form}>
+        <FormField
+          name="minutes"
+          label={text.minutes}
+          inputMode="numeric"
+          autoFocus
+          onSubmitEditing={submitForm}
+        />
+      </FormikProvider>
+      <DateField
+        label={text.lastDate}
+        min={townDate(now)}
+        value={form.values.lastDate}
+        error={form.errors.lastDate}
+        onChange={(lastDate) => void form.setFieldValue('lastDate', lastDate)}
+        onSubmit={submitForm}
+      />
+      <FieldError message={update.error?.message} />
+    </Dialog>
+  );
+}

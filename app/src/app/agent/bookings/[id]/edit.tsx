@@ -1,0 +1,1 @@
+export { EditBookingScreen as default } from '../../../../agent/bookings/form-screens.tsx';

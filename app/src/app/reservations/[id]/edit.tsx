@@ -1,0 +1,1 @@
+export { EditReservationScreen as default } from '../../../rider/reservations/reservation-form-screens.tsx';

@@ -1,0 +1,1 @@
+export { ReservationScreen as default } from '../../../rider/reservations/reservation-screen.tsx';

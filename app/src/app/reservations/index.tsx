@@ -1,0 +1,1 @@
+export { ReservationsScreen as default } from '../../rider/reservations/reservations-screen.tsx';

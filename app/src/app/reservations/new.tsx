@@ -1,0 +1,1 @@
+export { NewReservationScreen as default } from '../../rider/reservations/reservation-form-screens.tsx';
