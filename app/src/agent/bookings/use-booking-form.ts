@@ -22,8 +22,8 @@ import {
   type Schedule,
 } from '../../ride-options/schedule.ts';
 import { useRead } from '../../sync/use-read.ts';
+import { formatPhone } from '../../text/format-phone.ts';
 import { useText } from '../../text/language.tsx';
-import { formatPhone } from '../parts/format-phone.ts';
 import { formText } from './text.ts';
 
 /** No complete phone number has fewer digits, so a shorter input is not looked up. */

@@ -4,6 +4,7 @@ import type { Stop } from '@resort-taxi/domain/service-area.ts';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ComponentProps, ReactNode } from 'react';
+import { PickupNote } from '../../places/pickup-note.tsx';
 import { isRefusal } from '../../sync/errors.ts';
 import { useText } from '../../text/language.tsx';
 import { ReconnectingBanner } from '../../trip/reconnecting-banner.tsx';
@@ -91,6 +92,7 @@ export function BookingReview({
           onPress: () => onPin('dropoff'),
         })}
       />
+      <PickupNote pickup={stops.pickup} />
       <Price booking={booking} pickup={stops.pickup} />
       <Column gap="xs" style={{ marginBottom: -space.xs }}>
         <OptionChips booking={booking} />

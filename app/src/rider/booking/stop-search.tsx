@@ -8,7 +8,6 @@ import { Linking, Platform } from 'react-native';
 import { OutsideAreaBanner } from '../../places/outside-area-banner.tsx';
 import { PlaceField } from '../../places/place-field.tsx';
 import { PlaceResults } from '../../places/place-results.tsx';
-import { usePlaceSearch } from '../../places/use-place-search.ts';
 import { useText } from '../../text/language.tsx';
 import type { Back } from '../../ui/back-button.tsx';
 import { Banner } from '../../ui/banner.tsx';
@@ -18,6 +17,8 @@ import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { StopsFrame } from '../../ui/stops.tsx';
 import { RecentPlaceList } from '../recent-place-list.tsx';
+import { SavedPlaceChips } from '../saved-places/saved-place-chips.tsx';
+import { useRiderPlaceSearch } from '../saved-places/use-saved-places.ts';
 import { bookingText } from './text.ts';
 import type { Booking } from './use-booking.ts';
 
@@ -47,7 +48,7 @@ export function StopSearch({
   const text = useText(bookingText);
   const [typed, setTyped] = useState<{ stop: Stop; query: string } | null>(null);
   const query = typed?.stop === stop ? typed.query : null;
-  const matches = usePlaceSearch(query ?? '', stop);
+  const matches = useRiderPlaceSearch(query ?? '', stop);
   const { fix, isDenied } = booking.location;
   const otherEnd = booking[stop === 'pickup' ? 'dropoff' : 'pickup'];
 
@@ -102,6 +103,7 @@ export function StopSearch({
           />
         )}
         <Chip role="button" icon={MapPin} label={text.pinOnMap} onPress={() => onPin(stop)} />
+        {!query?.trim() && <SavedPlaceChips stop={stop} onChoose={choose} />}
       </Row>
       {!query?.trim() && <RecentPlaceList stop={stop} otherEnd={otherEnd} onChoose={choose} />}
     </Screen>
