@@ -36,11 +36,7 @@ function replaceCard(world, cardNumber) {
   };
 }
 
-const listHolds = (world) => world.providers.payments.holds();
-
-test('a 19.50 trip changed to 32 km and 30 min is charged 92.30', async ({ world }) => {
-  const { rider, driver, trip, changeDestination } = await startRide(world);
-  await changeDestination();
+async function driveToPemberton(world, driver, trip) {
   await world.advance(1800);
   await driver.upload(
     Array.from({ length: 361 }, (_, index) => ({
@@ -48,6 +44,14 @@ test('a 19.50 trip changed to 32 km and 30 min is charged 92.30', async ({ world
       at: new Date(Date.parse(trip.startedAt) + index * 5000).toISOString(),
     })),
   );
+}
+
+const listHolds = (world) => world.providers.payments.holds();
+
+test('a 19.50 trip changed to 32 km and 30 min is charged 92.30', async ({ world }) => {
+  const { rider, driver, trip, changeDestination } = await startRide(world);
+  await changeDestination();
+  await driveToPemberton(world, driver, trip);
   await driver.call(tripRoutes.end, about(trip));
   await world.advance();
 
@@ -59,6 +63,18 @@ test('a 19.50 trip changed to 32 km and 30 min is charged 92.30', async ({ world
     totalCents: 9230,
   });
   expect(listHolds(world).map(({ capturedCents }) => capturedCents)).toEqual([2560, 6670]);
+});
+
+test.for([
+  ['cash collected offline under the old cap is billed as collected', {}, true, 2560],
+  ['a cash fare ended online ignores the phone’s stale cap', {}, false, 9230],
+  ['a card fare ignores the phone’s stale cap', { card: cards.good }, true, 9230],
+])('%s', async ([, payment, offline, totalCents], { world }) => {
+  const { driver, trip, changeDestination } = await startRide(world, payment);
+  await changeDestination();
+  await driveToPemberton(world, driver, trip);
+  const ended = await driver.call(tripRoutes.end, about(trip, { offline, capped: true }));
+  expect(ended.totalCents).toBe(totalCents);
 });
 
 test('the quote adds the remaining route to the metered distance and time', async ({ world }) => {

@@ -63,7 +63,10 @@ async function saveStopChange(
     .set({ ...price, [stop]: JSON.stringify(place), capCents: isCapLifted ? null : price.capCents })
     .where('id', '=', trip.bookingId)
     .execute();
-  await amendTrip(tx, trip, newStopChanges(tx, nextStop({ ...trip, [stop]: place }) !== null));
+  await amendTrip(tx, trip, {
+    ...newStopChanges(tx, nextStop({ ...trip, [stop]: place }) !== null),
+    liftedCapCents: isCapLifted ? (trip.capCents ?? trip.liftedCapCents) : null,
+  });
   await recordEvent(tx, trip.id, eventKinds[stop], { userId: caller.id });
   if (caller.role === 'agent')
     await recordAction(tx, caller, { action: agentActions[stop], subjectId: trip.id, reason });

@@ -123,7 +123,7 @@ export async function end(
   context: Context,
   driver: Viewer,
   tripId: string,
-  tap: Tap & { offline?: boolean },
+  tap: Tap & { offline?: boolean; capped?: boolean },
 ): Promise<void> {
   const trip = drivenBy(driver, await findTrip(context, tripId));
   if (trip.status === 'completed') return;
@@ -134,17 +134,20 @@ export async function end(
 
   const now = context.clock.now();
   const endedAt = stepTime(trip, tap, now);
-  // The driver has collected what the phone's meter said, and that knows only straight lines.
   const wasOffline = tap.offline === true || secondsBetween(endedAt, now) > OFFLINE_AFTER_SECONDS;
-  const bridgeByRoad = !(wasOffline && trip.paymentMethod === 'driver');
+  // The phone's meter knows only straight lines, and the cap as of its last connection.
+  const collectedPhoneFare = wasOffline && trip.paymentMethod === 'driver';
   const ride = await prepareBill(
     context,
     { driverId: driver.id, startedAt: trip.startedAt, endedAt },
-    { bridgeByRoad },
+    { bridgeByRoad: !collectedPhoneFare },
   );
 
   await inTransaction(context, async (tx) => {
     const locked = drivenBy(driver, await lockTrip(tx, tripId));
-    if (locked.status !== 'completed') await completeTrip(tx, locked, ride, driver.id);
+    if (locked.status === 'completed') return;
+    const staleCapCents = collectedPhoneFare && tap.capped ? locked.liftedCapCents : null;
+    const capCents = locked.capCents ?? staleCapCents;
+    await completeTrip(tx, { ...locked, capCents }, ride, driver.id);
   });
 }

@@ -58,6 +58,8 @@ declare module '../platform/tables.ts' {
       /** Required to start. Null when the rider has codes turned off or this one was waived. */
       boardingCode: string | null;
       wrongBoardingCodes: Generated<string[]>;
+      /** The cap that a destination change removed. An offline phone may still apply it. */
+      liftedCapCents: number | null;
       startedAt: Date | null;
       endedAt: Date | null;
       cancelledBy: Role | null;
@@ -126,6 +128,7 @@ export const migrations: Migrations = {
       arrived_at timestamptz,
       boarding_code text,
       wrong_boarding_codes text[] not null default '{}',
+      lifted_cap_cents integer,
       started_at timestamptz,
       ended_at timestamptz,
       cancelled_by text,

@@ -60,12 +60,15 @@ export function createTripSteps(sync: Sync, timers: Timers, job: Job, fixes: Fix
       const input = { params: { id: trip.id }, body: { at, ...entry } };
       if (entry.offline) await outbox.add(tripRoutes.start, input);
       else await outbox.attempt(tripRoutes.start, input);
+      // The notice about an earlier, mistyped code no longer applies.
+      for (const write of outbox.state.getState().refused)
+        if (isWriteOf(tripRoutes.start, write)) outbox.dismiss(write.id);
     },
     async end() {
       const at = (await fixes.markTap()).toISOString();
       const { trip } = job.state.getState();
       if (trip?.status !== 'in_progress') return;
-      const body = { at, offline: !live.state.getState().isOpen };
+      const body = { at, offline: !live.state.getState().isOpen, capped: trip.capCents !== null };
       const { result } = await outbox.add(tripRoutes.end, { params: { id: trip.id }, body });
       const cancelWait = timers.after(RECEIPT_PATIENCE_MS, () => stopWaitingForReceipt(sync));
       result.then(cancelWait, cancelWait);
