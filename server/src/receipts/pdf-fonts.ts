@@ -1,24 +1,29 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create } from 'fontkit';
+import { openSync, type Font } from 'fontkit';
 
 export const PLACEHOLDER = '□';
 
-function readFontFile(variant: string): Buffer {
+function openFont(variant: string): Font {
   const specifier = `@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`;
-  return readFileSync(createRequire(import.meta.url).resolve(specifier));
+  const font = openSync(createRequire(import.meta.url).resolve(specifier));
+  if (!('layout' in font)) throw new Error(`Expected one font in ${specifier}, found a collection`);
+  return font;
 }
 
-/** Embedded because PDF's standard fonts cover only Western European characters. */
-export const fontFiles = { regular: readFontFile('400Regular'), bold: readFontFile('700Bold') };
+// Embedded because PDF's standard fonts cover only Western European characters. Parsed once
+// because parsing costs several times as much as rendering a document.
+const fonts = { regular: openFont('400Regular'), bold: openFont('700Bold') };
 
-const regularFont = create(fontFiles.regular);
-if (!('characterSet' in regularFont)) throw new Error('Expected a single font, got a collection');
-const supportedCodePoints = new Set(regularFont.characterSet);
+export function registerFonts(pdf: PDFKit.PDFDocument): void {
+  for (const [name, font] of Object.entries(fonts)) {
+    // @ts-expect-error PDFKit accepts a parsed fontkit font, but @types/pdfkit does not list it.
+    pdf.registerFont(name, font);
+  }
+}
 
 /** Inter covers Latin, Greek and Cyrillic. Any other character becomes `PLACEHOLDER`. */
 export function replaceUnsupportedCharacters(text: string): string {
   return Array.from(text.replace(/\p{Default_Ignorable_Code_Point}/gu, ''), (character) =>
-    supportedCodePoints.has(character.codePointAt(0) ?? 0) ? character : PLACEHOLDER,
+    fonts.regular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? character : PLACEHOLDER,
   ).join('');
 }

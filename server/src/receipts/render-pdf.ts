@@ -3,7 +3,7 @@ import { createFormat } from '@resort-taxi/domain/format.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 import PdfDocument from 'pdfkit';
 import { toSingleLine, type BillingDocument } from './document.ts';
-import { fontFiles, PLACEHOLDER, replaceUnsupportedCharacters } from './pdf-fonts.ts';
+import { PLACEHOLDER, registerFonts, replaceUnsupportedCharacters } from './pdf-fonts.ts';
 import { documentText } from './text.ts';
 
 export interface PdfFile {
@@ -116,7 +116,7 @@ export async function renderPdf(document: BillingDocument): Promise<PdfFile> {
     displayTitle: true,
     info: { Title: document.title, Author: document.company.name },
   });
-  for (const [name, file] of Object.entries(fontFiles)) pdf.registerFont(name, file);
+  registerFonts(pdf);
 
   const body = layOutBody(document);
   for (const [index, section] of [...body, layOutNotes(document, body)].entries()) {
