@@ -63,7 +63,7 @@ export const migrations: Migrations = {
 
     create table support_messages (
       id uuid primary key,
-      number bigint generated always as identity,
+      number bigint generated always as identity unique,
       thread_id uuid not null references support_threads on delete cascade,
       author_id uuid not null references users,
       is_from_agent boolean not null,
@@ -71,7 +71,7 @@ export const migrations: Migrations = {
       text text not null,
       at timestamptz not null
     );
-    create unique index on support_messages (thread_id, number);
+    create index on support_messages (thread_id, number);
     create index on support_messages (thread_id) where is_unread;
   `,
 };

@@ -27,11 +27,7 @@ export function selectVisibleThreads({ db }: Scope, viewer: Viewer): ThreadQuery
 export async function readThreadSummaries(threads: ThreadQuery): Promise<SortableThread[]> {
   const rows = await threads
     .innerJoin('users', 'users.id', 'supportThreads.userId')
-    .innerJoin('supportMessages', (join) =>
-      join
-        .onRef('supportMessages.threadId', '=', 'supportThreads.id')
-        .onRef('supportMessages.number', '=', 'supportThreads.lastMessageNumber'),
-    )
+    .innerJoin('supportMessages', 'supportMessages.number', 'supportThreads.lastMessageNumber')
     .leftJoin('trips', 'trips.id', 'supportThreads.tripId')
     .selectAll('supportThreads')
     .select(['users.name', 'users.role', 'users.phone', 'users.email'])
