@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useMe } from '../sync/use-session.ts';
 import { accessTo, homes } from './access.ts';
 import { TabBar } from './tab-bar.tsx';
+import { usePreloadScreens } from './use-preload-screens.ts';
 
 export function TabsLayout(): ReactNode {
   const { role } = useMe();
   const home = homes[role].slice(1);
+  usePreloadScreens(role);
   return (
     <Tabs
       backBehavior="history"
