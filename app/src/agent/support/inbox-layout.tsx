@@ -1,4 +1,4 @@
-import { Slot, useGlobalSearchParams, useRouter } from 'expo-router';
+import { Slot, usePathname, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useText } from '../../text/language.tsx';
@@ -14,7 +14,8 @@ const INBOX_WIDTH = 380;
 export function InboxLayout(): ReactNode {
   const text = useText(inboxText);
   const router = useRouter();
-  const { id: threadId } = useGlobalSearchParams<{ id?: string }>();
+  // Search params are unreliable here: a layout keeps the `id` of the link that first opened it.
+  const threadId = /^\/agent\/support\/(.+)/.exec(usePathname())?.[1];
   const [filter, setFilter] = useState<InboxFilter>('all');
   const isSplit = useWindowDimensions().width >= SPLIT_MIN_WIDTH;
   const showsInbox = isSplit || threadId === undefined;

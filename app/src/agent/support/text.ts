@@ -12,7 +12,7 @@ export const inboxText = catalogue({
     noThreads: 'No conversations here',
     noThreadsHint: 'Messages from riders and drivers appear as they arrive.',
     noSelection: 'Choose a conversation',
-    noSelectionHint: 'The one that has waited longest is at the top.',
+    noSelectionHint: 'The longest wait is at the top.',
     reply: 'Reply',
     closeThread: 'Close conversation',
     closedHint: 'Closed. A new message reopens this conversation.',

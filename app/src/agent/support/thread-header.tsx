@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { categoryStyles } from '../../support/categories.ts';
 import { supportText } from '../../support/text.ts';
 import { useBriefWrite } from '../../sync/use-write.ts';
+import { formatPhone } from '../../text/format-phone.ts';
 import { useText } from '../../text/language.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
@@ -11,7 +12,6 @@ import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { ActionButton } from '../parts/action-button.tsx';
-import { formatPhone } from '../parts/format-phone.ts';
 import { joinDetails } from '../parts/join-details.ts';
 import { inboxText } from './text.ts';
 
