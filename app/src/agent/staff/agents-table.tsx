@@ -8,7 +8,7 @@ import { Pill } from '../../ui/pill.tsx';
 import { ActionButton } from '../parts/action-button.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
-import { formatPhone } from '../parts/format-phone.ts';
+import { formatPhone } from '../../text/format-phone.ts';
 import { joinDetails } from '../parts/join-details.ts';
 import { ReasonDialog } from '../parts/reason-dialog.tsx';
 import { staffText } from './text.ts';

@@ -6,7 +6,7 @@ import { tripText } from '../../trip/text.ts';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CallButton } from '../parts/call-button.tsx';
-import { formatPhone } from '../parts/format-phone.ts';
+import { formatPhone } from '../../text/format-phone.ts';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { agentTripText } from './text.ts';

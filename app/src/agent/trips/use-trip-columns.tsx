@@ -5,7 +5,7 @@ import { tripText } from '../../trip/text.ts';
 import { Text } from '../../ui/text.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import type { TableColumn } from '../parts/data-table.tsx';
-import { formatPhone } from '../parts/format-phone.ts';
+import { formatPhone } from '../../text/format-phone.ts';
 import { agentTripText } from './text.ts';
 
 type TripColumns = Record<'number' | 'status' | 'rider' | 'stops', TableColumn<TripSummary>>;

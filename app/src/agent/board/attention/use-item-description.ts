@@ -6,7 +6,7 @@ import { useFormat } from '../../../text/format.ts';
 import { useText } from '../../../text/language.tsx';
 import { attentionNames } from '../../parts/attention-names.ts';
 import { getSecondsSince } from '../../parts/cab-state.ts';
-import { formatPhone } from '../../parts/format-phone.ts';
+import { formatPhone } from '../../../text/format-phone.ts';
 import { joinDetails } from '../../parts/join-details.ts';
 import { agentTripText } from '../../trips/text.ts';
 import { attentionText } from './text.ts';
