@@ -2,6 +2,8 @@ import { catalogue } from '@resort-taxi/domain/language.ts';
 
 export const accountText = catalogue({
   en: {
+    savedPlaces: 'Saved places',
+    rates: 'Rates',
     tagline: (town: string) => `Your cab in ${town}, day and night`,
     signIn: 'Sign in',
     signInHint: "We'll send you a code. New here? The same code opens your account.",
@@ -42,6 +44,8 @@ export const accountText = catalogue({
     staySignedIn: 'Stay signed in',
   },
   fr: {
+    savedPlaces: 'Lieux enregistrés',
+    rates: 'Tarifs',
     tagline: (town) => `Votre taxi à ${town}, jour et nuit`,
     signIn: 'Se connecter',
     signInHint: 'Nous vous enverrons un code. Première visite? Ce code ouvre aussi votre compte.',

@@ -15,6 +15,7 @@ const screens: Record<string, ScreenAccess> = {
   reservations: ['rider'],
   trips: ['rider'],
   history: ['rider'],
+  'saved-places': ['rider'],
   drive: ['driver'],
   'driver-trips': ['driver'],
   support: ['rider', 'driver'],

@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
 import { positionSchema, type PlaceFormValues } from './place-form-values.ts';
 import { agentPlacesText } from './text.ts';
@@ -37,7 +38,8 @@ export function PositionFields({ storedPosition }: { storedPosition: LatLng | nu
   const text = useText(agentPlacesText);
   const format = useFormat();
   const form = useFormikContext<PlaceFormValues>();
-  const mapHeight = useWindowDimensions().height * 0.55;
+  // The map captures drags, so a phone needs room around it to scroll the page.
+  const mapHeight = useWindowDimensions().height * (useBreakpoints().isWide ? 0.68 : 0.4);
 
   const typed = positionSchema.safeParse(form.values).data;
   const position = typed && !findPositionError(typed) ? typed : (storedPosition ?? town.centre);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../text/format.ts';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { formatDrive, typicalTrips, type TypicalTrip } from '../../trip/typical-trips.ts';
+import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
@@ -40,7 +41,14 @@ export function FarePreview({ tariff, newTariff }: FarePreviewProps): ReactNode 
     {
       title: text.typicalFares,
       render: (trip) => (
-        <CellText primary={trip.name[language]} secondary={formatDrive(format, trip)} />
+        <>
+          <Text variant="secondary" weight={600}>
+            {trip.name[language]}
+          </Text>
+          <Text variant="caption" weight={500} color="muted">
+            {formatDrive(format, trip)}
+          </Text>
+        </>
       ),
     },
     {

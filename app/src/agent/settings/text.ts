@@ -7,7 +7,7 @@ export const settingsText = catalogue({
     saved: 'Settings saved',
     tariff: 'Tariff',
     tariffHint:
-      'Amounts are before GST. A change applies to new bookings at once; trips already booked keep their tariff.',
+      'Enter rates before GST. A change applies to new bookings at once; trips already booked keep their tariff.',
     invalidAmount: (min: string, max: string) => `Enter ${min} to ${max}, with up to two decimals`,
     changeTariff: 'Change tariff',
     confirmTitle: 'Change the tariff?',
@@ -47,7 +47,7 @@ export const settingsText = catalogue({
     saved: 'Réglages enregistrés',
     tariff: 'Tarif',
     tariffHint:
-      'Les montants sont avant TPS. Un changement vaut aussitôt pour les nouvelles réservations; les courses déjà réservées gardent leur tarif.',
+      'Entrez les tarifs avant TPS. Un changement vaut aussitôt pour les nouvelles réservations; les courses déjà réservées gardent leur tarif.',
     invalidAmount: (min, max) => `Entrez de ${min} à ${max}, avec au plus deux décimales`,
     changeTariff: 'Changer le tarif',
     confirmTitle: 'Changer le tarif?',

@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { CallButton } from '../../calls/call-button.tsx';
+import { PickupNote } from '../../places/pickup-note.tsx';
 import { ReservedTime } from '../../ride-options/reserved-time.tsx';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
@@ -113,6 +114,7 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
         <CallButton tripId={trip.id} callee="rider" />
         <TripMenu trip={trip} />
       </Row>
+      <PickupNote pickup={trip.pickup} />
       {trip.needs.note ? (
         <Card style={{ paddingVertical: space.md }}>
           <Row gap="md">

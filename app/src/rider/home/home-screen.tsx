@@ -1,3 +1,4 @@
+import type { Place } from '@resort-taxi/domain/geo.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,6 +19,7 @@ import { TaxiMap } from '../../ui/map/taxi-map';
 import { Text } from '../../ui/text.tsx';
 import { RecentPlaceList } from '../recent-place-list.tsx';
 import { NextReservation, ReservationsButton } from '../reservations/next-reservation.tsx';
+import { SavedPlaceShortcuts } from '../saved-places/saved-place-shortcuts.tsx';
 import { riderText } from '../text.ts';
 import { useMyLocation } from '../use-my-location.ts';
 import { useNearbyCabs } from '../use-nearby-cabs.ts';
@@ -34,6 +36,8 @@ export function HomeScreen(): ReactNode {
   const { cars, pickupMinutes } = useNearbyCabs(centre);
   useReturnToTrip(trip);
 
+  const openBooking = (dropoff: Place): void =>
+    router.navigate({ pathname: '/book', params: { ...dropoff } });
   const tag =
     pickupMinutes && !trip ? { text: text.cabIn(format.duration(pickupMinutes * 60)) } : undefined;
   const pins: MapPin[] = fix
@@ -68,6 +72,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <>
           <WhereToButton onPress={() => router.navigate('/book')} />
+          <SavedPlaceShortcuts onChoose={openBooking} />
           <ActiveNotices />
           <NextReservation />
           {isDenied && (
@@ -75,11 +80,7 @@ export function HomeScreen(): ReactNode {
               {text.locationOff}
             </Text>
           )}
-          <RecentPlaceList
-            stop="dropoff"
-            otherEnd={fix?.at ?? null}
-            onChoose={(place) => router.navigate({ pathname: '/book', params: { ...place } })}
-          />
+          <RecentPlaceList stop="dropoff" otherEnd={fix?.at ?? null} onChoose={openBooking} />
         </>
       )}
     </MapScreen>

@@ -3,6 +3,7 @@ import { isActive, isOpen } from '@resort-taxi/domain/trip.ts';
 import { useRouter } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { PickupNote } from '../../places/pickup-note.tsx';
 import { ReservedTime } from '../../ride-options/reserved-time.tsx';
 import { BoardingCodeCard } from '../../safety/boarding-code-card.tsx';
 import { EmergencyButton } from '../../safety/emergency-button.tsx';
@@ -50,6 +51,7 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
     >
       <Headline trip={trip} />
       {!trip.startedAt && <ReservedTime ride={trip} />}
+      {isOpen(trip.status) && !trip.startedAt && <PickupNote pickup={trip.pickup} />}
       {driver ? (
         <>
           <BoardingCodeCard trip={trip} />

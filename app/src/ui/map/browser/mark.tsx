@@ -36,7 +36,12 @@ export function Mark({ mark, animates, onPress }: MarkProps): ReactNode {
     <div style={{ pointerEvents: 'none' }}>
       <Surround mark={mark} animates={animates} />
       {onPress ? (
-        <button {...named} style={{ ...style, ...pressable }} onClick={() => onPress(id)}>
+        <button
+          {...named}
+          title={label}
+          style={{ ...style, ...pressable }}
+          onClick={() => onPress(id)}
+        >
           {body}
         </button>
       ) : (
