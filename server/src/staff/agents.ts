@@ -38,6 +38,7 @@ export function addAgent(
   return inTransaction(context, async (tx) => {
     const { id, role } = await findOrCreateUser(tx, parseContact(contact));
     if (role !== 'rider') throw new Refusal(fleetRefusals.not_a_rider);
+    await takeTurn(tx, `rider ${id}`);
     if (await lockOpenTrip(tx, 'riderId', id)) throw new Refusal(fleetRefusals.rider_on_trip);
     const action = isManager ? 'add_manager' : 'add_agent';
     await recordAction(tx, manager, { action, subjectId: id, reason });

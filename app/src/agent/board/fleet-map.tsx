@@ -8,6 +8,7 @@ import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Row } from '../../ui/layout.tsx';
 import type { MapCar, MapTone } from '../../ui/map/map-props.ts';
+import { LARGE_FLEET_SIZE } from '../../ui/map/moving-cars.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
@@ -59,6 +60,8 @@ export function FleetMap({
     if (!position) return [];
     const isHighlighted = state === 'silent' || driverId === selectedCab?.driverId;
     const tone = stateTones[state];
+    const hasTag = isHighlighted || cabs.length <= LARGE_FLEET_SIZE;
+    const tagTone = isHighlighted ? tone : 'surface';
     return [
       {
         id: driverId,
@@ -67,7 +70,8 @@ export function FleetMap({
         tone,
         halo: isHighlighted,
         label: joinDetails(tripText.cabNumber(cabNumber), text.cabStates[state]),
-        tag: { text: String(cabNumber), small: true, tone: isHighlighted ? tone : 'surface' },
+        small: true,
+        tag: hasTag ? { text: String(cabNumber), small: true, tone: tagTone } : undefined,
       },
     ];
   });

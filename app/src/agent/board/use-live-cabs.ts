@@ -2,7 +2,7 @@ import type { BoardCab } from '@resort-taxi/domain/contract/board.ts';
 import type { Position } from '@resort-taxi/domain/contract/trip.ts';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useSync } from '../../sync/context.ts';
-import { CROWD } from '../../ui/map/moving-cars.ts';
+import { LARGE_FLEET_SIZE } from '../../ui/map/moving-cars.ts';
 import { getCabState, type CabState } from '../parts/cab-state.ts';
 
 const BATCH_MS = 50;
@@ -34,7 +34,9 @@ function useStreamedPositions(batchMs: number): ReadonlyMap<string, Position> {
 
 /** Returns `cabs` with their newest positions and their states at `nowMs`. */
 export function useLiveCabs(cabs: BoardCab[], nowMs: number): LiveCab[] {
-  const positions = useStreamedPositions(cabs.length > CROWD ? LARGE_FLEET_BATCH_MS : BATCH_MS);
+  const positions = useStreamedPositions(
+    cabs.length > LARGE_FLEET_SIZE ? LARGE_FLEET_BATCH_MS : BATCH_MS,
+  );
   return useMemo(
     () =>
       cabs.map((cab) => {

@@ -30,6 +30,8 @@ export interface MapCar extends MapMark {
   /** Default: ink. */
   tone?: MapTone;
   halo?: boolean;
+  /** For crowded maps. */
+  small?: boolean;
 }
 
 export interface MapPin extends MapMark {
@@ -71,6 +73,7 @@ export interface MapProps {
   insets?: Partial<MapInsets>;
   /** "Pin on map": a pin stands in the middle of the uncovered part, and the map moves under it. */
   picker?: { kind: Stop; onPick: (point: LatLng) => void };
+  /** Cars overlap, so the screen must also offer this action in a list. */
   onCarPress?: (id: string) => void;
   /** A picture that takes no gestures and has no buttons, as on a receipt. */
   still?: boolean;

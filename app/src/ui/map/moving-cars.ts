@@ -12,6 +12,8 @@ export interface MovingCar extends MapCar {
 
 /** With more marks than this, as on the live board, the costlier refinements are left out. */
 export const CROWD = 40;
+/** With more cars than this, gliding would repaint every frame, so cars jump to each fix. */
+export const LARGE_FLEET_SIZE = 100;
 export const TURN_MS = 600;
 /** A parked phone's position wanders by about this much, which is no reason to turn. */
 const DRIFT_M = 4;
@@ -33,7 +35,7 @@ export function moveCars(before: readonly MovingCar[], cars: readonly MapCar[]):
       car.heading ?? (metres > DRIFT_M ? headingBetween(was.at, car.at) : was.rotation);
     const rotation = heading + 360 * Math.round((was.rotation - heading) / 360);
     if (metres === 0) return { ...car, from: was.from, glides: was.glides, rotation };
-    const glides = metres < LONGEST_GLIDE_M;
+    const glides = metres < LONGEST_GLIDE_M && cars.length <= LARGE_FLEET_SIZE;
     return { ...car, from: glides ? was.at : car.at, glides, rotation };
   });
 }

@@ -8,8 +8,8 @@ const WINDSCREEN = 'M14 12.3q6-2.8 12 0l-1.3 4.7q-4.7-1.3-9.4 0z';
 const ROOF_SIGN = 'M17.5 21h5v2.4h-5z';
 const REAR_WINDOW = 'M15.3 28q4.7 1 9.4 0l.9 3.7q-5.6 1.8-11.2 0z';
 
-export function carSize({ tag, halo }: MapCar): number {
-  if (tag?.small) return 28;
+export function carSize({ tag, halo, small }: MapCar): number {
+  if (small) return 28;
   return tag || halo ? 46 : 38;
 }
 
