@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
 import { findPlace } from '../support/places.ts';
+import { cards, rideUntil } from '../support/rides.ts';
 import { expect, saveScreenshot, test } from './harness/test.ts';
 
 async function dragBy(page, locator, { x, y }) {
@@ -11,6 +14,7 @@ async function dragBy(page, locator, { x, y }) {
 }
 
 test('a manager runs the company from the console', async ({ world, openApp }) => {
+  const { trip } = await rideUntil(world, 'completed', { card: cards.good });
   const manager = await world.agent();
   const page = await openApp(manager, { path: '/agent/settings' });
 
@@ -38,5 +42,30 @@ test('a manager runs the company from the console', async ({ world, openApp }) =
     await page.getByRole('button', { name: 'Save place' }).click();
     await expect(page).toHaveURL('/agent/places');
     expect((await findPlace(manager, before.label)).lng).toBeGreaterThan(before.lng);
+  });
+
+  await test.step('refund part of a fare', async () => {
+    await page.goto(`/agent/trips/${trip.id}`);
+    await page.getByRole('button', { name: 'Refund' }).click();
+    await page.getByLabel('Amount with GST').fill('5');
+    await page.getByLabel('Reason').fill('Long detour');
+    await saveScreenshot(page, 'refund');
+    await page.getByRole('button', { name: 'Refund $5.00' }).click();
+    await expect(page.getByText('Credit note 1', { exact: true })).toBeVisible();
+    await expect.poll(() => world.providers.payments.holds()[0].refundedCents).toBe(500);
+  });
+
+  await test.step('download the revenue report', async () => {
+    await page.getByRole('link', { name: 'Reports' }).click();
+    await page.getByRole('radio', { name: 'This year' }).click();
+    await expect(page).toHaveURL(/to=\d{4}-12-31/);
+    await expect(page.getByRole('table', { name: 'Revenue and GST' })).toContainText('$14.74');
+    const downloadEvent = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'Download CSV' }).click();
+    const download = await downloadEvent;
+    const rows = parse(await readFile(await download.path()), { bom: true, columns: true });
+    expect(rows).toMatchObject([
+      { fares: '19.50', credits: '-4.76', revenue: '14.74', gst: '0.74', card_refunds: '-5.00' },
+    ]);
   });
 });
