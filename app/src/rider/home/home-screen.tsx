@@ -17,6 +17,7 @@ import { MapScreen } from '../../ui/map-screen.tsx';
 import type { MapPin } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { Text } from '../../ui/text.tsx';
+import { UnpaidBanner } from '../billing/unpaid-banner.tsx';
 import { RecentPlaceList } from '../recent-place-list.tsx';
 import { NextReservation, ReservationsButton } from '../reservations/next-reservation.tsx';
 import { SavedPlaceShortcuts } from '../saved-places/saved-place-shortcuts.tsx';
@@ -75,6 +76,7 @@ export function HomeScreen(): ReactNode {
           <SavedPlaceShortcuts onChoose={openBooking} />
           <ActiveNotices />
           <NextReservation />
+          <UnpaidBanner />
           {isDenied && (
             <Text variant="secondary" color="muted">
               {text.locationOff}
