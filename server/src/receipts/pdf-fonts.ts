@@ -1,11 +1,12 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 export const PLACEHOLDER = '□';
 
 function openFont(variant: string): Font {
   const specifier = `@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`;
-  const font = openSync(createRequire(import.meta.url).resolve(specifier));
+  const font = create(readFileSync(createRequire(import.meta.url).resolve(specifier)));
   if (!('layout' in font)) throw new Error(`Expected one font in ${specifier}, found a collection`);
   return font;
 }

@@ -1,10 +1,7 @@
 import { rideUntil } from '../../support/rides.ts';
 import { expect, test } from '../harness/test.ts';
 
-test('Check 12: Support', async ({
-  world,
-  openApp,
-}) => {
+test('Check 12: Support', async ({ world, openApp }) => {
   const { rider, trip } = await rideUntil(world, 'completed');
   const agentPage = await openApp(await world.agent(), { path: '/agent/support' });
   const riderPage = await openApp(rider, { path: `/trips/${trip.id}?from=history` });
