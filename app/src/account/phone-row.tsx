@@ -2,6 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 import { useConfig } from '../sync/use-config.ts';
 import { useMe } from '../sync/use-session.ts';
+import { formatPhone } from '../text/format-phone.ts';
 import { useText } from '../text/language.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { useToast } from '../ui/toast.tsx';
@@ -13,7 +14,8 @@ export function PhoneRow(): ReactNode {
   const text = useText(phoneText);
   const { phone: phoneLabel } = useText(accountText);
   const showToast = useToast();
-  const { phone } = useMe();
+  const me = useMe();
+  const phone = me.phone && formatPhone(me.phone);
   const { canText } = useConfig();
   const [isEditing, setEditing] = useState(false);
 

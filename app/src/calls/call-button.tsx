@@ -6,6 +6,7 @@ import { openDialer } from '../device/dialer.ts';
 import { isRefusal } from '../sync/errors.ts';
 import { useConfig } from '../sync/use-config.ts';
 import { useWrite } from '../sync/use-write.ts';
+import { formatPhone } from '../text/format-phone.ts';
 import { useText } from '../text/language.tsx';
 import { ActionTile } from '../ui/action-tile.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
@@ -29,9 +30,10 @@ export function CallButton({ tripId, callee }: CallButtonProps): ReactNode {
   const [fallbackMessage, setFallbackMessage] = useState<string | null>(null);
 
   async function dialNumber({ number }: { number: string }): Promise<void> {
+    const displayNumber = formatPhone(number);
     if (await openDialer(number))
-      showToast({ title: text.dialling(number), message: text.privacy });
-    else setFallbackMessage(text.noDialer(number));
+      showToast({ title: text.dialling(displayNumber), message: text.privacy });
+    else setFallbackMessage(text.noDialer(displayNumber));
   }
 
   function handleError(error: Error): void {

@@ -2,6 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 import { openDialer } from '../device/dialer.ts';
 import { useConfig } from '../sync/use-config.ts';
+import { formatPhone } from '../text/format-phone.ts';
 import { useText } from '../text/language.tsx';
 import { Button, type ButtonProps } from '../ui/button.tsx';
 import { Dialog } from '../ui/dialog.tsx';
@@ -22,7 +23,7 @@ export function CallDispatchButton({ variant }: Pick<ButtonProps, 'variant'>): R
         variant={variant}
         onPress={() => void openDialer(phone).then(setHasDialer)}
       />
-      <FieldError message={hasDialer ? null : text.noDialer(phone)} />
+      <FieldError message={hasDialer ? null : text.noDialer(formatPhone(phone))} />
     </>
   );
 }
@@ -40,7 +41,7 @@ export function CallDispatchDialog(props: CallDispatchDialogProps): ReactNode {
   return (
     <Dialog {...props} actions={<CallDispatchButton />}>
       <Text variant="row" selectable>
-        {phone || text.noDispatchPhone}
+        {phone ? formatPhone(phone) : text.noDispatchPhone}
       </Text>
     </Dialog>
   );

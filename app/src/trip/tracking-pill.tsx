@@ -12,7 +12,7 @@ import { Text } from '../ui/text.tsx';
 
 const trackingText = catalogue({
   en: { trackedLive: 'Trip tracked live', lastSeen: (ago: string) => `Last seen ${ago} ago` },
-  fr: { trackedLive: 'Course suivie en direct', lastSeen: (ago) => `Vu il y a ${ago}` },
+  fr: { trackedLive: 'Suivi en direct', lastSeen: (ago) => `Vu il y a ${ago}` },
 });
 
 /** Says whether the marker is live, whichever of the two phones has lost its signal. */
