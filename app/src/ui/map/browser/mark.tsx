@@ -35,7 +35,7 @@ export function Mark({ mark, animates, onPress }: MarkProps): ReactNode {
   return (
     <div style={{ pointerEvents: 'none' }}>
       <Surround mark={mark} animates={animates} />
-      {onPress ? (
+      {onPress && isPin ? (
         <button
           {...named}
           title={label}
@@ -45,7 +45,13 @@ export function Mark({ mark, animates, onPress }: MarkProps): ReactNode {
           {body}
         </button>
       ) : (
-        <div {...named} role="img" aria-hidden={!label} style={style}>
+        <div
+          {...named}
+          role="img"
+          aria-hidden={!label}
+          style={{ ...style, ...(onPress && pressable) }}
+          onClick={onPress && (() => onPress(id))}
+        >
           {body}
         </div>
       )}
