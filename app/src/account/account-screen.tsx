@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
+import { DocumentsLink } from '../documents/documents-link.tsx';
 import { BoardingCodeSwitch } from '../safety/boarding-code-switch.tsx';
 import { useMe } from '../sync/use-session.ts';
 import { useText } from '../text/language.tsx';
@@ -21,6 +22,7 @@ export function AccountScreen(): ReactNode {
       <Column>
         {email ? <ListRow icon={Mail} title={email} subtitle={text.email} /> : null}
         <PhoneRow />
+        {role === 'driver' && <DocumentsLink />}
       </Column>
       {role === 'rider' && <BoardingCodeSwitch />}
       <Divider />

@@ -2,11 +2,12 @@ import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { EmergencyButton, EmergencyProvider } from '../safety/emergency-button.tsx';
 import { useRead } from '../sync/use-read.ts';
+import { EmailReceiptDialog } from '../trip/email-receipt-dialog.tsx';
 import { Row } from '../ui/layout.tsx';
 import { MapScreen } from '../ui/map-screen.tsx';
 import { DriveMap } from './drive-map.tsx';
@@ -30,7 +31,11 @@ interface Parts {
   footer?: ReactNode;
 }
 
-function partsOf(stage: Stage, cab: LatLng | null): Parts {
+function getStageParts(
+  stage: Stage,
+  cab: LatLng | null,
+  onEmailReceipt: (tripId: string) => void,
+): Parts {
   switch (stage.kind) {
     case 'home':
       return { top: <HomeHeader />, children: <HomeSheet /> };
@@ -54,7 +59,7 @@ function partsOf(stage: Stage, cab: LatLng | null): Parts {
     case 'outcome':
       return {
         children: <TripOutcome trip={stage.trip} />,
-        footer: <OutcomeActions trip={stage.trip} />,
+        footer: <OutcomeActions trip={stage.trip} onEmailReceipt={onEmailReceipt} />,
       };
   }
 }
@@ -71,7 +76,9 @@ export function DriveScreen(): ReactNode {
   const isOnShift = useStore(useShift().duty.state, ({ trackedSince }) => trackedSince !== null);
   const isHome = stage.kind === 'home';
   const vehicle = useRead(driverRoutes.status, {}).data?.vehicle ?? null;
-  const { top, ...sheetParts } = partsOf(stage, cab);
+  // The dialog outlives the stage, so that a new offer does not discard a half-typed address.
+  const [receiptTripId, setReceiptTripId] = useState<string | null>(null);
+  const { top, ...sheetParts } = getStageParts(stage, cab, setReceiptTripId);
   useAttention(stage);
 
   return (
@@ -92,6 +99,9 @@ export function DriveScreen(): ReactNode {
         }
         {...sheetParts}
       />
+      {receiptTripId && (
+        <EmailReceiptDialog tripId={receiptTripId} onClose={() => setReceiptTripId(null)} />
+      )}
     </EmergencyProvider>
   );
 }

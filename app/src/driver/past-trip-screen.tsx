@@ -4,6 +4,7 @@ import { TripSupportLinks } from '../support/trip-support-links.tsx';
 import { useTrip } from '../sync/use-trip.ts';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
+import { ReceiptActions } from '../trip/receipt-actions.tsx';
 import { ReceiptView } from '../trip/receipt-view.tsx';
 import { RouteCard } from '../trip/route-card.tsx';
 import { Screen } from '../ui/screen.tsx';
@@ -31,6 +32,9 @@ export function PastTripScreen(): ReactNode {
     >
       <RouteCard trip={trip} />
       <ReceiptView trip={trip} />
+      {trip.kind === 'hail' && trip.totalCents !== null && (
+        <ReceiptActions tripId={trip.id} size="phone" />
+      )}
       <TripSupportLinks trip={trip} />
     </Screen>
   );

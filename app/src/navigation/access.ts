@@ -17,6 +17,8 @@ const screens: Record<string, ScreenAccess> = {
   history: ['rider'],
   'saved-places': ['rider'],
   drive: ['driver'],
+  hail: ['driver'],
+  documents: ['driver'],
   'driver-trips': ['driver'],
   support: ['rider', 'driver'],
   '(tabs)': ['rider', 'driver'],

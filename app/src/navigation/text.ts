@@ -1,5 +1,6 @@
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
 import { supportRoutes } from '@resort-taxi/domain/contract/support.ts';
+import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { catalogue } from '@resort-taxi/domain/language.ts';
 
@@ -22,6 +23,7 @@ export const navigationText = catalogue({
     refused: {
       [tripRoutes.arrive.path]: "Your arrival wasn't recorded",
       [tripRoutes.start.path]: "The trip wasn't started",
+      [startHailRoute.path]: "The street hail wasn't recorded",
       [tripRoutes.end.path]: "The trip wasn't ended",
       [tripRoutes.cancel.path]: "The ride wasn't cancelled",
       [tripRoutes.rate.path]: "Your rating wasn't saved",
@@ -48,6 +50,7 @@ export const navigationText = catalogue({
     refused: {
       [tripRoutes.arrive.path]: 'Votre arrivée n’a pas été enregistrée',
       [tripRoutes.start.path]: 'La course n’a pas été démarrée',
+      [startHailRoute.path]: 'La course hélée n’a pas été enregistrée',
       [tripRoutes.end.path]: 'La course n’a pas été terminée',
       [tripRoutes.cancel.path]: 'La course n’a pas été annulée',
       [tripRoutes.rate.path]: 'Votre évaluation n’a pas été enregistrée',

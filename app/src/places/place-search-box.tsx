@@ -8,7 +8,10 @@ import { PlaceResults } from './place-results.tsx';
 import { placesText } from './text.ts';
 import { usePlaceSearch } from './use-place-search.ts';
 
-interface PlaceSearchBoxProps extends Pick<TextFieldProps, 'label' | 'hint' | 'size'> {
+interface PlaceSearchBoxProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'size' | 'autoFocus'
+> {
   stop: Stop;
   onChoose: (place: Place) => void;
   /** Shown instead of the results while the query is empty. */
@@ -34,11 +37,11 @@ export function PlaceSearchBox({
   return (
     <>
       <TextField
+        autoFocus
         {...field}
         icon={Search}
         value={query}
         placeholder={text.placeholder}
-        autoFocus
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"

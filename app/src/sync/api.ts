@@ -27,12 +27,19 @@ export function callOf<R extends Route>(route: R, input: RouteInput<R>): Call {
   return { method, path, topics, url: routeUrl(route, input), input };
 }
 
+export interface ImageRequest {
+  uri: string;
+  headers: Record<string, string>;
+}
+
 /** Every method fails with `Refused` or `Unreachable`. */
 export interface Api {
   call<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>;
   send(call: Call, signal?: AbortSignal): Promise<unknown>;
   upload<R extends Route>(route: R, input: RouteInput<R>, content: Blob): Promise<RouteOutput<R>>;
   download<R extends Route>(route: R, input: RouteInput<R>): Promise<DownloadedFile>;
+  /** For an image view, which fetches by itself. */
+  createImageRequest(path: string): Promise<ImageRequest>;
   /** The full address of a path on the server. */
   url(path: string): string;
 }
@@ -113,6 +120,10 @@ export function createApi({ serverUrl, fetch, timers, language, ...parts }: ApiP
   return {
     url,
     send,
+    createImageRequest: async (path) => ({
+      uri: url(path),
+      headers: { Authorization: `Bearer ${await parts.token()}` },
+    }),
     call: (route, input) => send(callOf(route, input)),
     upload: (route, input, content) =>
       exchange(callOf(route, input), {

@@ -46,7 +46,11 @@ export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>> & {
 };
 
 /** Reads a list page by page. */
-export function usePages<R extends Route>(route: R, input: RouteInput<R>): Pages<ItemOf<R>> {
+export function usePages<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  { keepPrevious }: Pick<ReadSettings, 'keepPrevious'> = {},
+): Pages<ItemOf<R>> {
   const { api } = useSync();
   const call = callOf(route, input);
   const result = useInfiniteQuery({
@@ -58,6 +62,7 @@ export function usePages<R extends Route>(route: R, input: RouteInput<R>): Pages
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     gcTime: Infinity,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   const items = useMemo(
     () => result.data?.pages.flatMap((page) => page.items) ?? [],

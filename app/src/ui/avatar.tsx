@@ -1,5 +1,6 @@
+import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
@@ -7,12 +8,12 @@ import { radius } from './tokens.ts';
 
 interface AvatarProps {
   name: string;
-  photoUrl?: string | null;
+  photo?: ImageSource;
   size?: number;
 }
 
 /** The initials show until the photo has loaded, and stay if it can't. */
-export function Avatar({ name, photoUrl, size = 56 }: AvatarProps): ReactNode {
+export function Avatar({ name, photo, size = 56 }: AvatarProps): ReactNode {
   const { colors, scheme } = useTheme();
   const isDark = scheme === 'dark';
   const initials = name
@@ -42,7 +43,14 @@ export function Avatar({ name, photoUrl, size = 56 }: AvatarProps): ReactNode {
       >
         {initials}
       </Text>
-      {photoUrl ? <Image source={{ uri: photoUrl }} style={StyleSheet.absoluteFill} /> : null}
+      {photo && (
+        <Image
+          source={photo}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Column>
   );
 }

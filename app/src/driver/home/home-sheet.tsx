@@ -1,24 +1,25 @@
-import { driverRefusals, driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { useMutation } from '@tanstack/react-query';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/context.ts';
+import { RenewalReminders } from '../../documents/documents-link.tsx';
 import { ActiveNotices } from '../../notices/active-notices.tsx';
 import { useRead } from '../../sync/use-read.ts';
-import { useLanguage, useText } from '../../text/language.tsx';
+import { useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { useShift } from '../shift/context.ts';
+import { BlockedNotice, isDriverBlocked } from './blocked-notice.tsx';
 import { BackgroundLocationDialog, LocationNeeded } from './location-notices.tsx';
 import { OnlineSwitch } from './online-switch.tsx';
 import { PromisedRides } from './promised-rides.tsx';
+import { ShiftActions } from './shift-actions.tsx';
 import { homeText } from './text.ts';
 import { TodayTotals } from './today-totals.tsx';
 
 export function HomeSheet(): ReactNode {
   const text = useText(homeText);
-  const language = useLanguage();
   const { notifications } = useDevice();
   const { duty } = useShift();
   const { isOnline, permission } = useStore(duty.state);
@@ -33,15 +34,9 @@ export function HomeSheet(): ReactNode {
     return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
   }
 
-  function whyOffline(): ReactNode {
-    if (status?.verification === 'pending') {
-      const message = driverRefusals.not_verified[language];
-      return <Banner icon={Clock} title={text.standing.pending} message={message} />;
-    }
-    if (status?.verification === 'suspended') {
-      const message = driverRefusals.suspended[language];
-      return <Banner tone="danger" title={text.standing.suspended} message={message} />;
-    }
+  const isBlocked = isDriverBlocked(status);
+
+  function renderOfflineReason(): ReactNode {
     if (permission?.access === 'denied' || permission?.access === 'approximate') {
       return <LocationNeeded access={permission.access} />;
     }
@@ -56,11 +51,14 @@ export function HomeSheet(): ReactNode {
     <>
       <OnlineSwitch
         isOnline={isOnline}
+        breakStartedAt={status.breakStartedAt}
         isBusy={goOnline.isPending && !isOnline}
-        isBlocked={status.verification !== 'verified'}
+        isBlocked={isBlocked}
         onPress={() => (isOnline ? void duty.goOffline() : goOnline.mutate())}
       />
-      {!isOnline && whyOffline()}
+      {isOnline && <ShiftActions isOnBreak={Boolean(status.breakStartedAt)} />}
+      {!isOnline && !isBlocked && renderOfflineReason()}
+      {isBlocked ? <BlockedNotice status={status} /> : <RenewalReminders />}
       <ActiveNotices />
       {status.verification !== 'pending' && <TodayTotals isOnline={isOnline} />}
       <PromisedRides />

@@ -1,17 +1,19 @@
 import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
-import { MIN_TARGET, radius, space } from '../../ui/tokens.ts';
+import { MIN_TARGET, radius, space, tones } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { homeText } from './text.ts';
 
 interface OnlineSwitchProps {
   isOnline: boolean;
+  breakStartedAt: string | null;
   isBusy: boolean;
   isBlocked: boolean;
   onPress: () => void;
@@ -20,12 +22,17 @@ interface OnlineSwitchProps {
 /** The whole card is the switch, for a thumb in a glove. */
 export function OnlineSwitch({
   isOnline,
+  breakStartedAt,
   isBusy,
   isBlocked,
   onPress,
 }: OnlineSwitchProps): ReactNode {
   const text = useText(homeText);
   const { colors } = useTheme();
+  const format = useFormat();
+  const { color: onlineColor, ground } = tones[breakStartedAt ? 'warn' : 'ok'];
+  const onlineTitle = breakStartedAt ? text.onBreak : text.online;
+  const onlineHint = breakStartedAt ? text.breakHint(format.time(breakStartedAt)) : text.waiting;
   const offlineHint = isBlocked ? text.blocked : isBusy ? text.goingOnline : text.goOnlineHint;
   return (
     <Touchable
@@ -34,22 +41,22 @@ export function OnlineSwitch({
       aria-checked={isOnline}
       aria-busy={isBusy}
       disabled={isBusy || isBlocked}
-      style={[styles.card, { backgroundColor: isOnline ? colors.okSoft : colors.bg }]}
+      style={[styles.card, { backgroundColor: isOnline ? colors[ground] : colors.bg }]}
       onPress={onPress}
     >
       <Column fill>
-        <Text variant="title" color={isOnline ? 'ok' : 'ink'}>
-          {isOnline ? text.online : text.offline}
+        <Text variant="title" color={isOnline ? onlineColor : 'ink'}>
+          {isOnline ? onlineTitle : text.offline}
         </Text>
         <Text variant="secondary" color={isOnline ? 'ink' : 'muted'}>
-          {isOnline ? text.waiting : offlineHint}
+          {isOnline ? onlineHint : offlineHint}
         </Text>
       </Column>
       <Column
         align={isOnline ? 'flex-end' : 'flex-start'}
         style={[
           styles.track,
-          { backgroundColor: colors[isOnline ? 'ok' : isBlocked ? 'line' : 'outline'] },
+          { backgroundColor: colors[isOnline ? onlineColor : isBlocked ? 'line' : 'outline'] },
         ]}
       >
         <Column
@@ -60,7 +67,7 @@ export function OnlineSwitch({
           {isBusy ? (
             <ActivityIndicator aria-hidden color={colors.ok} />
           ) : (
-            <Icon icon={Power} color={isOnline ? 'ok' : isBlocked ? 'outline' : 'ink'} />
+            <Icon icon={Power} color={isOnline ? onlineColor : isBlocked ? 'outline' : 'ink'} />
           )}
         </Column>
       </Column>

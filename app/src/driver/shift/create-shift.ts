@@ -1,3 +1,4 @@
+import { configRoute } from '@resort-taxi/domain/contract/config.ts';
 import type { StoreApi } from 'zustand/vanilla';
 import type { DeviceLocation } from '../../device/location/location.ts';
 import type { Sync } from '../../sync/create-sync.ts';
@@ -45,7 +46,9 @@ export function createShift({ sync, location, timers, foreground }: Parts): Shif
     await job.restore().catch(carryOn);
     if (id !== driverId) return;
     stopWaitingForReceipt(sync);
-    stopFollowing = [job.follow(), duty.follow()];
+    // A hail started without a connection is metered with the cached tariff.
+    const stopObservingConfig = sync.reads.observe(configRoute, {}, () => undefined);
+    stopFollowing = [job.follow(), duty.follow(), stopObservingConfig];
   }
 
   location.onShiftReadings(async (readings) => {

@@ -13,10 +13,13 @@ import type { Job } from './job.ts';
 
 /** A tap waits no longer than this for a fix of its own. */
 const TAP_PATIENCE_MS = 1000;
+const MAX_RECENT_FIXES = 10;
 
 export interface FixState {
   /** Where the cab is, by the same judgement as the server's. */
   marker: Marker;
+  /** The latest fixes, plausible or not, oldest first. */
+  recentFixes: Fix[];
   /** When the phone last had a reading, good or bad. */
   readAt: number;
   /** When the server last had a current, plausible fix. */
@@ -34,14 +37,20 @@ export interface FixSender {
 
 export function createFixSender(sync: Sync, location: DeviceLocation, job: Job): FixSender {
   const { clock, outbox } = sync;
-  const state = createStore<FixState>(() => ({ marker: emptyMarker, readAt: 0, seenAt: 0 }));
+  const state = createStore<FixState>(() => ({
+    marker: emptyMarker,
+    recentFixes: [],
+    readAt: 0,
+    seenAt: 0,
+  }));
 
   async function queue(readings: Reading[], now: number): Promise<void> {
     const fixes = readings
       .filter((reading) => latLng.safeParse(reading).success)
       .map(({ ageMs, ...reading }): Fix => ({ ...reading, at: Math.round(now - ageMs) }));
-    state.setState(({ marker, readAt }) => ({
+    state.setState(({ marker, recentFixes, readAt }) => ({
       marker: fixes.reduce(advanceMarker, marker),
+      recentFixes: [...recentFixes, ...fixes].slice(-MAX_RECENT_FIXES),
       readAt: fixes.at(-1)?.at ?? readAt,
     }));
     await Promise.all([

@@ -6,9 +6,10 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Sync } from '../../sync/create-sync.ts';
 import { carryOn } from '../../sync/errors.ts';
-import { withUnsentSteps } from './unsent.ts';
+import { containsHail, withUnsentSteps } from './unsent.ts';
 
 const TRIP_KEY = 'job/trip';
+const DRAFT_KEY = 'job/draft';
 const fixesKey = (tripId: string): string => `job/fixes/${tripId}/`;
 
 interface JobState {
@@ -26,6 +27,8 @@ export interface Job {
   /** Keeps up with the server and the outbox. Returns the way to stop and forget. */
   follow(): () => void;
   isUnderWay(): boolean;
+  /** Takes up a street hail that is in the outbox. `trip` is shown until the server responds. */
+  startDraft(trip: Trip): void;
   record(fixes: Fix[]): Promise<void>;
   dismiss(): void;
 }
@@ -33,12 +36,13 @@ export interface Job {
 export function createJob({ reads, outbox, userStorage }: Sync): Job {
   const state = createStore<JobState>(() => ({ trip: null, fixes: [] }));
   let tripId: string | undefined;
+  let draft: Trip | undefined;
   let stopObserving: (() => void) | undefined;
 
   const asKnownHere = (trip: Trip): Trip => withUnsentSteps(trip, outbox.state.getState().pending);
 
   function refresh(): void {
-    const stored = tripId && reads.peek(tripRoutes.get, { params: { id: tripId } });
+    const stored = draft ?? (tripId && reads.peek(tripRoutes.get, { params: { id: tripId } }));
     const shown = state.getState().trip;
     const trip = stored ? replaceEqualDeep(shown, asKnownHere(stored)) : null;
     if (trip !== shown) state.setState({ trip });
@@ -52,6 +56,7 @@ export function createJob({ reads, outbox, userStorage }: Sync): Job {
   function forget(): void {
     stopObserving?.();
     tripId = undefined;
+    draft = undefined;
     state.setState({ trip: null, fixes: [] });
   }
 
@@ -59,7 +64,7 @@ export function createJob({ reads, outbox, userStorage }: Sync): Job {
     if (!tripId) return;
     const prefix = fixesKey(tripId);
     const keys = state.getState().fixes.map(({ at }) => prefix + at);
-    userStorage.remove([TRIP_KEY, ...keys]).catch(carryOn);
+    userStorage.remove([TRIP_KEY, DRAFT_KEY, ...keys]).catch(carryOn);
     forget();
   }
 
@@ -71,6 +76,17 @@ export function createJob({ reads, outbox, userStorage }: Sync): Job {
     hold(current.id);
   }
 
+  /** Replaces the draft with the server's trip once its hail is sent, or drops it if refused. */
+  function resolveDraft(): void {
+    const { pending, refused } = outbox.state.getState();
+    if (!draft || containsHail(pending, draft.id)) return;
+    if (containsHail(refused, draft.id)) return dismiss();
+    const { id } = draft;
+    draft = undefined;
+    userStorage.remove([DRAFT_KEY]).catch(carryOn);
+    hold(id);
+  }
+
   function isUnderWay(): boolean {
     const { trip } = state.getState();
     return trip !== null && isActive(trip.status);
@@ -80,14 +96,27 @@ export function createJob({ reads, outbox, userStorage }: Sync): Job {
     state,
     isUnderWay,
     dismiss,
+    startDraft(trip) {
+      dismiss();
+      tripId = trip.id;
+      draft = trip;
+      userStorage.set(DRAFT_KEY, trip).catch(carryOn);
+      userStorage.set(TRIP_KEY, trip.id).catch(carryOn);
+      resolveDraft();
+      refresh();
+    },
     async restore() {
       tripId = await userStorage.get<string>(TRIP_KEY);
+      draft = await userStorage.get<Trip>(DRAFT_KEY);
       const kept = tripId ? await userStorage.list<Fix>(fixesKey(tripId)) : [];
       state.setState({ fixes: kept.map(([, fix]) => fix) });
     },
     follow() {
-      if (tripId) hold(tripId);
+      if (tripId && !draft) hold(tripId);
+      resolveDraft();
+      refresh();
       const stops = [
+        outbox.state.subscribe(resolveDraft),
         reads.observe(tripRoutes.current, {}, takeUpCurrentTrip),
         // A refused End or cancel brings a trip back, even one that was dismissed.
         outbox.state.subscribe(takeUpCurrentTrip),

@@ -1,4 +1,5 @@
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
 import { uploadPositionsRoute, type Point } from '@resort-taxi/domain/contract/tracking.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
@@ -28,6 +29,10 @@ function getTripChanges(write: Write<unknown>, tripId: string): Partial<Trip> {
 export function withUnsentSteps(trip: Trip, pending: Write[]): Trip {
   if (!isOpen(trip.status)) return trip;
   return pending.reduce((known, write) => ({ ...known, ...getTripChanges(write, trip.id) }), trip);
+}
+
+export function containsHail(writes: Write[], tripId: string): boolean {
+  return writes.some((write) => isWriteOf(startHailRoute, write) && write.input.body.id === tripId);
 }
 
 export function isGoingOffline(pending: Write[]): boolean {

@@ -5,17 +5,21 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { usePending } from '../../sync/use-outbox.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
+import { receiptActionsText } from '../../trip/receipt-actions-text.ts';
 import { TripStops } from '../../trip/trip-stops.tsx';
 import { useAnnouncement } from '../../ui/announcement.ts';
 import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { IconTile, type Glyph } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { hailText } from '../hail/text.ts';
 import { useShift } from '../shift/context.ts';
 import { StepButton } from '../step-button.tsx';
 import { driverTripText } from './text.ts';
@@ -37,6 +41,7 @@ function useIsAwaitingFare(trip: Trip): boolean {
 
 function useOutcome(trip: Trip): Outcome {
   const text = useText(driverTripText);
+  const { offlineFare } = useText(hailText);
   const ownFare = usePhoneFare(trip);
   const amount = useFormat().money(trip.totalCents ?? ownFare.totalCents);
 
@@ -46,7 +51,8 @@ function useOutcome(trip: Trip): Outcome {
     return { icon: CircleX, tone: 'warn', title, hint: text.cancelledHint(trip.pickup.label) };
   }
   if (trip.paymentMethod === 'driver') {
-    const hint = trip.totalCents === null ? text.ownFare : undefined;
+    const offlineHint = trip.kind === 'hail' ? offlineFare : text.ownFare;
+    const hint = trip.totalCents === null ? offlineHint : undefined;
     return { icon: Banknote, tone: 'accent', title: text.collect, amount, hint };
   }
   return trip.paymentStatus === 'failed'
@@ -78,15 +84,33 @@ export function TripOutcome({ trip }: { trip: Trip }): ReactNode {
   );
 }
 
-export function OutcomeActions({ trip }: { trip: Trip }): ReactNode {
+interface OutcomeActionsProps {
+  trip: Trip;
+  onEmailReceipt: (tripId: string) => void;
+}
+
+export function OutcomeActions({ trip, onEmailReceipt }: OutcomeActionsProps): ReactNode {
   const text = useText(driverTripText);
+  const { email: emailLabel } = useText(receiptActionsText);
   const { job } = useShift();
   return (
-    <StepButton
-      label={text.done}
-      disabled={useIsAwaitingFare(trip)}
-      onPress={() => job.dismiss()}
-    />
+    <>
+      {trip.kind === 'hail' && (
+        <Button
+          label={emailLabel}
+          icon={Mail}
+          variant="secondary"
+          size="driver"
+          disabled={trip.totalCents === null}
+          onPress={() => onEmailReceipt(trip.id)}
+        />
+      )}
+      <StepButton
+        label={text.done}
+        disabled={useIsAwaitingFare(trip)}
+        onPress={() => job.dismiss()}
+      />
+    </>
   );
 }
 

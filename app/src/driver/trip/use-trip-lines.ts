@@ -11,13 +11,20 @@ import { useRead } from '../../sync/use-read.ts';
 import { wayLeft } from '../../trip/way-left.ts';
 import type { MapLine } from '../../ui/map/map-props.ts';
 import { useShift } from '../shift/context.ts';
-import { unsentSince } from '../shift/unsent.ts';
+import { containsHail, unsentSince } from '../shift/unsent.ts';
 import { meteredFixes } from './phone-meter.ts';
 
 /** The way from the cab to its next stop, as far as it is known. */
 export function useWayAhead(trip: Trip | null, cab: LatLng | null): LatLng[] {
+  const isUnsentHail = useStore(
+    useSync().outbox.state,
+    ({ pending }) => trip !== null && containsHail(pending, trip.id),
+  );
   const stop = trip && nextStop(trip);
-  const lines = useRead(tripRoutes.lines, stop && { params: { id: trip.id } }).data;
+  const lines = useRead(
+    tripRoutes.lines,
+    stop && !isUnsentHail ? { params: { id: trip.id } } : null,
+  ).data;
   if (!stop || !lines || !cab) return [];
   // After a Start made with no signal, the server's line still leads to the pick-up.
   const end = lines.ahead.at(-1) ?? trip.pickup;

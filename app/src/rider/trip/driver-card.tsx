@@ -1,7 +1,7 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
-import { useSync } from '../../sync/context.ts';
+import { useImageSource } from '../../sync/use-image-source.ts';
 import { useText } from '../../text/language.tsx';
 import { Plate } from '../../trip/plate.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
@@ -17,7 +17,7 @@ const roomy = { flexGrow: 1, flexShrink: 1, flexBasis: 100 };
 
 export function DriverCard({ driver }: { driver: NonNullable<Trip['driver']> }): ReactNode {
   const text = useText(liveText);
-  const { api } = useSync();
+  const photo = useImageSource(driver.photoUrl);
   const features = [
     driver.vehicleColour,
     driver.hasSkiRack && text.skiRack,
@@ -26,7 +26,7 @@ export function DriverCard({ driver }: { driver: NonNullable<Trip['driver']> }):
   return (
     <Card style={{ paddingVertical: space.md }}>
       <Row wrap gap="md">
-        <Avatar name={driver.name} photoUrl={driver.photoUrl && api.url(driver.photoUrl)} />
+        <Avatar name={driver.name} photo={photo} />
         <Column style={roomy}>
           <Text variant="heading" numberOfLines={2}>
             {driver.name}

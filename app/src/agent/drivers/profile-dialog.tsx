@@ -1,0 +1,130 @@
+import { driverProfileSchema, type DriverProfile } from '@resort-taxi/domain/contract/fleet.ts';
+import { useMutation } from '@tanstack/react-query';
+import { FormikProvider, useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useText } from '../../text/language.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { FormField, validateWith } from '../../ui/form.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
+import { profileText } from './profile-text.ts';
+
+const textFields = [
+  'cabNumber',
+  'plate',
+  'vehicleMake',
+  'vehicleColour',
+  'seats',
+  'licenceNo',
+] as const;
+const equipmentFields = ['hasSkiRack', 'hasRamp'] as const;
+
+type ProfileValues = Record<(typeof textFields)[number] | 'contact' | 'reason', string> &
+  Pick<DriverProfile, (typeof equipmentFields)[number]>;
+
+const emptyValues: ProfileValues = {
+  contact: '',
+  reason: '',
+  cabNumber: '',
+  plate: '',
+  vehicleMake: '',
+  vehicleColour: '',
+  seats: '4',
+  licenceNo: '',
+  hasSkiRack: false,
+  hasRamp: false,
+};
+
+function toFormValues({ cabNumber, seats, ...profile }: DriverProfile): ProfileValues {
+  return { ...emptyValues, ...profile, cabNumber: String(cabNumber), seats: String(seats) };
+}
+
+function parseNumbers(values: ProfileValues): unknown {
+  return { ...values, cabNumber: Number(values.cabNumber), seats: Number(values.seats) };
+}
+
+interface ProfileDialogProps<Body> {
+  title: string;
+  submitLabel: string;
+  /** The request body's schema, which extends `driverProfileSchema`. */
+  schema: z.ZodType<Body>;
+  profile?: DriverProfile;
+  /** Form fields rendered before and after the profile's. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  onSubmit: (body: Body) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function ProfileDialog<Body>({
+  title,
+  submitLabel,
+  schema,
+  profile,
+  header,
+  footer,
+  onSubmit,
+  onClose,
+}: ProfileDialogProps<Body>): ReactNode {
+  const text = useText(profileText);
+  const formSchema = z.preprocess(parseNumbers, schema);
+  const save = useMutation({ mutationFn: onSubmit });
+  const form = useFormik({
+    initialValues: profile ? toFormValues(profile) : emptyValues,
+    validate: validateWith(formSchema, text.errors),
+    onSubmit: (values) => save.mutate(formSchema.parse(values), { onSuccess: onClose }),
+  });
+  const submitForm = (): void => {
+    if (!save.isPending) void form.submitForm();
+  };
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <Button label={submitLabel} size="compact" busy={save.isPending} onPress={submitForm} />
+      }
+    >
+      <FormikProvider value={form}>
+        {header}
+        <Row wrap gap="md" align="flex-start">
+          {textFields.map((name) => {
+            const fieldSchema = driverProfileSchema.shape[name];
+            const isText = fieldSchema instanceof z.ZodString;
+            return (
+              <Column key={name} style={{ flexGrow: 1, flexBasis: 140 }}>
+                <FormField
+                  name={name}
+                  label={text.labels[name]}
+                  size="desktop"
+                  inputMode={isText ? 'text' : 'numeric'}
+                  maxLength={isText ? (fieldSchema.maxLength ?? undefined) : undefined}
+                  autoCapitalize={name === 'plate' ? 'characters' : 'words'}
+                  autoComplete="off"
+                  autoCorrect={false}
+                  onSubmitEditing={submitForm}
+                />
+              </Column>
+            );
+          })}
+        </Row>
+        <Row wrap>
+          {equipmentFields.map((name) => (
+            <Chip
+              key={name}
+              label={text.labels[name]}
+              selected={form.values[name]}
+              onPress={() => void form.setFieldValue(name, !form.values[name])}
+            />
+          ))}
+        </Row>
+        {footer}
+      </FormikProvider>
+      <FieldError message={save.error?.message} />
+    </Dialog>
+  );
+}

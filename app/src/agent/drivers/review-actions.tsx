@@ -1,0 +1,96 @@
+import {
+  documentRefusals,
+  documentRoutes,
+  type DriverDocument,
+} from '@resort-taxi/domain/contract/documents.ts';
+import { documentNames } from '@resort-taxi/domain/driver-documents.ts';
+import { useState, type ReactNode } from 'react';
+import { documentsText } from '../../documents/text.ts';
+import { useWrite } from '../../sync/use-write.ts';
+import { useText } from '../../text/language.tsx';
+import { DateField } from '../../ui/date-field/date-field.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ActionButton } from '../parts/action-button.tsx';
+import { ReasonDialog } from '../parts/reason-dialog.tsx';
+import { driversText } from './text.ts';
+
+interface AcceptDialogProps {
+  document: DriverDocument;
+  title: string;
+  confirmLabel: string;
+  onClose: () => void;
+}
+
+function AcceptDialog({ document, ...dialog }: AcceptDialogProps): ReactNode {
+  const text = useText(driversText);
+  const { expiryDate: dateLabel } = useText(documentsText);
+  const dateMissingMessage = useText(documentRefusals.expiry_missing);
+  const accept = useWrite(documentRoutes.accept);
+  const [expiresOn, setExpiresOn] = useState(document.expiresOn ?? undefined);
+
+  async function acceptDocument(reason: string): Promise<void> {
+    if (expiresOn === '') throw new Error(dateMissingMessage);
+    await accept.mutateAsync({ params: { id: document.id }, body: { expiresOn, reason } });
+  }
+
+  return (
+    <ReasonDialog
+      {...dialog}
+      message={expiresOn === undefined ? text.photoMessage : text.checkDate}
+      isReasonOptional={document.reviewStatus !== 'accepted'}
+      onConfirm={acceptDocument}
+    >
+      {expiresOn !== undefined && (
+        <DateField label={dateLabel} value={expiresOn} onChange={setExpiresOn} />
+      )}
+    </ReasonDialog>
+  );
+}
+
+export function ReviewActions({ document }: { document: DriverDocument }): ReactNode {
+  const text = useText(driversText);
+  const name = useText(documentNames)[document.kind];
+  const reject = useWrite(documentRoutes.reject);
+  const [dialog, setDialog] = useState<'accept' | 'reject' | null>(null);
+  const closeDialog = (): void => setDialog(null);
+  const { id, reviewStatus, expiresOn } = document;
+  if (reviewStatus === 'accepted' && !expiresOn) return null;
+
+  const acceptLabel = reviewStatus === 'accepted' ? text.changeDate : text.accept;
+  const acceptTitle = text.actionOn(acceptLabel, name);
+  const rejectTitle = text.actionOn(text.reject, name);
+  return (
+    <Row wrap>
+      <ActionButton
+        label={acceptLabel}
+        aria-label={acceptTitle}
+        onPress={() => setDialog('accept')}
+      />
+      {reviewStatus === 'pending' && (
+        <ActionButton
+          label={text.reject}
+          aria-label={rejectTitle}
+          onPress={() => setDialog('reject')}
+        />
+      )}
+      {dialog === 'accept' && (
+        <AcceptDialog
+          document={document}
+          title={acceptTitle}
+          confirmLabel={acceptLabel}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'reject' && (
+        <ReasonDialog
+          isDestructive
+          title={rejectTitle}
+          message={text.rejectMessage}
+          confirmLabel={text.reject}
+          onConfirm={(reason) => reject.mutateAsync({ params: { id }, body: { reason } })}
+          onClose={closeDialog}
+        />
+      )}
+    </Row>
+  );
+}

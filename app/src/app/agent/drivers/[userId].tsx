@@ -1,0 +1,1 @@
+export { DriverScreen as default } from '../../../agent/drivers/driver-screen.tsx';

@@ -1,0 +1,1 @@
+export { HailScreen as default } from '../driver/hail/hail-screen.tsx';
