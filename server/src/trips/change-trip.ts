@@ -88,6 +88,7 @@ export async function enterStatus(
     const alerts = statusAlerts(userId === saved.driverId ? 'driver' : 'rider', saved);
     await queueMessage(tx, userId, tripStatusMessage, { tripId, status }, { alerts });
     announce(tx, 'trips', { userId });
+    if (status === 'completed') announce(tx, 'trip_lines', { userId });
   }
   return saved;
 }
