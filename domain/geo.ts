@@ -1,4 +1,4 @@
-import { getGreatCircleBearing, getPreciseDistance } from 'geolib';
+import { getBoundsOfDistance, getGreatCircleBearing, getPreciseDistance } from 'geolib';
 
 export interface LatLng {
   lat: number;
@@ -12,6 +12,12 @@ export interface Place extends LatLng {
 export function metresBetween(from: LatLng, to: LatLng): number {
   // geolib rounds to whole metres unless told otherwise, which adds up over a track.
   return getPreciseDistance(from, to, 0.01);
+}
+
+/** Returns the south-west and north-east corners of the box around a circle. */
+export function getBoundingBox({ lat, lng }: LatLng, radiusMetres: number): LatLng[] {
+  const corners = getBoundsOfDistance({ lat, lng }, radiusMetres);
+  return corners.map(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }));
 }
 
 /** Degrees clockwise from north. */

@@ -1,10 +1,16 @@
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
-import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { getBoundingBox, type LatLng } from '@resort-taxi/domain/geo.ts';
 import { useIsFocused } from 'expo-router';
 import { useRead } from '../sync/use-read.ts';
 import type { MapCar } from '../ui/map/map-props.ts';
 
 const REFRESH_MS = 5000;
+const FRAME_RADIUS_METRES = 800;
+
+/** Returns a map frame around `centre` that is wide enough to show the nearby cabs. */
+export function getNearbyFrame(centre: LatLng): LatLng[] {
+  return getBoundingBox(centre, FRAME_RADIUS_METRES);
+}
 
 export function useNearbyCabs(around: LatLng | null): {
   cars: MapCar[];

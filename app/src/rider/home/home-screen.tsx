@@ -23,7 +23,7 @@ import { NextReservation, ReservationsButton } from '../reservations/next-reserv
 import { SavedPlaceShortcuts } from '../saved-places/saved-place-shortcuts.tsx';
 import { riderText } from '../text.ts';
 import { useMyLocation } from '../use-my-location.ts';
-import { useNearbyCabs } from '../use-nearby-cabs.ts';
+import { getNearbyFrame, useNearbyCabs } from '../use-nearby-cabs.ts';
 import { useReturnToTrip } from './use-return-to-trip.ts';
 import { WhereToButton } from './where-to-button.tsx';
 
@@ -49,7 +49,13 @@ export function HomeScreen(): ReactNode {
     <MapScreen
       aboveTabs
       map={(insets) => (
-        <TaxiMap label={text.homeMap} cars={cars} pins={pins} frame={[centre]} insets={insets} />
+        <TaxiMap
+          label={text.homeMap}
+          cars={cars}
+          pins={pins}
+          frame={getNearbyFrame(centre)}
+          insets={insets}
+        />
       )}
       top={
         <>

@@ -47,7 +47,6 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
       <BalanceNotice trip={trip} />
       <RouteCard trip={trip} />
       <ReceiptView trip={trip} />
-      <BillDetails trip={trip} />
       {trip.cancelledBy && (
         <Card gap="xs">
           <Text weight={600}>{text.cancelledBy[trip.cancelledBy]}</Text>
@@ -57,6 +56,7 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
       {trip.status === 'completed' && trip.driver && (
         <RatingCard trip={trip} driverName={trip.driver.name} />
       )}
+      <BillDetails trip={trip} />
       {trip.totalCents !== null && <ReceiptActions tripId={trip.id} defaultAddress={email} />}
       <TripSupportLinks trip={trip} />
     </Screen>

@@ -9,7 +9,7 @@ import { wayLeft } from '../../trip/way-left.ts';
 import type { MapCar, MapInsets, MapPin } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { uiText } from '../../ui/ui-text.ts';
-import { useNearbyCabs } from '../use-nearby-cabs.ts';
+import { getNearbyFrame, useNearbyCabs } from '../use-nearby-cabs.ts';
 import { liveText } from './text.ts';
 
 export function LiveMap({ trip, insets }: { trip: Trip; insets: MapInsets }): ReactNode {
@@ -49,7 +49,7 @@ export function LiveMap({ trip, insets }: { trip: Trip; insets: MapInsets }): Re
       cars={cab ? [cab] : nearby.cars}
       pins={[pin]}
       lines={[{ kind: 'route', points: way }]}
-      frame={cab ? [pin.at, cab.at, ...way] : [pin.at]}
+      frame={cab ? [pin.at, cab.at, ...way] : getNearbyFrame(pin.at)}
       frameKey={`${pin.id} ${hasCab}`}
       insets={insets}
     />

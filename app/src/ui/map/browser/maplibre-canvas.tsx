@@ -13,6 +13,7 @@ import { useMapSettings } from '../map-settings.ts';
 import { CROWD } from '../moving-cars.ts';
 import { mapText } from '../text.ts';
 import { CarMarker } from './car-marker.tsx';
+import { CollisionLayers } from './collision-layers.tsx';
 import { LineLayers } from './line-layers.tsx';
 import { PinMarker } from './pin-marker.tsx';
 import { PlainCanvas } from './plain-canvas.tsx';
@@ -89,6 +90,7 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
           style={{ marginLeft: insets.left + space.sm, marginBottom: insets.bottom + space.sm }}
         />
         <LineLayers lines={lines} />
+        <CollisionLayers pins={pins} lines={lines} />
         {pins.map((pin) => (
           <PinMarker key={pin.id} pin={pin} animates={animates} />
         ))}
