@@ -12,7 +12,6 @@ test('rider and driver sign in with a click each, and a control drives the car',
   const page = await openApp(null, { path: SIDE_BY_SIDE_PATH, viewport: DESKTOP_VIEWPORT });
   const rider = page.frameLocator('[title=Rider]');
   const driver = page.frameLocator('[title=Driver]');
-  await saveScreenshot(page, 'side-by-side-signed-out');
 
   await page.getByRole('button', { name: 'Sign in as rider' }).click();
   await page.getByRole('button', { name: 'Sign in as driver' }).click();
@@ -25,4 +24,18 @@ test('rider and driver sign in with a click each, and a control drives the car',
   await page.getByRole('button', { name: 'Drive to pick-up' }).click();
   await expect(remainingDistance).not.toHaveText(initialText);
   await saveScreenshot(page, 'side-by-side');
+});
+
+test('the agent signs in with a click', async ({ world, openApp }) => {
+  await seedAccounts(world.context, [accounts.agent]);
+  const page = await openApp(null, { path: SIDE_BY_SIDE_PATH, viewport: DESKTOP_VIEWPORT });
+
+  await page.getByRole('button', { name: 'Sign in as agent' }).click();
+
+  const agentFrame = page.locator('iframe[title=Agent]');
+  await agentFrame.scrollIntoViewIfNeeded();
+  await expect(
+    agentFrame.contentFrame().getByRole('heading', { name: 'Live board' }),
+  ).toBeVisible();
+  await saveScreenshot(page, 'side-by-side-agent');
 });
