@@ -21,6 +21,8 @@ export const tripSummarySchema = z.object({
   pickup: place,
   dropoff: place.nullable(),
   needs: needsSchema.pick({ passengers: true, skis: true, wheelchair: true }),
+  /** Set for a reservation. */
+  pickupAt: instant.nullable(),
   requestedAt: instant,
   searchEndsAt: instant,
   /** Earlier than `requestedAt` for a continued search. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { contactField, userSchema } from './accounts.ts';
-import { byId, id, instant, nothing, page, pageQuery, reason } from './fields.ts';
+import { byId, instant, nothing, page, pageQuery, reason } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { route } from './route.ts';
 

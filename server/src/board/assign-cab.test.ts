@@ -108,5 +108,5 @@ test('a request that found no driver can be sent a distant cab', async ({ world 
 test('a trip that the rider cancelled cannot be redispatched', async ({ world }) => {
   const { rider, trip } = await rideUntil(world, 'accepted');
   await rider.call(tripRoutes.cancel, about(trip));
-  await expect(redispatchTrip(world, trip)).rejects.toMatchObject({ code: 'step_not_allowed' });
+  await expect(redispatchTrip(world, trip)).rejects.toMatchObject({ code: 'trip_cancelled' });
 });

@@ -11,6 +11,12 @@ import {
   requestRide,
   rideUntil,
 } from '@resort-taxi/test/support/rides.ts';
+import {
+  acceptCurrentOffer,
+  advanceToMinutesBefore,
+  createBooking,
+  guest,
+} from '@resort-taxi/test/support/bookings.ts';
 import { expect } from 'vitest';
 
 const listItems = async (agent) => (await agent.call(boardRoutes.listAttention)).items;
@@ -108,4 +114,24 @@ test('a stalled cab leaves the board when its trip ends', async ({ world }) => {
   await driver.call(tripRoutes.cancel, about(trip));
   await world.advance(5);
   expect(await world.listAttentionKinds()).toEqual([]);
+});
+
+test('a reserved cab that waits until it has to depart is not stalled', async ({ world }) => {
+  const position = north(pickup, 1000);
+  const driver = await world.driver({ at: position });
+  const booking = await createBooking(world, await world.rider());
+  await advanceToMinutesBefore(world, booking, 7, [[driver, position]]);
+  await acceptCurrentOffer(driver);
+  await advanceToMinutesBefore(world, booking, 3, [[driver, position]]);
+  expect(await world.listAttentionKinds()).toEqual([]);
+});
+
+test('a reservation without a cab is listed with its guest and pick-up time', async ({ world }) => {
+  const agent = await world.agent();
+  const booking = await createBooking(world, agent, { guest });
+  await advanceToMinutesBefore(world, booking, 7);
+  await advanceToMinutesBefore(world, booking, 4);
+  expect(await listItems(agent)).toMatchObject([
+    { kind: 'reservation_no_driver', person: guest, reservation: { pickupAt: booking.pickupAt } },
+  ]);
 });

@@ -1,5 +1,6 @@
 import type { AttentionKind } from '@resort-taxi/domain/contract/attention.ts';
 import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import { getFreeCancelDeadline } from '@resort-taxi/domain/reservations/free-cancel.ts';
 import { addSeconds, MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
 import { isApproaching, isAtPickup, type TripStatus } from '@resort-taxi/domain/trip.ts';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -19,7 +20,9 @@ interface ActiveTrip {
   id: string;
   status: TripStatus;
   pickup: LatLng;
+  pickupAt: Date | null;
   acceptedAt: Date;
+  acceptedFrom: LatLng | null;
   seenAt: Date;
   position: LatLng | null;
   /** The position STALL_SECONDS ago. */
@@ -37,7 +40,16 @@ async function listActiveTrips({ db }: Scope, now: Date): Promise<ActiveTrip[]> 
     .selectFrom('trips')
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
     .innerJoin('cabPositions', 'cabPositions.driverId', 'trips.driverId')
-    .select(['trips.id', 'trips.status', 'pickup', 'acceptedAt', 'seenAt', 'marker'])
+    .select([
+      'trips.id',
+      'trips.status',
+      'pickup',
+      'pickupAt',
+      'acceptedAt',
+      'acceptedFrom',
+      'seenAt',
+      'marker',
+    ])
     .select(({ selectFrom }) =>
       jsonObjectFrom(
         selectFrom('fixes')
@@ -62,7 +74,8 @@ async function listActiveTrips({ db }: Scope, now: Date): Promise<ActiveTrip[]> 
 function isStalled(trip: ActiveTrip, now: Date): boolean {
   const { pickup, position, earlierPosition } = trip;
   if (!isApproaching(trip.status) || !position || !earlierPosition) return false;
-  if (secondsBetween(trip.acceptedAt, now) < STALL_SECONDS) return false;
+  // A reserved cab may wait until it has to depart, which this deadline takes into account.
+  if (now < (getFreeCancelDeadline(trip) ?? now)) return false;
   const progressMetres = metresBetween(earlierPosition, pickup) - metresBetween(position, pickup);
   return progressMetres < MIN_PROGRESS_M && !isAtPickup(position, pickup);
 }

@@ -1,5 +1,6 @@
 import { agentTripRoutes } from '@resort-taxi/domain/contract/agent-trips.ts';
 import { addSeconds, secondsBetween, townDate, townInstant } from '@resort-taxi/domain/time.ts';
+import { createBooking } from '@resort-taxi/test/support/bookings.ts';
 import { pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.ts';
 import { startWorld } from '@resort-taxi/test/support/world.ts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -27,12 +28,10 @@ beforeAll(async () => {
 
   const lastSecondOfDay = addSeconds(townInstant(firstDate, '23:59'), 59);
   await world.advance(secondsBetween(world.clock.now(), lastSecondOfDay));
-  const { bookingId } = await requestRide(await world.rider());
-  await world.db
-    .updateTable('bookings')
-    .set({ guestName: 'Yuki Tanaka', guestPhone: '+16045550199' })
-    .where('id', '=', bookingId)
-    .execute();
+  await createBooking(world, agent, {
+    guest: { name: 'Yuki Tanaka', phone: '+16045550199' },
+    pickupAt: world.clock.now().toISOString(),
+  });
 
   await world.advance(1);
   await requestRide(await world.rider({ name: 'Amelia Li' }));

@@ -40,7 +40,13 @@ export function DriverCell({
 export function WaitingCell({ trip }: { trip: TripSummary }): ReactNode {
   const text = useText(boardText);
   const format = useFormat();
-  const seconds = getSecondsSince(trip.arrivedAt ?? trip.waitingSince, useNow());
+  const nowMs = useNow();
+  const { pickupAt, arrivedAt } = trip;
+  // A reservation's wait starts no earlier than its pick-up time.
+  const seconds = Math.min(
+    getSecondsSince(arrivedAt ?? trip.waitingSince, nowMs),
+    pickupAt ? getSecondsSince(pickupAt, nowMs) : Infinity,
+  );
   const renderTimer = (secondary: string | null, isOverdue: boolean): ReactNode => (
     <CellText
       align="right"
@@ -49,6 +55,15 @@ export function WaitingCell({ trip }: { trip: TripSummary }): ReactNode {
       color={isOverdue ? 'danger' : 'ink'}
     />
   );
+
+  if (pickupAt && seconds === 0 && trip.status !== 'in_progress') {
+    return (
+      <Text variant="caption" weight={500} color="muted" align="right">
+        {text.reserved} {format.time(pickupAt)}
+      </Text>
+    );
+  }
+  if (pickupAt && !arrivedAt) return renderTimer(text.overdue, true);
 
   switch (trip.status) {
     case 'requested': {

@@ -2,6 +2,16 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+const STORAGE_KEY = 'agent-shortcuts';
+
+export function areShortcutsEnabled(): boolean {
+  return localStorage.getItem(STORAGE_KEY) !== 'false';
+}
+
+export function saveShortcutsEnabled(isEnabled: boolean): void {
+  localStorage.setItem(STORAGE_KEY, String(isEnabled));
+}
+
 /** True when the key press belongs to a text field, an open dialog or a browser command. */
 function isHandledElsewhere(event: KeyboardEvent): boolean {
   return (
@@ -20,7 +30,7 @@ export function useShortcuts(): void {
     if (Platform.OS !== 'web') return;
 
     function handleKeyDown(event: KeyboardEvent): void {
-      if (isHandledElsewhere(event)) return;
+      if (isHandledElsewhere(event) || !areShortcutsEnabled()) return;
       if (event.key === '/') {
         event.preventDefault();
         const searchBox = document.querySelector<HTMLElement>('[role="searchbox"]');

@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '../../account/account-screen.tsx';
+export { AgentAccountScreen as default } from '../../agent/shell/agent-account-screen.tsx';
