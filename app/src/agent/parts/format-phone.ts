@@ -1,1 +1,0 @@
-export { formatPhone } from '../../text/format-phone.ts';
