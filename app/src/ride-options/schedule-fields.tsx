@@ -59,6 +59,8 @@ export function ScheduleFields({
           <Column style={styles.field}>
             <DateField
               {...fieldProps}
+              // Saves the agent's keyboard several Tabs after leaving "Now".
+              autoFocus={allowsNow && fieldProps.size === 'desktop'}
               label={text.date}
               value={value.date}
               min={townDate(now)}

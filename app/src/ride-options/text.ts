@@ -38,7 +38,7 @@ export const scheduleText = catalogue({
     arriveBy: (time: string) => `Be there by ${time}`,
     allowance: (drive: string, margin: string) =>
       `Allows ${drive} to drive and ${margin} to spare.`,
-    flightHint: 'For a flight, enter when you must be at check-in.',
+    flightHint: 'For a flight, enter your check-in time.',
     statuses: {
       scheduled: 'Reserved',
       dispatched: 'Dispatched',
@@ -60,7 +60,7 @@ export const scheduleText = catalogue({
     reservedFor: (time) => `Réservée pour ${time}`,
     arriveBy: (time) => `Arriver pour ${time}`,
     allowance: (drive, margin) => `Prévoit ${drive} de route et ${margin} de marge.`,
-    flightHint: 'Pour un vol, indiquez l’heure où vous devez être à l’enregistrement.',
+    flightHint: 'Pour un vol, indiquez votre heure d’enregistrement.',
     statuses: {
       scheduled: 'Réservée',
       dispatched: 'Lancée',

@@ -55,11 +55,16 @@ export function readReservations(
     .leftJoin('users as rider', 'rider.id', 'bookings.riderId')
     .leftJoin('users as promised', 'promised.id', 'promisedDriverId')
     .leftJoin('drivers', 'drivers.userId', 'promisedDriverId')
-    .leftJoin('trips', (join) =>
-      join
-        .onRef('trips.bookingId', '=', 'bookings.id')
-        .on('trips.nextTripId', 'is', null)
-        .on('trips.awaitsCard', '=', false),
+    .leftJoinLateral(
+      ({ selectFrom }) =>
+        selectFrom('trips')
+          .select(['trips.id', 'trips.status'])
+          .whereRef('trips.bookingId', '=', 'bookings.id')
+          .where('trips.awaitsCard', '=', false)
+          .orderBy('trips.number', 'desc')
+          .limit(1)
+          .as('newest'),
+      (join) => join.onTrue(),
     )
     .leftJoin('trips as pending', (join) =>
       join.onRef('pending.bookingId', '=', 'bookings.id').on('pending.awaitsCard', '=', true),
@@ -71,8 +76,8 @@ export function readReservations(
       'rider.phone as riderPhone',
       'promised.name as promisedDriverName',
       'drivers.cabNumber as promisedCabNumber',
-      'trips.id as tripId',
-      'trips.status as tripStatus',
+      'newest.id as tripId',
+      'newest.status as tripStatus',
       'pending.id as pendingTripId',
       'pending.requestedAt as pendingSince',
     ])

@@ -9,6 +9,7 @@ export interface PickerInputProps {
   max?: string;
   size: 'phone' | 'desktop';
   isInvalid: boolean;
-  /** Called on Enter, where there is a keyboard. */
+  /** This and `onSubmit`, which Enter calls, apply in a browser only. */
+  autoFocus?: boolean;
   onSubmit?: () => void;
 }
