@@ -250,6 +250,11 @@ export const bookingRefusals = refusals({
     en: 'This booking is no longer open',
     fr: 'Cette réservation n’est plus active',
   },
+  rider_has_reservation: {
+    status: 409,
+    en: 'That person has a reservation. Cancel it under Bookings, or try again after the ride',
+    fr: 'Cette personne a une réservation. Annulez-la dans Réservations ou réessayez après la course',
+  },
   driver_does_not_fit: {
     status: 422,
     en: 'Choose a verified driver whose cab fits this booking',

@@ -1,40 +1,23 @@
-import {
-  bookingRefusals,
-  MAX_OPEN_RESERVATIONS,
-  type BookingDetails,
-} from '@resort-taxi/domain/contract/bookings.ts';
+import type { BookingDetails } from '@resort-taxi/domain/contract/bookings.ts';
 import type { TripEstimate } from '@resort-taxi/domain/contract/quotes.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context } from '../platform/context.ts';
-import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
+import { inTransaction } from '../platform/transaction.ts';
 import { draftBooking } from '../trips/request-trip.ts';
 import type { Viewer } from '../trips/trip-record.ts';
 import { advanceReservation } from './advance-reservations.ts';
 import { assertPickupTime, resolvePickupTime, validatePassenger } from './booking-input.ts';
 import { notifyPassenger } from './notifications.ts';
 import { computeReminderTime } from './reminders.ts';
-import {
-  announceBookings,
-  findReservation,
-  readReservations,
-  updateBookingRow,
-} from './reservation-record.ts';
+import { announceBookings, findReservation, updateBookingRow } from './reservation-record.ts';
+import { assertBelowLimit } from './rider-limits.ts';
 
 type BookingRequest = BookingDetails & { id: string };
 
 /** An agent's "now" comes from a clock that may run slightly ahead of the server's. */
 const IMMEDIATE_TOLERANCE_SECONDS = MINUTE;
-
-async function assertBelowLimit(tx: Tx, riderId: string): Promise<void> {
-  await takeTurn(tx, `reservations of ${riderId}`);
-  const open = await readReservations(tx, (row) =>
-    row('bookings.riderId', '=', riderId).and('outcome', 'is', null),
-  );
-  if (open.length >= MAX_OPEN_RESERVATIONS)
-    throw new Refusal(bookingRefusals.too_many_reservations);
-}
 
 /** Inserts nothing if the id exists. */
 async function insertBooking(

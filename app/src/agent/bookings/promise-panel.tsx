@@ -1,5 +1,6 @@
 import { bookingRoutes, type Booking } from '@resort-taxi/domain/contract/bookings.ts';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useConfig } from '../../sync/use-config.ts';
@@ -39,7 +40,13 @@ export function PromisePanel({
         aria-checked={isSelected}
         title={title}
         subtitle={subtitle}
-        trailing={isSelected && <Icon icon={Check} color="accent" />}
+        leading={
+          <Icon
+            icon={isSelected ? CircleCheck : Circle}
+            color={isSelected ? 'accent' : 'outline'}
+          />
+        }
+        trailing={null}
         onPress={() => promise.mutate({ params, body: { driverId } })}
       />
     );

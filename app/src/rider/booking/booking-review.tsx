@@ -61,7 +61,6 @@ export function BookingReview({
       banner={<ReconnectingBanner />}
       footer={
         <>
-          {optionError ? <Banner title={optionError} /> : null}
           {failure && !optionError && (
             <Banner
               tone="danger"
@@ -93,7 +92,11 @@ export function BookingReview({
         })}
       />
       <PickupNote pickup={stops.pickup} />
-      <Price booking={booking} pickup={stops.pickup} />
+      {optionError ? (
+        <Banner title={optionError} />
+      ) : (
+        <Price booking={booking} pickup={stops.pickup} />
+      )}
       <Column gap="xs" style={{ marginBottom: -space.xs }}>
         <OptionChips booking={booking} />
         <PaymentRow

@@ -47,6 +47,8 @@ export function CancelAction({ trip }: { trip: Trip }): ReactNode {
   function terms(): string {
     if (!trip.acceptedAt) return text.freeWhileSearching;
     if (fee) return text.costs(format.money(fee.totalCents));
+    if (trip.freeCancelUntil && freeSeconds > FREE_CANCEL_SECONDS)
+      return text.freeUntil(format.time(trip.freeCancelUntil));
     return freeSeconds > 0 ? text.freeFor(format.stopwatch(freeSeconds)) : text.free;
   }
 
