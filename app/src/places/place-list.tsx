@@ -53,7 +53,8 @@ export function PlaceList({ label, places, from, onChoose }: PlaceListProps): Re
   return (
     <View role="list" aria-label={label}>
       {places.map(({ kind = 'other', area, ...place }, index) => (
-        <View key={`${place.label} ${place.lat} ${place.lng}`} role="listitem">
+        // Keyed by index, so that a keystroke updates the rows instead of remounting them.
+        <View key={index} role="listitem">
           {index > 0 && <ListDivider />}
           <ListRow
             icon={placeIcons[kind]}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from './layout.tsx';
 import { useTheme } from './theme.ts';
@@ -15,7 +15,13 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ icon: Drawing, color = 'ink', size = 22, filled }: IconProps): ReactNode {
+// Memoised, because re-rendering SVG is a large part of each keystroke in a search.
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  color = 'ink',
+  size = 22,
+  filled,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -27,7 +33,7 @@ export function Icon({ icon: Drawing, color = 'ink', size = 22, filled }: IconPr
       />
     </View>
   );
-}
+});
 
 export const TILE_SIZE = 44;
 
@@ -37,7 +43,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = TILE_SIZE }: IconTileProps): ReactNode {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'neutral',
+  size = TILE_SIZE,
+}: IconTileProps): ReactNode {
   const { color, ground } = tones[tone];
   const backgroundColor = useTheme().colors[ground];
   return (
@@ -49,4 +59,4 @@ export function IconTile({ icon, tone = 'neutral', size = TILE_SIZE }: IconTileP
       <Icon icon={icon} color={tone === 'neutral' ? 'ink' : color} size={size / 2} />
     </Column>
   );
-}
+});
