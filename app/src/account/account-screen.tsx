@@ -10,6 +10,7 @@ import { Screen } from '../ui/screen.tsx';
 import { LanguageChoice } from './language-choice.tsx';
 import { PhoneRow } from './phone-row.tsx';
 import { Profile } from './profile.tsx';
+import { RiderLinks } from './rider-links.tsx';
 import { SignOutButton } from './sign-out-button.tsx';
 import { accountText } from './text.ts';
 
@@ -22,6 +23,7 @@ export function AccountScreen(): ReactNode {
       <Column>
         {email ? <ListRow icon={Mail} title={email} subtitle={text.email} /> : null}
         <PhoneRow />
+        {role === 'rider' && <RiderLinks />}
         {role === 'driver' && <DocumentsLink />}
       </Column>
       {role === 'rider' && <BoardingCodeSwitch />}
