@@ -9,11 +9,11 @@ test('a rider pays a failed capture through 3-D Secure, then adds a tip', async 
   // The request for 3-D Secure is a 402 response, which Chromium logs.
   consoleMonitor.allowMessage(/402/);
   const { rider } = await rideUntil(world, 'completed', { card: cards.failsAtCapture });
-  const page = await openApp(rider, { path: '/history' });
+  const page = await openApp(rider);
 
   await test.step('pay the balance with a new card', async () => {
-    await page.getByText('Card payment failed').click();
-    await expect(page.getByText('$20.48 is unpaid')).toBeVisible();
+    const homeBanner = page.getByRole('alert').filter({ hasText: '$20.48 is unpaid' });
+    await homeBanner.getByRole('button', { name: 'View' }).click();
     await saveScreenshot(page, 'unpaid-receipt');
     await page.getByRole('button', { name: 'Pay by card' }).click();
     await page.getByRole('button', { name: 'Card ending 0119' }).click();

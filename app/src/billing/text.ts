@@ -43,7 +43,7 @@ export const billingText = catalogue({
     credits: 'Remboursé ou annulé',
     revenue: 'Revenus avant TPS',
     tax: 'TPS',
-    taxSplit: (charged, credited) => `${charged} facturés, ${credited} crédités`,
+    taxSplit: (charged, credited) => `Facturée : ${charged}, créditée : ${credited}`,
     tips: 'Pourboires',
     total: 'Total',
     cardPayments: 'Paiements par carte',

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import {
   getCsvFilename,
@@ -65,7 +66,11 @@ async function* generateCsv<Row>(
   };
   // Excel needs the byte-order mark to read the file as UTF-8.
   yield stringify([columns.map(({ header }) => header)], { ...options, bom: true });
-  for await (const rows of batches) {
+  // The stream reads one batch ahead. Yielding to the event loop sends that query, so PostgreSQL
+  // runs it while this batch is formatted.
+  const prefetchedBatches: AsyncIterable<Row[]> = Readable.from(batches, { highWaterMark: 1 });
+  for await (const rows of prefetchedBatches) {
+    await setImmediate();
     const records = rows.map((row) => columns.map(({ getValue }) => getValue(row)));
     yield stringify(records, options);
   }

@@ -5,7 +5,7 @@ import { creditedCents, owingCents } from '../billing/payment-status.ts';
 import type { Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
 import { formatTownTimestamp, type CsvColumn } from './csv.ts';
-import { isInRange } from './town-dates.ts';
+import { isInRange, selectInstant } from './town-dates.ts';
 
 export const receiptColumns: CsvColumn<ReceiptRow>[] = [
   { header: 'receipt_number', getValue: (row) => row.number },
@@ -49,18 +49,18 @@ export async function listReceipts({ db }: Scope, query: ListQuery): Promise<Pag
     .selectFrom(pageQuery.as('receipts'))
     .innerJoin('trips', 'trips.id', 'receipts.tripId')
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
-    .select(['receipts.number', 'issuedAt', 'receipts.tripId', 'trips.number as tripNumber'])
+    .select(['receipts.number', 'receipts.tripId', 'trips.number as tripNumber'])
     .select(['distanceKm', 'paymentMethod', 'cancelFeeCents', 'taxCents', 'totalCents'])
     .select([
       sql<number | null>`(trips.vehicle ->> 'cabNumber')::integer`.as('cabNumber'),
       sql<string | null>`bookings.pickup ->> 'label'`.as('pickup'),
       sql<string | null>`bookings.dropoff ->> 'label'`.as('dropoff'),
+      selectInstant('issuedAt').as('issuedAt'),
       creditedCents.as('creditedCents'),
       owingCents.as('owingCents'),
     ])
-    .orderBy('issuedAt')
+    .orderBy('receipts.issuedAt')
     .orderBy('receipts.number')
     .execute();
-  const receipts = rows.map((row) => ({ ...row, issuedAt: row.issuedAt.toISOString() }));
-  return toPage(receipts, query.limit, ({ number }) => number);
+  return toPage(rows, query.limit, ({ number }) => number);
 }

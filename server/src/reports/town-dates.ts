@@ -28,3 +28,10 @@ export function truncateToPeriod(
 export function extractTownHour(column: string): RawBuilder<number> {
   return sql`date_part('hour', ${toTownTimestamp(column)})::integer`;
 }
+
+/** Selects a timestamp as ISO 8601 text, which is much faster in an export than parsing a `Date`. */
+export function selectInstant<Value extends string | null = string>(
+  column: string,
+): RawBuilder<Value> {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

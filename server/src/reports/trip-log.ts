@@ -4,7 +4,7 @@ import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
-import { isInRange } from './town-dates.ts';
+import { isInRange, selectInstant } from './town-dates.ts';
 
 const shiftId = sql<number | null>`(
   select shifts.id from shifts
@@ -21,11 +21,19 @@ end`;
 /** The first (`asc`) or last (`desc`) fix between Start and End. */
 function selectTrackEndpoint(direction: 'asc' | 'desc'): RawBuilder<LatLng | null> {
   return sql`(
-    select json_build_object('lat', fixes.lat, 'lng', fixes.lng) from fixes
+    select jsonb_build_object('lat', fixes.lat, 'lng', fixes.lng) from fixes
     where fixes.driver_id = trips.driver_id and fixes.at between trips.started_at and trips.ended_at
     order by fixes.at ${sql.raw(direction)} limit 1
   )`;
 }
+
+const pickupPosition = sql<LatLng | null>`case when trips.started_at is not null
+  then coalesce(${selectTrackEndpoint('asc')}, bookings.pickup)
+end`;
+
+const dropoffPosition = sql<LatLng | null>`case when trips.status = 'completed'
+  then coalesce(${selectTrackEndpoint('desc')}, bookings.dropoff)
+end`;
 
 export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page<TripLogRow>> {
   let pageQuery = db
@@ -48,45 +56,26 @@ export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page
     .selectFrom(pageQuery.as('trips'))
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
     .leftJoin('receipts', 'receipts.tripId', 'trips.id')
-    .select(['trips.id', 'trips.number', 'trips.status', 'trips.cancelledBy'])
-    .select(['requestedAt', 'acceptedAt', 'arrivedAt', 'startedAt', 'endedAt', 'acceptedFrom'])
-    .select(['bookings.kind', 'bookings.needs', 'bookings.pickup', 'bookings.dropoff'])
+    .select(['trips.id', 'trips.number', 'trips.status', 'trips.cancelledBy', 'bookings.kind'])
+    .select(['bookings.pickup as requestedPosition', 'trips.acceptedFrom as acceptedPosition'])
     .select(['receipts.distanceKm', 'receipts.seconds', 'receipts.totalCents'])
     .select([
       shiftId.as('shiftId'),
       hailType.as('hailType'),
       sql<string | null>`trips.vehicle ->> 'plate'`.as('plate'),
-      selectTrackEndpoint('asc').as('firstFix'),
-      selectTrackEndpoint('desc').as('lastFix'),
+      sql<number>`(bookings.needs -> 'passengers')::integer`.as('passengerCount'),
+      sql<boolean>`(bookings.needs -> 'wheelchair')::boolean`.as('wheelchair'),
+      sql<boolean>`(bookings.needs -> 'serviceAnimal')::boolean`.as('serviceAnimal'),
+      selectInstant('trips.requestedAt').as('requestedAt'),
+      selectInstant<string | null>('trips.acceptedAt').as('acceptedAt'),
+      selectInstant<string | null>('trips.arrivedAt').as('arrivedAt'),
+      selectInstant<string | null>('trips.startedAt').as('startedAt'),
+      selectInstant<string | null>('trips.endedAt').as('endedAt'),
+      pickupPosition.as('pickupPosition'),
+      dropoffPosition.as('dropoffPosition'),
     ])
-    .orderBy('requestedAt')
+    .orderBy('trips.requestedAt')
     .orderBy('trips.number')
     .execute();
-
-  const trips = rows.map((row): TripLogRow => ({
-    id: row.id,
-    number: row.number,
-    shiftId: row.shiftId,
-    plate: row.plate,
-    kind: row.kind,
-    hailType: row.hailType,
-    status: row.status,
-    cancelledBy: row.cancelledBy,
-    passengerCount: row.needs.passengers,
-    wheelchair: row.needs.wheelchair,
-    serviceAnimal: row.needs.serviceAnimal,
-    requestedAt: row.requestedAt.toISOString(),
-    acceptedAt: row.acceptedAt?.toISOString() ?? null,
-    arrivedAt: row.arrivedAt?.toISOString() ?? null,
-    startedAt: row.startedAt?.toISOString() ?? null,
-    endedAt: row.endedAt?.toISOString() ?? null,
-    requestedPosition: row.pickup,
-    acceptedPosition: row.acceptedFrom,
-    pickupPosition: row.startedAt ? (row.firstFix ?? row.pickup) : null,
-    dropoffPosition: row.status === 'completed' ? (row.lastFix ?? row.dropoff) : null,
-    distanceKm: row.distanceKm,
-    seconds: row.seconds,
-    totalCents: row.totalCents,
-  }));
-  return toPage(trips, query.limit, ({ number }) => number);
+  return toPage(rows, query.limit, ({ number }) => number);
 }

@@ -20,10 +20,11 @@ function selectWaitPercentile(fraction: number): RawBuilder<number | null> {
 }
 
 export async function readWaits({ db }: Scope, query: SeriesQuery): Promise<WaitReport> {
-  const statistics = db
+  const [totals, ...periods] = await db
     .selectFrom('trips')
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
     .select(({ fn }) => [
+      truncateToPeriod('trips.requestedAt', query.period).as('date'),
       fn.countAll<number>().as('pickupCount'),
       selectWaitPercentile(0.5).as('medianSeconds'),
       selectWaitPercentile(0.9).as('p90Seconds'),
@@ -31,14 +32,11 @@ export async function readWaits({ db }: Scope, query: SeriesQuery): Promise<Wait
     ])
     .where(isInRange('trips.requestedAt', query))
     .where('trips.arrivedAt', 'is not', null)
-    .where('bookings.kind', '=', 'immediate');
-  const [totals, periods] = await Promise.all([
-    statistics.executeTakeFirstOrThrow(),
-    statistics
-      .select(truncateToPeriod('trips.requestedAt', query.period).as('date'))
-      .groupBy('date')
-      .orderBy('date')
-      .execute(),
-  ]);
+    .where('bookings.kind', '=', 'immediate')
+    .groupBy(sql`rollup (date)`)
+    .orderBy('date', (order) => order.asc().nullsFirst())
+    .execute();
+  // The rollup adds the totals as a row with a null date, even for an empty range.
+  if (!totals) throw new Error('The wait query returned no totals row');
   return { totals, periods };
 }

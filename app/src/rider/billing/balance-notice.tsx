@@ -41,6 +41,7 @@ export function BalanceNotice({ trip }: { trip: Trip }): ReactNode {
       {isOpen && (
         <ChargeDialog
           title={text.payByCard}
+          message={text.unpaid(money(trip.owingCents))}
           confirmLabel={text.pay(money(trip.owingCents))}
           charge={charge}
           onConfirm={charge.mutate}
