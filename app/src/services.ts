@@ -4,8 +4,10 @@ import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device/context.ts';
+import { deleteSavedFiles } from './device/files/device-files';
 import { createShift, type Shift } from './driver/shift/create-shift.ts';
 import { createSync, type Sync } from './sync/create-sync.ts';
+import { carryOn } from './sync/errors.ts';
 import { deviceTimers } from './sync/timers.ts';
 import type { MapSettings } from './ui/map/map-settings.ts';
 
@@ -43,6 +45,14 @@ export function createServices({
     timers: deviceTimers,
     deviceLanguage: () => languageOf(getLocales()[0].languageTag),
     foreground,
+  });
+  // A file system error must not interrupt the sign-out.
+  sync.session.state.subscribe(({ user }) => {
+    try {
+      if (!user) deleteSavedFiles();
+    } catch (error) {
+      carryOn(error);
+    }
   });
   const shift = createShift({ sync, location: device.location, timers: deviceTimers, foreground });
   return { sync, shift, device, map, Overlay };

@@ -20,7 +20,7 @@ import { Text } from '../ui/text.tsx';
 import { useToast } from '../ui/toast.tsx';
 import { useStatusTime } from './document-status.tsx';
 import { DocumentVersion } from './document-version.tsx';
-import { FileField } from './file-field.tsx';
+import { FilePicker, SelectedFile } from './file-picker.tsx';
 import { documentsText } from './text.ts';
 import { useUploadForm } from './use-upload-form.ts';
 
@@ -39,9 +39,6 @@ function StoredVersions({ kind }: { kind: DocumentKind }): ReactNode {
       <Card>
         <DocumentVersion title={text.current} document={accepted ?? submitted} />
       </Card>
-      <Text variant="heading" heading={2}>
-        {text.sendNew}
-      </Text>
     </>
   );
 }
@@ -56,6 +53,21 @@ function UploadScreen({ kind }: { kind: DocumentKind }): ReactNode {
     showToast(text.sent);
     router.dismissTo('/documents');
   });
+  const { file, expiresOn } = form.values;
+
+  if (!file) {
+    const picker = (
+      <FilePicker kind={kind} onPick={(picked) => form.updateValues({ file: picked })} />
+    );
+    return (
+      <Screen back="/documents" title={name} footer={picker}>
+        <Text color="muted">
+          {text.hints[kind]} {kind === 'photo' ? text.photoFormats : text.documentFormats}
+        </Text>
+        <StoredVersions kind={kind} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       back="/documents"
@@ -72,21 +84,14 @@ function UploadScreen({ kind }: { kind: DocumentKind }): ReactNode {
         </>
       }
     >
-      {!form.values.file && <StoredVersions kind={kind} />}
-      <Text color="muted">{text.hints[kind]}</Text>
-      <FileField
-        kind={kind}
-        value={form.values.file}
-        error={form.errors.file}
-        onChange={(file) => form.updateValues({ file })}
-      />
+      <SelectedFile file={file} onRemove={() => form.updateValues({ file: null })} />
       {hasExpiryDate(kind) && (
         <DateField
           {...dateRange}
           label={text.expiryDate}
-          value={form.values.expiresOn}
+          value={expiresOn}
           error={form.errors.expiresOn}
-          onChange={(expiresOn) => form.updateValues({ expiresOn })}
+          onChange={(date) => form.updateValues({ expiresOn: date })}
         />
       )}
     </Screen>

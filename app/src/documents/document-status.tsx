@@ -1,7 +1,7 @@
 import type { DriverDocument } from '@resort-taxi/domain/contract/documents.ts';
 import { getExpiryTime, type DocumentStatus } from '@resort-taxi/domain/driver-documents.ts';
 import { townInstant } from '@resort-taxi/domain/time.ts';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useNow } from '../sync/use-now.ts';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
@@ -37,10 +37,7 @@ export function useDocumentDateFormatter(): (document: DriverDocument) => string
   };
 }
 
-export function DocumentStatusPill({
-  status,
-  size,
-}: { status: DocumentStatus } & Pick<ComponentProps<typeof Pill>, 'size'>): ReactNode {
+export function DocumentStatusPill({ status }: { status: DocumentStatus }): ReactNode {
   const text = useText(documentsText);
-  return <Pill label={text.status[status]} tone={documentStatusTones[status]} size={size} />;
+  return <Pill label={text.status[status]} tone={documentStatusTones[status]} />;
 }

@@ -33,7 +33,6 @@ export const documentsText = catalogue({
     photoFormats: 'A picture, up to 10 MB.',
     documentFormats: 'A picture or a PDF, up to 10 MB.',
     removeFile: 'Remove this file',
-    fileMissing: 'Take a photo or choose a file first',
     cameraDenied: 'The camera is off for this app. Allow it in Settings, or choose a file',
     pickFailed: 'That couldn’t be opened. Try again, or choose another file',
     expiryDate: 'Expiry date',
@@ -75,7 +74,6 @@ export const documentsText = catalogue({
     photoFormats: 'Une image de 10 Mo au plus.',
     documentFormats: 'Une image ou un PDF de 10 Mo au plus.',
     removeFile: 'Retirer ce fichier',
-    fileMissing: 'Prenez d’abord une photo ou choisissez un fichier',
     cameraDenied:
       'L’appareil photo est désactivé pour cette appli. Autorisez-le dans les réglages ou choisissez un fichier',
     pickFailed: 'Ouverture impossible. Réessayez ou choisissez un autre fichier',

@@ -9,8 +9,7 @@ import { useFormik, type FormikErrors } from 'formik';
 import type { PickedFile } from '../device/files/files.ts';
 import { useSync } from '../sync/context.ts';
 import { useUpload } from '../sync/use-file-transfer.ts';
-import { useLanguage, useText } from '../text/language.tsx';
-import { documentsText } from './text.ts';
+import { useLanguage } from '../text/language.tsx';
 
 interface UploadValues {
   file: PickedFile | null;
@@ -28,18 +27,14 @@ interface UploadForm {
 }
 
 export function useUploadForm(kind: DocumentKind, onSuccess: () => void): UploadForm {
-  const text = useText(documentsText);
   const language = useLanguage();
   const { clock } = useSync();
   const upload = useUpload(documentRoutes.upload);
   const form = useFormik<UploadValues>({
     initialValues: { file: null, expiresOn: '' },
-    validate({ file, expiresOn }) {
+    validate({ expiresOn }) {
       const errorCode = hasExpiryDate(kind) && validateExpiryDate(expiresOn, new Date(clock.now()));
-      return {
-        ...(!file && { file: text.fileMissing }),
-        ...(errorCode && { expiresOn: documentRefusals[errorCode][language] }),
-      };
+      return errorCode ? { expiresOn: documentRefusals[errorCode][language] } : {};
     },
     onSubmit({ file, expiresOn }) {
       const query = { id: randomUUID(), kind, expiresOn: expiresOn || undefined };

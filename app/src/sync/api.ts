@@ -40,8 +40,6 @@ export interface Api {
   download<R extends Route>(route: R, input: RouteInput<R>): Promise<DownloadedFile>;
   /** For an image view, which fetches by itself. */
   createImageRequest(path: string): Promise<ImageRequest>;
-  /** The full address of a path on the server. */
-  url(path: string): string;
 }
 
 export interface ApiParts {
@@ -118,7 +116,6 @@ export function createApi({ serverUrl, fetch, timers, language, ...parts }: ApiP
   }
 
   return {
-    url,
     send,
     createImageRequest: async (path) => ({
       uri: url(path),

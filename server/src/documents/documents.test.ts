@@ -63,7 +63,7 @@ test('a file of exactly 10 MB is stored', async ({ world }) => {
   const document = await uploadDocument(world, driver, {
     file: Buffer.concat([samplePdf], TEN_MB),
   });
-  expect(await downloadFile(driver, document)).toHaveLength(TEN_MB);
+  expect((await downloadFile(driver, document)).length).toBe(TEN_MB);
 });
 
 test('a file over 10 MB is refused with the limit', async ({ world }) => {

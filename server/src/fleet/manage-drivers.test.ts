@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
 import { driverProfileSchema, fleetRoutes } from '@resort-taxi/domain/contract/fleet.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { addSeconds, DAY } from '@resort-taxi/domain/time.ts';
 import { expect } from 'vitest';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { about, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { about, dropoff, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
 
 async function changePlate(world, driver, plate) {
   const agent = await world.agent();
@@ -64,4 +67,16 @@ test('a new plate splits the open shift and leaves the driver online', async ({ 
     { plate: driver.plate, endedAt: world.clock.now() },
     { plate: 'NEW 123', endedAt: null },
   ]);
+});
+
+test('a rider with an open reservation is not made a driver', async ({ world }) => {
+  const [rider, agent] = [await world.rider(), await world.agent()];
+  const pickupAt = addSeconds(world.clock.now(), DAY);
+  await rider.call(bookingRoutes.create, {
+    body: { id: randomUUID(), pickup, dropoff, paymentMethod: 'driver', pickupAt },
+  });
+  const body = { ...driverProfileSchema.parse(await world.driver()), contact: rider.email };
+  await expect(agent.call(fleetRoutes.add, { body })).rejects.toMatchObject({
+    code: 'rider_has_reservation',
+  });
 });

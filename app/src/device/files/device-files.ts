@@ -18,7 +18,8 @@ export async function saveFile(filename: string, file: DownloadedFile): Promise<
   await shareAsync(cachedFile.uri, { mimeType: file.contentType.split(';')[0] });
 }
 
-function deleteSavedFiles(): void {
+/** Deletes the app's cached copy of the file that `saveFile` shared. */
+export function deleteSavedFiles(): void {
   const directory = getDownloadDirectory();
   if (directory.exists) directory.delete();
 }

@@ -17,3 +17,7 @@ export function saveFile(filename: string, file: DownloadedFile): Promise<void> 
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   return Promise.resolve();
 }
+
+export function deleteSavedFiles(): void {
+  // The web app keeps no copy of a download.
+}

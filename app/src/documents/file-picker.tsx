@@ -19,7 +19,13 @@ import { FieldError } from '../ui/text-field.tsx';
 import { Text } from '../ui/text.tsx';
 import { documentsText } from './text.ts';
 
-function SelectedFile({ file, onRemove }: { file: PickedFile; onRemove: () => void }): ReactNode {
+export function SelectedFile({
+  file,
+  onRemove,
+}: {
+  file: PickedFile;
+  onRemove: () => void;
+}): ReactNode {
   const text = useText(documentsText);
   return (
     <Card variant="outlined">
@@ -42,26 +48,24 @@ function SelectedFile({ file, onRemove }: { file: PickedFile; onRemove: () => vo
   );
 }
 
-interface FileFieldProps {
+interface FilePickerProps {
   kind: DocumentKind;
-  value: PickedFile | null;
-  error?: string;
-  onChange: (file: PickedFile | null) => void;
+  /** Receives null if the user cancels. */
+  onPick: (file: PickedFile | null) => void;
 }
 
-export function FileField({ kind, value, error, onChange }: FileFieldProps): ReactNode {
+export function FilePicker({ kind, onPick }: FilePickerProps): ReactNode {
   const text = useText(documentsText);
   const [pickerError, setPickerError] = useState<string>();
   const isPhoto = kind === 'photo';
 
   function handlePick(result: Promise<PickedFile | null>): void {
     setPickerError(undefined);
-    result.then(onChange, (cause) =>
+    result.then(onPick, (cause) =>
       setPickerError(cause instanceof CameraPermissionError ? text.cameraDenied : text.pickFailed),
     );
   }
 
-  if (value) return <SelectedFile file={value} onRemove={() => onChange(null)} />;
   return (
     <Column gap="sm">
       <Button
@@ -85,10 +89,7 @@ export function FileField({ kind, value, error, onChange }: FileFieldProps): Rea
         variant="secondary"
         onPress={() => handlePick(pickFile(isPhoto ? previewableMimeTypes : documentMimeTypes))}
       />
-      <Text variant="secondary" color="muted">
-        {isPhoto ? text.photoFormats : text.documentFormats}
-      </Text>
-      <FieldError message={pickerError ?? error} />
+      <FieldError message={pickerError} />
     </Column>
   );
 }
