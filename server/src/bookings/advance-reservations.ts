@@ -13,9 +13,20 @@ import { closeReservation, setProblem } from './reservation-state.ts';
 
 const IMMINENT_SECONDS = 30 * MINUTE;
 
-function readOpenReservations(context: Context, withinSeconds: number): Promise<Reservation[]> {
-  const horizon = addSeconds(context.clock.now(), withinSeconds);
-  return readReservations(context, (row) => row('outcome', 'is', null).and('dueAt', '<=', horizon));
+/** Selects ids first: given the range itself, the planner overestimates it and scans all bookings. */
+async function readOpenReservations(
+  context: Context,
+  withinSeconds: number,
+): Promise<Reservation[]> {
+  const rows = await context.db
+    .selectFrom('reservations')
+    .select('bookingId')
+    .where('outcome', 'is', null)
+    .where('dueAt', '<=', addSeconds(context.clock.now(), withinSeconds))
+    .execute();
+  if (rows.length === 0) return [];
+  const bookingIds = rows.map(({ bookingId }) => bookingId);
+  return readReservations(context, (row) => row('bookings.id', 'in', bookingIds));
 }
 
 async function readCabSupply(context: Context): Promise<CabSupply> {

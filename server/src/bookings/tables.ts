@@ -38,7 +38,7 @@ export const migrations: Migrations = {
       outcome text check (outcome in ('completed', 'cancelled', 'missed'))
     );
     create index on reservations (due_at) where outcome is null;
-    create index on reservations (due_at) where outcome = 'missed';
+    create index on reservations (due_at, booking_id) where outcome is null or outcome = 'missed';
     create index on reservations (remind_at) where remind_at is not null;
 
     create table snow_margin (minutes integer not null, last_date date not null);
