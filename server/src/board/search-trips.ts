@@ -3,8 +3,9 @@ import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import { addSeconds, DAY, townInstant } from '@resort-taxi/domain/time.ts';
 import { sql } from 'kysely';
-import type { Scope } from '../platform/context.ts';
+import type { Context, Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
+import { inTransaction } from '../platform/transaction.ts';
 import { buildSearchConditions, type SearchCondition } from './search-conditions.ts';
 import { listTripSummaries } from './trip-summaries.ts';
 
@@ -48,15 +49,24 @@ async function findTripNumbers(
 }
 
 /** Runs one indexed query per interpretation of `search.q`, and merges the results. */
-export async function searchTrips(scope: Scope, search: TripSearch): Promise<Page<TripSummary>> {
+export async function searchTrips(
+  context: Context,
+  search: TripSearch,
+): Promise<Page<TripSummary>> {
   const conditions = search.q
     ? buildSearchConditions(search.q, search.field)
     : [{ predicate: sql<boolean>`true` }];
-  const results = await Promise.all(
-    conditions.map((condition) => findTripNumbers(scope, condition, search)),
-  );
-  const numbers = [...new Set(results.flat())].sort((a, b) => b - a).slice(0, search.limit + 1);
-  const summaries = await listTripSummaries(scope, (trips) =>
+  const matchedNumbers = await inTransaction(context, async (tx) => {
+    // Starting parallel workers takes longer than these index lookups do.
+    await sql`set local max_parallel_workers_per_gather = 0`.execute(tx.db);
+    const results: number[] = [];
+    for (const condition of conditions) {
+      results.push(...(await findTripNumbers(tx, condition, search)));
+    }
+    return new Set(results);
+  });
+  const numbers = [...matchedNumbers].sort((a, b) => b - a).slice(0, search.limit + 1);
+  const summaries = await listTripSummaries(context, (trips) =>
     trips.where('number', '=', sql<number>`any(${numbers}::bigint[])`),
   );
   return toPage(summaries, search.limit, ({ number }) => number);

@@ -4,6 +4,7 @@ import { staffRefusals, type Agent, type NewAgent } from '@resort-taxi/domain/co
 import { parseContact } from '../accounts/contact.ts';
 import { findOrCreateUser, updateUser } from '../accounts/users.ts';
 import { recordAction } from '../audit/record-action.ts';
+import { assertNoOpenReservation } from '../bookings/rider-limits.ts';
 import type { Caller, Context, Scope } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
@@ -40,6 +41,7 @@ export function addAgent(
     if (role !== 'rider') throw new Refusal(fleetRefusals.not_a_rider);
     await takeTurn(tx, `rider ${id}`);
     if (await lockOpenTrip(tx, 'riderId', id)) throw new Refusal(fleetRefusals.rider_on_trip);
+    await assertNoOpenReservation(tx, id);
     const action = isManager ? 'add_manager' : 'add_agent';
     await recordAction(tx, manager, { action, subjectId: id, reason });
     announce(tx, 'staff', { role: 'agent' });
