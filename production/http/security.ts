@@ -4,12 +4,12 @@ import type { Settings } from '../settings/settings.ts';
 
 const stripeScripts = ['https://js.stripe.com', 'https://*.js.stripe.com'];
 
-function contentPolicy(settings: Settings): Record<string, string[]> {
-  const styles = [settings.MAP_STYLE_LIGHT_URL, settings.MAP_STYLE_DARK_URL];
-  const map = new Set([...styles.map((url) => new URL(url).origin), ...settings.MAP_EXTRA_ORIGINS]);
+function buildContentPolicy(settings: Settings): Record<string, string[]> {
+  const styles = Object.values(settings.map.styles);
+  const map = new Set([...styles.map((url) => new URL(url).origin), ...settings.map.extraOrigins]);
   const withStripe = (sources: string[]): string[] => (settings.stripe ? sources : []);
   // Older Safari does not count a socket to our own host as 'self'.
-  const socket = settings.PUBLIC_URL.replace('https:', 'wss:');
+  const socket = settings.server.publicUrl.replace('https:', 'wss:');
 
   return {
     'default-src': ["'self'"],
@@ -36,18 +36,18 @@ function contentPolicy(settings: Settings): Record<string, string[]> {
 
 export async function secureResponses(http: FastifyInstance, settings: Settings): Promise<void> {
   await http.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(settings) },
+    contentSecurityPolicy: { useDefaults: false, directives: buildContentPolicy(settings) },
     // Tile hosts may check the origin, but must never learn a path such as a share link's.
     referrerPolicy: { policy: 'strict-origin' },
     frameguard: { action: 'deny' },
   });
 
-  // Fastify believes X-Forwarded-Proto only from a trusted proxy. Health checks come round it.
+  // Fastify reads X-Forwarded-Proto only from a trusted proxy. Health checks bypass the proxy.
   http.addHook('onRequest', (request, reply, done) => {
     if (request.protocol === 'https' || request.routeOptions.url === '/health') return done();
     void reply.code(403).send({
       code: 'https_required',
-      message: `Use ${settings.PUBLIC_URL}. A proxy must be in TRUSTED_PROXIES and send X-Forwarded-Proto`,
+      message: `Use ${settings.server.publicUrl}. A proxy must be in TRUSTED_PROXIES and send X-Forwarded-Proto`,
     });
   });
 }

@@ -101,8 +101,8 @@ export const twilioVariables = z.object({
   TWILIO_AUTH_TOKEN: text,
   TWILIO_NUMBER: phone,
   TWILIO_API_URL: serviceUrl.default('https://api.twilio.com'),
-  SMS_DAILY_LIMIT_HOME: count.default(3000),
-  SMS_DAILY_LIMIT_ABROAD: count.default(300),
+  SMS_DAILY_LIMIT_DOMESTIC: count.default(3000),
+  SMS_DAILY_LIMIT_INTERNATIONAL: count.default(300),
   SMS_DAILY_LIMIT_PER_COUNTRY: count.default(60),
   SMS_DAILY_LIMIT_PER_NUMBER: count.default(30),
 });

@@ -30,10 +30,13 @@ test('one message names everything that is missing, encryption included', () => 
 
 test('values are taken as people type them, and no provider is on unless set', () => {
   expect(readSettings({ ...least, PUBLIC_URL: ' https://Taxi.example.com/ ' })).toMatchObject({
-    PUBLIC_URL: 'https://taxi.example.com',
-    COMPANY_PHONE: '+16045550100',
-    OSRM_URL: 'http://osrm:5000',
-    TRUSTED_PROXIES: ['127.0.0.1', '10.0.0.0/8'],
+    server: {
+      publicUrl: 'https://taxi.example.com',
+      company: { phone: '+16045550100' },
+      host: '127.0.0.1',
+      trustedProxies: ['127.0.0.1', '10.0.0.0/8'],
+    },
+    osrm: { url: 'http://osrm:5000' },
     stripe: undefined,
     twilio: undefined,
   });

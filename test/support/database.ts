@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { databaseUrl, withMaintenanceClient } from '@resort-taxi/dev/database/address.ts';
 
-/** A throw-away database: a copy of this run's migrated template, or else an empty one. */
-export async function createDatabase() {
+export const EMPTY_TEMPLATE = 'template0';
+
+/** Creates a temporary copy of `template`, which defaults to this run's migrated database. */
+export async function createDatabase({
+  template = process.env.TEST_TEMPLATE_DATABASE ?? EMPTY_TEMPLATE,
+} = {}) {
   const name = `resort_taxi_test_${randomUUID().replaceAll('-', '')}`;
-  const template = process.env.TEST_TEMPLATE_DATABASE ?? 'template0';
   await withMaintenanceClient((client) =>
     client.query(`create database ${name} template ${template} encoding 'UTF8'`),
   );

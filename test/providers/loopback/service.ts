@@ -15,7 +15,7 @@ export async function startService(answer) {
     const { method, headers } = incoming;
     const request = { method, path, query, headers, body: await text(incoming) };
     requests.push(request);
-    const reply = interceptor ? interceptor(request, answer) : answer(request);
+    const reply = interceptor ? await interceptor(request, answer) : answer(request);
     if (!reply) return;
     outgoing.writeHead(reply.status ?? 200, {
       'content-type': 'application/json',
