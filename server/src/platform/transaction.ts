@@ -1,6 +1,6 @@
 import { sql, type Transaction } from 'kysely';
 import pg from 'pg';
-import type { Context, Scope } from './context.ts';
+import type { Scope } from './context.ts';
 import type { Kind } from './kind.ts';
 import { SIGNAL_CHANNEL } from './signals.ts';
 import type { Tables } from './tables.ts';
@@ -13,19 +13,19 @@ export interface Tx extends Scope {
 }
 
 const DEADLOCK = '40P01';
-const MOST_ATTEMPTS = 3;
+const MAX_ATTEMPTS = 3;
 
 export async function inTransaction<Result>(
-  context: Context,
+  scope: Scope,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await context.db.transaction().execute(async (db) => {
+      return await scope.db.transaction().execute(async (db) => {
         const signals = new Set<string>();
         const result = await work({
           db,
-          clock: context.clock,
+          clock: scope.clock,
           signal: (kind, payload) => signals.add(JSON.stringify([kind.name, payload])),
         });
         if (signals.size > 0) {
@@ -37,7 +37,7 @@ export async function inTransaction<Result>(
       });
     } catch (error) {
       const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK;
-      if (!isDeadlock || attempt === MOST_ATTEMPTS) throw error;
+      if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
     }
   }
 }
