@@ -1,5 +1,6 @@
 import { recheckPayment } from '@resort-taxi/server/billing/advance-payment.ts';
 import { findCallee } from '@resort-taxi/server/calls/find-callee.ts';
+import { readConfig } from '@resort-taxi/server/config/read-config.ts';
 import type { Context } from '@resort-taxi/server/platform/context.ts';
 import type { FastifyInstance } from 'fastify';
 import { stripeWebhook } from '../providers/stripe/webhook.ts';
@@ -20,7 +21,7 @@ export async function registerWebhooks(
   if (twilio) {
     await http.register(twilioWebhooks, {
       settings: twilio,
-      dispatchPhone: context.settings.company.phone,
+      getDispatchPhone: async () => (await readConfig(context)).company.phone,
       findCallee: (from) => findCallee(context, from),
     });
   }

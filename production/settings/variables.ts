@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { companySchema } from '@resort-taxi/domain/contract/settings.ts';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { isLoopback, isPrivate } from './addresses.ts';
@@ -38,6 +39,13 @@ const phone = text
   )
   .transform((typed) => String(parsePhoneNumberFromString(typed, 'CA')?.number));
 
+const gstNumber = text
+  .refine(
+    (value) => companySchema.shape.gstNumber.safeParse(value).success,
+    'must be nine digits, RT and four digits',
+  )
+  .pipe(companySchema.shape.gstNumber);
+
 const readableFile = text.refine((path) => {
   try {
     return readFileSync(path, 'utf8').includes('-----BEGIN');
@@ -54,7 +62,7 @@ export const coreVariables = databaseVariables.extend({
   SECRET: text.min(32, 'must be at least 32 characters; make one with: openssl rand -hex 32'),
   PUBLIC_URL: origin,
   COMPANY_NAME: text,
-  COMPANY_GST_NUMBER: text,
+  COMPANY_GST_NUMBER: gstNumber,
   COMPANY_PHONE: phone,
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.email('must be a bare e-mail address, like rides@example.com'),

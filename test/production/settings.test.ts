@@ -59,6 +59,7 @@ test.each([
   ['OSRM_URL', 'http://router.example.com'],
   ['OSRM_URL', 'http://10.example.com'],
   ['COMPANY_PHONE', '555-01'],
+  ['COMPANY_GST_NUMBER', '987654'],
   ['PORT', 'eighty'],
   ['TRUSTED_PROXIES', 'true'],
   ['TRUSTED_PROXIES', ',,'],

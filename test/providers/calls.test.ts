@@ -23,7 +23,7 @@ describe('Twilio’s webhooks', () => {
     const stream = { write: (line) => warnings.push(JSON.parse(line)) };
     const http = Fastify({ logger: { level: 'warn', stream } }).register(twilioWebhooks, {
       settings: twilioAccount,
-      dispatchPhone,
+      getDispatchPhone: async () => dispatchPhone,
       findCallee: async (from) => (from === rider ? driver : null),
     });
     return { http, warnings };

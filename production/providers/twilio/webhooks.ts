@@ -6,7 +6,8 @@ import { SMS_STATUS_PATH, type TwilioSettings } from './sms.ts';
 
 interface TwilioWebhookOptions {
   settings: TwilioSettings;
-  dispatchPhone: string;
+  /** Read for each call, because a manager can change it. */
+  getDispatchPhone: () => Promise<string>;
   /** The other party of the caller's open trip. */
   findCallee: (from: string) => Promise<string | null>;
 }
@@ -24,7 +25,7 @@ function isSigned(request: FastifyRequest<Form>, settings: TwilioSettings): bool
 
 export async function twilioWebhooks(
   http: FastifyInstance,
-  { settings, dispatchPhone, findCallee }: TwilioWebhookOptions,
+  { settings, getDispatchPhone, findCallee }: TwilioWebhookOptions,
 ): Promise<void> {
   const unlisted = { schema: { hide: true } };
   http.removeAllContentTypeParsers();
@@ -39,7 +40,7 @@ export async function twilioWebhooks(
     const callee = body?.From ? await findCallee(body.From) : null;
     const twiml = callee
       ? dialInstruction(callee, settings.number)
-      : dialInstruction(dispatchPhone);
+      : dialInstruction(await getDispatchPhone());
     return reply.type('text/xml').send(twiml);
   });
 
