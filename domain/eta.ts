@@ -1,7 +1,7 @@
 import { metresBetween, type LatLng } from './geo.ts';
 
 /** Seconds of driving per straight-line metre in the valley: about 31 km/h as the crow flies. */
-const TYPICAL_PACE = 0.117;
+export const TYPICAL_PACE = 0.117;
 
 /**
  * Driving time with no call to a router. A pace measured on a recent route to the same stop makes

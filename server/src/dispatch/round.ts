@@ -7,6 +7,7 @@ import type { Context } from '../platform/context.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
 import { readIdleCabs } from './idle-cabs.ts';
 import { endOffer, makeOffer } from './offers.ts';
+import { waitingTripColumns } from './waiting-trips.ts';
 
 async function hasWork({ db }: Context): Promise<boolean> {
   const work = await db
@@ -20,7 +21,7 @@ async function hasWork({ db }: Context): Promise<boolean> {
 }
 
 /** Ends offers that expired, or whose trip was cancelled, or whose driver is no longer available. */
-async function endSpentOffers(tx: Tx, now: Date): Promise<void> {
+async function endStaleOffers(tx: Tx, now: Date): Promise<void> {
   const offers = await tx.db
     .selectFrom('offers')
     .innerJoin('trips', 'trips.id', 'offers.tripId')
@@ -52,25 +53,10 @@ async function lockWaitingTrips(
   tx: Tx,
   now: Date,
 ): Promise<(WaitingTrip & { searchEndsAt: Date })[]> {
-  // A driver who cancelled this booking's earlier trip is not sent back to it either.
-  const passedBy = sql<string[]>`array(
-    select driver_id::text from offers where trip_id = trips.id and outcome in ('declined', 'lapsed')
-    union
-    select driver_id::text from trips earlier where earlier.booking_id = trips.booking_id and driver_id is not null
-  )`;
   const trips = await tx.db
     .selectFrom('trips')
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
-    .select([
-      'trips.id',
-      'pickup',
-      'dropoff',
-      'needs',
-      'waitingSince',
-      'chosenDriverId',
-      'searchEndsAt',
-      passedBy.as('passedBy'),
-    ])
+    .select([...waitingTripColumns, 'searchEndsAt'])
     .where('endedAt', 'is', null)
     .where('status', '=', 'requested')
     .where('awaitsCard', '=', false)
@@ -100,7 +86,7 @@ export async function runDispatchRound(context: Context): Promise<void> {
   await inTransaction(context, async (tx) => {
     await takeTurn(tx, 'dispatch');
     const now = tx.clock.now();
-    await endSpentOffers(tx, now);
+    await endStaleOffers(tx, now);
     const waiting = await lockWaitingTrips(tx, now);
     if (waiting.length === 0) return;
 
