@@ -75,6 +75,8 @@ export const tripSchema = z.object({
   pickupAt: instant.nullable(),
   requestedAt: instant,
   searchEndsAt: instant,
+  /** Set if the rider joined the waiting list. A search that fails before then is renewed. */
+  waitlistEndsAt: instant.nullable(),
   acceptedAt: instant.nullable(),
   /** The last instant at which the rider cancels for free. Null until a driver accepts. */
   freeCancelUntil: instant.nullable(),

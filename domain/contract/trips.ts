@@ -145,7 +145,11 @@ export const tripRoutes = {
     summary: 'After no driver or a driver’s cancel, open a new trip under the same booking',
     access: ['rider'],
     params: byId,
-    body: z.object({ id }),
+    body: z.object({
+      id,
+      /** Renews the search each time it fails, for an hour. */
+      joinWaitlist: z.boolean().default(false),
+    }),
     response: tripSchema,
   }),
   rate: route({

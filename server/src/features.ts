@@ -15,6 +15,7 @@ import { hails } from './hails/feature.ts';
 import { notices } from './notices/feature.ts';
 import { places } from './places/feature.ts';
 import type { Feature } from './platform/feature.ts';
+import { positioning } from './positioning/feature.ts';
 import { receipts } from './receipts/feature.ts';
 import { safety } from './safety/feature.ts';
 import { reports } from './reports/feature.ts';
@@ -26,6 +27,7 @@ import { stops } from './stops/feature.ts';
 import { support } from './support/feature.ts';
 import { tracking } from './tracking/feature.ts';
 import { trips } from './trips/feature.ts';
+import { waitingList } from './waiting-list/feature.ts';
 
 /** A feature imports only those above it, and reaches those below by job or signal. */
 export const features: Feature[] = [
@@ -48,7 +50,9 @@ export const features: Feature[] = [
   stops,
   safety,
   dispatch,
+  waitingList,
   bookings,
+  positioning,
   support,
   notices,
   hails,

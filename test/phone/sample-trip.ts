@@ -9,6 +9,7 @@ export function sampleTrip({ position = null, ...changes } = {}) {
   return tripSchema.parse({
     ...blank('nextTripId dropoff estimate capCents card totalCents rider etaSeconds'),
     freeCancelUntil: null,
+    waitlistEndsAt: null,
     ...blank('arrivedAt startedAt endedAt cancelledBy cancelReason rating ratingComment'),
     id: TRIP_ID,
     bookingId: TRIP_ID,

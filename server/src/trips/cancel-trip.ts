@@ -63,6 +63,14 @@ export async function cancelLockedTrip(
   await billTrip(tx, trip, { fare, company, issuedAt: now });
 }
 
+/** A search can be renewed while its cancel is in transit, and the cancel applies to the renewal. */
+async function lockLatestSearch(tx: Tx, caller: Viewer, tripId: string): Promise<TripRecord> {
+  let trip = await lockTripFor(tx, caller, tripId);
+  while (trip.status === 'no_driver' && trip.nextTripId)
+    trip = await lockTripFor(tx, caller, trip.nextTripId);
+  return trip;
+}
+
 export async function cancelTrip(
   context: Context,
   caller: Viewer,
@@ -71,6 +79,9 @@ export async function cancelTrip(
 ): Promise<void> {
   const { company } = await readConfig(context);
   await inTransaction(context, async (tx) =>
-    cancelLockedTrip(tx, await lockTripFor(tx, caller, tripId), caller, { ...request, company }),
+    cancelLockedTrip(tx, await lockLatestSearch(tx, caller, tripId), caller, {
+      ...request,
+      company,
+    }),
   );
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { isOnWaitlist } from '@resort-taxi/domain/dispatch/waitlist.ts';
 import { isInRetryWindow } from '@resort-taxi/domain/reservations/schedule.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { SET_OFF_SECONDS } from '@resort-taxi/domain/trip.ts';
@@ -5,13 +7,21 @@ import { raiseAttention } from '../attention/attention.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
-import { dropRequest } from './open-trip.ts';
+import { dropRequest, openTrip } from './open-trip.ts';
 import { keepHoldBriefly } from './search-again.ts';
 import { lockTrip, type TripRecord } from './trip-record.ts';
+
+/** Runs in the transaction that ends `failedTrip`, so the ride is never without an open trip. */
+async function renewSearch(tx: Tx, failedTrip: TripRecord): Promise<void> {
+  const { bookingId, riderId, waitingSince, chosenDriverId } = failedTrip;
+  const inherited = { bookingId, riderId, waitingSince, chosenDriverId };
+  await openTrip(tx, { ...inherited, id: randomUUID(), riderPresent: false });
+}
 
 async function endSearch(tx: Tx, trip: TripRecord): Promise<void> {
   if (trip.awaitsCard) return dropRequest(tx, trip);
   await takeStep(tx, trip, 'give_up');
+  if (isOnWaitlist(trip.waitlistEndsAt, tx.clock.now())) return renewSearch(tx, trip);
   await keepHoldBriefly(tx, trip);
   // A booking that searches again by itself has one attention item for all of its searches.
   if (!isInRetryWindow(trip.pickupAt, tx.clock.now()))

@@ -53,7 +53,7 @@ export const trips: Feature = {
     );
     serve(tripRoutes.request, ({ caller, body }) => requestTrip(context, caller, body));
     serve(tripRoutes.searchAgain, ({ caller, params, body }) =>
-      searchAgain(context, caller, params.id, body.id),
+      searchAgain(context, caller, params.id, body),
     );
     serve(tripRoutes.arrive, onTrip(arrive));
     serve(tripRoutes.start, onTrip(startTrip));

@@ -35,13 +35,16 @@ export function statusAlerts(role: Role, trip: Pick<Trip, 'status' | 'cancelledB
   return headlineFor(role, trip) !== null;
 }
 
-function wordAlert(reader: Person, trip: Trip, headline: Headline): Alert {
+function buildAlert(reader: Person, trip: Trip, headline: Headline): Alert {
   const text = alertText[reader.language];
   const title = text[headline];
   if (reader.role === 'driver')
     return { title, body: text.noPickup, href: '/drive', channel: 'trips' };
+  const href = `/trips/${trip.id}`;
+  if (headline === 'no_driver' && trip.waitlistEndsAt)
+    return { title: text.waitlistEnded, body: text.waitlistEndedHint, href, channel: 'trips' };
   const body = trip.driver && !trip.endedAt ? text.cab(trip.driver) : text.noCharge;
-  return { title, body, href: `/trips/${trip.id}`, channel: 'trips' };
+  return { title, body, href, channel: 'trips' };
 }
 
 function isStillNews(status: TripStatus, trip: Trip, now: Date): boolean {
@@ -64,12 +67,12 @@ export function describeTripMessages(context: Context, inbox: Inbox): void {
       tripId,
       status,
       trip,
-      alert: headline ? wordAlert(reader, trip, headline) : null,
+      alert: headline ? buildAlert(reader, trip, headline) : null,
     };
   });
   inbox.describe(driverNearMessage, async (reader, { tripId }) => {
     const trip = await findTripView(context, reader, tripId);
-    const alert = trip && isApproaching(trip.status) ? wordAlert(reader, trip, 'near') : null;
+    const alert = trip && isApproaching(trip.status) ? buildAlert(reader, trip, 'near') : null;
     return { type: 'driver_near', tripId, trip, alert };
   });
   inbox.describe(tripChangedMessage, async (reader, { tripId }) => ({

@@ -20,6 +20,8 @@ declare module '../platform/tables.ts' {
       guestPhone: string | null;
       /** When the passenger wants the cab. Set on reservations and phone bookings only. */
       pickupAt: Date | null;
+      /** Set when the rider joins the waiting list. Failed searches are renewed until then. */
+      waitlistEndsAt: Date | null;
       pickup: Json<Place>;
       dropoff: Json<Place | null>;
       needs: Json<TripNeeds>;
@@ -91,6 +93,7 @@ export const migrations: Migrations = {
       guest_name text,
       guest_phone text,
       pickup_at timestamptz,
+      waitlist_ends_at timestamptz,
       pickup jsonb not null,
       dropoff jsonb,
       needs jsonb not null,

@@ -8,6 +8,8 @@ export const alertText = catalogue({
     arrived: 'Your driver has arrived',
     cancelled: 'Trip cancelled',
     no_driver: 'No drivers available',
+    waitlistEnded: 'We couldn’t find you a cab',
+    waitlistEndedHint: 'Your hour on the waiting list is over. You have not been charged.',
     cab: ({ vehicleColour, vehicleMake, plate }: Vehicle) =>
       `${vehicleColour} ${vehicleMake}, plate ${plate}`,
     noCharge: 'You have not been charged.',
@@ -19,6 +21,9 @@ export const alertText = catalogue({
     arrived: 'Votre chauffeur est arrivé',
     cancelled: 'Course annulée',
     no_driver: 'Aucun chauffeur disponible',
+    waitlistEnded: 'Nous n’avons pas trouvé de taxi',
+    waitlistEndedHint:
+      'Votre heure sur la liste d’attente est écoulée. Rien ne vous a été facturé.',
     cab: ({ vehicleColour, vehicleMake, plate }) =>
       `${vehicleMake} (${vehicleColour}), plaque ${plate}`,
     noCharge: 'Rien ne vous a été facturé.',

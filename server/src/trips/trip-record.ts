@@ -9,6 +9,7 @@ export const bookingColumns = [
   'guestName',
   'guestPhone',
   'pickupAt',
+  'waitlistEndsAt',
   'pickup',
   'dropoff',
   'needs',

@@ -96,6 +96,7 @@ export async function viewTrips(
         pickupAt: iso(row.pickupAt),
         requestedAt: row.requestedAt.toISOString(),
         searchEndsAt: row.searchEndsAt.toISOString(),
+        waitlistEndsAt: iso(row.waitlistEndsAt),
         acceptedAt: iso(row.acceptedAt),
         freeCancelUntil: iso(getFreeCancelDeadline(row)),
         arrivedAt: iso(row.arrivedAt),

@@ -36,6 +36,7 @@ export function createHailDraft({ quote, ...hail }: Hail, tariff: Tariff, starte
     totalCents: null,
     pickupAt: null,
     freeCancelUntil: null,
+    waitlistEndsAt: null,
     cancelledBy: null,
     cancelReason: null,
     rating: null,
