@@ -9,6 +9,8 @@ import type { MapCar, MapInsets, MapPin, MapProps } from '../ui/map/map-props.ts
 import { TaxiMap } from '../ui/map/taxi-map';
 import { uiText } from '../ui/ui-text.ts';
 import type { Stage } from './stage.ts';
+import { standAdviceText } from './stand-advice/text.ts';
+import { useStandAdvice } from './stand-advice/use-stand-advice.ts';
 import { driverText } from './text.ts';
 import { useTrack, useWayAhead } from './trip/use-trip-lines.ts';
 
@@ -37,6 +39,8 @@ function stopPins(
 export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
   const text = useText(driverText);
   const { pickup: pickupTag } = useText(uiText);
+  const { waitHere } = useText(standAdviceText);
+  const stand = useStandAdvice()?.stand;
   const trip = 'trip' in stage ? stage.trip : null;
   const ahead = useWayAhead(trip, cab);
   const track = useTrack(trip);
@@ -44,7 +48,11 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
   const offered =
     useRead(quoteRoute, pickup && dropoff ? { body: { pickup, dropoff } } : null).data?.path ?? [];
 
-  function scene(): Pick<MapProps, 'pins' | 'lines'> & { inView: LatLng[] } {
+  function buildScene(): Pick<MapProps, 'pins' | 'lines'> & { inView: LatLng[] } {
+    if (stage.kind === 'home' && stand) {
+      const pin: MapPin = { id: 'stand', kind: 'dropoff', at: stand, tag: { text: waitHere } };
+      return { pins: [pin], inView: [stand] };
+    }
     if (stage.kind === 'request') {
       const { offer } = stage;
       const pins = stopPins(offer, pickupTag);
@@ -61,7 +69,7 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
     return { pins, lines, inView: ahead.length > 0 ? ahead : pins.map(({ at }) => at) };
   }
 
-  const { inView, ...marks } = scene();
+  const { inView, ...marks } = buildScene();
   const look: Partial<MapCar> = stage.kind === 'home' ? { tone: 'accent', halo: true } : {};
   return (
     <TaxiMap

@@ -38,7 +38,7 @@ function getStageParts(
 ): Parts {
   switch (stage.kind) {
     case 'home':
-      return { top: <HomeHeader />, children: <HomeSheet /> };
+      return { top: <HomeHeader />, children: <HomeSheet cab={cab} /> };
     case 'request':
       return {
         top: stage.lastTrip && <OutcomeReminder trip={stage.lastTrip} />,

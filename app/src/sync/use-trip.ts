@@ -8,9 +8,9 @@ import { useSync } from './context.ts';
 import { useRead } from './use-read.ts';
 
 /** One trip, live, with its cab's position and ETA. */
-export function useTrip(id: string): UseQueryResult<Trip> {
+export function useTrip(id: string, { keepPrevious = false } = {}): UseQueryResult<Trip> {
   const { live } = useSync();
-  const result = useRead(tripRoutes.get, { params: { id } });
+  const result = useRead(tripRoutes.get, { params: { id } }, { keepPrevious });
   const hasCab = result.data !== undefined && isActive(result.data.status);
   useEffect(() => (hasCab ? live.watchTrip(id) : undefined), [live, id, hasCab]);
   return result;

@@ -1,4 +1,5 @@
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -10,6 +11,7 @@ import { useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { useShift } from '../shift/context.ts';
+import { StandAdviceCard } from '../stand-advice/stand-advice-card.tsx';
 import { BlockedNotice, isDriverBlocked } from './blocked-notice.tsx';
 import { BackgroundLocationDialog, LocationNeeded } from './location-notices.tsx';
 import { OnlineSwitch } from './online-switch.tsx';
@@ -18,7 +20,7 @@ import { ShiftActions } from './shift-actions.tsx';
 import { homeText } from './text.ts';
 import { TodayTotals } from './today-totals.tsx';
 
-export function HomeSheet(): ReactNode {
+export function HomeSheet({ cab }: { cab: LatLng | null }): ReactNode {
   const text = useText(homeText);
   const { notifications } = useDevice();
   const { duty } = useShift();
@@ -56,6 +58,7 @@ export function HomeSheet(): ReactNode {
         isBlocked={isBlocked}
         onPress={() => (isOnline ? void duty.goOffline() : goOnline.mutate())}
       />
+      <StandAdviceCard cab={cab} />
       {isOnline && <ShiftActions isOnBreak={Boolean(status.breakStartedAt)} />}
       {!isOnline && !isBlocked && renderOfflineReason()}
       {isBlocked ? <BlockedNotice status={status} /> : <RenewalReminders />}

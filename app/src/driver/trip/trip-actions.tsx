@@ -3,26 +3,14 @@ import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { isApproaching, isAtPickup, nextStop } from '@resort-taxi/domain/trip.ts';
 import { useMutation } from '@tanstack/react-query';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
-import { useToast } from '../../ui/toast.tsx';
 import { useShift } from '../shift/context.ts';
 import { StepButton } from '../step-button.tsx';
 import { BoardingCodeDialog } from './boarding-code-dialog.tsx';
-import { directionsUrl } from './directions-url.ts';
+import { NavigateButton } from './navigate-button.tsx';
 import { driverTripText } from './text.ts';
-
-function NavigateButton({ to }: { to: LatLng }): ReactNode {
-  const text = useText(driverTripText);
-  const toast = useToast();
-  const open = (): void =>
-    void Linking.openURL(directionsUrl(to)).catch(() => toast(text.noMapsApp));
-  return <Button label={text.navigate} variant="secondary" icon={Navigation} onPress={open} />;
-}
 
 export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): ReactNode {
   const text = useText(driverTripText);

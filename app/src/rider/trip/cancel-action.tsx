@@ -18,11 +18,13 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Text } from '../../ui/text.tsx';
+import { waitlistText } from '../waiting-list/text.ts';
 import { cancelText } from './text.ts';
 
 /** A button during the search. Once a driver accepts, the last tile of a wrapping action row. */
 export function CancelAction({ trip }: { trip: Trip }): ReactNode {
   const text = useText(cancelText);
+  const { leave } = useText(waitlistText);
   const format = useFormat();
   const { outbox } = useSync();
   const isConnected = useIsConnected();
@@ -72,7 +74,7 @@ export function CancelAction({ trip }: { trip: Trip }): ReactNode {
       ) : (
         <Button
           variant="secondary"
-          label={text.cancelRequest}
+          label={trip.waitlistEndsAt ? leave : text.cancelRequest}
           busy={isQueued}
           onPress={() => void cancel()}
         />

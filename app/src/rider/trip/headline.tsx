@@ -10,15 +10,19 @@ import { LogoMark } from '../../ui/logo.tsx';
 import { ProgressRing } from '../../ui/progress-ring.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ChangeStopButton } from '../change-stop/change-stop-button.tsx';
+import { waitlistText } from '../waiting-list/text.ts';
 import { liveText } from './text.ts';
 
 function useHeadline(trip: Trip): [title: string, hint: string | null] {
   const text = useText(liveText);
+  const waitlist = useText(waitlistText);
   const format = useFormat();
   const eta = trip.etaSeconds === null ? null : format.wait(trip.etaSeconds);
   const meetAt = text.meetAt(trip.pickup.label);
   switch (trip.status) {
     case 'requested':
+      if (trip.waitlistEndsAt)
+        return [waitlist.title, waitlist.hint(format.time(trip.waitlistEndsAt))];
       return [text.finding, text.findingHint(format.duration(SEARCH_SECONDS))];
     case 'accepted':
     case 'arriving':
@@ -29,7 +33,7 @@ function useHeadline(trip: Trip): [title: string, hint: string | null] {
     case 'completed':
       return [text.inProgress(eta), trip.dropoff && text.headingTo(trip.dropoff.label)];
     case 'no_driver':
-      return [text.noDriver, text.noDriverHint];
+      return [text.noDriver, trip.waitlistEndsAt ? waitlist.endedHint : text.noDriverHint];
     case 'cancelled':
       return [text.driverCancelled, text.driverCancelledHint];
   }

@@ -13,6 +13,7 @@ import { TrackingPill } from '../../trip/tracking-pill.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Stops } from '../../ui/stops.tsx';
+import { ExpectedWait } from '../waiting-list/expected-wait.tsx';
 import { ActiveTripActions } from './active-trip-actions.tsx';
 import { CancelAction } from './cancel-action.tsx';
 import { DriverCard } from './driver-card.tsx';
@@ -40,7 +41,7 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
             variant="floating"
             icon={ChevronDown}
             label={text.putAside}
-            onPress={() => router.dismissTo(`/ride?aside=${trip.id}`)}
+            onPress={() => router.dismissTo(`/ride?aside=${trip.bookingId}`)}
           />
           {driver?.position && <TrackingPill seenAt={driver.position.at} />}
           {driver && <EmergencyButton />}
@@ -50,6 +51,7 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
       footer={<Actions key={trip.id} trip={trip} />}
     >
       <Headline trip={trip} />
+      {!driver && <ExpectedWait trip={trip} />}
       {!trip.startedAt && <ReservedTime ride={trip} />}
       {isOpen(trip.status) && !trip.startedAt && <PickupNote pickup={trip.pickup} />}
       {driver ? (

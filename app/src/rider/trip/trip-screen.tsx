@@ -21,13 +21,20 @@ function viewOf(trip: Trip, isFromHistory: boolean): 'live' | 'receipt' | 'home'
   return trip.cancelledBy === 'rider' && !trip.acceptedAt ? 'home' : 'receipt';
 }
 
+/** A failed search that has been renewed is displayed as still searching. */
+function toDisplayedTrip(trip: Trip): Trip {
+  return trip.status === 'no_driver' && trip.nextTripId ? { ...trip, status: 'requested' } : trip;
+}
+
 /** One address for a trip's whole life: searching, live, then the receipt. */
 export function TripScreen(): ReactNode {
   const text = useText(liveText);
   const router = useRouter();
   const isFocused = useIsFocused();
   const { id, from } = useLocalSearchParams<{ id: string; from?: string }>();
-  const { data: trip, error, refetch } = useTrip(id);
+  // The previous trip stays on screen while the one that continues it loads.
+  const { data, error, refetch } = useTrip(id, { keepPrevious: true });
+  const trip = data && toDisplayedTrip(data);
   const isFromHistory = from === 'history';
   const view = trip && viewOf(trip, isFromHistory);
   const nextTripId = trip?.nextTripId;
