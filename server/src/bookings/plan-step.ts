@@ -33,6 +33,15 @@ async function needsReplacementCab(
   return cancelledBy === 'driver' && !isNoShow;
 }
 
+async function followsFailedSearch({ db }: Scope, { tripId }: Reservation): Promise<boolean> {
+  const previousTrip = await db
+    .selectFrom('trips')
+    .select('status')
+    .where('nextTripId', '=', tripId)
+    .executeTakeFirst();
+  return previousTrip?.status === 'no_driver';
+}
+
 async function isRiderBusy(
   { db, clock }: Scope,
   { riderId, bookingId }: Reservation,
@@ -96,8 +105,11 @@ export async function planStep(
     return isDue ? planDispatch(scope, reservation) : { action: 'wait', problem: null };
   }
 
-  if (tripStatus === 'requested')
-    return { action: 'wait', problem: problem === 'no_driver' ? problem : null };
+  if (tripStatus === 'requested') {
+    const hasSearchFailed =
+      problem === 'no_driver' || (await followsFailedSearch(scope, reservation));
+    return { action: 'wait', problem: hasSearchFailed ? 'no_driver' : null };
+  }
   if (isActive(tripStatus)) return { action: 'wait', problem: null };
   if (tripStatus === 'completed') return { action: 'close', outcome: 'completed' };
   if (tripStatus === 'cancelled' && !(await needsReplacementCab(scope, reservation)))
