@@ -1,4 +1,5 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { isBuiltin } from 'node:module';
 import { join } from 'node:path';
 import { withClient } from '@resort-taxi/dev/database/address.ts';
 import { claimDatabase } from '@resort-taxi/dev/database/mark.ts';
@@ -11,6 +12,7 @@ import { writeCertificate } from './support/certificate.ts';
 import { createDeployment } from './support/deployment.ts';
 
 const PROJECT_DIRECTORY = join(import.meta.dirname, '../..');
+const IMPORTED_PACKAGE = / from "((?:@[\w-]+\/)?[^/"]+)[^"]*";$/gm;
 let buildDirectory;
 
 // Bundles only the server. The output stays inside the project, so that it resolves node_modules.
@@ -29,6 +31,19 @@ const test = base.extend({
     await use(deployment);
     await deployment.stop();
   },
+});
+
+test('the bundle imports no dev dependency or TypeScript loader', async () => {
+  const bundle = await readFile(join(buildDirectory, 'server/main.js'), 'utf8');
+  const lockfile = JSON.parse(await readFile(join(PROJECT_DIRECTORY, 'package-lock.json'), 'utf8'));
+
+  const packageNames = Array.from(bundle.matchAll(IMPORTED_PACKAGE), ([, name]) => name).filter(
+    (name) => !isBuiltin(name),
+  );
+
+  expect(packageNames).toContain('pdfkit');
+  expect(packageNames).not.toContain('tsx');
+  expect(packageNames.filter((name) => lockfile.packages[`node_modules/${name}`].dev)).toEqual([]);
 });
 
 test('a database that the dev entry used is refused', async ({ deployment }) => {
