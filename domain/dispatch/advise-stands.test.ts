@@ -11,7 +11,7 @@ const [village, creekside, nordic, emerald] = [
   'Nordic Drive',
   'Emerald Estates',
 ].map(bundledPlace);
-const singleCabDemand = [{ ...village, requestsPerHour: 1.5 }];
+const singleCabDemand = [{ ...village, requestsPerHour: 1 }];
 const creeksideRequests = [buildTrip('', 0, { pickup: creekside })];
 
 const buildIdleCab = (driverId, position, advice = null) => ({ driverId, position, advice });

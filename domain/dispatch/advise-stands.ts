@@ -6,18 +6,18 @@ import { getDistanceMetres, toEcef, type EcefPoint } from './ecef.ts';
 import { findMinBy } from './find-min-by.ts';
 import { computePoissonTail, findZone, forecastZones, type Demand, type Zone } from './forecast.ts';
 
-export const ADVICE_INTERVAL_SECONDS = 30;
+export const ADVICE_INTERVAL_SECONDS = 10;
 /** A reservation counts as demand from this long before its pick-up. */
 export const RESERVATION_HORIZON_SECONDS = 30 * MINUTE;
 /** The forecast horizon is the time in which this many requests per cab arrive, within limits. */
 const REQUESTS_PER_CAB = 0.8;
-const MIN_HORIZON_SECONDS = 5 * MINUTE;
+const MIN_HORIZON_SECONDS = 8 * MINUTE;
 const MAX_HORIZON_SECONDS = HOUR;
 /** A busy cab whose trip ends within this time counts as supply in its drop-off zone. */
 const TRIP_END_HORIZON_SECONDS = 3 * MINUTE;
 
 // A cab's utility in a zone is the probability that it is needed there, minus a cost for the drive.
-const COST_PER_KM = 0.05;
+const COST_PER_KM = 0.03;
 /** Hysteresis, which keeps advice stable between calls. */
 const MIN_UTILITY_GAIN = 0.1;
 /** Bounds the time of one call for a large fleet. The next call makes any remaining moves. */

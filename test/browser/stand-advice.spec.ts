@@ -13,11 +13,8 @@ test('an idle driver opens directions to the advised stand', async ({ world, ope
   const driver = await world.driver();
   const page = await openApp(driver, { position: town.centre });
   await goOnline(page);
-  // In two steps, so that the cab's position never becomes stale.
-  for (let step = 0; step < 2; step++) {
-    await driver.moveTo(town.centre);
-    await world.advance(ADVICE_INTERVAL_SECONDS / 2);
-  }
+  await driver.moveTo(town.centre);
+  await world.advance(ADVICE_INTERVAL_SECONDS);
 
   const card = page.getByRole('group', { name: 'Where to wait' });
   await expect(card).toContainText(stand.label);
