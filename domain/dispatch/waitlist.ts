@@ -1,3 +1,4 @@
+import { isInRetryWindow } from '../reservations/schedule.ts';
 import { HOUR, MINUTE, secondsBetween } from '../time.ts';
 
 /** How long after a rider joins the waiting list their failed searches are renewed. */
@@ -9,7 +10,10 @@ export function isInRetryGrace(endedAt: Date | string | null, now: Date): boolea
   return endedAt !== null && secondsBetween(new Date(endedAt), now) <= RETRY_GRACE_SECONDS;
 }
 
-/** Whether a search that fails at `now` is renewed because its rider is on the waiting list. */
-export function isOnWaitlist(waitlistEndsAt: Date | null, now: Date): boolean {
-  return waitlistEndsAt !== null && now < waitlistEndsAt;
+/** Whether a search that fails at `now` is renewed: on the waiting list, reserved or booked by phone. */
+export function isSearchRenewable(
+  { waitlistEndsAt, pickupAt }: { waitlistEndsAt: Date | null; pickupAt: Date | null },
+  now: Date,
+): boolean {
+  return (waitlistEndsAt !== null && now < waitlistEndsAt) || isInRetryWindow(pickupAt, now);
 }

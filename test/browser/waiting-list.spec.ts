@@ -4,8 +4,7 @@ import { acceptCurrentOffer } from '../support/bookings.ts';
 import { about, pickup, requestRide, rideUntil } from '../support/rides.ts';
 import { expect, saveScreenshot, test } from './harness/test.ts';
 
-const getWaitlistHeading = (page) =>
-  page.getByRole('heading', { name: 'You’re on the waiting list' });
+const getWaitlistHeading = (page) => page.getByRole('heading', { name: 'On the waiting list' });
 
 test('a rider keeps their place at bar close and gets the next free cab', async ({
   world,

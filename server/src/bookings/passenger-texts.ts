@@ -6,6 +6,7 @@ import type { Context } from '../platform/context.ts';
 import { ensureShareLink } from '../sharing/share-links.ts';
 import { alertText } from '../trips/text.ts';
 import { findTrip } from '../trips/trip-record.ts';
+import { readExpectedWaitMinutes } from '../waiting-list/expected-wait.ts';
 import { describePickup, isEventCurrent, type PassengerNotification } from './notifications.ts';
 import { findReservation, type Reservation } from './reservation-record.ts';
 import { notificationText, type PassengerEvent } from './text.ts';
@@ -66,9 +67,15 @@ export async function messagePassenger(
   if (reservation.riderId) return messageRider(context, reservation, event);
 
   const language = reservation.guestLanguage ?? 'en';
+  const lines = [describePickup(reservation, language)];
+  if (event === 'no_driver' && reservation.tripId) {
+    const trip = await findTrip(context, reservation.tripId);
+    const minutes = trip && (await readExpectedWaitMinutes(context, trip));
+    if (minutes) lines.push(notificationText[language].expectedWait(minutes));
+  }
   await textGuest(context, reservation, {
     title: notificationText[language].passenger[event],
-    body: describePickup(reservation, language),
+    body: lines.join('\n'),
     hasLink: event === 'booked',
     validSeconds: BOOKING_TEXT_VALID_SECONDS,
   });

@@ -76,7 +76,7 @@ async function isCardUnusable(scope: Scope, reservation: Reservation): Promise<b
 }
 
 async function planDispatch(scope: Scope, reservation: Reservation): Promise<Step> {
-  const { pendingSince, problem, tripStatus } = reservation;
+  const { pendingSince, problem } = reservation;
   if (await isRiderBusy(scope, reservation)) return { action: 'wait', problem: 'rider_busy' };
   if (await isCardUnusable(scope, reservation)) return { action: 'wait', problem: 'card_declined' };
   if (pendingSince) {
@@ -84,8 +84,7 @@ async function planDispatch(scope: Scope, reservation: Reservation): Promise<Ste
       secondsBetween(pendingSince, scope.clock.now()) > AUTHORIZATION_TIMEOUT_SECONDS;
     return { action: 'wait', problem: isOverdue ? 'card_declined' : problem };
   }
-  const hasSearchFailed = tripStatus === 'no_driver';
-  return { action: 'dispatch', problem: problem ?? (hasSearchFailed ? 'no_driver' : null) };
+  return { action: 'dispatch', problem };
 }
 
 /** Derives an open reservation's next step from stored state alone, so a restart loses nothing. */

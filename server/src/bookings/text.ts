@@ -24,6 +24,7 @@ export const notificationText = catalogue({
     pickupNow: (place: string) => `Pick-up at ${place}`,
     pickupLater: (place: string, date: string, time: string) =>
       `Pick-up at ${place}, ${date} at ${time} ${town.name} time`,
+    expectedWait: (minutes: number) => `Expected wait: about ${minutes} min`,
     passengerName: (name: string) => `Passenger: ${name}`,
     dispatchPhone: (phone: string) => `Dispatch: ${phone}`,
     trackingLink: (url: string) => `Track it: ${url}`,
@@ -50,6 +51,7 @@ export const notificationText = catalogue({
     pickupNow: (place) => `Départ : ${place}`,
     pickupLater: (place, date, time) =>
       `Départ : ${place}, ${date} à ${time}, heure de ${town.name}`,
+    expectedWait: (minutes) => `Attente prévue : environ ${minutes} min`,
     passengerName: (name) => `Passager : ${name}`,
     dispatchPhone: (phone) => `Centrale : ${phone}`,
     trackingLink: (url) => `Suivi : ${url}`,

@@ -1,7 +1,6 @@
 import { assignCabs, type WaitingTrip } from '@resort-taxi/domain/dispatch/assign-cabs.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { OFFER_SECONDS } from '@resort-taxi/domain/trip.ts';
-import { sql } from 'kysely';
 import { readConfig } from '../config/read-config.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';

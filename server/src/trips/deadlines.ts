@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isOnWaitlist } from '@resort-taxi/domain/dispatch/waitlist.ts';
-import { isInRetryWindow } from '@resort-taxi/domain/reservations/schedule.ts';
+import { isSearchRenewable } from '@resort-taxi/domain/dispatch/waitlist.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { SET_OFF_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { raiseAttention } from '../attention/attention.ts';
 import type { Context } from '../platform/context.ts';
+import { announce } from '../platform/live/messages.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
 import { dropRequest, openTrip } from './open-trip.ts';
@@ -16,16 +16,15 @@ async function renewSearch(tx: Tx, failedTrip: TripRecord): Promise<void> {
   const { bookingId, riderId, waitingSince, chosenDriverId } = failedTrip;
   const inherited = { bookingId, riderId, waitingSince, chosenDriverId };
   await openTrip(tx, { ...inherited, id: randomUUID(), riderPresent: false });
+  if (failedTrip.pickupAt) announce(tx, 'bookings', { role: 'agent' });
 }
 
 async function endSearch(tx: Tx, trip: TripRecord): Promise<void> {
   if (trip.awaitsCard) return dropRequest(tx, trip);
   await takeStep(tx, trip, 'give_up');
-  if (isOnWaitlist(trip.waitlistEndsAt, tx.clock.now())) return renewSearch(tx, trip);
+  if (isSearchRenewable(trip, tx.clock.now())) return renewSearch(tx, trip);
   await keepHoldBriefly(tx, trip);
-  // A booking that searches again by itself has one attention item for all of its searches.
-  if (!isInRetryWindow(trip.pickupAt, tx.clock.now()))
-    await raiseAttention(tx, 'no_driver', trip.id);
+  await raiseAttention(tx, 'no_driver', trip.id);
 }
 
 /** Takes the steps that time alone brings about. */

@@ -1,7 +1,6 @@
 import type { Alert } from '@resort-taxi/domain/contract/live.ts';
 import type { Role } from '@resort-taxi/domain/contract/route.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
-import { isInRetryWindow } from '@resort-taxi/domain/reservations/schedule.ts';
 import { MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
 import { isApproaching, type TripStatus } from '@resort-taxi/domain/trip.ts';
 import type { Context, Person } from '../platform/context.ts';
@@ -49,7 +48,6 @@ function buildAlert(reader: Person, trip: Trip, headline: Headline): Alert {
 
 function isStillNews(status: TripStatus, trip: Trip, now: Date): boolean {
   if (isApproaching(status)) return isApproaching(trip.status);
-  if (status === 'no_driver' && isInRetryWindow(trip.pickupAt, now)) return false;
   const isOld =
     trip.endedAt !== null && secondsBetween(new Date(trip.endedAt), now) > ENDING_IS_NEWS_SECONDS;
   return trip.status === status && trip.nextTripId === null && !isOld;

@@ -1,6 +1,13 @@
 import { expectedWaitRoute } from '@resort-taxi/domain/contract/waiting-list.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
+import {
+  advanceAndSettle,
+  createBooking,
+  getTimeAfter,
+  guest,
+  listTexts,
+} from '@resort-taxi/test/support/bookings.ts';
 import { about, pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 
@@ -28,6 +35,19 @@ test('a rider who joins after a cached estimate waits behind the first', async (
   await world.advance(1);
   const secondMinutes = await (await createWaitingRider(world)).getMinutes();
   expect(secondMinutes).toBeGreaterThanOrEqual(firstMinutes + ROUND_TRIP_MINUTES);
+});
+
+test('a phone-booked guest is texted the estimate when the first search fails', async ({
+  world,
+}) => {
+  const { driver } = await rideUntil(world, 'in_progress');
+  await createBooking(world, await world.agent(), { guest, pickupAt: getTimeAfter(world, 0) });
+  world.clock.advance(SEARCH_SECONDS - 1);
+  await driver.moveTo(pickup);
+  await advanceAndSettle(world, 1);
+  expect(listTexts(world, guest.phone)).toContainEqual(
+    expect.stringContaining(`Expected wait: about ${ROUND_TRIP_MINUTES} min`),
+  );
 });
 
 test('there is no estimate when no cab is working', async ({ world }) => {

@@ -4,7 +4,12 @@ import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { WAITLIST_SECONDS } from '@resort-taxi/domain/dispatch/waitlist.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { acceptCurrentOffer } from '@resort-taxi/test/support/bookings.ts';
+import {
+  acceptCurrentOffer,
+  createBooking,
+  getTimeAfter,
+  guest,
+} from '@resort-taxi/test/support/bookings.ts';
 import { about, cards, pickup, requestRide } from '@resort-taxi/test/support/rides.ts';
 import { describe, expect } from 'vitest';
 
@@ -102,6 +107,15 @@ describe('at the time limit', () => {
     await world.advance(WAITLIST_SECONDS);
     expect(await world.listAttentionKinds()).toEqual(['no_driver']);
   });
+});
+
+test('a phone-booked guest keeps their queue position without asking', async ({ world }) => {
+  const details = { guest, pickupAt: getTimeAfter(world, 0) };
+  const booking = await createBooking(world, await world.agent(), details);
+  await world.advance(SEARCH_SECONDS - 10);
+  await requestRide(await world.rider());
+  await world.advance(10);
+  expect(await acceptWithNewDriver(world)).toMatchObject({ bookingId: booking.id });
 });
 
 test('a plain retry is not renewed', async ({ world }) => {
