@@ -16,8 +16,10 @@ export function PaymentRow({
   const text = useText(paymentText);
   const { cardEnding, payDriver } = useText(tripText);
   const [isChoosing, setChoosing] = useState(false);
+  // Without cards, paying the driver is the only method.
+  const canChange = payment.offered.includes('card');
 
-  function words(): { title: string; subtitle?: string } {
+  function getLabels(): { title: string; subtitle?: string } {
     if (payment.card) return { title: cardEnding(payment.card.last4), subtitle: text.cardHint };
     if (payment.method) return { title: payDriver, subtitle: text.driverHint };
     return { title: payment.isLoading ? text.payment : text.addCard };
@@ -26,17 +28,17 @@ export function PaymentRow({
   return (
     <>
       <ListRow
-        {...words()}
+        {...getLabels()}
         icon={payment.method === 'driver' ? Banknote : CreditCard}
         trailing={
-          payment.method ? (
+          canChange && payment.method ? (
             <Text weight={700} color="accent">
               {text.change}
             </Text>
           ) : undefined
         }
         disabled={disabled}
-        onPress={() => setChoosing(true)}
+        onPress={canChange ? () => setChoosing(true) : undefined}
       />
       {isChoosing && (
         <PaymentDialog
