@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cardRoutes } from '@resort-taxi/domain/contract/cards.ts';
+import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import { HOUR } from '@resort-taxi/domain/time.ts';
 import { registerWebhooks } from '@resort-taxi/production/http/webhooks.ts';
 import { createStripePayments } from '@resort-taxi/production/providers/stripe/payments.ts';
@@ -12,7 +13,7 @@ import {
   readBill,
   saveCard,
 } from '../support/billing.ts';
-import { cards, rideUntil, routerOf } from '../support/rides.ts';
+import { about, cards, north, pickup, rideUntil, routerOf } from '../support/rides.ts';
 import { startWorld } from '../support/world.ts';
 import { startStripe, stripeEvent, stripeKeys } from './loopback/stripe.ts';
 
@@ -71,6 +72,23 @@ async function refundFare(world, trip, amountCents) {
 }
 
 const listCapturedCents = (stripe) => stripe.payments().map((intent) => intent.amount_received);
+
+test('a changed destination charges the excess as a second payment', async ({
+  stripe,
+  world,
+  startedRide,
+}) => {
+  const { rider, trip } = startedRide;
+  world.providers.routing = routerOf(32, 30);
+  const place = { label: 'Pemberton', ...north(pickup, 32_000) };
+  await rider.call(stopRoutes.change, about(trip, { stop: 'dropoff', place }));
+
+  // 5 km in 70 min costs 48.83, of which the first hold covers 25.60.
+  await world.advance(HOUR);
+  await endRide(world, startedRide, LAST_FIX_INDEX);
+
+  expect(listCapturedCents(stripe)).toEqual([2560, 2323]);
+});
 
 test('a tip is a second payment', async ({ stripe, paidRide: { rider, trip } }) => {
   expect(await addTip(rider, trip, 300)).toMatchObject({ tipCents: 300, owingCents: 0 });
