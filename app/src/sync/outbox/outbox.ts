@@ -5,7 +5,7 @@ import {
   type Point,
 } from '@resort-taxi/domain/contract/tracking.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
-import { callOf, type Call } from '../api.ts';
+import { callOf } from '../api.ts';
 import { isFinal, Refused, Unreachable } from '../errors.ts';
 import { createListeners } from '../listeners.ts';
 import { createAlarm, retryDelayMs, type Timers } from '../timers.ts';

@@ -1,6 +1,7 @@
 import { cardRoutes } from '@resort-taxi/domain/contract/cards.ts';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { EVERY_TOPIC } from '@resort-taxi/domain/contract/live.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { settle } from '@resort-taxi/test/phone/device.ts';
 import { signedInPhone } from '@resort-taxi/test/phone/phone.ts';
@@ -81,13 +82,24 @@ test('what is on screen is read again after a reconnection', async () => {
   expect(count(server, 'GET /v1/cards')).toBe(2);
 });
 
-test('the end of one offer leaves the next one alone', async () => {
+test('a change to every topic repeats each observed read', async () => {
+  const { sync, server } = await signedInPhone();
+  sync.reads.observe(cardRoutes.list, {}, () => {});
+  await settle();
+
+  sync.reads.apply({ type: 'changed', topic: EVERY_TOPIC });
+  await settle();
+
+  expect(count(server, 'GET /v1/cards')).toBe(2);
+});
+
+test('an offer comes and goes with no request', async () => {
   const { sync, server } = await signedInPhone();
   server.queue({ type: 'offer', tripId: 'b', offer: { tripId: 'b' } });
-  server.queue({ type: 'offer_ended', tripId: 'a', offer: null });
   expect(sync.reads.peek(dispatchRoutes.offer, {})).toEqual({ offer: { tripId: 'b' } });
   server.queue({ type: 'offer_ended', tripId: 'b', offer: null });
   expect(sync.reads.peek(dispatchRoutes.offer, {})).toEqual({ offer: null });
+  expect(count(server, 'GET /v1/driver/offer')).toBe(0);
 });
 
 test('the answer to a PUT stands for a read of the same address', async () => {

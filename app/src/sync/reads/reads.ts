@@ -1,6 +1,6 @@
 import { accountRoutes, type User } from '@resort-taxi/domain/contract/accounts.ts';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
-import type { ServerMessage } from '@resort-taxi/domain/contract/live.ts';
+import { EVERY_TOPIC, type ServerMessage } from '@resort-taxi/domain/contract/live.ts';
 import type { Route, RouteInput, RouteOutput } from '@resort-taxi/domain/contract/route.ts';
 import { tripSchema, type Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
@@ -95,7 +95,7 @@ export function createReads(api: Api, onUser: (user: User) => void): Reads {
         case 'ready':
           return cache.reread();
         case 'changed':
-          return cache.rereadTopic(message.topic);
+          return message.topic === EVERY_TOPIC ? cache.reread() : cache.rereadTopic(message.topic);
         case 'position':
           return trips.move(message);
         case 'trip_status':
@@ -104,12 +104,10 @@ export function createReads(api: Api, onUser: (user: User) => void): Reads {
           if (message.trip) return trips.absorb(message.trip);
           return cache.reread(({ path }) => path.startsWith(tripRoutes.list.path));
         case 'offer':
-        case 'offer_ended': {
-          const shown = cache.peek(dispatchRoutes.offer, {})?.offer;
-          if (!message.offer && shown && shown.tripId !== message.tripId) return;
-          const key = readKey(callOf(dispatchRoutes.offer, {}));
-          return cache.overrule(key, { offer: message.offer });
-        }
+        case 'offer_ended':
+          return cache.overrule(readKey(callOf(dispatchRoutes.offer, {})), {
+            offer: message.offer,
+          });
       }
     },
   };
