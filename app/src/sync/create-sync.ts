@@ -1,4 +1,5 @@
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
+import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
 import { uploadPositionsRoute } from '@resort-taxi/domain/contract/tracking.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
@@ -10,6 +11,7 @@ import { createApi, type Api } from './api.ts';
 import { createCredentials } from './credentials.ts';
 import { carryOn } from './errors.ts';
 import { createLive, type Live } from './live/live.ts';
+import { createSocket, type Socket, type SocketListener, type SocketParts } from './live/socket.ts';
 import { isWriteOf } from './outbox/batch.ts';
 import { createOutbox, type Outbox } from './outbox/outbox.ts';
 import { createWriteQueue, type Write } from './outbox/write-queue.ts';
@@ -20,7 +22,7 @@ import { createSession, type Session } from './session.ts';
 import type { Timers } from './timers.ts';
 
 /** Fixes wake a cab's phone all through a trip, so a longer "sleep" is a clock set forward. */
-const LONGEST_SLEEP_ON_TRIP_MS = 120_000;
+const MAX_SLEEP_ON_TRIP_MS = 120_000;
 
 export interface SyncParts {
   serverUrl: string;
@@ -48,6 +50,8 @@ export interface Sync {
   /** The signed-in user's own, wiped at sign-out. */
   userStorage: DurableStorage;
   language: () => Language;
+  /** An additional connection, for a page that has no session. */
+  createSocket(credentials: SocketParts['credentials'], listener: SocketListener): Socket;
   stop(): void;
 }
 
@@ -66,7 +70,7 @@ export function createSync(parts: SyncParts): Sync {
   const session = createSession(credentials, server);
   const reads = createReads(api, (me) => credentials.update(me));
   let wasOnScreen = foreground.getState();
-  const clock = createServerClock({ timers, storage, longestSleepMs });
+  const clock = createServerClock({ timers, storage, getMaxSleepMs });
   const live = createLive({ ...parts, clock, credentials, userStorage });
   const queue = createWriteQueue(
     within(storage, () => 'outbox/'),
@@ -76,10 +80,16 @@ export function createSync(parts: SyncParts): Sync {
   const outbox = createOutbox({ queue, ready, send, timers, language });
   let stopFollowing: (() => void)[] = [];
 
-  function longestSleepMs(): number {
+  /** A street hail that is still in the outbox is being metered, though the server has no trip. */
+  function isDriverOnTrip(): boolean {
+    if (user()?.role !== 'driver') return false;
+    if (reads.peek(tripRoutes.current, {})?.trip) return true;
+    return queue.state.getState().pending.some((write) => isWriteOf(startHailRoute, write));
+  }
+
+  function getMaxSleepMs(): number {
     if (wasOnScreen) return 0;
-    const isOnTrip = user()?.role === 'driver' && reads.peek(tripRoutes.current, {})?.trip;
-    return isOnTrip ? LONGEST_SLEEP_ON_TRIP_MS : Infinity;
+    return isDriverOnTrip() ? MAX_SLEEP_ON_TRIP_MS : Infinity;
   }
 
   async function send(write: Write, signal: AbortSignal): Promise<unknown> {
@@ -147,6 +157,8 @@ export function createSync(parts: SyncParts): Sync {
     live,
     userStorage,
     language,
+    createSocket: (socketCredentials, listener) =>
+      createSocket({ ...parts, clock, credentials: socketCredentials }, listener),
     stop() {
       stopWaking();
       unfollow();

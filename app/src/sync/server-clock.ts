@@ -27,10 +27,10 @@ interface Parts {
    * A phone that slept and a clock set forward look alike: the wall clock gains on the monotonic
    * one. A gain of up to this much counts as sleep, and a greater one is ignored.
    */
-  longestSleepMs: () => number;
+  getMaxSleepMs: () => number;
 }
 
-export function createServerClock({ timers, storage, longestSleepMs }: Parts): ServerClock {
+export function createServerClock({ timers, storage, getMaxSleepMs }: Parts): ServerClock {
   let last = { wall: timers.wall(), monotonic: timers.monotonic() };
   let time = last.wall;
   let saved: Saved | undefined;
@@ -40,7 +40,7 @@ export function createServerClock({ timers, storage, longestSleepMs }: Parts): S
     const awake = next.monotonic - last.monotonic;
     const gain = next.wall - last.wall - awake;
     // The two clocks round differently, and a millisecond taken at every reading would add up.
-    const slept = gain > 50 && gain <= longestSleepMs();
+    const slept = gain > 50 && gain <= getMaxSleepMs();
     time += awake + (slept ? gain : 0);
     last = next;
   }

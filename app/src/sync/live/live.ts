@@ -43,7 +43,7 @@ export function createLive({ userStorage, notifications, ...parts }: Parts): Liv
   let run: object | undefined;
 
   const socket = createSocket(parts, {
-    after: () => seq,
+    createHello: (token) => ({ type: 'hello', token, after: seq }),
     onDrop: drops.tell,
     onMessage(message) {
       if (message.type === 'ready') {

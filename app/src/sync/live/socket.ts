@@ -24,15 +24,15 @@ export interface SocketParts {
   credentials: Pick<Credentials, 'token' | 'expire'>;
 }
 
-interface SocketListener {
-  /** The last queued message that the app has had. */
-  after: () => number | undefined;
+export interface SocketListener {
+  /** Builds the first message of each connection. */
+  createHello: (token: string) => ClientMessage;
   onMessage: (message: ServerMessage) => void;
   onDrop: () => void;
 }
 
 /** One signed-in WebSocket, opened again whenever it closes or falls silent. */
-interface Socket {
+export interface Socket {
   state: ConnectionState;
   start(): void;
   stop(): void;
@@ -93,7 +93,7 @@ export function createSocket(
     let helloAt = 0;
     socket.onopen = () => {
       helloAt = timers.monotonic();
-      if (current === attempt) send({ type: 'hello', token, after: listener.after() });
+      if (current === attempt) send(listener.createHello(token));
     };
     socket.onmessage = ({ data }) => {
       if (current === attempt) hear(JSON.parse(data as string) as ServerMessage, helloAt);
