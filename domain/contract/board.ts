@@ -12,6 +12,7 @@ const personSchema = z.object({ name: z.string(), phone: z.string().nullable() }
 export const tripSummarySchema = z.object({
   id,
   number: z.int(),
+  bookingId: id,
   status: z.enum(tripStatuses),
   /** The account holder or the guest. Null for a street hail. */
   rider: personSchema.nullable(),

@@ -1,6 +1,6 @@
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
-import { acceptCurrentOffer } from '../support/bookings.ts';
+import { acceptCurrentOffer, createBooking, getTimeAfter, guest } from '../support/bookings.ts';
 import { about, pickup, requestRide, rideUntil } from '../support/rides.ts';
 import { expect, saveScreenshot, test } from './harness/test.ts';
 
@@ -62,4 +62,24 @@ test('a rider reopens the app and leaves the waiting list', async ({ world, open
 
   await expect(page.getByRole('button', { name: 'Where to?' })).toBeVisible();
   expect((await rider.call(tripRoutes.list)).items).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('an agent’s open dialog survives the renewal of a guest’s search', async ({
+  world,
+  openApp,
+}) => {
+  const agent = await world.agent();
+  const { tripId } = await createBooking(world, agent, { guest, pickupAt: getTimeAfter(world, 0) });
+  const page = await openApp(agent, { path: `/agent/trips/${tripId}` });
+  await expect(page.getByText('Expected wait')).toBeVisible();
+  await saveScreenshot(page, 'agent-expected-wait');
+  await page.getByRole('button', { name: 'Cancel trip' }).click();
+  const reasonField = page.getByRole('textbox', { name: 'Reason' });
+  await reasonField.fill('Guest took the bus');
+
+  await world.advance(SEARCH_SECONDS);
+  await expect(page).not.toHaveURL(`/agent/trips/${tripId}`);
+  await reasonField.press('Enter');
+
+  await expect(page.getByRole('list', { name: 'Timeline' })).toContainText('Guest took the bus');
 });

@@ -50,7 +50,14 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
 
   function buildScene(): Pick<MapProps, 'pins' | 'lines'> & { inView: LatLng[] } {
     if (stage.kind === 'home' && stand) {
-      const pin: MapPin = { id: 'stand', kind: 'dropoff', at: stand, tag: { text: waitHere } };
+      // Beside the pin and towards the cab, because the header covers a top tag on a small phone.
+      const side = cab && cab.lng < stand.lng ? 'left' : 'right';
+      const pin: MapPin = {
+        id: 'stand',
+        kind: 'dropoff',
+        at: stand,
+        tag: { text: waitHere, side },
+      };
       return { pins: [pin], inView: [stand] };
     }
     if (stage.kind === 'request') {

@@ -19,6 +19,7 @@ export async function listTripSummaries(
     .select(({ fn, selectFrom }) => [
       'trips.id',
       'trips.number',
+      'trips.bookingId',
       'trips.status',
       'trips.driverId',
       'trips.vehicle',
@@ -52,6 +53,7 @@ export async function listTripSummaries(
   return rows.map(({ driverId, vehicle, ...row }) => ({
     id: row.id,
     number: row.number,
+    bookingId: row.bookingId,
     status: row.status,
     rider: row.riderName === null ? null : { name: row.riderName, phone: row.riderPhone },
     driver:

@@ -31,19 +31,26 @@ export function BoardPanels({ trips, cabs, isSideBySide }: BoardPanelsProps): Re
   const liveCabs = useLiveCabs(cabs, nowMs);
   const silentDriverIds = useShallow(listSilentDriverIds)(liveCabs);
 
-  // A trip id or a driver id. Either selects both the trip and its cab.
+  // A driver id, or a booking id, which outlasts a renewed search. Either selects trip and cab.
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedTrip = trips.find(
-    ({ id, driver }) => id === selectedId || driver?.id === selectedId,
+    ({ bookingId, driver }) => bookingId === selectedId || driver?.id === selectedId,
   );
   const selectedCab = liveCabs.find(
-    ({ driverId, trip }) => driverId === selectedId || trip?.id === selectedId,
+    ({ driverId }) => driverId === selectedId || driverId === selectedTrip?.driver?.id,
   );
   const toggleSelection = useCallback(
     (id: string) => setSelectedId((previousId) => (previousId === id ? null : id)),
     [],
   );
-  const openTrip = useCallback((id: string) => router.push(`/agent/trips/${id}`), [router]);
+  const toggleTrip = useCallback(
+    ({ bookingId }: TripSummary) => toggleSelection(bookingId),
+    [toggleSelection],
+  );
+  const openTrip = useCallback(
+    ({ id }: TripSummary) => router.push(`/agent/trips/${id}`),
+    [router],
+  );
 
   const fleetWidth = isSideBySide ? Math.round(width * FLEET_WIDTH_RATIO) : width;
   return (
@@ -53,7 +60,7 @@ export function BoardPanels({ trips, cabs, isSideBySide }: BoardPanelsProps): Re
         silentDriverIds={silentDriverIds}
         selectedTrip={selectedTrip}
         fill={isSideBySide}
-        onPressTrip={isSideBySide ? toggleSelection : openTrip}
+        onPressTrip={isSideBySide ? toggleTrip : openTrip}
       />
       <Column gap="lg" style={isSideBySide && { width: fleetWidth }}>
         <View style={isSideBySide ? { flex: 1.72 } : { height: 380 }}>

@@ -35,7 +35,7 @@ interface OpenTripsPanelProps {
   selectedTrip: TripSummary | undefined;
   /** Fills its parent and scrolls, instead of growing with its rows. */
   fill: boolean;
-  onPressTrip: (tripId: string) => void;
+  onPressTrip: (trip: TripSummary) => void;
 }
 
 /** Memoized, because its parent renders on every batch of cab positions. */
@@ -104,7 +104,7 @@ export const OpenTripsPanel = memo(function OpenTripsPanel({
               {text.sortOrder}
             </Text>
           )}
-          {selectedTrip && <SelectedTripActions key={selectedTrip.id} trip={selectedTrip} />}
+          {selectedTrip && <SelectedTripActions key={selectedTrip.bookingId} trip={selectedTrip} />}
         </>
       }
     >
@@ -112,9 +112,9 @@ export const OpenTripsPanel = memo(function OpenTripsPanel({
         label={text.openTrips}
         columns={hasAllColumns ? [numberColumn, ...mainColumns, fareColumn] : mainColumns}
         items={filterTrips(filterName)}
-        getKey={({ id }) => id}
-        selectedKey={selectedTrip?.id}
-        onPressRow={({ id }) => onPressTrip(id)}
+        getKey={({ bookingId }) => bookingId}
+        selectedKey={selectedTrip?.bookingId}
+        onPressRow={onPressTrip}
         scroll={fill}
         empty={<EmptyState icon={Radar} title={text.noTrips} message={text.noTripsHint} />}
       />

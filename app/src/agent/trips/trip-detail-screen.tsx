@@ -24,13 +24,19 @@ import { agentTripText } from './text.ts';
 import { TripFacts } from './trip-facts.tsx';
 import { TripMap } from './trip-map.tsx';
 import { TripTimeline } from './trip-timeline.tsx';
+import { useFollowRenewedSearch } from './use-follow-renewed-search.ts';
 
 export function TripDetailScreen(): ReactNode {
   const text = useText(agentTripText);
   const format = useFormat();
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: detail, error, refetch } = useRead(agentTripRoutes.detail, { params: { id } });
+  const {
+    data: detail,
+    error,
+    refetch,
+  } = useRead(agentTripRoutes.detail, { params: { id } }, { keepPrevious: true });
+  useFollowRenewedSearch(detail?.trip);
   if (!detail) {
     return (
       <AgentPage title={text.trip} back="/agent/trips">
@@ -42,7 +48,7 @@ export function TripDetailScreen(): ReactNode {
   const { trip, timeline, relatedTrips } = detail;
   return (
     <AgentPage
-      key={trip.id}
+      key={trip.bookingId}
       title={text.tripNumber(trip.number)}
       badge={<StatusPill status={trip.status} />}
       subtitle={joinDetails(format.fullDate(trip.requestedAt), format.time(trip.requestedAt))}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
+import { expectedWaitText, useExpectedWait } from '../../trip/use-expected-wait.ts';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CallButton } from '../parts/call-button.tsx';
@@ -15,6 +16,9 @@ export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail })
   const text = useText(agentTripText);
   const { payDriver, cardEnding } = useText(tripText);
   const format = useFormat();
+  const { expectedWait: expectedWaitLabel } = useText(expectedWaitText);
+  const isSearching = trip.status === 'requested';
+  const expectedWait = useExpectedWait(isSearching ? trip.id : null);
   const { rider, driver } = summary;
   const { needs, driver: cab } = trip;
   const facts: [label: string, value: string | null][] = [
@@ -28,6 +32,11 @@ export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail })
       cab && joinDetails(String(cab.cabNumber), cab.plate, cab.vehicleMake, cab.vehicleColour),
     ],
     [text.reservedFor, trip.pickupAt && format.dateTime(trip.pickupAt)],
+    [
+      text.waitlistUntil,
+      isSearching && trip.waitlistEndsAt ? format.time(trip.waitlistEndsAt) : null,
+    ],
+    [expectedWaitLabel, isSearching ? expectedWait.value : null],
     [
       text.needs,
       joinDetails(
