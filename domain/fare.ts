@@ -1,5 +1,3 @@
-import { secondsBetween } from './time.ts';
-
 export interface Tariff {
   baseCents: number;
   perKmCents: number;
@@ -105,10 +103,9 @@ export function estimateFare(tariff: Tariff, route: Drive): Estimate {
   };
 }
 
-/** What a rider pays for cancelling at this moment, or null while it is free. */
-export function cancellationFare(tariff: Tariff, acceptedAt: Date | null, now: Date): Fare | null {
-  const isLate = acceptedAt !== null && secondsBetween(acceptedAt, now) > FREE_CANCEL_SECONDS;
-  if (!isLate || tariff.cancelFeeCents === 0) return null;
+/** What a rider pays for cancelling after the free period, or null if the tariff has no fee. */
+export function calculateCancelFare(tariff: Tariff): Fare | null {
+  if (tariff.cancelFeeCents === 0) return null;
   return {
     distanceKm: 0,
     seconds: 0,

@@ -21,3 +21,8 @@ export function getFreeCancelDeadline(trip: AcceptedTrip): Date | null {
   const departAt = pickupAt && addSeconds(pickupAt, -driveSeconds(acceptedFrom ?? pickup, pickup));
   return addSeconds(departAt && departAt > acceptedAt ? departAt : acceptedAt, FREE_CANCEL_SECONDS);
 }
+
+export function isCancelFree(trip: AcceptedTrip, now: Date): boolean {
+  const deadline = getFreeCancelDeadline(trip);
+  return deadline === null || now <= deadline;
+}

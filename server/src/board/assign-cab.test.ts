@@ -110,3 +110,13 @@ test('a trip that the rider cancelled cannot be redispatched', async ({ world })
   await rider.call(tripRoutes.cancel, about(trip));
   await expect(redispatchTrip(world, trip)).rejects.toMatchObject({ code: 'trip_cancelled' });
 });
+
+test('a rider’s cancel that arrives after a replacement cancels the new trip', async ({
+  world,
+}) => {
+  const { rider, trip } = await rideUntil(world, 'accepted');
+  const agent = await world.agent();
+  await agent.call(agentTripRoutes.redispatch, about(trip, { id: randomUUID() }));
+  await rider.call(tripRoutes.cancel, about(trip));
+  expect(await rider.call(tripRoutes.current)).toEqual({ trip: null });
+});

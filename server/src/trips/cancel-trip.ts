@@ -1,8 +1,8 @@
 import type { Company } from '@resort-taxi/domain/contract/config.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
-import { cancellationFare } from '@resort-taxi/domain/fare.ts';
-import { getFreeCancelDeadline } from '@resort-taxi/domain/reservations/free-cancel.ts';
+import { calculateCancelFare } from '@resort-taxi/domain/fare.ts';
+import { isCancelFree } from '@resort-taxi/domain/reservations/free-cancel.ts';
 import { recordAction } from '../audit/record-action.ts';
 import { releaseHolds } from '../billing/payments.ts';
 import { billTrip } from '../billing/receipts.ts';
@@ -53,20 +53,21 @@ export async function cancelLockedTrip(
   if (caller.role !== 'rider') return cancelForCompany(tx, trip, caller, reason);
 
   const now = tx.clock.now();
-  const fare = cancellationFare(trip.tariff, trip.acceptedAt, now);
-  // Dispatch secured this cab before it had to depart, so dispatch cancels it for the rider.
-  const isCabEarly = fare !== null && now <= (getFreeCancelDeadline(trip) ?? now);
-  await markCancelled(tx, trip, isCabEarly ? { ...caller, role: 'agent' } : caller, reason);
-  if (!fare || isCabEarly) return releaseHolds(tx, trip.bookingId);
+  const fare = isCancelFree(trip, now) ? null : calculateCancelFare(trip.tariff);
+  await markCancelled(tx, trip, caller, reason);
+  if (!fare) return releaseHolds(tx, trip.bookingId);
   if (fare.totalCents > agreedFeeCents)
     throw new Refusal(tripRefusals.cancel_fee_due, { feeCents: fare.totalCents });
   await billTrip(tx, trip, { fare, company, issuedAt: now });
 }
 
-/** A search can be renewed while its cancel is in transit, and the cancel applies to the renewal. */
-async function lockLatestSearch(tx: Tx, caller: Viewer, tripId: string): Promise<TripRecord> {
+/**
+ * A trip can get a successor while its cancel is in transit. Any cancel applies to a renewed
+ * search. A rider cancels the whole ride, so theirs also applies to a replacement cab.
+ */
+async function lockTripToCancel(tx: Tx, caller: Viewer, tripId: string): Promise<TripRecord> {
   let trip = await lockTripFor(tx, caller, tripId);
-  while (trip.status === 'no_driver' && trip.nextTripId)
+  while (trip.nextTripId && (trip.status === 'no_driver' || caller.role === 'rider'))
     trip = await lockTripFor(tx, caller, trip.nextTripId);
   return trip;
 }
@@ -79,7 +80,7 @@ export async function cancelTrip(
 ): Promise<void> {
   const { company } = await readConfig(context);
   await inTransaction(context, async (tx) =>
-    cancelLockedTrip(tx, await lockLatestSearch(tx, caller, tripId), caller, {
+    cancelLockedTrip(tx, await lockTripToCancel(tx, caller, tripId), caller, {
       ...request,
       company,
     }),

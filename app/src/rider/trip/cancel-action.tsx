@@ -1,7 +1,7 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRefusals, tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
-import { cancellationFare, FREE_CANCEL_SECONDS, type Fare } from '@resort-taxi/domain/fare.ts';
-import { addSeconds, secondsBetween } from '@resort-taxi/domain/time.ts';
+import { calculateCancelFare, FREE_CANCEL_SECONDS, type Fare } from '@resort-taxi/domain/fare.ts';
+import { secondsBetween } from '@resort-taxi/domain/time.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -97,7 +97,7 @@ function useCancelTerms(trip: Trip, isFeeDue: boolean): { fee: Fare | null; free
   const freeUntil = new Date(trip.freeCancelUntil);
   const isLate = isFeeDue || now > freeUntil;
   return {
-    fee: isLate ? cancellationFare(trip.tariff, acceptedAt, addSeconds(freeUntil, 1)) : null,
+    fee: isLate ? calculateCancelFare(trip.tariff) : null,
     freeSeconds: secondsBetween(now > acceptedAt ? now : acceptedAt, freeUntil),
   };
 }
