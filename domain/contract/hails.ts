@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tariffSchema } from './config.ts';
 import { id, instant, place } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { route } from './route.ts';
@@ -13,6 +14,8 @@ const hailRequestSchema = z.object({
   at: instant.optional(),
   /** The phone could not get a quote for `dropoff`, so the trip has no estimate and no cap. */
   skipEstimate: z.boolean().default(false),
+  /** The tariff on the phone's meter. Ignored unless the company used it during this shift. */
+  tariff: tariffSchema.optional(),
 });
 export type HailRequest = z.infer<typeof hailRequestSchema>;
 

@@ -2,8 +2,6 @@ import { catalogue } from '@resort-taxi/domain/language.ts';
 
 export const placesText = catalogue({
   en: {
-    near: (place: string) => `Near ${place}`,
-    spot: (coordinates: string) => `Pin at ${coordinates}`,
     placeholder: 'Hotel, lift, street or town',
     clear: 'Clear',
     pickupNote: 'Where to meet',
@@ -20,8 +18,6 @@ export const placesText = catalogue({
     confirm: { pickup: 'Confirm pick-up', dropoff: 'Confirm destination' },
   },
   fr: {
-    near: (place) => `Près de ${place}`,
-    spot: (coordinates) => `Repère à ${coordinates}`,
     placeholder: 'Hôtel, remontée, rue ou ville',
     clear: 'Effacer',
     pickupNote: 'Point de rencontre',

@@ -1,17 +1,13 @@
 import { placeRoutes } from '@resort-taxi/domain/contract/places.ts';
 import type { RouteOutput } from '@resort-taxi/domain/contract/route.ts';
-import { metresBetween, type LatLng, type Place } from '@resort-taxi/domain/geo.ts';
+import type { LatLng, Place } from '@resort-taxi/domain/geo.ts';
 import { bundledPlaces } from '@resort-taxi/domain/places/bundled-places.ts';
 import type { KnownPlace } from '@resort-taxi/domain/places/known-place.ts';
-import { nearestPlace } from '@resort-taxi/domain/places/nearest-place.ts';
+import { namePoint, pointText } from '@resort-taxi/domain/places/name-point.ts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSync } from '../sync/context.ts';
 import { useText } from '../text/language.tsx';
-import { placesText } from './text.ts';
-
-const AT_A_PLACE_M = 50;
-const NEAR_A_PLACE_M = 1500;
 
 /** The server's list. A refetch downloads it only if its version has changed. */
 export function usePlaceList(): UseQueryResult<RouteOutput<typeof placeRoutes.list>> {
@@ -35,14 +31,7 @@ export function usePlaces(): readonly KnownPlace[] {
 
 /** A GPS fix or a pin, named after the nearest known place so that a driver can read it. */
 export function useNamedPoint(point: LatLng | null): Place | null {
-  const text = useText(placesText);
+  const text = useText(pointText);
   const places = usePlaces();
-  return useMemo(() => {
-    if (!point) return null;
-    const { lat, lng } = point;
-    const nearest = nearestPlace(places, point, NEAR_A_PLACE_M);
-    if (!nearest) return { lat, lng, label: text.spot(`${lat.toFixed(4)}, ${lng.toFixed(4)}`) };
-    const isThere = metresBetween(nearest, point) <= AT_A_PLACE_M;
-    return { lat, lng, label: isThere ? nearest.label : text.near(nearest.label) };
-  }, [places, point, text]);
+  return useMemo(() => point && namePoint(places, point, text), [places, point, text]);
 }

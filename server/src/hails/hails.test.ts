@@ -6,6 +6,8 @@ import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { expect } from 'vitest';
 import { test } from '@resort-taxi/test/support/api-test.ts';
+import { endRide } from '@resort-taxi/test/support/billing.ts';
+import { addPlace } from '@resort-taxi/test/support/places.ts';
 import {
   about,
   baseTrack,
@@ -49,6 +51,21 @@ test('a hail starts in progress, with no rider, paid to the driver', async ({ wo
 
 test('a hail without a destination is billed by the meter', async ({ world }) => {
   expect(await completeHail(world)).toMatchObject({ distanceKm: 5, totalCents: 2048 });
+});
+
+test('a hail without a destination records where it ended', async ({ world }) => {
+  const chalet = { ...dropoff, label: 'Cedar Chalet' };
+  await addPlace(await world.agent(), chalet);
+  const driver = await world.driver({ at: pickup });
+  const trip = await endRide(world, { driver, trip: await startHail(driver) }, 120);
+  expect(trip.dropoff).toEqual(chalet);
+});
+
+test('a hail without a track does not record its pick-up as the drop-off', async ({ world }) => {
+  const driver = await world.driver({ at: pickup });
+  const trip = await startHail(driver);
+  await world.advance(600);
+  expect((await driver.call(tripRoutes.end, about(trip))).dropoff).toBeNull();
 });
 
 test('a hail with an estimate is capped at 1.25 times that estimate', async ({ world }) => {

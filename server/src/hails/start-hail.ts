@@ -5,7 +5,6 @@ import { needsSchema } from '@resort-taxi/domain/contract/trip.ts';
 import type { Tariff } from '@resort-taxi/domain/fare.ts';
 import { validateHailStops } from '@resort-taxi/domain/hail.ts';
 import { raiseAttention } from '../attention/attention.ts';
-import { readConfig } from '../config/read-config.ts';
 import { lockDriver, vehicleOf, type Driver } from '../drivers/drivers.ts';
 import { setBreak } from '../drivers/shifts.ts';
 import type { Context } from '../platform/context.ts';
@@ -13,6 +12,7 @@ import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { recordEvent, takeStep } from '../trips/change-trip.ts';
 import { priceColumns, quoteJourney } from '../trips/quote.ts';
 import { findTrip, lockOpenTrip, type TripRecord } from '../trips/trip-record.ts';
+import { resolveTariff } from './resolve-tariff.ts';
 import { resolveStartTime } from './start-time.ts';
 
 /** The passenger is already on board, so a routing failure means no estimate instead of an error. */
@@ -89,7 +89,7 @@ export async function startHail(
 ): Promise<void> {
   const errorCode = validateHailStops(request.pickup, request.dropoff);
   if (errorCode) throw new Refusal(quoteRefusals[errorCode]);
-  const { fareConfig: tariff } = await readConfig(context);
+  const tariff = await resolveTariff(context, driverId, request);
   const quote = await quoteHail(context, tariff, request);
 
   await inTransaction(context, async (tx) => {

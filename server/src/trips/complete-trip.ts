@@ -8,6 +8,7 @@ import type { Context } from '../platform/context.ts';
 import type { Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
 import { measureRide, type Ride } from './measure-ride.ts';
+import { recordDropoff } from './record-dropoff.ts';
 import type { TripRecord } from './trip-record.ts';
 
 /** All that billing a ride needs from outside its transaction. */
@@ -51,6 +52,7 @@ export async function completeTrip(
   ride: MeasuredRide,
   userId: string,
 ): Promise<void> {
+  if (!trip.dropoff) await recordDropoff(tx, trip.bookingId, ride);
   await takeStep(tx, trip, 'end', { userId, at: ride.endedAt });
   await billRide(tx, trip, ride);
 }

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
+import { settingsRoutes } from '@resort-taxi/domain/contract/settings.ts';
+import { defaultTariff } from '@resort-taxi/domain/fare.ts';
+import { test } from '@resort-taxi/test/support/api-test.ts';
+import { endRide } from '@resort-taxi/test/support/billing.ts';
+import { pickup } from '@resort-taxi/test/support/rides.ts';
+import { expect } from 'vitest';
+
+const raisedTariff = { ...defaultTariff, perKmCents: 300 };
+
+async function raiseTariff(world) {
+  const manager = await world.agent();
+  await world.advance(60);
+  await manager.call(settingsRoutes.update, { body: { fareConfig: raisedTariff, reason: 'Fuel' } });
+  await world.advance(60);
+}
+
+const startHail = (driver, details) =>
+  driver.call(startHailRoute, { body: { id: randomUUID(), pickup, ...details } });
+
+test('a hail queued before a tariff change is billed at the old tariff', async ({ world }) => {
+  const driver = await world.driver({ at: pickup });
+  const at = world.clock.now().toISOString();
+  await raiseTariff(world);
+  const trip = await startHail(driver, { at });
+  expect((await endRide(world, { driver, trip }, 120)).totalCents).toBe(2048);
+});
+
+test('a phone that missed a tariff change keeps its tariff', async ({ world }) => {
+  const driver = await world.driver({ at: pickup });
+  await raiseTariff(world);
+  expect((await startHail(driver, { tariff: defaultTariff })).tariff).toEqual(defaultTariff);
+});
+
+test('a tariff that was replaced before the shift is ignored', async ({ world }) => {
+  await raiseTariff(world);
+  const driver = await world.driver({ at: pickup });
+  expect((await startHail(driver, { tariff: defaultTariff })).tariff).toEqual(raisedTariff);
+});
+
+test('a tariff that the company never used is ignored', async ({ world }) => {
+  const driver = await world.driver({ at: pickup });
+  expect((await startHail(driver, { tariff: raisedTariff })).tariff).toEqual(defaultTariff);
+});
