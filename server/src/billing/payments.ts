@@ -44,6 +44,10 @@ export function openHolds({ db }: Scope, bookingId: string): Promise<Payment[]> 
     .execute();
 }
 
+export async function hasAuthorizedHold(scope: Scope, bookingId: string): Promise<boolean> {
+  return (await openHolds(scope, bookingId)).some(({ state }) => state === 'authorized');
+}
+
 /** Returns the trip's charges that have neither succeeded nor failed yet. */
 export function listUnsettledCharges({ db }: Scope, tripId: string): Promise<Payment[]> {
   return db

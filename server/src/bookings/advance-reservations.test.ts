@@ -1,6 +1,7 @@
 import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { fleetRoutes } from '@resort-taxi/domain/contract/fleet.ts';
+import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { HOUR, MINUTE } from '@resort-taxi/domain/time.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
@@ -169,6 +170,22 @@ describe('a cancelled trip', () => {
     expect((await readBooking(rider, booking)).status).toBe('cancelled');
   });
 
+  test('is replaced on the first hold after a declined extra hold', async ({ world }) => {
+    const { rider, driver, booking, trip } = await setUpAcceptedReservation(world);
+    world.providers.payments.authorize = async () => ({ state: 'declined' });
+    const change = { stop: 'dropoff', place: { label: 'Pemberton', ...north(pickup, 25_000) } };
+    await expect(rider.call(stopRoutes.change, about(trip, change))).rejects.toMatchObject({
+      code: 'card_declined',
+    });
+
+    await driver.call(tripRoutes.cancel, about(trip));
+    await world.advance();
+    expect(await readBooking(rider, booking)).toMatchObject({
+      tripStatus: 'requested',
+      problem: null,
+    });
+  });
+
   test('is not replaced if an agent cancelled it', async ({ world }) => {
     const { rider, booking, trip } = await setUpAcceptedReservation(world);
     await (await world.agent()).call(tripRoutes.cancel, about(trip));
@@ -183,7 +200,7 @@ describe('the cancel fee', () => {
     await advanceToMinutesBefore(world, booking, 10);
     const cancelled = await rider.call(tripRoutes.cancel, about(trip));
     await world.advance();
-    expect(cancelled).toMatchObject({ cancelledBy: 'agent', totalCents: null });
+    expect(cancelled).toMatchObject({ cancelledBy: 'rider', totalCents: null });
     expect(world.providers.payments.holds()).toMatchObject([{ state: 'released' }]);
   });
 

@@ -4,6 +4,7 @@ import { isInRetryWindow } from '@resort-taxi/domain/reservations/schedule.ts';
 import { HOUR, secondsBetween } from '@resort-taxi/domain/time.ts';
 import { isActive } from '@resort-taxi/domain/trip.ts';
 import { listCards } from '../billing/cards.ts';
+import { hasAuthorizedHold } from '../billing/payments.ts';
 import type { Scope } from '../platform/context.ts';
 import type { Reservation } from './reservation-record.ts';
 
@@ -58,10 +59,11 @@ async function isRiderBusy(
   return openTrip !== undefined;
 }
 
-/** True if the rider has no card, or if their default card is the one that this booking last failed on. */
+/** True if a new hold is needed, and the rider has no card or this booking last failed on their default. */
 async function isCardUnusable(scope: Scope, reservation: Reservation): Promise<boolean> {
   const { paymentMethod, riderId, bookingId, cardId } = reservation;
   if (paymentMethod !== 'card' || !riderId) return false;
+  if (await hasAuthorizedHold(scope, bookingId)) return false;
   const [defaultCard] = await listCards(scope, riderId);
   if (!defaultCard) return true;
   if (defaultCard.id !== cardId) return false;

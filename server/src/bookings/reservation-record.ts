@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { bookingRefusals } from '@resort-taxi/domain/contract/bookings.ts';
 import type { TripEstimate } from '@resort-taxi/domain/contract/quotes.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
@@ -96,6 +97,20 @@ export async function findReservation(
   return reservation;
 }
 
+/** A query that waits for a lock misses the successor that the lock's holder inserts, so it repeats. */
+async function lockNewestTrips(tx: Tx, bookingId: string): Promise<void> {
+  const newestTrips = tx.db
+    .selectFrom('trips')
+    .select('id')
+    .where('bookingId', '=', bookingId)
+    .where('nextTripId', 'is', null)
+    // The order of `beginSearch`: the trip that awaits its card, then its predecessor.
+    .orderBy('number', 'desc');
+  const lockedTrips = await newestTrips.forNoKeyUpdate().execute();
+  if (!isDeepStrictEqual(lockedTrips, await newestTrips.execute()))
+    await lockNewestTrips(tx, bookingId);
+}
+
 /** Locks the reservation, then its newest trips, whose lock covers the booking. */
 export async function lockReservation(tx: Tx, bookingId: string): Promise<Reservation | undefined> {
   await tx.db
@@ -104,13 +119,7 @@ export async function lockReservation(tx: Tx, bookingId: string): Promise<Reserv
     .where('bookingId', '=', bookingId)
     .forNoKeyUpdate()
     .execute();
-  await tx.db
-    .selectFrom('trips')
-    .select('id')
-    .where('bookingId', '=', bookingId)
-    .where('nextTripId', 'is', null)
-    .forNoKeyUpdate()
-    .execute();
+  await lockNewestTrips(tx, bookingId);
   return findReservation(tx, bookingId);
 }
 

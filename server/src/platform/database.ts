@@ -15,6 +15,8 @@ export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // A frozen or unreachable process would otherwise hold its locks, and stop dispatch for all.
+    idle_in_transaction_session_timeout: 30_000,
   });
   // Without these listeners a dropped connection would end the process. Its query fails by itself.
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));

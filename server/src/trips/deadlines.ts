@@ -3,6 +3,7 @@ import { isSearchRenewable } from '@resort-taxi/domain/dispatch/waitlist.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { SET_OFF_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { raiseAttention } from '../attention/attention.ts';
+import { hasAuthorizedHold } from '../billing/payments.ts';
 import type { Context } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
@@ -19,10 +20,16 @@ async function renewSearch(tx: Tx, failedTrip: TripRecord): Promise<void> {
   if (failedTrip.pickupAt) announce(tx, 'bookings', { role: 'agent' });
 }
 
+/** A renewal calls no provider, so a card ride whose hold has expired cannot have one. */
+async function canRenewSearch(tx: Tx, trip: TripRecord): Promise<boolean> {
+  if (!isSearchRenewable(trip, tx.clock.now())) return false;
+  return trip.paymentMethod !== 'card' || hasAuthorizedHold(tx, trip.bookingId);
+}
+
 async function endSearch(tx: Tx, trip: TripRecord): Promise<void> {
   if (trip.awaitsCard) return dropRequest(tx, trip);
   await takeStep(tx, trip, 'give_up');
-  if (isSearchRenewable(trip, tx.clock.now())) return renewSearch(tx, trip);
+  if (await canRenewSearch(tx, trip)) return renewSearch(tx, trip);
   await keepHoldBriefly(tx, trip);
   await raiseAttention(tx, 'no_driver', trip.id);
 }
@@ -49,6 +56,9 @@ export async function passDeadlines(context: Context): Promise<void> {
       if (trip.acceptedAt)
         await takeStep(tx, trip, 'set_off', { at: addSeconds(trip.acceptedAt, SET_OFF_SECONDS) });
       else if (trip.searchEndsAt <= now) await endSearch(tx, trip);
+    }).catch((error: unknown) => {
+      // One failing trip must not block the others. The next tick retries it.
+      context.log.error({ err: error, tripId: id }, 'Failed to apply a trip deadline');
     });
   }
 }

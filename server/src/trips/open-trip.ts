@@ -3,7 +3,7 @@ import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { chooseCard } from '../billing/cards.ts';
-import { addHold, openHolds, releaseHolds } from '../billing/payments.ts';
+import { addHold, hasAuthorizedHold, releaseHolds } from '../billing/payments.ts';
 import { takeTurn, type Tx } from '../platform/transaction.ts';
 import { generateBoardingCode } from './boarding-code.ts';
 import { amendTrip, enterStatus } from './change-trip.ts';
@@ -103,7 +103,7 @@ export async function openTrip(
 
   const { riderId, bookingId, estimate } = trip;
   const paysByCard = trip.paymentMethod === 'card' && riderId && estimate;
-  if (!paysByCard || (await openHolds(tx, bookingId)).some(({ state }) => state === 'authorized')) {
+  if (!paysByCard || (await hasAuthorizedHold(tx, bookingId))) {
     return beginSearch(tx, trip);
   }
   const cardId = await chooseCard(tx, riderId, trip.cardId);
