@@ -1,4 +1,6 @@
 import type { Role } from './contract/route.ts';
+import { isErasedPlace } from './erasure.ts';
+import type { Place } from './geo.ts';
 import { HOUR, secondsBetween } from './time.ts';
 import { isApproaching, type TripStatus } from './trip.ts';
 
@@ -7,6 +9,7 @@ const REDISPATCH_WINDOW_SECONDS = HOUR;
 
 interface TripState {
   status: TripStatus;
+  pickup: Place;
   cancelledBy: Role | null;
   nextTripId: string | null;
   endedAt: Date | string | null;
@@ -19,6 +22,7 @@ export function canRedispatch(trip: TripState, now: Date): boolean {
     trip.status !== 'completed' &&
     trip.cancelledBy !== 'rider' &&
     trip.nextTripId === null &&
+    !isErasedPlace(trip.pickup) &&
     secondsBetween(new Date(trip.endedAt), now) <= REDISPATCH_WINDOW_SECONDS
   );
 }

@@ -16,6 +16,7 @@ import { notices } from './notices/feature.ts';
 import { places } from './places/feature.ts';
 import type { Feature } from './platform/feature.ts';
 import { positioning } from './positioning/feature.ts';
+import { privacy } from './privacy/feature.ts';
 import { receipts } from './receipts/feature.ts';
 import { safety } from './safety/feature.ts';
 import { reports } from './reports/feature.ts';
@@ -59,5 +60,6 @@ export const features: Feature[] = [
   fleet,
   reports,
   staff,
+  privacy,
   board,
 ];

@@ -2,7 +2,7 @@ import { addSeconds, DAY } from '@resort-taxi/domain/time.ts';
 import type { Scope } from '../platform/context.ts';
 
 /** BC's privacy act requires keeping what a decision about a person was based on for one year. */
-const RETENTION_SECONDS = 366 * DAY;
+export const RETENTION_SECONDS = 366 * DAY;
 
 export async function markReplaced({ db, clock }: Scope, documentId: string): Promise<void> {
   await db

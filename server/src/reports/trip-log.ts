@@ -1,5 +1,6 @@
 import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import type { ListQuery, TripLogRow } from '@resort-taxi/domain/contract/reports.ts';
+import { erasedPlace } from '@resort-taxi/domain/erasure.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../platform/context.ts';
@@ -27,12 +28,17 @@ function selectTrackEndpoint(direction: 'asc' | 'desc'): RawBuilder<LatLng | nul
   )`;
 }
 
+/** Null for an erased stop, whose coordinates are a placeholder. */
+function selectBookedStop(stop: 'pickup' | 'dropoff'): RawBuilder<LatLng | null> {
+  return sql`nullif(${sql.ref(`bookings.${stop}`)}, ${JSON.stringify(erasedPlace)}::jsonb)`;
+}
+
 const pickupPosition = sql<LatLng | null>`case when trips.started_at is not null
-  then coalesce(${selectTrackEndpoint('asc')}, bookings.pickup)
+  then coalesce(${selectTrackEndpoint('asc')}, ${selectBookedStop('pickup')})
 end`;
 
 const dropoffPosition = sql<LatLng | null>`case when trips.status = 'completed'
-  then coalesce(${selectTrackEndpoint('desc')}, bookings.dropoff)
+  then coalesce(${selectTrackEndpoint('desc')}, ${selectBookedStop('dropoff')})
 end`;
 
 export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page<TripLogRow>> {
@@ -57,7 +63,10 @@ export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
     .leftJoin('receipts', 'receipts.tripId', 'trips.id')
     .select(['trips.id', 'trips.number', 'trips.status', 'trips.cancelledBy', 'bookings.kind'])
-    .select(['bookings.pickup as requestedPosition', 'trips.acceptedFrom as acceptedPosition'])
+    .select([
+      selectBookedStop('pickup').as('requestedPosition'),
+      'trips.acceptedFrom as acceptedPosition',
+    ])
     .select(['receipts.distanceKm', 'receipts.seconds', 'receipts.totalCents'])
     .select([
       shiftId.as('shiftId'),

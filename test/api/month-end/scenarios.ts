@@ -1,3 +1,4 @@
+import { privacyRoutes } from '@resort-taxi/domain/contract/privacy.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import {
   addTip,
@@ -27,6 +28,15 @@ export const scenarios = {
   async payByCard(context) {
     const { totalCents } = await completeRide(context, cards.good);
     return { billed: totalCents, cardPayment: totalCents };
+  },
+
+  /** Listed early, so that the seven days of its last run pass before the month ends. */
+  async deleteRiderAfterRefund(context) {
+    const { rider, trip, totalCents } = await completeRide(context, cards.good);
+    const credited = context.getRandomInt(1, totalCents);
+    await issueCreditNote(context.manager, trip, credited);
+    await rider.call(privacyRoutes.requestDeletion);
+    return { billed: totalCents, cardPayment: totalCents, credited, cardRefund: credited };
   },
 
   async payDriver(context) {
