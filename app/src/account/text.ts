@@ -4,6 +4,9 @@ export const accountText = catalogue({
   en: {
     savedPlaces: 'Saved places',
     rates: 'Rates',
+    cards: 'Cards',
+    statement: 'Statement',
+    sections: { contact: 'Contact', rides: 'Rides', driving: 'Driving', privacy: 'Your data' },
     tagline: (town: string) => `Your cab in ${town}, day and night`,
     signIn: 'Sign in',
     signInHint: "We'll send you a code. New here? The same code opens your account.",
@@ -46,6 +49,14 @@ export const accountText = catalogue({
   fr: {
     savedPlaces: 'Lieux enregistrés',
     rates: 'Tarifs',
+    cards: 'Cartes',
+    statement: 'Relevé',
+    sections: {
+      contact: 'Coordonnées',
+      rides: 'Courses',
+      driving: 'Conduite',
+      privacy: 'Vos données',
+    },
     tagline: (town) => `Votre taxi à ${town}, jour et nuit`,
     signIn: 'Se connecter',
     signInHint: 'Nous vous enverrons un code. Première visite? Ce code ouvre aussi votre compte.',

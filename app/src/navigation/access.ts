@@ -16,6 +16,7 @@ const screens: Record<string, ScreenAccess> = {
   trips: ['rider'],
   history: ['rider'],
   'saved-places': ['rider'],
+  cards: ['rider'],
   drive: ['driver'],
   hail: ['driver'],
   documents: ['driver'],

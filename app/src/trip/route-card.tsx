@@ -1,5 +1,6 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { isErasedPlace } from '@resort-taxi/domain/erasure.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../sync/use-read.ts';
@@ -8,6 +9,7 @@ import { Card } from '../ui/card.tsx';
 import type { MapPin } from '../ui/map/map-props.ts';
 import { TaxiMap } from '../ui/map/taxi-map';
 import { space } from '../ui/tokens.ts';
+import { ErasedRouteNotice } from './erased-route-notice.tsx';
 import { tripText } from './text.ts';
 import { TripStops } from './trip-stops.tsx';
 
@@ -15,6 +17,8 @@ import { TripStops } from './trip-stops.tsx';
 export function RouteCard({ trip }: { trip: Trip }): ReactNode {
   const text = useText(tripText);
   const lines = useRead(tripRoutes.lines, { params: { id: trip.id } });
+  if (isErasedPlace(trip.pickup)) return <ErasedRouteNotice />;
+
   const { driven = [], quoted = [] } = lines.data ?? {};
   const points = driven.length > 1 ? driven : quoted;
   const pins: MapPin[] = [{ id: 'pickup', kind: 'pickup', at: trip.pickup }];

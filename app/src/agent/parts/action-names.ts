@@ -44,6 +44,7 @@ const actionNames: Partial<Record<string, Catalogue<string>>> = {
   add_manager: { en: 'Added a manager', fr: 'A ajouté un gestionnaire' },
   grant_manager: { en: 'Gave manager rights', fr: 'A accordé les droits de gestion' },
   revoke_manager: { en: 'Removed manager rights', fr: 'A retiré les droits de gestion' },
+  erase_guest: { en: 'Erased a guest’s data', fr: 'A effacé les données d’un client' },
   remove_agent: { en: 'Removed an agent', fr: 'A retiré un agent' },
 };
 

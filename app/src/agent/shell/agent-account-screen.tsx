@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { AccountScreen } from '../../account/account-screen.tsx';
 import { useText } from '../../text/language.tsx';
-import { Card } from '../../ui/card.tsx';
 import { Switch } from '../../ui/switch.tsx';
 import { shellText } from './text.ts';
 import { areShortcutsEnabled, saveShortcutsEnabled } from './use-shortcuts.ts';
@@ -16,22 +15,15 @@ function ShortcutsSwitch(): ReactNode {
     setEnabled(value);
   };
   return (
-    <Card style={{ width: '100%', maxWidth: 560, alignSelf: 'center' }}>
-      <Switch
-        label={text.shortcuts}
-        hint={text.shortcutsHint}
-        value={isEnabled}
-        onChange={handleChange}
-      />
-    </Card>
+    <Switch
+      label={text.shortcuts}
+      hint={text.shortcutsHint}
+      value={isEnabled}
+      onChange={handleChange}
+    />
   );
 }
 
 export function AgentAccountScreen(): ReactNode {
-  return (
-    <>
-      <AccountScreen />
-      {Platform.OS === 'web' && <ShortcutsSwitch />}
-    </>
-  );
+  return <AccountScreen extraPreferences={Platform.OS === 'web' && <ShortcutsSwitch />} />;
 }

@@ -1,10 +1,12 @@
 import type { TripDetail } from '@resort-taxi/domain/contract/agent-trips.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import { isErasedPlace } from '@resort-taxi/domain/erasure.ts';
 import { isActive } from '@resort-taxi/domain/trip.ts';
 import { useEffect, type ReactNode } from 'react';
 import { useRead } from '../../sync/use-read.ts';
 import { useTrip } from '../../sync/use-trip.ts';
 import { useText } from '../../text/language.tsx';
+import { ErasedRouteNotice } from '../../trip/erased-route-notice.tsx';
 import type { MapCar, MapLine } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { useBreakpoints } from '../../ui/theme.ts';
@@ -29,6 +31,8 @@ export function TripMap({ detail: { trip, unbilledRide } }: { detail: TripDetail
     void refetchTrip({ cancelRefetch: false });
     void refetchPaths({ cancelRefetch: false });
   }, [trip.version, refetchTrip, refetchPaths]);
+
+  if (isErasedPlace(trip.pickup)) return <ErasedRouteNotice />;
 
   const { quoted = [], ahead = [], driven = [] } = paths ?? {};
   const track = unbilledRide?.path ?? driven;

@@ -1,4 +1,5 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
+import { ERASED_TEXT } from '@resort-taxi/domain/erasure.ts';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TripSupportLinks } from '../../support/trip-support-links.tsx';
@@ -53,7 +54,7 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
           {trip.cancelReason ? <Text color="muted">{trip.cancelReason}</Text> : null}
         </Card>
       )}
-      {trip.status === 'completed' && trip.driver && (
+      {trip.status === 'completed' && trip.driver && trip.driver.name !== ERASED_TEXT && (
         <RatingCard trip={trip} driverName={trip.driver.name} />
       )}
       <BillDetails trip={trip} />

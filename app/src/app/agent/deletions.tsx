@@ -1,0 +1,1 @@
+export { DeletionsScreen as default } from '../../agent/deletions/deletions-screen.tsx';
