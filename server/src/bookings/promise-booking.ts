@@ -2,6 +2,7 @@ import { bookingRefusals } from '@resort-taxi/domain/contract/bookings.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Vehicle } from '@resort-taxi/domain/contract/trip.ts';
 import { cabFits, type Needs } from '@resort-taxi/domain/needs.ts';
+import { isActive } from '@resort-taxi/domain/trip.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
@@ -11,6 +12,7 @@ import { notifyDriver } from './notifications.ts';
 import {
   assertUndispatched,
   lockReservation,
+  readReservations,
   requireVisible,
   updateReservation,
   type Reservation,
@@ -40,6 +42,19 @@ export async function setPromisedDriver(
   await updateReservation(tx, reservation, { promisedDriverId });
   await notifyDriver(tx, reservation, 'withdrawn');
   await notifyDriver(tx, { ...reservation, promisedDriverId }, 'promised');
+}
+
+/** A promise lets its driver read the passenger's name, address and pick-up time. */
+export async function withdrawPromises(tx: Tx, driverId: string): Promise<void> {
+  const openReservations = await readReservations(tx, (row) =>
+    row('promisedDriverId', '=', driverId).and('outcome', 'is', null),
+  );
+  for (const { bookingId } of openReservations) {
+    const reservation = await lockReservation(tx, bookingId);
+    const isAwaitingDriver = !reservation?.tripStatus || !isActive(reservation.tripStatus);
+    if (reservation?.promisedDriverId === driverId && isAwaitingDriver)
+      await setPromisedDriver(tx, reservation, null);
+  }
 }
 
 export function promiseBooking(

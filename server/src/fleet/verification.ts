@@ -1,5 +1,6 @@
 import { raiseAttention } from '../attention/attention.ts';
 import { recordAction } from '../audit/record-action.ts';
+import { withdrawPromises } from '../bookings/promise-booking.ts';
 import { lockCurrentDocuments } from '../documents/upload-document.ts';
 import { announceDriver, lockDriver } from '../drivers/drivers.ts';
 import { endShift } from '../drivers/shifts.ts';
@@ -56,5 +57,6 @@ export function suspendDriver(
     const trip = await lockOpenTrip(tx, 'driverId', driverId);
     if (trip?.startedAt) await raiseAttention(tx, 'suspended_on_trip', trip.id);
     else if (trip) await cancelForCompany(tx, trip, agent);
+    await withdrawPromises(tx, driverId);
   });
 }
