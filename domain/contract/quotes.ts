@@ -27,6 +27,7 @@ export const quoteRoute = route({
   path: '/v1/quotes',
   summary: 'Price a journey',
   access: roles,
+  skipsWriteLimit: true,
   body: z.object({ pickup: place, dropoff: place }),
   response: quoteSchema,
   topics: ['config'],

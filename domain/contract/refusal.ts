@@ -48,6 +48,12 @@ export const generalRefusals = refusals({
     fr: 'Cet identifiant est déjà utilisé',
   },
   too_large: { status: 413, en: 'The request is too large', fr: 'La demande est trop volumineuse' },
+  not_json: {
+    status: 415,
+    en: 'Send the body as application/json',
+    fr: 'Envoyez le corps de la demande en application/json',
+  },
+  /** From a rate limit, it carries `retryAfterSeconds`. */
   too_many_requests: {
     status: 429,
     en: 'Too many requests. Wait a moment and try again',
@@ -59,6 +65,16 @@ export const generalRefusals = refusals({
     fr: 'Un problème est survenu de notre côté. Réessayez',
   },
 });
+
+/** `invalid_request`, with the nesting limit in its message. */
+export function createTooDeepRefusal(maxDepth: number): RefusalKind {
+  const { en, fr, ...kind } = generalRefusals.invalid_request;
+  return {
+    ...kind,
+    en: `${en}: the nesting limit is ${maxDepth} levels`,
+    fr: `${fr} : la limite d’imbrication est de ${maxDepth} niveaux`,
+  };
+}
 
 /** `too_large`, with the limit in its message. */
 export function createTooLargeRefusal(maxBytes: number): RefusalKind {

@@ -17,6 +17,8 @@ export interface Route {
   body?: z.ZodType;
   /** The body is a file's bytes instead of JSON. */
   upload?: { maxBytes: number };
+  /** Exempts a route that stores nothing, or has its own limit, from the daily write limit. */
+  skipsWriteLimit?: boolean;
   /** Left out where the answer is a file. */
   response?: z.ZodType;
   /** A `changed` live message that names one of these makes the app read the route again. */

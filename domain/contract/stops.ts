@@ -22,6 +22,7 @@ export const stopRoutes = {
     summary: 'Price the whole trip, the part already driven included, with one stop changed',
     access: ['rider', 'agent'],
     params: byId,
+    skipsWriteLimit: true,
     body: stopChangeSchema,
     response: stopQuoteSchema,
     topics: ['trips'],

@@ -33,6 +33,7 @@ export const uploadPositionsRoute = route({
   path: '/v1/driver/positions',
   summary: 'Upload GPS fixes; answers once they are durable',
   access: ['driver'],
+  skipsWriteLimit: true,
   body: uploadSchema,
   response: uploadResultSchema,
 });

@@ -8,13 +8,14 @@ import { migrate, openDatabase } from './platform/database.ts';
 import type { Wiring } from './platform/feature.ts';
 import { buildHttp } from './platform/http/build-http.ts';
 import { createServe } from './platform/http/serve.ts';
+import { serveStatusRoutes } from './platform/http/status-routes.ts';
 import { createJobs, jobQueued } from './platform/jobs.ts';
 import { acceptSockets } from './platform/live/accept-sockets.ts';
 import { Live } from './platform/live/live.ts';
 import { pruneMessages } from './platform/live/messages.ts';
 import { createLog } from './platform/log.ts';
 import { pruneQuotas } from './platform/quota.ts';
-import { createRateLimit } from './platform/rate-limit.ts';
+import { createRequestLimit } from './platform/rate-limit.ts';
 import { listenForSignals } from './platform/signals.ts';
 import { platformMigrations, type Migrations } from './platform/tables.ts';
 import { createSweeps } from './platform/sweeps.ts';
@@ -70,12 +71,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     );
 
     const authenticate = createAuthenticate(context);
-    const rateLimit = createRateLimit(clock);
+    const limitRequest = createRequestLimit(clock);
     const live = new Live(context, authenticate, signals);
     await options.extend?.(http, context);
-    acceptSockets(http, live, rateLimit);
+    serveStatusRoutes(http, context);
+    acceptSockets(http, live, limitRequest);
 
-    const serve = createServe(http, authenticate, rateLimit);
+    const serve = createServe(http, authenticate, limitRequest);
     const wiring: Wiring = {
       context,
       serve,

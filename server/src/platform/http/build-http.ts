@@ -9,19 +9,18 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { MAX_PAYLOAD_BYTES, socketLimits } from '../limits.ts';
 import { answerError } from './errors.ts';
 
-/** For a JSON body or a socket message. The largest real one, 1,000 fixes, is under a third of it. */
-const MOST_BYTES = 512 * 1024;
+const socketOptions = { maxPayload: MAX_PAYLOAD_BYTES, closeTimeout: socketLimits.closeTimeoutMs };
 
-export async function buildHttp({ db, settings, log }: Context): Promise<FastifyInstance> {
+export async function buildHttp({ settings, log }: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = log;
   const http: FastifyInstance = Fastify({
     https: settings.tls ?? null,
     trustProxy: settings.trustedProxies ?? false,
-    bodyLimit: MOST_BYTES,
+    bodyLimit: MAX_PAYLOAD_BYTES,
     requestTimeout: 120_000,
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
@@ -65,7 +64,7 @@ export async function buildHttp({ db, settings, log }: Context): Promise<Fastify
     maxAge: 7200,
   });
   await http.register(websocket, {
-    options: { maxPayload: MOST_BYTES },
+    options: socketOptions,
     // ws has already sent the close code that names the cause.
     errorHandler: (_, socket) => socket.close(),
   });
@@ -76,12 +75,6 @@ export async function buildHttp({ db, settings, log }: Context): Promise<Fastify
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
-  });
-
-  http.get('/v1/openapi.json', { schema: { summary: 'This description' } }, () => http.swagger());
-  http.get('/health', { schema: { summary: '200 once the database answers' } }, async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
   });
   return http;
 }

@@ -1,10 +1,18 @@
 import type { Readable } from 'node:stream';
-import { generalRefusals, Refusal, refusalSchema } from '@resort-taxi/domain/contract/refusal.ts';
+import {
+  createTooDeepRefusal,
+  generalRefusals,
+  Refusal,
+  refusalSchema,
+} from '@resort-taxi/domain/contract/refusal.ts';
 import type { ParsedInput, Route, RouteOutput } from '@resort-taxi/domain/contract/route.ts';
 import { languageOf, type Language } from '@resort-taxi/domain/language.ts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Authenticate, Caller } from '../context.ts';
-import type { RateLimit } from '../rate-limit.ts';
+import { exceedsDepth } from '../json-depth.ts';
+import { MAX_JSON_DEPTH } from '../limits.ts';
+import type { LimitRequest } from '../rate-limit.ts';
+import { getClientNetwork } from './client-network.ts';
 
 export interface FileAnswer {
   contentType: string;
@@ -18,6 +26,7 @@ type RouteRequest<R extends Route> = ParsedInput<R> & {
   file: R extends { upload: object } ? Buffer : never;
   /** From Accept-Language. */
   language: Language;
+  /** For per-address limits: an IPv6 address is reduced to its network. */
   ip: string;
 };
 
@@ -40,10 +49,27 @@ function admit({ access, params }: Route, caller: Caller | null): void {
   throw new Refusal(params ? generalRefusals.not_found : generalRefusals.forbidden);
 }
 
+function isEmptyBody(body: unknown): boolean {
+  return body == null || (Buffer.isBuffer(body) && body.length === 0);
+}
+
+/** The checks that precede schema validation. */
+function findInputRefusal(route: Route, { params, body }: FastifyRequest): Refusal | undefined {
+  // A malformed id identifies nothing.
+  if (route.params?.safeParse(params).success === false)
+    return new Refusal(generalRefusals.not_found);
+  if (Buffer.isBuffer(body)) {
+    // A Buffer would pass a schema whose fields are all optional, and its content would be ignored.
+    return route.body ? new Refusal(generalRefusals.not_json) : undefined;
+  }
+  if (exceedsDepth(body, MAX_JSON_DEPTH)) return new Refusal(createTooDeepRefusal(MAX_JSON_DEPTH));
+  return undefined;
+}
+
 export function createServe(
   http: FastifyInstance,
   authenticate: Authenticate,
-  rateLimit: RateLimit,
+  limitRequest: LimitRequest,
 ): Serve {
   const callers = new WeakMap<FastifyRequest, Caller | null>();
 
@@ -65,15 +91,13 @@ export function createServe(
         void reply.header('cache-control', 'no-store');
         const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
         const caller = token ? await authenticate(token) : null;
-        rateLimit(caller?.id ?? request.ip);
+        limitRequest(caller ?? { network: getClientNetwork(request.ip) }, route);
         admit(route, caller);
         callers.set(request, route.access === 'public' ? null : caller);
       },
       preValidation(request, _, done) {
-        request.body ??= {};
-        // An id of the wrong form names nothing.
-        const isMissing = route.params?.safeParse(request.params).success === false;
-        done(isMissing ? new Refusal(generalRefusals.not_found) : undefined);
+        if (isEmptyBody(request.body)) request.body = {};
+        done(findInputRefusal(route, request));
       },
       async handler(request, reply) {
         const { params, query, body, ip, headers } = request;
@@ -84,7 +108,7 @@ export function createServe(
           file: Buffer.isBuffer(body) ? body : Buffer.alloc(0),
           caller: callers.get(request),
           language: languageOf(headers['accept-language']),
-          ip,
+          ip: getClientNetwork(ip),
         } as unknown as RouteRequest<R>);
         if (route.response) return answer ?? {};
 

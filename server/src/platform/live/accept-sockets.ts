@@ -8,52 +8,63 @@ import {
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
-import type { RateLimit } from '../rate-limit.ts';
+import { getClientNetwork } from '../http/client-network.ts';
+import { exceedsDepth } from '../json-depth.ts';
+import { MAX_JSON_DEPTH, socketLimits } from '../limits.ts';
+import type { LimitRequest } from '../rate-limit.ts';
 import type { Live } from './live.ts';
 import { send, type Peer } from './rooms.ts';
 
-const MOST_SOCKETS = 20_000;
-const MOST_STRANGERS_PER_ADDRESS = 500;
-const HELLO_WITHIN_MS = 10_000;
 const PING_EVERY_MS = 30_000;
 const TRY_AGAIN_LATER = 1013;
 
-function parse(data: Buffer): ClientMessage | null {
+function parseMessage(data: Buffer): ClientMessage | null {
   try {
-    return clientMessageSchema.parse(JSON.parse(data.toString()));
+    const json: unknown = JSON.parse(data.toString());
+    return exceedsDepth(json, MAX_JSON_DEPTH) ? null : clientMessageSchema.parse(json);
   } catch {
     return null;
   }
 }
 
-/** The socket's door: limits, parsing and liveness. What gets through goes to `live`. */
-export function acceptSockets(http: FastifyInstance, live: Live, rateLimit: RateLimit): void {
-  const strangersByAddress = new Map<string, Set<WebSocket>>();
+/** Applies limits, parsing and liveness checks, then passes each valid message to `live`. */
+export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: LimitRequest): void {
+  const pendingByNetwork = new Map<string, Set<WebSocket>>();
   const pinged = new WeakSet<WebSocket>();
 
-  /** Counts a socket against its address until the returned function is called. */
-  function awaitHello(socket: WebSocket, address: string): () => void {
-    const strangers = strangersByAddress.get(address) ?? new Set();
-    strangersByAddress.set(address, strangers.add(socket));
+  /** Counts a socket against its network until the returned function is called. */
+  function awaitHello(socket: WebSocket, network: string): () => void {
+    const pendingSockets = pendingByNetwork.get(network) ?? new Set();
+    pendingByNetwork.set(network, pendingSockets.add(socket));
     if (
-      strangers.size > MOST_STRANGERS_PER_ADDRESS ||
-      http.websocketServer.clients.size > MOST_SOCKETS
+      pendingSockets.size > socketLimits.beforeHelloPerNetwork ||
+      http.websocketServer.clients.size > socketLimits.total
     ) {
       socket.close(closeCodes.overLimit, 'Too many connections');
     }
     const timer = setTimeout(
       () => socket.close(closeCodes.badMessage, 'No hello'),
-      HELLO_WITHIN_MS,
+      socketLimits.helloTimeoutMs,
     );
     return () => {
       clearTimeout(timer);
-      if (strangers.delete(socket) && strangers.size === 0) strangersByAddress.delete(address);
+      if (pendingSockets.delete(socket) && pendingSockets.size === 0)
+        pendingByNetwork.delete(network);
     };
   }
 
-  async function answer(peer: Peer, message: ClientMessage): Promise<void> {
+  function closeAfterFailedHello(socket: WebSocket, error: unknown): void {
+    if (error instanceof Refusal && error.kind === generalRefusals.too_many_requests) {
+      socket.close(closeCodes.overLimit, error.message);
+    } else {
+      http.log.error({ err: error }, 'Cannot greet a socket');
+      socket.close(TRY_AGAIN_LATER);
+    }
+  }
+
+  async function handleMessage(peer: Peer, message: ClientMessage): Promise<void> {
     try {
-      rateLimit(peer.caller.id);
+      limitRequest(peer.caller);
       await live.handle(peer, message);
     } catch (error) {
       if (!(error instanceof Refusal)) http.log.error({ err: error }, 'A socket message failed');
@@ -73,20 +84,19 @@ export function acceptSockets(http: FastifyInstance, live: Live, rateLimit: Rate
     LIVE_PATH,
     { websocket: true, schema: { summary: 'The live WebSocket' } },
     (socket, request) => {
-      const stopWaiting = awaitHello(socket, request.ip);
+      const stopWaiting = awaitHello(socket, getClientNetwork(request.ip));
       let greeted: Promise<Peer | null> | undefined;
       socket.on('close', stopWaiting);
       socket.on('pong', () => pinged.delete(socket));
       socket.on('message', (data: Buffer) => {
         if (socket.readyState !== socket.OPEN) return;
-        const message = parse(data);
+        const message = parseMessage(data);
         if (message && greeted) {
-          void greeted.then((peer) => peer && answer(peer, message));
+          void greeted.then((peer) => peer && handleMessage(peer, message));
         } else if (message?.type === 'hello') {
           stopWaiting();
-          greeted = live.greet(socket, message).catch((error: unknown) => {
-            http.log.error({ err: error }, 'Cannot greet a socket');
-            socket.close(TRY_AGAIN_LATER);
+          greeted = live.greet(socket, message, limitRequest).catch((error: unknown) => {
+            closeAfterFailedHello(socket, error);
             return null;
           });
         } else {

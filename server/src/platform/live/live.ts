@@ -2,12 +2,13 @@ import { closeCodes, EVERY_TOPIC, type ClientMessage } from '@resort-taxi/domain
 import type { WebSocket } from 'ws';
 import { coalesced } from '../coalesced.ts';
 import type { Authenticate, Context } from '../context.ts';
+import { socketLimits } from '../limits.ts';
+import type { LimitRequest } from '../rate-limit.ts';
 import { signalsMissed, type Signals } from '../signals.ts';
 import { createInbox, type Inbox } from './inbox.ts';
 import { accessChanged, messageQueued, topicChanged, type Audience } from './messages.ts';
 import { Rooms, send, type Peer } from './rooms.ts';
 
-const MOST_SOCKETS_PER_USER = 20;
 const MESSAGES_PER_READ = 100;
 const EVERYONE = 'everyone';
 
@@ -57,12 +58,17 @@ export class Live {
   }
 
   /** Answers a hello with what the user missed and then `ready`, or closes the socket. */
-  async greet(socket: WebSocket, { token, after }: MessageOfType<'hello'>): Promise<Peer | null> {
+  async greet(
+    socket: WebSocket,
+    { token, after }: MessageOfType<'hello'>,
+    limitRequest: LimitRequest,
+  ): Promise<Peer | null> {
     const caller = await this.authenticate(token);
     if (!caller) return closed(socket, closeCodes.signedOut, 'Sign in to continue');
+    limitRequest(caller);
     const { lastSeq } = await this.inbox.progress(caller.id);
     const ownRoom = roomOf({ userId: caller.id });
-    if (this.rooms.peersIn(ownRoom).length >= MOST_SOCKETS_PER_USER) {
+    if (this.rooms.peersIn(ownRoom).length >= socketLimits.perUser) {
       return closed(socket, closeCodes.overLimit, 'Too many connections');
     }
 
