@@ -56,6 +56,7 @@ export function createDeviceLocation(): DeviceLocation {
   let shiftListener: ShiftListener | undefined;
   let newest: { reading: Reading; takenAt: number } | undefined;
   let lastReportedAt = -Infinity;
+  let taskRanAt = -Infinity;
   let watchdog: ReturnType<typeof setInterval> | undefined;
 
   function toReadings(locations: Location.LocationObject[]): Reading[] {
@@ -94,8 +95,8 @@ export function createDeviceLocation(): DeviceLocation {
    * iOS promises no rate for a phone at rest, and Android's task drops every location once the
    * clock has been set back. Asking outright gets a real reading in both cases.
    */
-  async function askIfSilent(): Promise<void> {
-    if (performance.now() - lastReportedAt < INTERVAL_MS - SLACK_MS) return;
+  async function pollIfTaskIsIdle(): Promise<void> {
+    if (performance.now() - taskRanAt < INTERVAL_MS + SLACK_MS) return;
     const reading = await read();
     if (reading && watchdog) await reportPaced([reading]);
   }
@@ -103,7 +104,9 @@ export function createDeviceLocation(): DeviceLocation {
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     SHIFT_TASK,
     async ({ data, error }) => {
-      if (!error) await reportPaced(toReadings(data.locations));
+      if (error) return;
+      taskRanAt = performance.now();
+      await reportPaced(toReadings(data.locations));
     },
   );
 
@@ -120,7 +123,7 @@ export function createDeviceLocation(): DeviceLocation {
       return () => void watching.then((subscription) => subscription?.remove());
     },
     async startShift({ title, body }) {
-      watchdog ??= setInterval(() => void askIfSilent(), INTERVAL_MS);
+      watchdog ??= setInterval(() => void pollIfTaskIsIdle(), INTERVAL_MS);
       await Location.startLocationUpdatesAsync(SHIFT_TASK, {
         ...shiftOptions,
         foregroundService: { notificationTitle: title, notificationBody: body },
