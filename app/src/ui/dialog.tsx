@@ -9,6 +9,7 @@ import { Text } from './text.tsx';
 import { useBreakpoints, useTheme } from './theme.ts';
 import { radius, space } from './tokens.ts';
 import { uiText } from './ui-text.ts';
+import { useIsModalVisible } from './use-is-modal-visible.ts';
 
 interface DialogProps {
   title: string;
@@ -25,9 +26,11 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   const { colors, raised } = useTheme();
   const { isWide } = useBreakpoints();
   const insets = useSafeAreaInsets();
+  const isVisible = useIsModalVisible();
   const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
