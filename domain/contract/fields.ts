@@ -2,7 +2,16 @@ import { z } from 'zod';
 
 // PostgreSQL answers in lower case, and ids are compared as text.
 export const id = z.guid().toLowerCase();
-export const instant = z.iso.datetime({ offset: true });
+
+const MIN_INSTANT_MS = Date.parse('0000-01-01T00:00:00.000Z');
+const MAX_INSTANT_MS = Date.parse('9999-12-31T23:59:59.999Z');
+
+/** An offset can move the UTC year outside four digits, which no response could then express. */
+export const instant = z.iso.datetime({ offset: true }).refine((value) => {
+  const epochMs = Date.parse(value);
+  return epochMs >= MIN_INSTANT_MS && epochMs <= MAX_INSTANT_MS;
+}, 'The UTC year must be from 0000 to 9999');
+
 export const cents = z.int();
 export const nothing = z.object({});
 export const byId = z.object({ id });
