@@ -5,6 +5,13 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const untyped = ['**/*.test.{ts,tsx}', 'test/**', '**/*.config.ts', '**/*.{js,cjs,mjs}'];
+const htmlSinks = [
+  'dangerouslySetInnerHTML',
+  'innerHTML',
+  'outerHTML',
+  'insertAdjacentHTML',
+  'setHTML',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', '**/public']),
@@ -47,6 +54,13 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(Identifier, JSXIdentifier)[name=/^(${htmlSinks.join('|')})$/]`,
+          message: 'This API parses its value as HTML. Render user text as a text node.',
+        },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
