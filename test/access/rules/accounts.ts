@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { guest } from '../../support/bookings.ts';
 import { cards, pickup } from '../../support/rides.ts';
 import {
   agents,
@@ -40,6 +41,15 @@ export const accountRules = {
     sendBody(() => ({ phone, code })),
   ),
   'GET /v1/me/unpaid': allowOnly(riders),
+
+  'GET /v1/me/data.json': allowOnly(signedIn),
+  'POST /v1/me/deletion': allowOnly(signedIn),
+  'GET /v1/deletions': allowOnly(agents),
+  'DELETE /v1/me/deletion': allowOnly(signedIn),
+  'POST /v1/guests/erase': allowOnly(
+    agents,
+    sendBody(() => guest),
+  ),
 
   'GET /v1/cards': allowOnly(riders),
   'POST /v1/cards/setup': allowOnly(riders),
