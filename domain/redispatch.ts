@@ -12,6 +12,7 @@ interface TripState {
   pickup: Place;
   cancelledBy: Role | null;
   nextTripId: string | null;
+  startedAt: Date | string | null;
   endedAt: Date | string | null;
 }
 
@@ -19,7 +20,7 @@ interface TripState {
 export function canRedispatch(trip: TripState, now: Date): boolean {
   if (!trip.endedAt) return isApproaching(trip.status) || trip.status === 'arrived';
   return (
-    trip.status !== 'completed' &&
+    trip.startedAt === null &&
     trip.cancelledBy !== 'rider' &&
     trip.nextTripId === null &&
     !isErasedPlace(trip.pickup) &&

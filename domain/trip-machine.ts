@@ -1,7 +1,8 @@
 import { setup, transition } from 'xstate';
 import type { TripStatus } from './trip.ts';
 
-export type TripStep = 'accept' | 'set_off' | 'arrive' | 'start' | 'end' | 'cancel' | 'give_up';
+export type TripStep =
+  'accept' | 'set_off' | 'arrive' | 'start' | 'end' | 'cancel' | 'void' | 'give_up';
 
 const tripMachine = setup({ types: { events: {} as { type: TripStep } } }).createMachine({
   id: 'trip',
@@ -11,7 +12,8 @@ const tripMachine = setup({ types: { events: {} as { type: TripStep } } }).creat
     accepted: { on: { set_off: 'arriving', cancel: 'cancelled' } },
     arriving: { on: { arrive: 'arrived', cancel: 'cancelled' } },
     arrived: { on: { start: 'in_progress', cancel: 'cancelled' } },
-    in_progress: { on: { end: 'completed' } },
+    // Only a street hail is voided: it has no earlier state in which to cancel.
+    in_progress: { on: { end: 'completed', void: 'cancelled' } },
     completed: { type: 'final' },
     cancelled: { type: 'final' },
     no_driver: { type: 'final' },

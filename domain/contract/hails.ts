@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_VOID_METRES } from '../hail.ts';
 import { tariffSchema } from './config.ts';
 import { id, instant, place } from './fields.ts';
 import { refusals } from './refusal.ts';
@@ -33,6 +34,11 @@ export const hailRefusals = refusals({
     status: 409,
     en: 'Go online before you start the meter',
     fr: 'Passez en ligne avant de démarrer le compteur',
+  },
+  hail_too_long_to_void: {
+    status: 409,
+    en: `The meter has run over ${MAX_VOID_METRES} m. End the trip, then ask dispatch to waive the fare`,
+    fr: `Le compteur a dépassé ${MAX_VOID_METRES} m. Terminez la course, puis demandez à la centrale d’en annuler le prix`,
   },
   driver_on_trip: {
     status: 409,

@@ -129,7 +129,7 @@ export const tripRoutes = {
   cancel: route({
     method: 'POST',
     path: '/v1/trips/:id/cancel',
-    summary: 'Cancel before the trip starts',
+    summary: 'Cancel before the trip starts, or void one’s own street hail that has barely moved',
     access: roles,
     params: byId,
     body: z.object({

@@ -40,6 +40,8 @@ export async function listHourlyRequests(
     .where(isInRange('requestedAt', range))
     .where('awaitsCard', '=', false)
     .where('nextTripId', 'is', null)
+    // A trip cancelled after its start is a voided street hail, which nobody requested.
+    .where((row) => row('trips.status', '!=', 'cancelled').or('startedAt', 'is', null))
     .groupBy('hour')
     .execute();
   return Array.from(

@@ -12,6 +12,7 @@ import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
 import { keepHoldBriefly } from './search-again.ts';
 import { lockTripFor, type TripRecord, type Viewer } from './trip-record.ts';
+import { voidHail } from './void-hail.ts';
 
 function markCancelled(
   tx: Tx,
@@ -48,6 +49,7 @@ export async function cancelLockedTrip(
   { reason, agreedFeeCents = Infinity, company }: CancelRequest & { company: Company },
 ): Promise<void> {
   if (trip.status === 'cancelled') return;
+  if (trip.kind === 'hail' && caller.role === 'driver') return voidHail(tx, trip, reason);
   if (caller.role === 'agent')
     await recordAction(tx, caller, { action: 'cancel_trip', subjectId: trip.id, reason });
   if (caller.role !== 'rider') return cancelForCompany(tx, trip, caller, reason);

@@ -11,6 +11,11 @@ export const hailText = catalogue({
     estimating: 'Working out an estimate…',
     noEstimate: 'No estimate right now. The meter sets the fare.',
     start: 'Start meter',
+    voidHail: 'Void street hail',
+    voidHint: 'For a meter started by mistake. No fare is charged, and dispatch keeps a record.',
+    confirmVoid: 'Void with no fare',
+    keepMeter: 'Keep the meter on',
+    voidReason: 'Meter started by mistake',
     offlineFare:
       'From this phone’s meter. Once the signal is back, you can e-mail the receipt from here or from Trips.',
   },
@@ -24,6 +29,12 @@ export const hailText = catalogue({
     estimating: 'Calcul de l’estimation…',
     noEstimate: 'Aucune estimation pour l’instant. Le compteur fixe le tarif.',
     start: 'Démarrer le compteur',
+    voidHail: 'Annuler la course hélée',
+    voidHint:
+      'Pour un compteur démarré par erreur. Rien n’est facturé, et la centrale en garde une trace.',
+    confirmVoid: 'Annuler sans frais',
+    keepMeter: 'Garder le compteur',
+    voidReason: 'Compteur démarré par erreur',
     offlineFare:
       'Selon le compteur de ce téléphone. Au retour du signal, vous pourrez envoyer le reçu d’ici ou depuis Courses.',
   },

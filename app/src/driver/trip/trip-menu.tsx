@@ -9,13 +9,16 @@ import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { hailText } from '../hail/text.ts';
+import { VoidHailDialog } from '../hail/void-hail-dialog.tsx';
 import { CancelDialog } from './cancel-dialog.tsx';
 import { driverTripText } from './text.ts';
 
 export function TripMenu({ trip }: { trip: Trip }): ReactNode {
   const text = useText(driverTripText);
+  const { voidHail } = useText(hailText);
   const router = useRouter();
-  const [dialog, setDialog] = useState<'menu' | 'cancel' | null>(null);
+  const [dialog, setDialog] = useState<'menu' | 'cancel' | 'void' | null>(null);
   const closeDialog = (): void => setDialog(null);
 
   function openSupport(): void {
@@ -53,11 +56,20 @@ export function TripMenu({ trip }: { trip: Trip }): ReactNode {
                   onPress={() => setDialog('cancel')}
                 />
               )}
+              {trip.kind === 'hail' && (
+                <Button
+                  label={voidHail}
+                  icon={X}
+                  variant="danger"
+                  onPress={() => setDialog('void')}
+                />
+              )}
             </>
           }
         />
       )}
       {dialog === 'cancel' && <CancelDialog onClose={closeDialog} />}
+      {dialog === 'void' && <VoidHailDialog trip={trip} onClose={closeDialog} />}
     </>
   );
 }
