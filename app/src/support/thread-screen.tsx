@@ -10,6 +10,7 @@ import { Composer } from './composer.tsx';
 import { MessageList } from './message-list.tsx';
 import { supportText } from './text.ts';
 import { LinkedTripRow } from './trip-summary-row.tsx';
+import { useReplyAnnouncement } from './use-reply-announcement.ts';
 import { useThread } from './use-thread.ts';
 import { useMarkRead } from './use-unread.ts';
 
@@ -32,6 +33,7 @@ export function ThreadScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { thread, newThread, unsentMessages, error, refetch } = useThread(id);
   useMarkRead(thread);
+  useReplyAnnouncement(id, thread);
 
   const subject = thread ?? newThread;
   if (!subject) {

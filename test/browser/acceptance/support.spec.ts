@@ -1,4 +1,5 @@
 import { rideUntil } from '../../support/rides.ts';
+import { openThread, sendMessage } from '../../support/threads.ts';
 import { expect, test } from '../harness/test.ts';
 
 test('Check 12: Support', async ({ world, openApp }) => {
@@ -20,7 +21,24 @@ test('Check 12: Support', async ({ world, openApp }) => {
   await agentPage.getByRole('button', { name: 'Send', exact: true }).click();
 
   await expect(riderPage.getByRole('log')).toContainText('We have them at the office');
-  await expect(riderPage.getByText('Support replied')).toBeVisible();
+});
+
+test('a reply raises an alert only while its thread is not open', async ({ world, openApp }) => {
+  const rider = await world.rider();
+  const agent = await world.agent();
+  const thread = await openThread(rider);
+  const page = await openApp(rider, { path: `/support/${thread.id}` });
+  const alert = page.getByText('Support replied');
+  await expect(page.getByRole('log')).toBeVisible();
+
+  await sendMessage(agent, thread, 'We are looking for them');
+  await expect(page.getByRole('log')).toContainText('We are looking for them');
+  expect(await alert.count()).toBe(0);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'New conversation' })).toBeVisible();
+  await sendMessage(agent, thread, 'We have them at the office');
+  await expect(alert).toBeVisible();
 });
 
 test('a thread and a message written offline wait, then arrive in order', async ({

@@ -31,6 +31,7 @@ export function createNotifications(): Notifications {
   /** The notification that stands for each queued message. */
   const raised = new Map<number, string>();
   const awaitingPermission = new Set<() => void>();
+  const mutedHrefs = new Set<string>();
   const channels = createChannels();
 
   System.setNotificationHandler({
@@ -64,6 +65,7 @@ export function createNotifications(): Notifications {
       awaitingPermission.forEach((retry) => retry());
     },
     async show({ title, body, href, channel }, seq) {
+      if (mutedHrefs.has(href) && AppState.currentState === 'active') return true;
       await channels;
       if (!(await System.getPermissionsAsync()).granted) return AppState.currentState === 'active';
       if ((await wasPushed(seq)) || raised.has(seq)) return true;
@@ -81,6 +83,10 @@ export function createNotifications(): Notifications {
         trigger: { channelId: channel },
       });
       return true;
+    },
+    muteAlerts(href) {
+      mutedHrefs.add(href);
+      return () => void mutedHrefs.delete(href);
     },
     clear() {
       raised.clear();

@@ -7,6 +7,7 @@ import type { Notifications } from './notifications.ts';
 export function createNotifications(): Notifications {
   const banner = createStore<{ alert?: Alert }>(() => ({}));
   const openers = new Set<(href: string) => void>();
+  const mutedHrefs = new Set<string>();
   const close = (): void => banner.setState({ alert: undefined });
   let raised: Notification | undefined;
 
@@ -38,8 +39,12 @@ export function createNotifications(): Notifications {
     show(alert, seq) {
       if (document.hidden) return Promise.resolve(raise(alert, seq));
       // A request takes over the driver's screen and rings by itself.
-      if (alert.channel !== 'offers') banner.setState({ alert });
+      if (alert.channel !== 'offers' && !mutedHrefs.has(alert.href)) banner.setState({ alert });
       return Promise.resolve(true);
+    },
+    muteAlerts(href) {
+      mutedHrefs.add(href);
+      return () => void mutedHrefs.delete(href);
     },
     clear() {
       close();

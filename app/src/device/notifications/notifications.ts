@@ -6,6 +6,8 @@ export interface Notifications {
   askPermission(): Promise<void>;
   /** Raises an alert unless its push already has. Answers whether the user can have noticed it. */
   show(alert: Alert, seq: number): Promise<boolean>;
+  /** Suppresses alerts that link to `href` while the app is in the foreground. Returns the undo. */
+  muteAlerts(href: string): () => void;
   /** Takes down whatever is showing. */
   clear(): void;
   /** Hears the screen that a tapped alert asks for, also when the tap launched the app. */
