@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device/context.ts';
-import { deleteSavedFiles } from './device/files/device-files';
+import { deleteCachedFiles } from './device/files/device-files';
 import { createShift, type Shift } from './driver/shift/create-shift.ts';
 import { createSync, type Sync } from './sync/create-sync.ts';
 import { carryOn } from './sync/errors.ts';
@@ -49,7 +49,7 @@ export function createServices({
   // A file system error must not interrupt the sign-out.
   sync.session.state.subscribe(({ user }) => {
     try {
-      if (!user) deleteSavedFiles();
+      if (!user) deleteCachedFiles();
     } catch (error) {
       carryOn(error);
     }

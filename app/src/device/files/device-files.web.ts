@@ -18,6 +18,6 @@ export function saveFile(filename: string, file: DownloadedFile): Promise<void> 
   return Promise.resolve();
 }
 
-export function deleteSavedFiles(): void {
-  // The web app keeps no copy of a download.
+export function deleteCachedFiles(): void {
+  // The web app keeps no copy of a saved or picked file.
 }
