@@ -4,6 +4,7 @@ import { useText } from '../text/language.tsx';
 import { Text } from '../ui/text.tsx';
 import { useTheme } from '../ui/theme.ts';
 import { MIN_TARGET, radius, space } from '../ui/tokens.ts';
+import { useReserveTopCorner } from '../ui/top-notice.tsx';
 import { Touchable } from '../ui/touchable.tsx';
 import { EmergencyDialog, type EmergencyDetails } from './emergency-dialog.tsx';
 import { emergencyText } from './emergency-text.ts';
@@ -28,11 +29,14 @@ export function EmergencyButton(): ReactNode {
   const text = useText(emergencyText);
   const { colors, raised } = useTheme();
   const setDialogOpen = use(SetDialogOpenContext);
+  const [width, setWidth] = useState(MIN_TARGET);
+  useReserveTopCorner(width);
   if (!setDialogOpen) throw new Error('EmergencyButton requires an EmergencyProvider ancestor');
   return (
     <Touchable
       aria-label={text.buttonLabel}
       style={[styles.button, raised, { backgroundColor: colors.surface }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onPress={() => setDialogOpen(true)}
     >
       <Text variant="secondary" weight={800} color="danger">

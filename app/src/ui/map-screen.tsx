@@ -5,9 +5,8 @@ import { Column, Row } from './layout.tsx';
 import { Sheet } from './sheet';
 import { SheetFooter, SheetScroll } from './sheet-parts.tsx';
 import { useBreakpoints, useTheme } from './theme.ts';
-import { MIN_TARGET, radius, space } from './tokens.ts';
+import { MIN_TARGET, radius, SIDE_PANEL_WIDTH, space } from './tokens.ts';
 
-const PANEL_WIDTH = 400;
 /** The sheet always leaves this much map under the top controls. */
 const LEAST_MAP_HEIGHT = 72;
 
@@ -51,14 +50,14 @@ export function MapScreen({
     right: safe.right + space.lg,
   };
   const coveredTop = isWide ? safe.top : edges.top + controlsHeight;
-  const coveredLeft = isWide ? edges.left + PANEL_WIDTH : safe.left;
+  const coveredLeft = isWide ? edges.left + SIDE_PANEL_WIDTH : safe.left;
   const coveredBottom = isWide ? bottomInset : sheetHeight;
   const covered = useMemo(
     () => ({ top: coveredTop, left: coveredLeft, bottom: coveredBottom, right: safe.right }),
     [coveredTop, coveredLeft, coveredBottom, safe.right],
   );
   const reach = isWide
-    ? { width: PANEL_WIDTH, bottom: bottomInset + space.lg }
+    ? { width: SIDE_PANEL_WIDTH, bottom: bottomInset + space.lg }
     : { right: edges.right };
 
   return (

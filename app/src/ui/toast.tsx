@@ -1,10 +1,10 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from './announcement.ts';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
 import { radius, space } from './tokens.ts';
+import { TopNotice } from './top-notice.tsx';
 
 const SHOWN_MS = 5000;
 
@@ -20,7 +20,6 @@ const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { colors, raised } = useTheme();
-  const { top } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const show = useCallback<ShowToast>(
     (next) => setToast(typeof next === 'string' ? { title: next } : next),
@@ -37,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={show}>
       {children}
-      <View aria-live="polite" style={[styles.region, { top: top + space.md }]}>
+      <TopNotice aria-live="polite" style={styles.region}>
         {toast && (
           <View style={[styles.toast, raised, { backgroundColor: colors[toast.tone ?? 'ink'] }]}>
             <Text weight={700} color="surface">
@@ -50,7 +49,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
             ) : null}
           </View>
         )}
-      </View>
+      </TopNotice>
     </ToastContext>
   );
 }
@@ -63,16 +62,8 @@ export function useToast(): ShowToast {
 }
 
 const styles = StyleSheet.create({
-  region: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  region: { pointerEvents: 'none' },
   toast: {
-    width: '100%',
-    maxWidth: 420,
     borderRadius: radius.card,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

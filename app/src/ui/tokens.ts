@@ -113,3 +113,6 @@ export const radius = { plate: 8, tile: 12, card: 16, sheet: 28, full: 999 } as 
 
 /** The least height and width of anything tapped on a phone. */
 export const MIN_TARGET = 48;
+
+/** The panel that replaces a map screen's sheet in a wide window. */
+export const SIDE_PANEL_WIDTH = 400;

@@ -1,20 +1,45 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from './tokens.ts';
+import { create } from 'zustand';
+import { useBreakpoints } from './theme.ts';
+import { SIDE_PANEL_WIDTH, space } from './tokens.ts';
+
+const useReservedCorner = create(() => ({ width: 0 }));
+
+/** Keeps notices off a control, `width` points wide, at the end of the focused map screen's top row. */
+export function useReserveTopCorner(width: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useReservedCorner.setState({ width });
+      return () => useReservedCorner.setState({ width: 0 });
+    }, [width]),
+  );
+}
 
 /** Floats a notice at the top of whatever screen is open. */
-export function TopNotice({ children }: { children: ReactNode }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return <View style={[styles.notice, { top: top + space.sm }]}>{children}</View>;
+export function TopNotice({ style, ...rest }: ViewProps): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const { isWide } = useBreakpoints();
+  const { width: reservedWidth } = useReservedCorner();
+  // In a wide window, the top row is above the side panel.
+  const clearance = isWide
+    ? { marginLeft: space.lg + SIDE_PANEL_WIDTH }
+    : { marginRight: space.lg + reservedWidth };
+  return (
+    <View style={[styles.region, { top, left, right }, reservedWidth > 0 && clearance]}>
+      <View style={[styles.notice, style]} {...rest} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  region: {
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
-    paddingHorizontal: space.sm,
+    alignItems: 'center',
+    padding: space.sm,
+    pointerEvents: 'box-none',
   },
+  notice: { width: '100%', maxWidth: 424 },
 });
