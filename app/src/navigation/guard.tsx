@@ -9,7 +9,7 @@ export function Guard({ screen, children }: { screen: string; children: ReactNod
   const user = useUser();
   const href = useUnstableGlobalHref();
   // Only a link opened by a stranger is taken up again; after a sign-out the next user starts at home.
-  const [params] = useState(user?.name || href === '/' ? {} : { next: href });
+  const [params] = useState(user?.name || screen === 'index' ? {} : { next: href });
   const access = accessTo(screen);
   if (access === 'public') return children;
   if (!user) return <Leave to={{ pathname: '/sign-in', params }} />;
