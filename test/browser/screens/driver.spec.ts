@@ -46,6 +46,8 @@ test('the home and street hail screens are accessible', async ({ world, openApp 
   await clickButton(page, /^Creekside Gondola/);
   await auditWhenVisible(page, 'Estimate, with GST', 'driver-hail-estimate');
   await clickButton(page, 'Start meter');
+  await clickButton(page, 'More actions');
+  await auditDialog(page, 'Void street hail', 'driver-hail-void');
   await clickButton(page, 'End trip');
   await auditWhenVisible(page, 'Collect from the rider', 'driver-hail-collect');
 });

@@ -52,7 +52,7 @@ test('the booking screens are accessible', async ({ world, openApp }) => {
   await clickButton(page, 'Pin on map');
   await auditWhenVisible(page, 'Pin your destination', 'rider-pin');
   await clickButton(page, 'Back');
-  await page.getByRole('textbox', { name: 'Destination' }).fill('Creek');
+  await page.getByRole('textbox', { name: 'Destination' }).fill('Creekside');
   await auditWhenVisible(page, 'Creekside Gondola', 'rider-search-results');
   await clickButton(page, /^Creekside Gondola/);
   await auditWhenVisible(page, /^The most you/, 'rider-booking');
