@@ -8,7 +8,7 @@ export const callText = catalogue({
     noDispatchPhone: 'Dispatch has no phone line. Write to Support instead.',
     dialling: (phoneNumber: string) => `Calling through ${phoneNumber}`,
     privacy: 'Your own number stays private.',
-    noDialer: (phoneNumber: string) => `This device can't call. Dial ${phoneNumber} on your phone`,
+    noDialer: (phoneNumber: string) => `This device can’t call. Dial ${phoneNumber} on your phone`,
   },
   fr: {
     call: 'Appeler',

@@ -6,6 +6,7 @@ export const placesText = catalogue({
     clear: 'Clear',
     pickupNote: 'Where to meet',
     results: 'Matching places',
+    recentPlaces: 'Recent places',
     noMatch: 'No place by that name',
     noMatchHint: 'Check the spelling, or point to it on the map.',
     reach: {
@@ -22,6 +23,7 @@ export const placesText = catalogue({
     clear: 'Effacer',
     pickupNote: 'Point de rencontre',
     results: 'Lieux correspondants',
+    recentPlaces: 'Lieux récents',
     noMatch: 'Aucun lieu de ce nom',
     noMatchHint: 'Vérifiez l’orthographe ou indiquez-le sur la carte.',
     reach: {

@@ -7,14 +7,14 @@ export const boardingText = catalogue({
     riderHint: 'Tell your driver before you get in',
     spokenCode: (digits: string) => `Boarding code ${digits}`,
     locked: 'Too many wrong codes were entered',
-    lockedHint: "Check the plate. If it's your cab, let the driver start without a code.",
+    lockedHint: 'Check the plate. If it’s your cab, let the driver start without a code.',
     waive: 'Allow start without a code',
     driverHint: 'Ask the rider for the four digits in their app.',
     start: 'Check code and start',
     remainingAttempts: (count: number) => (count === 1 ? '1 try left' : `${count} tries left`),
-    offline: "The code can't be checked without a signal",
+    offline: 'The code can’t be checked without a signal',
     offlineHint:
-      "Ask to see your plate in the rider's app. The code is checked when the signal is back; if it's wrong, you'll be asked again.",
+      'Ask to see your plate in the rider’s app. The code is checked when the signal is back; if it’s wrong, you’ll be asked again.',
     startOffline: 'Start now, check later',
   },
   fr: {

@@ -7,7 +7,7 @@ export const emergencyText = catalogue({
     readOut: 'Read this to the operator',
     source: {
       device: 'Your location',
-      cab: "The cab's last known location",
+      cab: 'The cab’s last known location',
       pickup: 'Your pick-up point',
     },
     noLocation: 'Location unknown. Describe what you see around you.',
@@ -16,7 +16,7 @@ export const emergencyText = catalogue({
     directions: ['north', 'east', 'south', 'west'],
     call: 'Call 911',
     callHint: 'Calling also alerts our dispatch. Nobody else in the cab is notified.',
-    noDialer: "This device can't call. Dial 911 on any phone",
+    noDialer: 'This device can’t call. Dial 911 on any phone',
     alertDispatch: 'Alert dispatch without calling',
     status: {
       sending: 'Alerting dispatch…',
@@ -27,7 +27,7 @@ export const emergencyText = catalogue({
       cleared: 'Dispatch has closed this alert',
     },
     queuedHint: 'The alert goes out when you have a connection. A 911 call may work without one.',
-    reportedAt: (time: string, location: string) => `Caller's location at ${time}: ${location}`,
+    reportedAt: (time: string, location: string) => `Caller’s location at ${time}: ${location}`,
   },
   fr: {
     buttonLabel: 'Urgence (SOS)',

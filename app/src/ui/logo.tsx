@@ -1,14 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useText } from '../text/language.tsx';
 import { Row } from './layout.tsx';
 import { logoPaths } from './logo-paths.ts';
 import { FloatingPill } from './pill.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
 import { space } from './tokens.ts';
-import { uiText } from './ui-text.ts';
+
+export const CompanyNameContext = createContext('');
 
 export function LogoMark({ size = 32 }: { size?: number }): ReactNode {
   const { colors } = useTheme();
@@ -30,15 +30,15 @@ export function LogoMark({ size = 32 }: { size?: number }): ReactNode {
   );
 }
 
-/** The mark with the name. A floating one sits on the map. */
+/** The mark with the company's name. A floating one sits on the map. */
 export function Logo({ floating }: { floating?: boolean }): ReactNode {
-  const text = useText(uiText);
+  const companyName = use(CompanyNameContext);
   const Frame = floating ? FloatingPill : Row;
   return (
     <Frame style={floating && { paddingLeft: space.sm }}>
       <LogoMark />
-      <Text variant={floating ? 'body' : 'heading'} weight={700}>
-        {text.appName}
+      <Text variant={floating ? 'body' : 'heading'} weight={700} numberOfLines={2}>
+        {companyName}
       </Text>
     </Frame>
   );

@@ -2,11 +2,10 @@ import { catalogue } from '@resort-taxi/domain/language.ts';
 
 export const uiText = catalogue({
   en: {
-    appName: 'Resort Taxi',
     back: 'Back',
     close: 'Close',
     loading: 'Loading…',
-    failed: "That didn't load",
+    failed: 'That didn’t load',
     failedHint: 'Check your connection, then try again.',
     tryAgain: 'Try again',
     lowerSheet: 'Show more of the map',
@@ -15,7 +14,6 @@ export const uiText = catalogue({
     dropoff: 'Destination',
   },
   fr: {
-    appName: 'Resort Taxi',
     back: 'Retour',
     close: 'Fermer',
     loading: 'Chargement…',

@@ -9,7 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { PlaceSearchBox } from '../../places/place-search-box.tsx';
-import { RecentPlaceList } from '../../rider/recent-place-list.tsx';
+import { RecentPlaceList } from '../../places/recent-place-list.tsx';
 import { useSync } from '../../sync/context.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useLanguage, useText } from '../../text/language.tsx';

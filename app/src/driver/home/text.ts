@@ -12,8 +12,8 @@ export const homeText = catalogue({
     breakHint: (time: string) => `Paused since ${time}`,
     goOnlineHint: 'Go online to get requests',
     goingOnline: 'Going online…',
-    blocked: "You can't go online yet",
-    failed: "You're still offline",
+    blocked: 'You can’t go online yet',
+    failed: 'You’re still offline',
     standing: {
       pending: 'Waiting for verification',
       suspended: 'Account suspended',
@@ -27,7 +27,7 @@ export const homeText = catalogue({
     backgroundMessage:
       'Allow location all the time, so that requests and the meter carry on while the app is closed or behind your maps app. Your position is shared only while you are online or on a trip.',
     backgroundAllow: 'Continue',
-    todaysFares: "Today's fares",
+    todaysFares: 'Today’s fares',
     trips: 'Trips',
     driven: 'Driven',
     timeOnline: 'Time online',

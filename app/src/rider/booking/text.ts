@@ -18,7 +18,7 @@ export const bookingText = catalogue({
     time: 'time',
     minimum: 'minimum top-up',
     fareAndTax: (fare: string, tax: string) => `Fare ${fare} + GST ${tax}`,
-    mostYouPay: (amount: string) => `The most you'll pay is ${amount}`,
+    mostYouPay: (amount: string) => `The most you’ll pay is ${amount}`,
     pickupIn: (wait: string) => `Pick-up in ${wait}`,
     arriveAt: (time: string) => `Arrive ${time}`,
     requestRide: 'Request ride',

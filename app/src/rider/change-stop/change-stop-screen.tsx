@@ -7,13 +7,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { PinPicker } from '../../places/pin-picker.tsx';
 import { PlaceSearchBox } from '../../places/place-search-box.tsx';
+import { RecentPlaceList } from '../../places/recent-place-list.tsx';
 import { useTrip } from '../../sync/use-trip.ts';
 import { useText } from '../../text/language.tsx';
 import { stopChangeText } from '../../trip/stop-change-text.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { LoadingState } from '../../ui/states.tsx';
-import { RecentPlaceList } from '../recent-place-list.tsx';
 import { StopChangeReview } from './stop-change-review.tsx';
 
 export function ChangeStopScreen(): ReactNode {

@@ -2,7 +2,7 @@ import { catalogue } from '@resort-taxi/domain/language.ts';
 
 export const receiptText = catalogue({
   en: {
-    arrived: "You've arrived",
+    arrived: 'You’ve arrived',
     receipt: 'Receipt',
     cancelled: 'Ride cancelled',
     noDriver: 'No driver was found',

@@ -2,14 +2,14 @@ import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import type { LatLng, Place } from '@resort-taxi/domain/geo.ts';
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
 import { useMemo, type ReactNode } from 'react';
-import { PlaceList } from '../places/place-list.tsx';
-import { usePlaces } from '../places/use-places.ts';
 import { usePages } from '../sync/use-read.ts';
 import { useText } from '../text/language.tsx';
 import { Column } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
-import { recentPlaces } from './recent-places.ts';
-import { riderText } from './text.ts';
+import { PlaceList } from './place-list.tsx';
+import { listRecentPlaces } from './recent-places.ts';
+import { placesText } from './text.ts';
+import { usePlaces } from './use-places.ts';
 
 interface RecentPlaceListProps {
   stop: Stop;
@@ -18,12 +18,12 @@ interface RecentPlaceListProps {
 }
 
 export function RecentPlaceList({ stop, otherEnd, onChoose }: RecentPlaceListProps): ReactNode {
-  const text = useText(riderText);
+  const text = useText(placesText);
   const known = usePlaces();
   const { items: trips } = usePages(tripRoutes.list, { query: {} });
   const places = useMemo(
     () =>
-      recentPlaces(trips, stop, otherEnd).map((place) => ({
+      listRecentPlaces(trips, stop, otherEnd).map((place) => ({
         ...known.find(({ label }) => label === place.label),
         ...place,
       })),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { recentPlaces } from './recent-places.ts';
+import { listRecentPlaces } from './recent-places.ts';
 
 const hotel = { label: 'Hotel', lat: 50.1163, lng: -122.946 };
 const lift = { label: 'Lift', lat: 50.094, lng: -122.989 };
@@ -12,13 +12,13 @@ const trips = [
 ];
 
 test('the three newest places are offered, each once', () => {
-  expect(recentPlaces(trips, 'dropoff', null)).toEqual([lift, hotel, airport]);
+  expect(listRecentPlaces(trips, 'dropoff', null)).toEqual([lift, hotel, airport]);
 });
 
 test('where the rider stands is left out, so the way back comes first', () => {
-  expect(recentPlaces(trips, 'dropoff', lift)).toEqual([hotel, airport, shop]);
+  expect(listRecentPlaces(trips, 'dropoff', lift)).toEqual([hotel, airport, shop]);
 });
 
 test('a destination beyond the pick-up area is not offered as a pick-up', () => {
-  expect(recentPlaces(trips, 'pickup', null)).toEqual([lift, hotel, shop]);
+  expect(listRecentPlaces(trips, 'pickup', null)).toEqual([lift, hotel, shop]);
 });
