@@ -41,6 +41,7 @@ test('a rider downloads their data, then has it deleted', async ({ world, openAp
   await page.getByRole('button', { name: 'Withdraw request' }).click();
   await expect(agentPage.getByText('No pending deletions')).toBeVisible();
   await requestDeletion();
+  await expect(page.getByRole('alert').getByText('will be deleted on').first()).toBeVisible();
   await saveScreenshot(page, 'deletion-pending');
   await saveScreenshot(agentPage, 'agent-deletions');
 

@@ -6,7 +6,7 @@ import { Divider } from '../ui/layout.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { AccountSection } from './account-section.tsx';
-import { DeletionRow } from './deletion-row.tsx';
+import { DeletionRow, PendingDeletionBanner } from './deletion-row.tsx';
 import { DownloadDataRow } from './download-data-row.tsx';
 import { LanguageChoice } from './language-choice.tsx';
 import { PhoneRow } from './phone-row.tsx';
@@ -21,6 +21,7 @@ export function AccountScreen({ extraPreferences }: { extraPreferences?: ReactNo
   const { email, role } = useMe();
   return (
     <Screen title={text.account} aboveTabs={role !== 'agent'}>
+      <PendingDeletionBanner />
       <Profile />
       <AccountSection title={text.sections.contact}>
         {email ? <ListRow icon={Mail} title={email} subtitle={text.email} /> : null}

@@ -1,6 +1,7 @@
 import { privacyRoutes } from '@resort-taxi/domain/contract/privacy.ts';
 import { getDeletionDueAt } from '@resort-taxi/domain/erasure.ts';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../sync/use-session.ts';
 import { useWrite } from '../sync/use-write.ts';
@@ -9,7 +10,6 @@ import { useText } from '../text/language.tsx';
 import { Banner } from '../ui/banner.tsx';
 import { Button } from '../ui/button.tsx';
 import { Dialog } from '../ui/dialog.tsx';
-import { Column } from '../ui/layout.tsx';
 import { ListRow } from '../ui/list-row.tsx';
 import { FieldError } from '../ui/text-field.tsx';
 import { Text } from '../ui/text.tsx';
@@ -43,34 +43,39 @@ function DeletionDialog({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-function PendingDeletion({ requestedAt }: { requestedAt: string }): ReactNode {
+/** Null unless the user has a pending deletion. */
+function usePendingDeletionMessage(): string | null {
   const text = useText(privacyText);
   const format = useFormat();
-  const showToast = useToast();
-  const withdraw = useWrite(privacyRoutes.withdrawDeletion);
-  const dueDate = format.fullDate(getDeletionDueAt(new Date(requestedAt)));
-  return (
-    <Column gap="sm">
-      <Banner icon={Trash} title={text.pendingTitle(dueDate)} message={text.pendingHint} />
-      <Button
-        label={text.withdraw}
-        size="compact"
-        busy={withdraw.isPending}
-        onPress={() => withdraw.mutate({}, { onSuccess: () => showToast(text.withdrawn) })}
-      />
-      <FieldError message={withdraw.error?.message} />
-    </Column>
-  );
+  const { deletionRequestedAt } = useMe();
+  if (!deletionRequestedAt) return null;
+  return text.pendingTitle(format.fullDate(getDeletionDueAt(new Date(deletionRequestedAt))));
+}
+
+export function PendingDeletionBanner(): ReactNode {
+  const text = useText(privacyText);
+  const pendingMessage = usePendingDeletionMessage();
+  if (!pendingMessage) return null;
+  return <Banner icon={Trash} title={pendingMessage} message={text.pendingHint} />;
 }
 
 export function DeletionRow(): ReactNode {
   const text = useText(privacyText);
-  const { deletionRequestedAt } = useMe();
+  const showToast = useToast();
+  const pendingMessage = usePendingDeletionMessage();
+  const withdraw = useWrite(privacyRoutes.withdrawDeletion);
   const [isConfirming, setConfirming] = useState(false);
   return (
     <>
-      {deletionRequestedAt ? (
-        <PendingDeletion requestedAt={deletionRequestedAt} />
+      {pendingMessage ? (
+        <ListRow
+          icon={Undo}
+          tone="warn"
+          title={text.withdraw}
+          subtitle={pendingMessage}
+          trailing={null}
+          onPress={() => withdraw.mutate({}, { onSuccess: () => showToast(text.withdrawn) })}
+        />
       ) : (
         <ListRow
           icon={Trash}
@@ -80,6 +85,7 @@ export function DeletionRow(): ReactNode {
           onPress={() => setConfirming(true)}
         />
       )}
+      <FieldError message={withdraw.error?.message} />
       {isConfirming && <DeletionDialog onClose={() => setConfirming(false)} />}
     </>
   );
