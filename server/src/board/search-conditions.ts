@@ -9,8 +9,8 @@ const MIN_PREFIX_LENGTH = 3;
 export interface SearchCondition {
   predicate: RawBuilder<boolean>;
   /**
-   * Sorts all matches instead of scanning trips by number. PostgreSQL overestimates prefix matches,
-   * and would otherwise scan every trip for a rare name.
+   * Sorts all matches instead of scanning trips by number. PostgreSQL would otherwise scan every
+   * trip for a rare name, or for a hotel that no longer books.
    */
   sortsMatches?: boolean;
 }
@@ -42,7 +42,10 @@ function buildPersonConditions(text: string): SearchCondition[] {
   if (phone) {
     return [
       ...buildUserConditions(sql`phone = ${phone}`),
-      { predicate: sql`booking_id in (select id from bookings where guest_phone = ${phone})` },
+      {
+        predicate: sql`booking_id in (select id from bookings where guest_phone = ${phone})`,
+        sortsMatches: true,
+      },
     ];
   }
 

@@ -18,11 +18,15 @@ function requireRole({ caller }: Peer, role: Role): void {
 export const tracking: Feature = {
   migrations,
   wire({ context, serve, sweep, signals, live }) {
-    const takePoints = createIntake(context);
-    serve(uploadPositionsRoute, ({ caller, body }) => takePoints(caller.id, body.points));
+    const ingestPoints = createIntake(context);
+    serve(uploadPositionsRoute, ({ caller, body }) => ingestPoints(caller.id, body.points));
     live.on('positions', async (peer, { points, ref }) => {
       requireRole(peer, 'driver');
-      send(peer, { type: 'positions_stored', ref, ...(await takePoints(peer.caller.id, points)) });
+      send(peer, {
+        type: 'positions_stored',
+        ref,
+        ...(await ingestPoints(peer.caller.id, points)),
+      });
     });
 
     live.on('watch_fleet', (peer) => {

@@ -2,36 +2,47 @@ import { pointSchema, type UploadResult } from '@resort-taxi/domain/contract/tra
 import { CLOCK_TOLERANCE_SECONDS, type Fix } from '@resort-taxi/domain/fix.ts';
 import { coalesced } from '../platform/coalesced.ts';
 import type { Context } from '../platform/context.ts';
+import { rates } from '../platform/limits.ts';
+import { createRateLimit } from '../platform/rate-limit.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { storeFixes, type StoredUpload, type Upload } from './store-fixes.ts';
 
 // Every step that a fix passes:
-// 1. validFixes leaves out what is off the globe or from the future.
-// 2. It waits here for the commit under way, and shares the next with all that came meanwhile.
-// 3. storeFixes keeps it once, and moves the cab's marker if it is the newest plausible one.
-// 4. After the commit the phone is answered, and `cabsMoved` takes the position to those watching.
+// 1. parseFixes drops points that are off the globe or from the future.
+// 2. The upload is queued behind the commit in progress, and shares the next one with other uploads.
+// 3. storeFixes inserts it once, and moves the cab's marker if it is the newest plausible fix.
+// 4. After the commit the upload is acknowledged, and `cabsMoved` carries the position to watchers.
 
-interface WaitingUpload extends Upload {
+/** Concurrent commits, so that PostgreSQL stores one batch while this process delivers another. */
+const SHARD_COUNT = 4;
+
+interface QueuedUpload extends Upload {
   resolve(result: StoredUpload): void;
   reject(error: unknown): void;
 }
 
-export type TakePoints = (driverId: string, points: unknown[]) => Promise<UploadResult>;
+type CommitUpload = (upload: Upload) => Promise<StoredUpload>;
 
-function validFixes(points: unknown[], now: Date): Fix[] {
-  const latest = now.getTime() + CLOCK_TOLERANCE_SECONDS * 1000;
-  return points.flatMap((candidate) => {
+export type IngestPoints = (driverId: string, points: unknown[]) => Promise<UploadResult>;
+
+function parseFixes(points: unknown[], now: Date): Fix[] {
+  const latestMs = now.getTime() + CLOCK_TOLERANCE_SECONDS * 1000;
+  const fixes: Fix[] = [];
+  for (const candidate of points) {
     const point = pointSchema.safeParse(candidate).data;
-    const fix = point && { ...point, at: Date.parse(point.at) };
-    return fix && fix.at > 0 && fix.at <= latest ? [fix] : [];
-  });
+    if (!point) continue;
+    const { lat, lng, accuracyM, speedMps } = point;
+    const at = Date.parse(point.at);
+    if (at > 0 && at <= latestMs) fixes.push({ lat, lng, at, accuracyM, speedMps });
+  }
+  return fixes;
 }
 
-export function createIntake(context: Context): TakePoints {
-  const waiting: WaitingUpload[] = [];
+function createGroupCommit(context: Context): CommitUpload {
+  const queue: QueuedUpload[] = [];
 
-  const commit = coalesced(async () => {
-    const uploads = waiting.splice(0);
+  const commitQueue = coalesced(async () => {
+    const uploads = queue.splice(0);
     try {
       const results = await inTransaction(context, (tx) => storeFixes(tx, uploads));
       for (const [upload, result] of results) upload.resolve(result);
@@ -40,12 +51,24 @@ export function createIntake(context: Context): TakePoints {
     }
   });
 
-  return async (driverId, points) => {
-    const fixes = validFixes(points, context.clock.now());
-    const { stored, seenAt } = await new Promise<StoredUpload>((resolve, reject) => {
-      waiting.push({ driverId, fixes, resolve, reject });
-      void commit();
+  return ({ driverId, fixes }) =>
+    new Promise((resolve, reject) => {
+      queue.push({ driverId, fixes, resolve, reject });
+      void commitQueue();
     });
+}
+
+export function createIntake(context: Context): IngestPoints {
+  const shards: CommitUpload[] = [];
+  const limitFixes = createRateLimit(context.clock, rates.fixes);
+
+  return async (driverId, points) => {
+    // A driver always maps to the same shard, which keeps its uploads in order.
+    const shardIndex = Number.parseInt(driverId.slice(0, 2), 16) % SHARD_COUNT;
+    const commitUpload = (shards[shardIndex] ??= createGroupCommit(context));
+    const fixes = parseFixes(points, context.clock.now());
+    limitFixes(driverId, fixes.length);
+    const { stored, seenAt } = await commitUpload({ driverId, fixes });
     return {
       stored,
       rejected: points.length - fixes.length,

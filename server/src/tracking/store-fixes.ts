@@ -25,19 +25,23 @@ export interface StoredUpload {
   seenAt: Date | null;
 }
 
-/** Answers the keys of the fixes that were new. */
+/** Returns the keys, as `driverId:at`, of the fixes that were new. */
 async function insertFixes(tx: Tx, uploads: Upload[]): Promise<Set<string>> {
   const rows = uploads.flatMap(({ driverId, fixes }) => fixes.map((fix) => ({ driverId, ...fix })));
-  const inserted = await sql<{ key: string }>`
-    insert into fixes (driver_id, at, lat, lng, accuracy_m, speed_mps)
-    select "driverId", to_timestamp(at / 1000), lat, lng, "accuracyM", "speedMps"
-    from json_to_recordset(${JSON.stringify(rows)})
-      as fix("driverId" uuid, at float8, lat float8, lng float8, "accuracyM" float8, "speedMps" float8)
-    order by 1, 2
-    on conflict do nothing
-    returning driver_id || ':' || (extract(epoch from at) * 1000)::bigint as key
+  // The keys come back as one JSON value, which parses much faster than a row each.
+  const result = await sql<{ keys: string[] | null }>`
+    with inserted as (
+      insert into fixes (driver_id, at, lat, lng, accuracy_m, speed_mps)
+      select "driverId", to_timestamp(at / 1000), lat, lng, "accuracyM", "speedMps"
+      from json_to_recordset(${JSON.stringify(rows)})
+        as fix("driverId" uuid, at float8, lat float8, lng float8, "accuracyM" float8, "speedMps" float8)
+      order by 1, 2
+      on conflict do nothing
+      returning driver_id, at
+    )
+    select json_agg(driver_id || ':' || (date_part('epoch', at) * 1000)::bigint) as keys from inserted
   `.execute(tx.db);
-  return new Set(inserted.rows.map(({ key }) => key));
+  return new Set(result.rows[0]?.keys);
 }
 
 async function lockCabs(tx: Tx, driverIds: string[]): Promise<Map<string, CabPosition>> {

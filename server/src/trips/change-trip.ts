@@ -9,6 +9,7 @@ import type { Kind } from '../platform/kind.ts';
 import { announce, queueMessage } from '../platform/live/messages.ts';
 import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { driverTripChanged } from './driver-trip-cache.ts';
 import { statusAlerts, tripChangedMessage, tripStatusMessage } from './messages.ts';
 import { lockTrip, type TripRecord } from './trip-record.ts';
 
@@ -42,6 +43,7 @@ async function save(tx: Tx, trip: TripRecord, changes: TripChanges): Promise<Tri
     .executeTakeFirstOrThrow();
   announce(tx, 'board', { role: 'agent' });
   tx.signal(tripsChanged, {});
+  if (saved.driverId) tx.signal(driverTripChanged, { driverId: saved.driverId });
   return { ...trip, ...saved };
 }
 

@@ -1,13 +1,12 @@
-import type { Position } from '@resort-taxi/domain/contract/trip.ts';
 import { NEAR_SECONDS } from '@resort-taxi/domain/trip.ts';
-import { sql } from 'kysely';
 import { coalesced } from '../platform/coalesced.ts';
 import type { Context } from '../platform/context.ts';
 import type { Wiring } from '../platform/feature.ts';
 import { queueMessage } from '../platform/live/messages.ts';
 import { send } from '../platform/live/rooms.ts';
 import { inTransaction } from '../platform/transaction.ts';
-import { cabsMoved, seenSince } from '../tracking/position.ts';
+import { cabsMoved, seenSince, type MovedCab } from '../tracking/position.ts';
+import { createDriverTripCache } from './driver-trip-cache.ts';
 import { driverNearMessage } from './messages.ts';
 import { etaSeconds, viewTrip } from './trip-view.ts';
 
@@ -16,35 +15,34 @@ function roomOf(tripId: string): string {
 }
 
 /** Sends a cab's position to those who watch its trip, for as long as that trip is open. */
-export function relayPositions({ context, live, signals }: Wiring): void {
-  let newest = new Map<string, Position>();
+export function relayPositions(wiring: Wiring): void {
+  const { context, live, signals } = wiring;
+  const loadDriverTrips = createDriverTripCache(wiring);
+  let pendingCabs = new Map<string, MovedCab>();
 
-  const relay = coalesced(async () => {
-    const positions = newest;
-    newest = new Map();
-    const trips = await context.db
-      .selectFrom('trips')
-      .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
-      .select(['trips.id', 'driverId', 'status', 'pickup', 'dropoff', 'aheadPace'])
-      .where('driverId', '=', sql<string>`any(${[...positions.keys()]}::uuid[])`)
-      .where('endedAt', 'is', null)
-      .$narrowType<{ driverId: string }>()
-      .execute();
-    for (const trip of trips) {
-      const position = positions.get(trip.driverId);
-      if (!position) continue;
+  const relayPendingCabs = coalesced(async () => {
+    const cabs = pendingCabs;
+    pendingCabs = new Map();
+    const tripByDriverId = await loadDriverTrips([...cabs.keys()]);
+    for (const cab of cabs.values()) {
+      const trip = tripByDriverId.get(cab.driverId);
+      if (!trip) continue;
+      const { lat, lng, at, heading } = cab;
       live.rooms.send(roomOf(trip.id), {
         type: 'position',
         tripId: trip.id,
-        ...position,
-        etaSeconds: etaSeconds(trip, position),
+        lat,
+        lng,
+        at,
+        heading,
+        etaSeconds: etaSeconds(trip, cab),
       });
     }
   });
 
   signals.on(cabsMoved, (cabs) => {
-    for (const { driverId, ...position } of cabs) newest.set(driverId, position);
-    return relay();
+    for (const cab of cabs) pendingCabs.set(cab.driverId, cab);
+    return relayPendingCabs();
   });
 
   live.on('watch', async (peer, { tripId }) => {

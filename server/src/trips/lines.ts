@@ -7,6 +7,7 @@ import { announce } from '../platform/live/messages.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { fixesBetween } from '../tracking/tracks.ts';
 import { partiesOf } from './change-trip.ts';
+import { driverTripChanged } from './driver-trip-cache.ts';
 import { thinLine } from './thin-line.ts';
 import { findTrip, findTripFor, type Viewer } from './trip-record.ts';
 
@@ -64,6 +65,7 @@ async function routeAhead(
       // Otherwise the stop changed while the router was answering.
       .where('aheadDueAt', '=', claimedUntil)
       .execute();
+    if (trip.driverId) tx.signal(driverTripChanged, { driverId: trip.driverId });
     for (const userId of partiesOf(trip)) announce(tx, 'trip_lines', { userId });
   });
 }

@@ -107,7 +107,7 @@ export const migrations: Migrations = {
     );
     create index on bookings (rider_id);
     create index on bookings (card_id);
-    create index on bookings (guest_phone, created_at) where guest_phone is not null;
+    create index on bookings (guest_phone, created_at) include (id) where guest_phone is not null;
 
     create table trips (
       id uuid primary key,
@@ -147,7 +147,8 @@ export const migrations: Migrations = {
     create unique index one_open_trip_per_driver on trips (driver_id) where ended_at is null;
     create unique index one_open_trip_per_booking on trips (booking_id) where ended_at is null;
     create index open_trips on trips (status) where ended_at is null;
-    create index on trips (booking_id);
+    create index on trips (booking_id, number);
+    create index on trips (status, number) where status <> 'completed';
     create index on trips (rider_id, number);
     create index on trips (driver_id, number);
     create index on trips (requested_at);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -63,6 +64,8 @@ export async function buildHttp({ settings, log }: Context): Promise<FastifyInst
     exposedHeaders: ['content-disposition'],
     maxAge: 7200,
   });
+  // Routes opt in. Request bodies are never decompressed.
+  await http.register(compress, { global: false, encodings: ['br', 'gzip'] });
   await http.register(websocket, {
     options: socketOptions,
     // ws has already sent the close code that names the cause.

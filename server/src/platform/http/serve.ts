@@ -78,6 +78,7 @@ export function createServe(
       method: route.method,
       url: route.path,
       bodyLimit: route.upload?.maxBytes,
+      compress: route.method === 'GET' && {},
       schema: {
         summary: route.summary,
         security: route.access === 'public' ? [] : [{ session: [route.access].flat() }],
