@@ -109,3 +109,13 @@ test('a refused hail stops the meter', async () => {
   await cab.restoreConnection();
   expect(cab.getTrip()).toBeNull();
 });
+
+test('a hail carries the tariff that the phone’s meter uses', async () => {
+  const tariff = { ...defaultTariff, baseCents: 600 };
+  const cab = await createOfflineCab(tariff);
+
+  await cab.startHail();
+
+  const write = cab.phone.sync.outbox.state.getState().pending.at(-1);
+  expect(write.input.body.tariff).toEqual(tariff);
+});

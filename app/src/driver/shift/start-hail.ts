@@ -11,7 +11,8 @@ export async function startHail(sync: Sync, { job, fixes }: Shift, hail: Hail): 
 
   const { quote, ...request } = hail;
   const { fareConfig } = sync.reads.peek(configRoute, {}) ?? defaultConfig;
-  await sync.outbox.add(startHailRoute, { body: { ...request, at, skipEstimate: !quote } });
+  const body = { ...request, at, skipEstimate: !quote, tariff: fareConfig };
+  await sync.outbox.add(startHailRoute, { body });
   job.startDraft(createHailDraft(hail, fareConfig, at));
   // The fix of the tap arrived before there was a trip to record it for.
   await job.record(fixes.state.getState().recentFixes);
