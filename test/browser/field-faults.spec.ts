@@ -110,7 +110,7 @@ test('a socket that dies without closing shows "Reconnecting…" with the last p
   hasSignal = false;
   await page.clock.fastForward(30_000);
 
-  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Reconnecting…')).toBeVisible();
   await expect(page.getByText(/Last seen \d\d? (s|min) ago/)).toBeVisible();
   expect(Number(await marker.getAttribute('data-lat'))).toBeCloseTo(position.lat, 4);
   await saveScreenshot(page, 'reconnecting');
