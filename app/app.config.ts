@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { APP_ID = 'ca.resorttaxi.app', EAS_PROJECT_ID } = process.env;
+const APP_ID = process.env.APP_ID ?? 'ca.resorttaxi.app';
 
 // The app itself would refuse to start, but only once it had been built and installed.
 if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
@@ -43,7 +43,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/icons/splash.png' },
-  extra: { eas: { projectId: EAS_PROJECT_ID } },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
