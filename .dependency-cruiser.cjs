@@ -39,6 +39,12 @@ module.exports = {
       from: { path: '^app/src/(sync|device|ui|text)/', pathNot: TESTS },
       to: { path: '^app/src/[^/]+/', pathNot: '^app/src/(sync|device|ui|text)/' },
     },
+    {
+      name: 'agent-screens-load-lazily',
+      severity: 'error',
+      from: { path: '^app/', pathNot: '^app/src/agent/' },
+      to: { path: '^app/src/agent/', pathNot: '/lazy-screen\\.ts$' },
+    },
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     {
       name: 'no-cycles-between-features',

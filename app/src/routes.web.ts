@@ -1,6 +1,24 @@
-// Lazy in an export, so that a rider's browser never fetches the driver's or the agent's screens.
-// The mode must match the router's `asyncRoutes`, which `expo start` disables for single-page apps.
+type RouteContext = ReturnType<typeof require.context>;
+
+/** Loads a route from `entryRoutes` if it is there, and otherwise from `lazyRoutes`. */
+function combineRoutes(entryRoutes: RouteContext, lazyRoutes: RouteContext): RouteContext {
+  const loadRoute = (file: string): unknown =>
+    entryRoutes.keys().includes(file) ? entryRoutes(file) : lazyRoutes(file);
+  return Object.assign(loadRoute, lazyRoutes);
+}
+
+// An export fetches most screens on first use. The routes up to Home are in its entry script, since
+// each lazy level would cost a first visit a round trip, and so are the agent's route files, which
+// are lazy by themselves. `expo start` disables the router's `asyncRoutes` for single-page apps.
 export const routes =
   process.env.NODE_ENV === 'production'
-    ? require.context('./app', true, /\.tsx$/, 'lazy')
+    ? combineRoutes(
+        require.context(
+          './app',
+          true,
+          /^\.\/(_layout|index|sign-in|\(tabs\)\/(_layout|ride)|agent\/.+)\.tsx$/,
+          'sync',
+        ),
+        require.context('./app', true, /\.tsx$/, 'lazy'),
+      )
     : require.context('./app', true, /\.tsx$/, 'sync');

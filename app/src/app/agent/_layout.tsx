@@ -1,1 +1,3 @@
-export { AgentLayout as default } from '../../agent/shell/agent-layout.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('AgentLayout');

@@ -1,1 +1,3 @@
-export { AgentAccountScreen as default } from '../../agent/shell/agent-account-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('AgentAccountScreen');

@@ -1,1 +1,3 @@
-export { DeletionsScreen as default } from '../../agent/deletions/deletions-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('DeletionsScreen');

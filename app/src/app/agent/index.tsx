@@ -1,1 +1,3 @@
-export { BoardScreen as default } from '../../agent/board/board-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('BoardScreen');

@@ -1,1 +1,3 @@
-export { NoticesScreen as default } from '../../agent/notices/notices-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('NoticesScreen');

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '../../agent/reports/reports-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../agent/settings/settings-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('SettingsScreen');

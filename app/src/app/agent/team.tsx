@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '../../agent/staff/team-screen.tsx';
+import { createLazyScreen } from '../../agent/lazy-screen.ts';
+
+export default createLazyScreen('TeamScreen');

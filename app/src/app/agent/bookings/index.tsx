@@ -1,1 +1,3 @@
-export { BookingsScreen as default } from '../../../agent/bookings/bookings-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('BookingsScreen');

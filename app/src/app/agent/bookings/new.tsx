@@ -1,1 +1,3 @@
-export { NewBookingScreen as default } from '../../../agent/bookings/form-screens.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('NewBookingScreen');

@@ -1,1 +1,3 @@
-export { DriverScreen as default } from '../../../agent/drivers/driver-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('DriverScreen');

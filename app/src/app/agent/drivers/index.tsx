@@ -1,1 +1,3 @@
-export { DriversScreen as default } from '../../../agent/drivers/drivers-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('DriversScreen');

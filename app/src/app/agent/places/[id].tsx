@@ -1,1 +1,3 @@
-export { PlaceScreen as default } from '../../../agent/places/place-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('PlaceScreen');

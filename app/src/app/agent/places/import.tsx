@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../../../agent/places/import/import-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('ImportScreen');

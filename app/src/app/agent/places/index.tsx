@@ -1,1 +1,3 @@
-export { PlacesScreen as default } from '../../../agent/places/places-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('PlacesScreen');

@@ -1,1 +1,3 @@
-export { ThreadPane as default } from '../../../agent/support/thread-pane.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('ThreadPane');

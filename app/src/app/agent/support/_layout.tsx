@@ -1,1 +1,3 @@
-export { InboxLayout as default } from '../../../agent/support/inbox-layout.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('InboxLayout');

@@ -1,1 +1,3 @@
-export { NoThreadPane as default } from '../../../agent/support/no-thread-pane.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('NoThreadPane');

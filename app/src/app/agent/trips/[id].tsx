@@ -1,1 +1,3 @@
-export { TripDetailScreen as default } from '../../../agent/trips/trip-detail-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('TripDetailScreen');

@@ -1,1 +1,3 @@
-export { TripSearchScreen as default } from '../../../agent/trips/trip-search-screen.tsx';
+import { createLazyScreen } from '../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('TripSearchScreen');

@@ -1,1 +1,3 @@
-export { BookingScreen as default } from '../../../../agent/bookings/booking-screen.tsx';
+import { createLazyScreen } from '../../../../agent/lazy-screen.ts';
+
+export default createLazyScreen('BookingScreen');
