@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { TripStatus } from '../trip.ts';
 import type { Offer } from './dispatch.ts';
 import { id } from './fields.ts';
+import { shareToken, type SharedTrip } from './sharing.ts';
 import { uploadSchema, type UploadResult } from './tracking.ts';
 import type { Position, Trip } from './trip.ts';
 
@@ -14,6 +15,7 @@ export const EVERY_TOPIC = '*';
 
 export const closeCodes = {
   badMessage: 4400,
+  /** The session has ended, or the share link is no longer valid. */
   signedOut: 4401,
   /** The user's role or rights changed. Connect again and reread everything. */
   accountChanged: 4409,
@@ -26,6 +28,8 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
     token: z.string().max(2000),
     after: z.int().min(0).optional(),
   }),
+  /** Replaces `hello` for a share link's viewer, who has no session and sends nothing else. */
+  z.object({ type: z.literal('viewer_hello'), token: shareToken }),
   z.object({ type: z.literal('watch'), tripId: id }),
   z.object({ type: z.literal('unwatch'), tripId: id }),
   /** Agents only: every cab's position, as `cabs` messages. */
@@ -74,6 +78,8 @@ export type ServerMessage =
   | { type: 'heartbeat'; now: string }
   | { type: 'changed'; topic: string }
   | { type: 'cabs'; cabs: (Position & { driverId: string })[] }
+  /** To a share link's viewer, on connection and after each change. */
+  | { type: 'shared_trip'; trip: SharedTrip }
   | (UploadResult & { type: 'positions_stored'; ref: number })
   /** Answers a client message that was not carried out; a status of 500 or more is worth a retry. */
   | { type: 'refused'; status: number; code: string; message: string; ref?: number };

@@ -5,11 +5,12 @@ import { route } from './route.ts';
 import { positionSchema, vehicleSchema } from './trip.ts';
 
 export const SHARE_TOKEN_BYTES = 16;
+export const shareToken = z.hex().length(SHARE_TOKEN_BYTES * 2);
 
 export const sharedTripSchema = z.object({
   /** Null until the booking is dispatched. */
   status: z.enum(tripStatuses).nullable(),
-  /** The server's time, because a viewer has no live connection to learn it from. */
+  /** The server's time, which `etaSeconds` counts from. */
   now: instant,
   /** `stops`, `cab` and `etaSeconds` are null unless the trip is open. */
   stops: z.object({ pickup: place, dropoff: place.nullable() }).nullable(),
@@ -53,7 +54,7 @@ export const sharingRoutes = {
     path: '/v1/shared-trips/:token',
     summary: 'What a share link shows: status, cab, position and ETA',
     access: 'public',
-    params: z.object({ token: z.hex().length(SHARE_TOKEN_BYTES * 2) }),
+    params: z.object({ token: shareToken }),
     response: sharedTripSchema,
   }),
 };

@@ -10,8 +10,6 @@ import { useSync } from '../sync/context.ts';
 import { useIsConnected } from '../sync/use-connection.ts';
 import { useRead } from '../sync/use-read.ts';
 
-const POLL_INTERVAL_MS = 2000;
-
 export type AlertStatus = Emergency['status'] | 'sending' | 'queued' | 'failed';
 
 interface EmergencyAlert {
@@ -45,7 +43,6 @@ export function useEmergencyAlert(tripId: string | null): EmergencyAlert {
   const latest = useRead(
     safetyRoutes.getEmergency,
     request.data ? { params: { id: request.data.id } } : null,
-    { refetchInterval: POLL_INTERVAL_MS },
   );
 
   function getStatus(): AlertStatus | null {

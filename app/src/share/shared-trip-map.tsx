@@ -24,7 +24,7 @@ import { sharedTripText } from './text.ts';
 interface SharedTripMapProps extends SharedTrip {
   status: TripStatus;
   stops: NonNullable<SharedTrip['stops']>;
-  /** The last poll failed. */
+  /** The live connection is down. */
   isStale: boolean;
 }
 

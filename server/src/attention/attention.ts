@@ -8,6 +8,15 @@ export interface AttentionLinks {
   tripId?: string | null;
 }
 
+/** Notifies the agents and, for an emergency, the user who is waiting for their response. */
+export function announceAttentionChange(
+  tx: Tx,
+  { kind, userId }: AttentionLinks & { kind: AttentionKind },
+): void {
+  announce(tx, 'attention', { role: 'agent' });
+  if (kind === 'emergency' && userId) announce(tx, 'attention', { userId });
+}
+
 /** Adds an item to the agents' board, unless one is open for the same `kind` and `subjectId`. */
 export async function raiseAttention(
   tx: Tx,
@@ -21,7 +30,7 @@ export async function raiseAttention(
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (inserted) announce(tx, 'attention', { role: 'agent' });
+  if (inserted) announceAttentionChange(tx, { kind, userId });
 }
 
 /** Closes the open item for `kind` and `subjectId`, because its cause no longer applies. */
@@ -30,12 +39,13 @@ export async function resolveAttention(
   kind: AttentionKind,
   subjectId: string,
 ): Promise<void> {
-  const { numUpdatedRows } = await tx.db
+  const resolved = await tx.db
     .updateTable('attentionItems')
     .set({ clearedAt: tx.clock.now() })
     .where('kind', '=', kind)
     .where('subjectId', '=', subjectId)
     .where('clearedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) announce(tx, 'attention', { role: 'agent' });
+    .returning(['kind', 'userId'])
+    .executeTakeFirst();
+  if (resolved) announceAttentionChange(tx, resolved);
 }

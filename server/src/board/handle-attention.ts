@@ -1,9 +1,9 @@
 import { boardRefusals } from '@resort-taxi/domain/contract/board.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Selectable } from 'kysely';
+import { announceAttentionChange } from '../attention/attention.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Caller, Context } from '../platform/context.ts';
-import { announce } from '../platform/live/messages.ts';
 import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 
@@ -35,7 +35,7 @@ export function takeAttentionItem(context: Context, agent: Caller, itemId: strin
       .execute();
     const subjectId = getAuditSubjectId(item);
     await recordAction(tx, agent, { action: `take_${item.kind}`, subjectId });
-    announce(tx, 'attention', { role: 'agent' });
+    announceAttentionChange(tx, item);
   });
 }
 
@@ -55,6 +55,6 @@ export function clearAttentionItem(
       .execute();
     const subjectId = getAuditSubjectId(item);
     await recordAction(tx, agent, { action: `clear_${item.kind}`, subjectId, reason });
-    announce(tx, 'attention', { role: 'agent' });
+    announceAttentionChange(tx, item);
   });
 }

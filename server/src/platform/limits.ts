@@ -26,6 +26,7 @@ export const rates = {
 export const socketLimits = {
   total: 20_000,
   perUser: 20,
+  perShareLink: 50,
   beforeHelloPerNetwork: 500,
   helloTimeoutMs: 10_000,
   /** For a peer that does not answer the closing handshake. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { boardRoutes } from '@resort-taxi/domain/contract/board.ts';
 import { safetyRoutes } from '@resort-taxi/domain/contract/safety.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import { about, rideUntil } from '@resort-taxi/test/support/rides.ts';
@@ -61,6 +62,21 @@ test('the caller sees that an agent has taken the emergency', async ({ world }) 
   await world.db.updateTable('attentionItems').set({ takenBy: agent.id }).execute();
   expect((await driver.call(safetyRoutes.getEmergency, about(emergency))).status).toBe('taken');
 });
+
+test.for(['takeAttention', 'clearAttention'])(
+  '%s notifies the caller’s socket',
+  async (routeName, { world }) => {
+    const [driver, agent] = [await world.driver(), await world.agent()];
+    const socket = await driver.connect();
+    await raiseEmergency(driver);
+    await socket.next({ type: 'changed', topic: 'attention' });
+    const { items } = await agent.call(boardRoutes.listAttention, {});
+
+    await agent.call(boardRoutes[routeName], about(items[0]));
+
+    expect(await socket.next({ topic: 'attention' })).toMatchObject({ type: 'changed' });
+  },
+);
 
 test('a rider’s emergency is hidden from the driver', async ({ world }) => {
   const { rider, driver, trip } = await rideUntil(world, 'in_progress');

@@ -3,6 +3,7 @@ import { SHARE_TOKEN_BYTES } from '@resort-taxi/domain/contract/sharing.ts';
 import { addSeconds, DAY } from '@resort-taxi/domain/time.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context, Scope } from '../platform/context.ts';
+import type { Kind } from '../platform/kind.ts';
 import { announce } from '../platform/live/messages.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { stepRefusal } from '../trips/change-trip.ts';
@@ -10,6 +11,8 @@ import { findTripFor, type TripRecord, type Viewer } from '../trips/trip-record.
 
 /** How long after its booking's last trip a link still reports how that trip ended. */
 const RETENTION_SECONDS = DAY;
+
+export const shareLinkRevoked: Kind<object> = { name: 'share_link_revoked' };
 
 function buildShareUrl({ settings }: Context, token: string): string {
   return `${settings.publicUrl}/share/${token}`;
@@ -68,6 +71,7 @@ export function revokeShareLink(context: Context, caller: Viewer, tripId: string
   return inTransaction(context, async (tx) => {
     const trip = await findTripFor(tx, caller, tripId);
     await tx.db.deleteFrom('shareLinks').where('bookingId', '=', trip.bookingId).execute();
+    tx.signal(shareLinkRevoked, {});
     await recordLinkChange(tx, caller, trip, 'revoke_share_link');
   });
 }

@@ -1,13 +1,23 @@
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
-import type { SharedTrip } from '@resort-taxi/domain/contract/sharing.ts';
+import { sharedTripSchema, type SharedTrip } from '@resort-taxi/domain/contract/sharing.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
+import { sql } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { positionOf } from '../tracking/position.ts';
 import { etaSeconds } from '../trips/trip-view.ts';
 
-/** Reads the newest trip of the booking that `token` belongs to. */
-export async function readSharedTrip({ db, clock }: Scope, token: string): Promise<SharedTrip> {
-  const row = await db
+export interface LinkState {
+  trip: SharedTrip;
+  /** Never sent to a viewer. */
+  driverId: string | null;
+}
+
+/** Reads the newest trip of each token's booking. The result omits invalid tokens. */
+export async function readLinkStates(
+  { db, clock }: Scope,
+  tokens: string[],
+): Promise<Map<string, LinkState>> {
+  const rows = await db
     .selectFrom('shareLinks')
     .innerJoin('bookings', 'bookings.id', 'shareLinks.bookingId')
     .leftJoin('trips', (join) =>
@@ -17,21 +27,35 @@ export async function readSharedTrip({ db, clock }: Scope, token: string): Promi
         .on('trips.awaitsCard', '=', false),
     )
     .leftJoin('cabPositions', 'cabPositions.driverId', 'trips.driverId')
-    .select(['trips.status', 'pickup', 'dropoff', 'vehicle', 'aheadPace', 'marker', 'heading'])
-    .where('token', '=', token)
-    .executeTakeFirst();
-  if (!row) throw new Refusal(generalRefusals.not_found);
-
-  const { status, pickup, dropoff, vehicle } = row;
+    .select(['token', 'trips.driverId', 'trips.status', 'pickup', 'dropoff', 'vehicle'])
+    .select(['aheadPace', 'marker', 'heading'])
+    .where('token', '=', sql<string>`any(${tokens})`)
+    .execute();
   const now = clock.now().toISOString();
-  if (!status || !isOpen(status)) return { status, now, stops: null, cab: null, etaSeconds: null };
 
-  const position = positionOf(row);
-  return {
-    status,
-    now,
-    stops: { pickup, dropoff },
-    cab: vehicle && { ...vehicle, position },
-    etaSeconds: etaSeconds({ ...row, status }, position),
-  };
+  function buildSharedTrip(row: (typeof rows)[number]): SharedTrip {
+    const { status, pickup, dropoff, vehicle } = row;
+    if (!status || !isOpen(status))
+      return { status, now, stops: null, cab: null, etaSeconds: null };
+
+    const position = positionOf(row);
+    // Parsing strips the vehicle fields that a link does not disclose.
+    return sharedTripSchema.parse({
+      status,
+      now,
+      stops: { pickup, dropoff },
+      cab: vehicle && { ...vehicle, position },
+      etaSeconds: etaSeconds({ ...row, status }, position),
+    });
+  }
+
+  return new Map(
+    rows.map((row) => [row.token, { trip: buildSharedTrip(row), driverId: row.driverId }]),
+  );
+}
+
+export async function readSharedTrip(scope: Scope, token: string): Promise<SharedTrip> {
+  const state = (await readLinkStates(scope, [token])).get(token);
+  if (!state) throw new Refusal(generalRefusals.not_found);
+  return state.trip;
 }

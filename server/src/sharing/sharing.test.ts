@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
+import { closeCodes } from '@resort-taxi/domain/contract/live.ts';
 import { sharingRoutes } from '@resort-taxi/domain/contract/sharing.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { DAY } from '@resort-taxi/domain/time.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import { about, dropoff, north, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { openSocket } from '@resort-taxi/test/support/socket.ts';
 import { expect } from 'vitest';
+import { socketLimits } from '../platform/limits.ts';
 
 async function shareTrip(world, status) {
   const ride = await rideUntil(world, status);
@@ -94,4 +97,62 @@ test('the token never reaches the log', async ({ world }) => {
   const log = JSON.stringify(world.logs);
   expect(log).toContain(sharingRoutes.getSharedTrip.path);
   expect(log).not.toContain(token);
+});
+
+async function connectViewer(world, token) {
+  const socket = await openSocket(world.url);
+  socket.send({ type: 'viewer_hello', token });
+  return socket;
+}
+
+async function watchSharedTrip(world, status) {
+  const share = await shareTrip(world, status);
+  const socket = await connectViewer(world, share.token);
+  await socket.next({ type: 'shared_trip' });
+  const getLatestTrip = () => socket.messages.findLast(({ type }) => type === 'shared_trip').trip;
+  return { ...share, socket, getLatestTrip };
+}
+
+test('a viewer’s socket receives exactly what the link shows', async ({ world }) => {
+  const { getLatestTrip, openLink } = await watchSharedTrip(world, 'in_progress');
+  expect(getLatestTrip()).toEqual({ ...(await openLink()), etaSeconds: expect.any(Number) });
+});
+
+test('a viewer receives each new position', async ({ world }) => {
+  const { driver, getLatestTrip } = await watchSharedTrip(world, 'in_progress');
+  await world.advance(60);
+  await driver.moveTo(north(pickup, 500));
+  await expect.poll(() => getLatestTrip().cab.position).toMatchObject(north(pickup, 500));
+});
+
+test('a viewer receives each new status', async ({ world }) => {
+  const { driver, trip, getLatestTrip } = await watchSharedTrip(world, 'in_progress');
+  await driver.call(tripRoutes.end, about(trip));
+  await expect.poll(getLatestTrip).toMatchObject({ status: 'completed', cab: null });
+});
+
+test('revoking a link disconnects its viewers', async ({ world }) => {
+  const { rider, trip, socket } = await watchSharedTrip(world, 'accepted');
+  await rider.call(sharingRoutes.revokeLink, about(trip));
+  expect(await socket.closed).toBe(closeCodes.signedOut);
+});
+
+test('a viewer with an unknown token is disconnected without a message', async ({ world }) => {
+  const socket = await connectViewer(world, '0'.repeat(32));
+  expect(await socket.closed).toBe(closeCodes.signedOut);
+  expect(socket.messages).toEqual([]);
+});
+
+test('a viewer cannot send the messages of a session', async ({ world }) => {
+  const { trip, socket } = await watchSharedTrip(world, 'accepted');
+  socket.send({ type: 'watch', tripId: trip.id });
+  expect(await socket.closed).toBe(closeCodes.badMessage);
+});
+
+test('a link refuses viewers beyond its limit', async ({ world }) => {
+  const { token } = await shareTrip(world, 'accepted');
+  for (let count = 0; count < socketLimits.perShareLink; count++) {
+    await (await connectViewer(world, token)).next({ type: 'ready' });
+  }
+  expect(await (await connectViewer(world, token)).closed).toBe(closeCodes.overLimit);
 });

@@ -18,6 +18,8 @@ import { send, type Peer } from './rooms.ts';
 const PING_EVERY_MS = 30_000;
 const TRY_AGAIN_LATER = 1013;
 
+type Hello = Extract<ClientMessage, { type: 'hello' | 'viewer_hello' }>;
+
 function parseMessage(data: Buffer): ClientMessage | null {
   try {
     const json: unknown = JSON.parse(data.toString());
@@ -53,6 +55,18 @@ export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: L
     };
   }
 
+  /** Resolves to null for a socket without a session. */
+  async function handleHello(
+    socket: WebSocket,
+    hello: Hello,
+    network: string,
+  ): Promise<Peer | null> {
+    if (hello.type === 'hello') return live.greet(socket, hello, limitRequest);
+    limitRequest({ network });
+    await live.viewers.handleHello(socket, hello.token);
+    return null;
+  }
+
   function closeAfterFailedHello(socket: WebSocket, error: unknown): void {
     if (error instanceof Refusal && error.kind === generalRefusals.too_many_requests) {
       socket.close(closeCodes.overLimit, error.message);
@@ -84,7 +98,8 @@ export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: L
     LIVE_PATH,
     { websocket: true, schema: { summary: 'The live WebSocket' } },
     (socket, request) => {
-      const stopWaiting = awaitHello(socket, getClientNetwork(request.ip));
+      const network = getClientNetwork(request.ip);
+      const stopWaiting = awaitHello(socket, network);
       let greeted: Promise<Peer | null> | undefined;
       socket.on('close', stopWaiting);
       socket.on('pong', () => pinged.delete(socket));
@@ -92,10 +107,12 @@ export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: L
         if (socket.readyState !== socket.OPEN) return;
         const message = parseMessage(data);
         if (message && greeted) {
-          void greeted.then((peer) => peer && handleMessage(peer, message));
-        } else if (message?.type === 'hello') {
+          void greeted.then((peer) =>
+            peer ? handleMessage(peer, message) : socket.close(closeCodes.badMessage, 'No session'),
+          );
+        } else if (message?.type === 'hello' || message?.type === 'viewer_hello') {
           stopWaiting();
-          greeted = live.greet(socket, message, limitRequest).catch((error: unknown) => {
+          greeted = handleHello(socket, message, network).catch((error: unknown) => {
             closeAfterFailedHello(socket, error);
             return null;
           });

@@ -8,6 +8,7 @@ import { signalsMissed, type Signals } from '../signals.ts';
 import { createInbox, type Inbox } from './inbox.ts';
 import { accessChanged, messageQueued, topicChanged, type Audience } from './messages.ts';
 import { Rooms, send, type Peer } from './rooms.ts';
+import { Viewers } from './viewers.ts';
 
 const MESSAGES_PER_READ = 100;
 const EVERYONE = 'everyone';
@@ -22,6 +23,7 @@ function roomOf(audience: Audience): string {
 /** Keeps this process's sockets up to date with what any process has queued or announced. */
 export class Live {
   readonly rooms = new Rooms();
+  readonly viewers = new Viewers();
   readonly inbox: Inbox;
   private readonly handlers = new Map<string, Handler<never>>();
   /** Peers whose last delivery or access check failed on the database. */
@@ -97,7 +99,9 @@ export class Live {
   }
 
   sendHeartbeat(): void {
-    this.rooms.send(EVERYONE, { type: 'heartbeat', now: this.context.clock.now().toISOString() });
+    const heartbeat = { type: 'heartbeat', now: this.context.clock.now().toISOString() } as const;
+    this.rooms.send(EVERYONE, heartbeat);
+    this.viewers.sendToAll(heartbeat);
   }
 
   retryThoseBehind(): Promise<void> {

@@ -1,8 +1,7 @@
 import type { ServerMessage } from '@resort-taxi/domain/contract/live.ts';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../context.ts';
-
-const MOST_UNSENT_BYTES = 1024 * 1024;
+import { socketLimits } from '../limits.ts';
 
 /** A socket that has said hello. */
 export interface Peer {
@@ -16,11 +15,11 @@ export interface Peer {
 
 function sendText(socket: WebSocket, text: string): void {
   // A reader this far behind loses nothing by being dropped: it resumes from its last number.
-  if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+  if (socket.bufferedAmount > socketLimits.unsentBytes) socket.terminate();
   else socket.send(text);
 }
 
-export function send({ socket }: Peer, message: ServerMessage): void {
+export function send({ socket }: Pick<Peer, 'socket'>, message: ServerMessage): void {
   sendText(socket, JSON.stringify(message));
 }
 
