@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
@@ -55,7 +56,19 @@ interface DriversPanelProps {
   onPressCab: (driverId: string) => void;
 }
 
-export function DriversPanel({
+const TILE_FIELDS = ['driverId', 'cabNumber', 'name', 'state', 'trip', 'idleSince'] as const;
+
+/** Ignores positions, which arrive many times a second. Only a silent cab's tile uses one. */
+function arePropsEqual(
+  { cabs: previousCabs, ...previous }: DriversPanelProps,
+  { cabs, ...next }: DriversPanelProps,
+): boolean {
+  const isSameTile = (cab: LiveCab, index: number): boolean =>
+    TILE_FIELDS.every((field) => cab[field] === previousCabs[index]?.[field]);
+  return shallow(previous, next) && cabs.length === previousCabs.length && cabs.every(isSameTile);
+}
+
+export const DriversPanel = memo(function DriversPanel({
   cabs,
   nowMs,
   columnCount,
@@ -116,7 +129,7 @@ export function DriversPanel({
       />
     </Panel>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   list: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },

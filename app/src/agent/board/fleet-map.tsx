@@ -1,6 +1,6 @@
 import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
-import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import { getBoundingBox, type LatLng } from '@resort-taxi/domain/geo.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +23,7 @@ import type { LiveCab } from './use-live-cabs.ts';
 
 /** The overview frames only the cabs this close to town, so that an airport run does not shrink it. */
 const OVERVIEW_RADIUS_M = 12_000;
+const [southWest, northEast] = getBoundingBox(town.centre, OVERVIEW_RADIUS_M) as [LatLng, LatLng];
 const ROUTE_REFRESH_MS = 15_000;
 
 const legendStates = ['free', 'pickup', 'onTrip', 'silent'] as const;
@@ -33,6 +34,12 @@ const stateTones: Record<CabState, MapTone> = {
   silent: 'danger',
   onBreak: 'warn',
 };
+
+function isInOverview({ lat, lng }: LatLng): boolean {
+  return (
+    lat >= southWest.lat && lat <= northEast.lat && lng >= southWest.lng && lng <= northEast.lng
+  );
+}
 
 interface FleetMapProps {
   cabs: LiveCab[];
@@ -79,9 +86,7 @@ export function FleetMap({
   const route = paths?.quoted ?? [];
   const selectionFrame: LatLng[] = [...pins.map(({ at }) => at), ...route];
   if (selectedCab?.position) selectionFrame.push(selectedCab.position);
-  const overviewFrame = cars
-    .map(({ at }) => at)
-    .filter((position) => metresBetween(position, town.centre) <= OVERVIEW_RADIUS_M);
+  const overviewFrame = cars.map(({ at }) => at).filter(isInOverview);
 
   return (
     <Panel fill flush>

@@ -6,7 +6,7 @@ import { LARGE_FLEET_SIZE } from '../../ui/map/moving-cars.ts';
 import { getCabState, type CabState } from '../parts/cab-state.ts';
 
 const BATCH_MS = 50;
-const LARGE_FLEET_BATCH_MS = 1000;
+const LARGE_FLEET_BATCH_MS = 500;
 
 export interface LiveCab extends BoardCab {
   state: CabState;

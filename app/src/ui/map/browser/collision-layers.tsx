@@ -1,5 +1,6 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { Layer, Source, useMap } from 'react-map-gl/maplibre';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import { useMemo, type ReactNode } from 'react';
+import { Layer, Source } from 'react-map-gl/maplibre';
 import type { MapLine, MapPin } from '../map-props.ts';
 import { reachOf } from '../marks/reach.ts';
 
@@ -11,6 +12,12 @@ const LINE_BOX_SPACING = 12;
 
 function getImageId(width: number, height: number): string {
   return `collision-${Math.round(width)}x${Math.round(height)}`;
+}
+
+/** Adds the transparent image that `imageId` describes, if it is one of these layers'. */
+export function addCollisionImage(map: MapLibreMap, imageId: string): void {
+  const [, width, height] = IMAGE_ID_PATTERN.exec(imageId) ?? [];
+  if (width) map.addImage(imageId, new ImageData(Number(width), Number(height)));
 }
 
 function createPinFeature(pin: MapPin): GeoJSON.Feature {
@@ -40,7 +47,6 @@ interface CollisionLayersProps {
  * between symbols, so this adds transparent symbols of the same size.
  */
 export function CollisionLayers({ pins, lines }: CollisionLayersProps): ReactNode {
-  const map = useMap().current?.getMap();
   const data = useMemo(
     (): GeoJSON.FeatureCollection => ({
       type: 'FeatureCollection',
@@ -48,13 +54,6 @@ export function CollisionLayers({ pins, lines }: CollisionLayersProps): ReactNod
     }),
     [pins, lines],
   );
-
-  useEffect(() => {
-    map?.setMissingStyleImageResolver((imageId) => {
-      const [, width, height] = IMAGE_ID_PATTERN.exec(imageId) ?? [];
-      if (width) map.addImage(imageId, new ImageData(Number(width), Number(height)));
-    });
-  }, [map]);
 
   return (
     <Source id="collision" type="geojson" data={data}>

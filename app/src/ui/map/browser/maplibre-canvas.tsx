@@ -1,26 +1,37 @@
 // Types only: react-map-gl imports MapLibre dynamically, and a static import as well would move it
 // into the common chunk that every page loads first.
-import type { StyleSpecification } from 'maplibre-gl';
+import type { Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AttributionControl, Map, type MapRef } from 'react-map-gl/maplibre';
 import { useText } from '../../../text/language.tsx';
 import { useBreakpoints, useTheme } from '../../theme.ts';
 import { space } from '../../tokens.ts';
-import { MAX_ZOOM, MIN_ZOOM, MOVE_MS } from '../camera.ts';
+import { MAX_ZOOM, MIN_ZOOM, MOVE_MS, type Camera } from '../camera.ts';
 import type { CanvasProps } from '../canvas-props.ts';
 import { useMapSettings } from '../map-settings.ts';
-import { CROWD } from '../moving-cars.ts';
+import { CROWD, LARGE_FLEET_SIZE, type MovingCar } from '../moving-cars.ts';
 import { mapText } from '../text.ts';
+import { addCarImage, CarLayer } from './car-layer.tsx';
 import { CarMarker } from './car-marker.tsx';
-import { CollisionLayers } from './collision-layers.tsx';
+import { addCollisionImage, CollisionLayers } from './collision-layers.tsx';
 import { LineLayers } from './line-layers.tsx';
 import { PinMarker } from './pin-marker.tsx';
-import { PlainCanvas } from './plain-canvas.tsx';
+import { PlainBaseMap, PlainCanvas } from './plain-canvas.tsx';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
-/** Lines need some style to be drawn in. The ground behind the canvas shows through this one. */
+/** Replaces a style that failed to load. `PlainBaseMap` shows through it. */
 const BARE_STYLE: StyleSpecification = { version: 8, sources: {}, layers: [] };
+
+function configureMap(map: MapLibreMap): void {
+  // North stays up, which is what the cars' headings are drawn against.
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.setMissingStyleImageResolver((imageId) => {
+    addCollisionImage(map, imageId);
+    addCarImage(map, imageId);
+  });
+}
 
 export function MapLibreCanvas(props: CanvasProps): ReactNode {
   const { label, cars, pins, lines, camera, isReleased, insets, still, animates } = props;
@@ -33,12 +44,21 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
   const [canDraw, setCanDraw] = useState(true);
   const [failedStyleUrl, setFailedStyleUrl] = useState<string | null>(null);
   const [renderedStyleUrl, setRenderedStyleUrl] = useState<string | null>(null);
+  const [isLoaded, setLoaded] = useState(false);
+  /** MapLibre's current view, tracked only while `PlainBaseMap` has to follow it. */
+  const [currentCamera, setCurrentCamera] = useState<Camera | null>(null);
+  const hasBaseMap = isLoaded && styleUrl !== failedStyleUrl;
+  const isLargeFleet = cars.length > LARGE_FLEET_SIZE;
+  const needsMarker = ({ tag, halo }: MovingCar): boolean => !isLargeFleet || Boolean(tag ?? halo);
 
   useEffect(() => {
-    // North stays up, which is what the cars' headings are drawn against.
-    map?.getMap().touchZoomRotate.disableRotation();
-    map?.getMap().keyboard.disableRotation();
+    if (map) configureMap(map.getMap());
   }, [map]);
+
+  // A style paints its empty background before its tiles arrive, which would cover `PlainBaseMap`.
+  useLayoutEffect(() => {
+    map?.getCanvas().style.setProperty('opacity', isLoaded ? '1' : '0');
+  }, [map, isLoaded]);
 
   useEffect(() => {
     if (isReleased) return;
@@ -54,6 +74,7 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
   if (!canDraw) return <PlainCanvas {...props} />;
   return (
     <div aria-busy={renderedStyleUrl !== styleUrl} style={{ position: 'absolute', inset: 0 }}>
+      {map && !hasBaseMap && <PlainBaseMap {...props} camera={currentCamera ?? camera} />}
       <Map
         ref={setMap}
         workerUrl={settings.workerUrl}
@@ -67,15 +88,21 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
         maxPitch={0}
+        // Fading symbols would repaint the map for 300 ms after each update of `CarLayer`.
+        {...(isLargeFleet && { fadeDuration: 0 })}
         dragRotate={false}
         interactive={!still}
         attributionControl={false}
         locale={{ 'Map.Title': label, 'AttributionControl.ToggleAttribution': text.credits }}
         style={{ position: 'absolute', isolation: 'isolate' }}
-        onMove={({ originalEvent }) => originalEvent && onUserMove()}
+        onMove={({ originalEvent, viewState: { latitude: lat, longitude: lng, zoom } }) => {
+          if (originalEvent) onUserMove();
+          if (!hasBaseMap) setCurrentCamera({ centre: { lat, lng }, zoom });
+        }}
         onMoveEnd={({ viewState }) =>
           onRest?.({ lat: viewState.latitude, lng: viewState.longitude })
         }
+        onLoad={() => setLoaded(true)}
         onIdle={() => setRenderedStyleUrl(styleUrl)}
         onError={({ target, error }) => {
           console.warn('Map:', error.message);
@@ -91,10 +118,13 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
         />
         <LineLayers lines={lines} />
         <CollisionLayers pins={pins} lines={lines} />
+        {isLargeFleet && (
+          <CarLayer cars={cars.filter((car) => !needsMarker(car))} onPress={onCarPress} />
+        )}
         {pins.map((pin) => (
           <PinMarker key={pin.id} pin={pin} animates={animates} />
         ))}
-        {cars.map((car) => (
+        {cars.filter(needsMarker).map((car) => (
           <CarMarker
             key={car.id}
             car={car}

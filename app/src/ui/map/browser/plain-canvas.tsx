@@ -6,19 +6,28 @@ import { linesOfKind, lineStrokes } from '../line-strokes.ts';
 import { Anchor } from '../marks/anchor.tsx';
 import { pixelsBetween, type Pixel } from '../mercator.ts';
 import { Mark } from './mark.tsx';
+import { PlaceBackdrop } from './place-backdrop.tsx';
 
-/** Lines and marks on bare ground, until MapLibre has loaded and wherever it cannot run. */
-export function PlainCanvas(props: CanvasProps): ReactNode {
-  const { label, cars, pins, lines, camera, insets, view, onCarPress } = props;
-  const { colors } = useTheme();
-
-  function onScreen(point: LatLng): Pixel {
+function createProjection({ camera, insets, view }: CanvasProps): (point: LatLng) => Pixel {
+  return (point) => {
     const { x, y } = pixelsBetween(camera.centre, point, camera.zoom);
     return { x: insets.left + view.width / 2 + x, y: insets.top + view.height / 2 + y };
-  }
+  };
+}
 
+/** Place names and lines, drawn without MapLibre. */
+export function PlainBaseMap(props: CanvasProps): ReactNode {
+  const { pins, lines, insets, view } = props;
+  const { colors } = useTheme();
+  const toPixel = createProjection(props);
   return (
-    <div role="region" aria-label={label} style={{ position: 'absolute', inset: 0 }}>
+    <>
+      <PlaceBackdrop
+        width={insets.left + view.width + insets.right}
+        height={insets.top + view.height + insets.bottom}
+        toPixel={toPixel}
+        pinPositions={pins.map(({ at }) => at)}
+      />
       <svg
         aria-hidden
         width="100%"
@@ -26,6 +35,7 @@ export function PlainCanvas(props: CanvasProps): ReactNode {
         fill="none"
         strokeLinecap="round"
         strokeLinejoin="round"
+        style={{ position: 'absolute' }}
       >
         {lineStrokes.map(({ id, kind, color, width, dotPitch }) => (
           <g
@@ -38,7 +48,7 @@ export function PlainCanvas(props: CanvasProps): ReactNode {
               <polyline
                 key={index}
                 points={points
-                  .map(onScreen)
+                  .map(toPixel)
                   .map(({ x, y }) => `${x},${y}`)
                   .join(' ')}
               />
@@ -46,13 +56,24 @@ export function PlainCanvas(props: CanvasProps): ReactNode {
           </g>
         ))}
       </svg>
+    </>
+  );
+}
+
+/** The whole map, until MapLibre has loaded and wherever it cannot run. */
+export function PlainCanvas(props: CanvasProps): ReactNode {
+  const { label, cars, pins, onCarPress } = props;
+  const toPixel = createProjection(props);
+  return (
+    <div role="region" aria-label={label} style={{ position: 'absolute', inset: 0 }}>
+      <PlainBaseMap {...props} />
       {pins.map((pin) => (
-        <Anchor key={pin.id} {...onScreen(pin.at)}>
+        <Anchor key={pin.id} {...toPixel(pin.at)}>
           <Mark mark={pin} animates={false} onPress={pin.onPress} />
         </Anchor>
       ))}
       {cars.map((car) => (
-        <Anchor key={car.id} {...onScreen(car.at)}>
+        <Anchor key={car.id} {...toPixel(car.at)}>
           <Mark mark={car} animates={false} onPress={onCarPress} />
         </Anchor>
       ))}
