@@ -5,8 +5,11 @@ import {
   type PlaceSearch,
 } from '@resort-taxi/domain/places/place-search.ts';
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { usePlaces } from './use-places.ts';
+
+const INDEXING_DELAY_MS = 50;
+const NO_MATCHES: PlaceMatches = { places: [], onlyOutsideArea: false };
 
 /** Shared by all screens, so that each version of the list is indexed once. */
 const searchesByList = new WeakMap<readonly KnownPlace[], PlaceSearch>();
@@ -19,5 +22,13 @@ function getPlaceSearch(places: readonly KnownPlace[]): PlaceSearch {
 
 export function usePlaceSearch(query: string, stop: Stop): PlaceMatches {
   const places = usePlaces();
-  return useMemo(() => getPlaceSearch(places)(query, stop), [places, query, stop]);
+  // Indexes after the screen has rendered, in the time that the user takes to start typing.
+  useEffect(() => {
+    const timer = setTimeout(() => getPlaceSearch(places), INDEXING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [places]);
+  return useMemo(
+    () => (query ? getPlaceSearch(places)(query, stop) : NO_MATCHES),
+    [places, query, stop],
+  );
 }

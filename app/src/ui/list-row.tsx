@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Icon, IconTile, TILE_SIZE, type Glyph } from './icon.tsx';
 import { Column, Divider, Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -17,16 +17,19 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   trailing?: ReactNode;
 }
 
-export function ListRow({
+type RowContentProps = Omit<ListRowProps, keyof TouchableProps> & { isPressable: boolean };
+
+// Memoized apart from the press handler, which is new on every render, as on each key of a search.
+const RowContent = memo(function RowContent({
   title,
   subtitle,
   icon,
   tone,
   leading,
   trailing,
-  ...press
-}: ListRowProps): ReactNode {
-  const content = (
+  isPressable,
+}: RowContentProps): ReactNode {
+  return (
     <Row gap="md" style={{ minHeight: MIN_TARGET, paddingVertical: space.sm }}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fill>
@@ -39,21 +42,36 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {trailing === undefined && press.onPress ? (
+      {trailing === undefined && isPressable ? (
         <Icon icon={ChevronRight} color="muted" size={20} />
       ) : (
         trailing
       )}
     </Row>
   );
-  return press.onPress ? <Touchable {...press}>{content}</Touchable> : content;
+});
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  ...press
+}: ListRowProps): ReactNode {
+  const isPressable = Boolean(press.onPress);
+  const content = (
+    <RowContent {...{ title, subtitle, icon, tone, leading, trailing, isPressable }} />
+  );
+  return isPressable ? <Touchable {...press}>{content}</Touchable> : content;
 }
 
 /** A line between two rows that starts where their text does. */
-export function ListDivider(): ReactNode {
+export const ListDivider = memo(function ListDivider(): ReactNode {
   return (
     <Column style={{ paddingLeft: TILE_SIZE + space.md }}>
       <Divider />
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { Row, type FlowProps } from './layout.tsx';
@@ -13,7 +13,12 @@ interface PillProps {
   size?: 'regular' | 'small';
 }
 
-export function Pill({ label, tone = 'neutral', icon, size = 'regular' }: PillProps): ReactNode {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'neutral',
+  icon,
+  size = 'regular',
+}: PillProps): ReactNode {
   const { colors } = useTheme();
   const { color, ground } = tones[tone];
   const isSmall = size === 'small';
@@ -28,7 +33,7 @@ export function Pill({ label, tone = 'neutral', icon, size = 'regular' }: PillPr
       </Text>
     </Row>
   );
-}
+});
 
 /** A capsule that carries an icon and a few words over the map. */
 export function FloatingPill({ style, ...rest }: FlowProps): ReactNode {

@@ -1,5 +1,5 @@
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useText } from '../text/language.tsx';
@@ -13,7 +13,7 @@ import { uiText } from './ui-text.ts';
 const MARK_SIZE = 18;
 
 /** A ring for the pick-up and a peak for the destination, as on the map. */
-export function StopMark({ kind }: { kind: Stop }): ReactNode {
+export const StopMark = memo(function StopMark({ kind }: { kind: Stop }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -32,7 +32,7 @@ export function StopMark({ kind }: { kind: Stop }): ReactNode {
       </Svg>
     </View>
   );
-}
+});
 
 /** Joins whatever stands for the two ends of a trip: text, buttons or fields. */
 export function StopsFrame({ pickup, dropoff }: Record<Stop, ReactNode>): ReactNode {
