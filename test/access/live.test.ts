@@ -5,10 +5,12 @@ import { about, north, pickup } from '../support/rides.ts';
 import { openSocket } from '../support/socket.ts';
 import { startWorld } from '../support/world.ts';
 import { createFixtures } from './fixtures.ts';
-import { agents, allowOnly, drivers, partiesAndAgents, signedIn } from './rules/rule.ts';
+import { agents, allowOnly, drivers, everyone, partiesAndAgents, signedIn } from './rules/rule.ts';
 
 const messageRules = {
   hello: allowOnly(signedIn),
+  // Its share token is the credential. server/src/sharing/sharing.test.ts covers invalid ones.
+  viewer_hello: allowOnly(everyone),
   ack: allowOnly(signedIn),
   unwatch: allowOnly(signedIn),
   unwatch_fleet: allowOnly(signedIn),
