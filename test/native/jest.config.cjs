@@ -7,10 +7,10 @@ function project(platform) {
     ...preset,
     rootDir: join(__dirname, '../..'),
     roots: ['<rootDir>/test/native'],
-    testEnvironment: '<rootDir>/test/native/environment.cjs',
+    testEnvironment: '<rootDir>/test/native/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/test/native/native-views.tsx'],
     transform: {
-      '\\.m?[jt]sx?$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$|lucide.*\\.mjs$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
       ...transform,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
@@ -19,4 +19,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 180_000,
+  // Timers of the app and its libraries can outlive the last test.
+  forceExit: true,
+};

@@ -13,6 +13,12 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: View, MarkerAnimated: View, Polyline: View };
 });
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -36,8 +42,8 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('@resort-taxi/app/routes.ts', () => {
-  const folder = require('node:path').join(__dirname, '../../app/src/app');
-  const files = require('node:fs').readdirSync(folder, { recursive: true });
+  const directory = require('node:path').join(__dirname, '../../app/src/app');
+  const files = require('node:fs').readdirSync(directory, { recursive: true });
   const keys = () => files.filter((file) => file.endsWith('.tsx')).map((file) => `./${file}`);
-  return { routes: Object.assign((file) => require(`${folder}/${file}`), { keys }) };
+  return { routes: Object.assign((file) => require(`${directory}/${file}`), { keys }) };
 });

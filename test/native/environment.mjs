@@ -1,0 +1,31 @@
+import NativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { tsImport } from 'tsx/esm/api';
+import WebSocket from 'ws';
+
+const INTL_APIS_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
+/**
+ * jest-expo mocks the network, and the server cannot run inside its sandbox. This environment gives
+ * tests Node's own `fetch` and WebSocket, and starts the server outside the sandbox.
+ */
+export default class extends NativeEnvironment {
+  async setup() {
+    await super.setup();
+    for (const name of INTL_APIS_MISSING_IN_HERMES) delete this.global.Intl[name];
+    this.global.network = { fetch, WebSocket };
+    this.global.startWorld = async () => {
+      const { startWorld } = await tsImport('../support/world.ts', import.meta.url);
+      // A clock created in the sandbox would return Dates that fail the server's `instanceof Date`.
+      const { runningClock } = await tsImport('../support/clocks.ts', import.meta.url);
+      return startWorld({ clock: runningClock() });
+    };
+  }
+}
