@@ -1,3 +1,4 @@
+import { MIN_CHARGE_CENTS } from './billing.ts';
 import type { PaymentStatus, Trip } from './contract/trip.ts';
 import type { Fare, Tariff } from './fare.ts';
 import type { Format } from './format.ts';
@@ -21,6 +22,7 @@ export const receiptWording = catalogue({
       captured: 'Paid by card',
       failed: 'Card payment failed',
       paid_to_driver: 'Paid to driver',
+      paid_to_company: 'Paid',
       waived: 'Waived',
       refunded: 'Credited in full',
     },
@@ -42,6 +44,7 @@ export const receiptWording = catalogue({
       captured: 'Payé par carte',
       failed: 'Échec du paiement par carte',
       paid_to_driver: 'Payé au chauffeur',
+      paid_to_company: 'Payé',
       waived: 'Frais annulés',
       refunded: 'Crédité en entier',
     },
@@ -49,17 +52,21 @@ export const receiptWording = catalogue({
   },
 });
 
-export type DisplayedPaymentStatus = PaymentStatus | 'waived' | 'refunded';
+export type DisplayedPaymentStatus = PaymentStatus | 'paid_to_company' | 'waived' | 'refunded';
 
-/** `paymentStatus` describes the payment alone. A receipt settled by credit notes reads differently. */
+/** `paymentStatus` covers cards and drivers only, not credit notes or payments outside the app. */
 export function getDisplayedPaymentStatus({
   paymentStatus,
   totalCents,
   owingCents,
   creditedCents,
 }: Trip): DisplayedPaymentStatus {
-  if (creditedCents === 0 || owingCents > 0) return paymentStatus;
-  if (paymentStatus === 'none') return 'waived';
+  if (!totalCents || owingCents > 0) return paymentStatus;
+  if (paymentStatus === 'none') {
+    // A credit note writes off a remainder below the minimum charge.
+    const isWaived = creditedCents > 0 && totalCents - creditedCents < MIN_CHARGE_CENTS;
+    return isWaived ? 'waived' : 'paid_to_company';
+  }
   return creditedCents === totalCents ? 'refunded' : paymentStatus;
 }
 

@@ -7,7 +7,8 @@ import { route } from './route.ts';
 
 /**
  * Sums of ledger entries. Credits and refunds are negative, and always:
- * revenue + tax + tip = cardPayment + cardRefund + manualRefund + cashKept + writeOff + owing.
+ * revenue + tax + tip =
+ * cardPayment + cardRefund + manualPayment + manualRefund + cashKept + writeOff + owing.
  */
 export const ledgerTotalsSchema = z.object({
   rideCount: z.int(),
@@ -21,10 +22,13 @@ export const ledgerTotalsSchema = z.object({
   taxCreditedCents: cents,
   /** taxCharged + taxCredited. */
   taxCents: cents,
+  /** Net of refunded tips. */
   tipCents: cents,
   /** Includes tips. */
   cardPaymentCents: cents,
   cardRefundCents: cents,
+  /** Balances paid to the company outside the app. */
+  manualPaymentCents: cents,
   manualRefundCents: cents,
   cashKeptCents: cents,
   /** Remainders below the minimum card charge. */
@@ -56,7 +60,11 @@ const billSchema = z.object({
   /** The receipt's total. */
   totalCents: cents,
   owingCents: cents,
+  /** Paid to the company outside the app. */
+  manualPaymentCents: cents,
+  /** Net of `refundedTipCents`. */
   tipCents: cents,
+  refundedTipCents: cents,
   /** The maximum for the next credit note. */
   creditableCents: cents,
   /** Refunds that the payment provider has not completed yet. */
@@ -84,6 +92,16 @@ export const creditNoteRequestSchema = z.object({
   reason: reason.min(1),
 });
 export type CreditNoteRequest = z.infer<typeof creditNoteRequestSchema>;
+
+const tipRefundRequestSchema = z.object({ id, reason: reason.min(1) });
+export type TipRefundRequest = z.infer<typeof tipRefundRequestSchema>;
+
+const manualPaymentRequestSchema = z.object({
+  /** Must equal the unpaid balance. */
+  amountCents: z.int32().positive(),
+  reason: reason.min(1),
+});
+export type ManualPaymentRequest = z.infer<typeof manualPaymentRequestSchema>;
 
 /** Without `cardId` the default card is charged. */
 const chargeRequestSchema = z.object({ id, cardId: id.optional() });
@@ -147,6 +165,26 @@ export const billingRoutes = {
     response: billSchema,
     topics: ['billing', 'reports'],
   }),
+  recordManualPayment: route({
+    method: 'POST',
+    path: '/v1/trips/:id/manual-payment',
+    summary: 'Record that the unpaid balance was paid to the company outside the app',
+    access: 'manager',
+    params: byId,
+    body: manualPaymentRequestSchema,
+    response: billSchema,
+    topics: ['billing', 'reports'],
+  }),
+  refundTip: route({
+    method: 'POST',
+    path: '/v1/trips/:id/tip-refunds',
+    summary: 'Refund the whole tip, after which the rider may add another',
+    access: 'manager',
+    params: byId,
+    body: tipRefundRequestSchema,
+    response: billSchema,
+    topics: ['billing', 'reports'],
+  }),
   creditNotePdf: route({
     method: 'GET',
     path: '/v1/credit-notes/:id/pdf',
@@ -171,6 +209,16 @@ export const billingRefusals = refusals({
     status: 409,
     en: 'Nothing is owing on this ride',
     fr: 'Il n’y a rien à payer pour cette course',
+  },
+  balance_changed: {
+    status: 409,
+    en: 'The amount owing has changed. Close this and check it again',
+    fr: 'Le montant à payer a changé. Fermez cette fenêtre et vérifiez-le',
+  },
+  no_tip_to_refund: {
+    status: 409,
+    en: 'This ride has no tip to refund',
+    fr: 'Cette course n’a aucun pourboire à rembourser',
   },
   /** Carries `maxCents`. */
   refund_too_large: {

@@ -21,6 +21,8 @@ export const configSchema = z.object({
   matchRadiusKm: z.number(),
   paymentMethods: z.array(z.enum(paymentMethods)),
   company: z.object({ name: z.string(), gstNumber: z.string(), phone: z.string() }),
+  /** The company's Passenger Transportation and National Safety Code numbers. Empty until set. */
+  licensee: z.object({ ptNumber: z.string(), nscNumber: z.string() }),
   canTakeCards: z.boolean(),
   canText: z.boolean(),
   canMaskCalls: z.boolean(),
@@ -29,6 +31,7 @@ export const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 export type Company = Config['company'];
+export type Licensee = Config['licensee'];
 
 /** What the app goes by until it has heard from the server. */
 export const defaultConfig: Config = {
@@ -36,6 +39,7 @@ export const defaultConfig: Config = {
   matchRadiusKm: 10,
   paymentMethods: ['driver'],
   company: { name: 'Resort Taxi', gstNumber: '', phone: '' },
+  licensee: { ptNumber: '', nscNumber: '' },
   canTakeCards: false,
   canText: true,
   canMaskCalls: false,

@@ -109,6 +109,8 @@ const tripLogRowSchema = z.object({
   acceptedAt: instant.nullable(),
   arrivedAt: instant.nullable(),
   startedAt: instant.nullable(),
+  /** When the cab came to its final stop, before the passenger paid and the driver tapped End. */
+  dropoffArrivedAt: instant.nullable(),
   endedAt: instant.nullable(),
   requestedPosition: latLng.nullable(),
   acceptedPosition: latLng.nullable(),

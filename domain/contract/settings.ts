@@ -28,12 +28,15 @@ export const companySchema = z.object({
   phone: text(40).min(1),
 });
 
+export const licenseeSchema = z.object({ ptNumber: text(20), nscNumber: text(20) });
+
 const settingsChangeSchema = z
   .strictObject({
     fareConfig: newTariffSchema,
     matchRadiusKm: matchRadiusField,
     paymentMethods: z.array(z.enum(paymentMethods)).min(1).max(paymentMethods.length),
     company: companySchema,
+    licensee: licenseeSchema,
     reason,
   })
   .partial();

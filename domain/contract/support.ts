@@ -62,6 +62,13 @@ export type ThreadSummary = z.infer<typeof threadSummarySchema>;
 const threadSchema = threadSummarySchema.extend({ messages: z.array(messageSchema) });
 export type Thread = z.infer<typeof threadSchema>;
 
+const unansweredSchema = z.object({
+  threadCount: z.int(),
+  /** The sequence number of the newest unanswered message, or 0. Every new message raises it. */
+  lastMessageNumber: z.int(),
+});
+export type UnansweredSummary = z.infer<typeof unansweredSchema>;
+
 const topics = [SUPPORT_TOPIC];
 
 export const supportRoutes = {
@@ -135,7 +142,7 @@ export const supportRoutes = {
     path: '/v1/support/unanswered',
     summary: 'The number of threads that are waiting for an agent',
     access: ['agent'],
-    response: z.object({ threadCount: z.int() }),
+    response: unansweredSchema,
     topics,
   }),
 };

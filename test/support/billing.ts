@@ -34,6 +34,15 @@ export const issueCreditNote = (manager, trip, amountCents, overrides = {}) =>
 export const recordManualRefund = (manager, trip, amountCents, id = randomUUID()) =>
   manager.call(billingRoutes.recordManualRefund, about(trip, { id, amountCents }));
 
+export const recordManualPayment = (manager, trip, amountCents) =>
+  manager.call(
+    billingRoutes.recordManualPayment,
+    about(trip, { amountCents, reason: 'Cash at the office' }),
+  );
+
+export const refundTip = (manager, trip, id = randomUUID()) =>
+  manager.call(billingRoutes.refundTip, about(trip, { id, reason: 'Typing error' }));
+
 /** The rider cancels four minutes after acceptance, which costs 5.25. Takes `rideUntil`'s options. */
 export async function cancelWithFee(world, options = {}) {
   const ride = await rideUntil(world, 'accepted', options);

@@ -19,6 +19,7 @@ export function LedgerSummary({ totals }: { totals: LedgerTotals }): ReactNode {
   const taxDetail = text.taxSplit(money(totals.taxChargedCents), money(-totals.taxCreditedCents));
   const otherSettlements = [
     { label: text.cardRefunds, cents: totals.cardRefundCents },
+    { label: text.manualPayments, cents: totals.manualPaymentCents },
     { label: text.manualRefunds, cents: totals.manualRefundCents },
     { label: text.writeOffs, cents: totals.writeOffCents },
     { label: text.owingChange, cents: totals.owingCents },

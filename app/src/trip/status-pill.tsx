@@ -34,6 +34,7 @@ const paymentLooks: Looks<DisplayedPaymentStatus> = {
   captured: { tone: 'ok', icon: Check },
   failed: { tone: 'danger', icon: CircleAlert },
   paid_to_driver: { tone: 'ok', icon: Check },
+  paid_to_company: { tone: 'ok', icon: Check },
   waived: { tone: 'neutral', icon: Check },
   refunded: { tone: 'neutral', icon: Undo2 },
 };

@@ -19,7 +19,7 @@ import { creditNoteMessage } from './credit-note-message.ts';
 import { lockBalance, readLedgerTotals, writeLedger } from './ledger.ts';
 import { updateRefundAttention } from './manual-refunds.ts';
 import { listUnsettledCharges } from './payments.ts';
-import { queueCardRefunds } from './refunds.ts';
+import { queueFareRefunds } from './refunds.ts';
 
 export const creditNoteIssuedJob: Kind<{ creditNoteId: string }> = { name: 'credit_note_issued' };
 
@@ -109,7 +109,7 @@ export function issueCreditNote(
       await writeLedger(tx, tripId, { write_off: -owingAfterCents }, issuedAt);
       await resolveOwingAttention(tx, trip);
     }
-    await queueCardRefunds(tx, tripId, amounts.refundCents);
+    await queueFareRefunds(tx, tripId, amounts.refundCents);
     await updateRefundAttention(tx, tripId);
 
     await announceBillChange(tx, tripId);

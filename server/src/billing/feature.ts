@@ -13,12 +13,14 @@ import {
 } from './cards.ts';
 import { creditNoteMessage, describeCreditNote } from './credit-note-message.ts';
 import { issueCreditNote } from './credit-notes.ts';
+import { recordManualPayment } from './manual-payments.ts';
 import { recordManualRefund } from './manual-refunds.ts';
 import { advancePaymentJob } from './payments.ts';
 import { listUnpaidReceipts, readBill } from './read-bill.ts';
 import { advanceRefund, advanceRefundJob } from './refunds.ts';
 import { addTip, payBalance } from './rider-charges.ts';
 import { migrations } from './tables.ts';
+import { describeTipRefund, refundTip, tipRefundMessage } from './tip-refunds.ts';
 
 export const billing: Feature = {
   migrations,
@@ -55,7 +57,16 @@ export const billing: Feature = {
       await recordManualRefund(context, caller, params.id, body);
       return readBill(context, caller, params.id);
     });
+    serve(billingRoutes.recordManualPayment, async ({ caller, params, body }) => {
+      await recordManualPayment(context, caller, params.id, body);
+      return readBill(context, caller, params.id);
+    });
+    serve(billingRoutes.refundTip, async ({ caller, params, body }) => {
+      await refundTip(context, caller, params.id, body);
+      return readBill(context, caller, params.id);
+    });
 
+    live.inbox.describe(tipRefundMessage, describeTipRefund);
     live.inbox.describe(creditNoteMessage, (reader, { creditNoteId }) =>
       describeCreditNote(context, reader, creditNoteId),
     );

@@ -41,6 +41,17 @@ export async function updateRefundAttention(tx: Tx, tripId: string): Promise<voi
   else await resolveAttention(tx, 'refund_due', tripId);
 }
 
+/** True for a repeated request. Throws `id_taken` if `refundId` belongs to another trip. */
+export async function isRefundRecorded(tx: Tx, refundId: string, tripId: string): Promise<boolean> {
+  const refund = await tx.db
+    .selectFrom('refunds')
+    .select('tripId')
+    .where('id', '=', refundId)
+    .executeTakeFirst();
+  if (refund && refund.tripId !== tripId) throw new Refusal(generalRefusals.id_taken);
+  return refund !== undefined;
+}
+
 export function recordManualRefund(
   context: Context,
   manager: Pick<Person, 'id'>,
@@ -50,13 +61,7 @@ export function recordManualRefund(
   return inTransaction(context, async (tx) => {
     const trip = await getBilledTrip(tx, tripId);
     await lockBalance(tx, trip.id);
-    const existing = await tx.db
-      .selectFrom('refunds')
-      .select('tripId')
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (existing?.tripId === tripId) return;
-    if (existing) throw new Refusal(generalRefusals.id_taken);
+    if (await isRefundRecorded(tx, id, tripId)) return;
 
     const { refundDueCents } = await readRefundBalance(tx, tripId);
     if (amountCents > refundDueCents)

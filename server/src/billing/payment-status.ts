@@ -14,6 +14,7 @@ export const paymentStatus = sql<PaymentStatus>`(
       end
       from payments where payments.trip_id = trips.id
     )
+    when bool_or(ledger.kind = 'manual_payment') then 'none'
     when bool_or(ledger.kind = 'cash_kept') then 'paid_to_driver'
     when bool_or(ledger.kind = 'card_payment') then 'captured'
     else 'none'

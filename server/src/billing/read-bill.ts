@@ -3,7 +3,7 @@ import { readConfig } from '../config/read-config.ts';
 import type { Context, Person, Scope } from '../platform/context.ts';
 import { getBilledTripFor, type BilledTrip } from './billed-trip.ts';
 import { getCreditableCents } from './credit-notes.ts';
-import { readLedgerTotals } from './ledger.ts';
+import { selectLedgerSums, summarizeLedger } from './ledger.ts';
 import { readRefundBalance } from './manual-refunds.ts';
 import { owingCents, paymentStatus } from './payment-status.ts';
 
@@ -47,11 +47,15 @@ function listCardPayments({ db }: Scope, tripId: string): Promise<Bill['cardPaym
 export async function readBill(context: Context, viewer: Person, tripId: string): Promise<Bill> {
   const trip = await getBilledTripFor(context, viewer, tripId);
   const acceptsCards = (await readConfig(context)).paymentMethods.includes('card');
-  const totals = await readLedgerTotals(context, tripId);
+  const sums = await selectLedgerSums(context).where('tripId', '=', tripId).execute();
+  const totals = summarizeLedger(sums);
+  const tipCredits = sums.find(({ kind }) => kind === 'tip_credit');
   return {
     totalCents: trip.totalCents,
     owingCents: Math.max(0, totals.owingCents),
+    manualPaymentCents: totals.manualPaymentCents,
     tipCents: totals.tipCents,
+    refundedTipCents: tipCredits ? -tipCredits.sumCents : 0,
     creditableCents: getCreditableCents(totals),
     ...(await readRefundBalance(context, tripId)),
     canTip: acceptsCards && isPaidCardRide(trip, totals) && totals.tipCents === 0,

@@ -22,11 +22,23 @@ const refundableCents = sql<number>`payments.capture_cents - (
   from refunds where refunds.payment_id = payments.id and refunds.state <> 'failed'
 )`;
 
+export async function queueCardRefund(
+  tx: Tx,
+  refund: { id?: string; tripId: string; paymentId: string; amountCents: number },
+): Promise<void> {
+  const { id } = await tx.db
+    .insertInto('refunds')
+    .values({ ...refund, state: 'pending', createdAt: tx.clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await enqueue(tx, advanceRefundJob, { refundId: id });
+}
+
 /**
  * Queues refunds of up to `totalCents` against the trip's captured payments, tips excluded. Any remainder
  * stays due as a manual refund. The caller holds `lockBalance`.
  */
-export async function queueCardRefunds(tx: Tx, tripId: string, totalCents: number): Promise<void> {
+export async function queueFareRefunds(tx: Tx, tripId: string, totalCents: number): Promise<void> {
   const payments = await tx.db
     .selectFrom('payments')
     .select(['id', refundableCents.as('refundableCents')])
@@ -40,18 +52,7 @@ export async function queueCardRefunds(tx: Tx, tripId: string, totalCents: numbe
   for (const payment of payments) {
     const amountCents = Math.min(remainingCents, payment.refundableCents);
     if (amountCents === 0) continue;
-    const refund = await tx.db
-      .insertInto('refunds')
-      .values({
-        tripId,
-        paymentId: payment.id,
-        amountCents,
-        state: 'pending',
-        createdAt: tx.clock.now(),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await enqueue(tx, advanceRefundJob, { refundId: refund.id });
+    await queueCardRefund(tx, { tripId, paymentId: payment.id, amountCents });
     remainingCents -= amountCents;
   }
 }

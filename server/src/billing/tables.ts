@@ -18,7 +18,9 @@ export type LedgerKind =
   // Negative:
   | 'credit'
   | 'tax_credit'
+  | 'tip_credit'
   | 'card_payment'
+  | 'manual_payment'
   | 'cash_kept'
   | 'write_off';
 
@@ -127,7 +129,6 @@ export const migrations: Migrations = {
     create index on payments (booking_id);
     create index on payments (trip_id);
     create index on payments (card_id);
-    create unique index one_tip_per_trip on payments (trip_id) where purpose = 'tip' and state <> 'failed';
 
     create table receipts (
       number bigint primary key,

@@ -4,7 +4,7 @@ import type { Generated } from 'kysely';
 import type { Json, Migrations } from '../platform/tables.ts';
 
 export type ConfigOverrides = Partial<
-  Pick<Config, 'fareConfig' | 'matchRadiusKm' | 'paymentMethods' | 'company'>
+  Pick<Config, 'fareConfig' | 'matchRadiusKm' | 'paymentMethods' | 'company' | 'licensee'>
 >;
 
 declare module '../platform/tables.ts' {

@@ -1,8 +1,10 @@
 import { csvRoutes, reportRoutes, type CsvRoute } from '@resort-taxi/domain/contract/reports.ts';
+import { readConfig } from '../config/read-config.ts';
 import type { Feature, Wiring } from '../platform/feature.ts';
 import { creditNoteColumns, listCreditNotes } from './credit-notes.ts';
 import { createCsvFile, readBatches, type CsvColumn, type ListRows } from './csv.ts';
 import { driverTotalsColumns, listDriverTotals, readDriverStatement } from './driver-statements.ts';
+import { createLicenseeColumns } from './licensee-columns.ts';
 import { listReceipts, receiptColumns } from './receipts.ts';
 import { readRevenue, revenueColumns } from './revenue.ts';
 import { listShifts, shiftColumns } from './shift-log.ts';
@@ -66,8 +68,21 @@ function serveListExports({ context, serve }: Wiring): void {
   }
   serveList(csvRoutes.receipts, 'receipts', receiptColumns, listReceipts);
   serveList(csvRoutes.creditNotes, 'credit-notes', creditNoteColumns, listCreditNotes);
-  serveList(csvRoutes.trips, 'trips', tripLogColumns, listTripLog);
-  serveList(csvRoutes.shifts, 'shifts', shiftColumns, listShifts);
+}
+
+function serveLogExports({ context, serve }: Wiring): void {
+  async function addLicenseeColumns<Row>(columns: CsvColumn<Row>[]): Promise<CsvColumn<Row>[]> {
+    const { licensee } = await readConfig(context);
+    return [...columns, ...createLicenseeColumns(licensee)];
+  }
+  serve(csvRoutes.trips, async ({ query }) => {
+    const columns = await addLicenseeColumns(tripLogColumns);
+    return createCsvFile('trips', query, columns, readBatches(context, listTripLog, query));
+  });
+  serve(csvRoutes.shifts, async ({ query }) => {
+    const columns = await addLicenseeColumns(shiftColumns);
+    return createCsvFile('shifts', query, columns, readBatches(context, listShifts, query));
+  });
 }
 
 export const reports: Feature = {
@@ -76,5 +91,6 @@ export const reports: Feature = {
     serveJsonReports(wiring);
     serveSummaryExports(wiring);
     serveListExports(wiring);
+    serveLogExports(wiring);
   },
 };

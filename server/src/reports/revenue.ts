@@ -17,6 +17,7 @@ export const ledgerTotalsColumns: CsvColumn<LedgerTotals>[] = [
   { header: 'tips', getValue: (row) => row.tipCents, isMoney: true },
   { header: 'card_payments', getValue: (row) => row.cardPaymentCents, isMoney: true },
   { header: 'card_refunds', getValue: (row) => row.cardRefundCents, isMoney: true },
+  { header: 'manual_payments', getValue: (row) => row.manualPaymentCents, isMoney: true },
   { header: 'manual_refunds', getValue: (row) => row.manualRefundCents, isMoney: true },
   { header: 'cash_kept_by_driver', getValue: (row) => row.cashKeptCents, isMoney: true },
   { header: 'written_off', getValue: (row) => row.writeOffCents, isMoney: true },

@@ -31,7 +31,8 @@ export function extractTownHour(column: string): RawBuilder<number> {
 
 /** Selects a timestamp as ISO 8601 text, which is much faster in an export than parsing a `Date`. */
 export function selectInstant<Value extends string | null = string>(
-  column: string,
+  column: string | RawBuilder<Date | null>,
 ): RawBuilder<Value> {
-  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  const timestamp = typeof column === 'string' ? sql.ref(column) : column;
+  return sql`to_char((${timestamp}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

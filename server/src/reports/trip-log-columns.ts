@@ -15,9 +15,9 @@ export const tripLogColumns: CsvColumn<TripLogRow>[] = [
   { header: 'plate', getValue: (row) => row.plate },
   { header: 'status', getValue: (row) => row.status },
   { header: 'cancelled_by', getValue: (row) => row.cancelledBy },
+  { header: 'trip_type', getValue: (row) => (row.wheelchair ? 'accessible' : 'conventional') },
   { header: 'hail_type', getValue: (row) => row.hailType },
   { header: 'pre_booked', getValue: (row) => row.kind === 'reservation' },
-  { header: 'wheelchair', getValue: (row) => row.wheelchair },
   { header: 'service_animal', getValue: (row) => row.serviceAnimal },
   { header: 'passengers', getValue: (row) => row.passengerCount },
   { header: 'requested_at', getValue: (row) => formatTownTimestamp(row.requestedAt) },
@@ -32,6 +32,11 @@ export const tripLogColumns: CsvColumn<TripLogRow>[] = [
   { header: 'pickup_lat', getValue: (row) => row.pickupPosition?.lat },
   { header: 'pickup_lng', getValue: (row) => row.pickupPosition?.lng },
   { header: 'ended_at', getValue: (row) => formatTownTimestamp(row.endedAt) },
+  { header: 'dropoff_arrived_at', getValue: (row) => formatTownTimestamp(row.dropoffArrivedAt) },
+  {
+    header: 'dropoff_departed_at',
+    getValue: (row) => (row.status === 'completed' ? formatTownTimestamp(row.endedAt) : null),
+  },
   { header: 'dropoff_lat', getValue: (row) => row.dropoffPosition?.lat },
   { header: 'dropoff_lng', getValue: (row) => row.dropoffPosition?.lng },
   {

@@ -19,11 +19,14 @@ const hailType = sql<TripLogRow['hailType']>`case
   else 'app'
 end`;
 
+const isFixOfRide = sql`fixes.driver_id = trips.driver_id
+  and fixes.at between trips.started_at and trips.ended_at`;
+
 /** The first (`asc`) or last (`desc`) fix between Start and End. */
 function selectTrackEndpoint(direction: 'asc' | 'desc'): RawBuilder<LatLng | null> {
   return sql`(
     select jsonb_build_object('lat', fixes.lat, 'lng', fixes.lng) from fixes
-    where fixes.driver_id = trips.driver_id and fixes.at between trips.started_at and trips.ended_at
+    where ${isFixOfRide}
     order by fixes.at ${sql.raw(direction)} limit 1
   )`;
 }
@@ -40,6 +43,25 @@ end`;
 const dropoffPosition = sql<LatLng | null>`case when trips.status = 'completed'
   then coalesce(${selectTrackEndpoint('desc')}, ${selectBookedStop('dropoff')})
 end`;
+
+/** About 30 m of latitude and 20 m of longitude: more than the GPS noise of a parked cab. */
+const STOP_RADIUS_DEGREES = 0.0003;
+
+/** The first fix of the cab's final stop, or the time of End if the trip has no track. */
+const dropoffArrivedAt = sql<Date | null>`case when trips.status = 'completed' then coalesce(
+  (
+    select min(fixes.at) from fixes
+    where ${isFixOfRide} and fixes.at > (
+      select fixes.at from fixes
+      where ${isFixOfRide} and point(fixes.lng, fixes.lat) <-> (
+        select point(fixes.lng, fixes.lat) from fixes
+        where ${isFixOfRide} order by fixes.at desc limit 1
+      ) > ${STOP_RADIUS_DEGREES}
+      order by fixes.at desc limit 1
+    )
+  ),
+  trips.ended_at
+) end`;
 
 export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page<TripLogRow>> {
   let pageQuery = db
@@ -80,6 +102,7 @@ export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page
       selectInstant<string | null>('trips.arrivedAt').as('arrivedAt'),
       selectInstant<string | null>('trips.startedAt').as('startedAt'),
       selectInstant<string | null>('trips.endedAt').as('endedAt'),
+      selectInstant<string | null>(dropoffArrivedAt).as('dropoffArrivedAt'),
       pickupPosition.as('pickupPosition'),
       dropoffPosition.as('dropoffPosition'),
     ])

@@ -5,6 +5,7 @@ import { raiseAttention, resolveAttention } from '../attention/attention.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
 import { findTripFor, type Viewer } from '../trips/trip-record.ts';
+import { alertAgents } from './emergency-alerts.ts';
 
 type EmergencyReport = ParsedInput<typeof safetyRoutes.raiseEmergency>['body'];
 
@@ -46,6 +47,7 @@ export function raiseEmergency(
     if (!inserted) return;
     await resolveUntakenEmergencies(tx, caller.id);
     await raiseAttention(tx, 'emergency', id, { userId: caller.id, tripId });
+    await alertAgents(tx, id);
   });
 }
 

@@ -1,6 +1,6 @@
 import { supportRoutes } from '@resort-taxi/domain/contract/support.ts';
 import type { Feature } from '../platform/feature.ts';
-import { countUnansweredThreads, listThreads } from './list-threads.ts';
+import { listThreads, summarizeUnansweredThreads } from './list-threads.ts';
 import {
   countUnreadReplies,
   describeReply,
@@ -34,7 +34,7 @@ export const support: Feature = {
     serve(supportRoutes.list, ({ caller, query }) => listThreads(context, caller, query));
     serve(supportRoutes.get, ({ caller, params }) => viewThread(context, caller, params.id));
     serve(supportRoutes.unread, ({ caller }) => countUnreadReplies(context, caller.id));
-    serve(supportRoutes.unanswered, () => countUnansweredThreads(context));
+    serve(supportRoutes.unanswered, () => summarizeUnansweredThreads(context));
 
     live.inbox.describe(supportReplyMessage, (reader, reply) =>
       describeReply(context, reader, reply),

@@ -42,9 +42,19 @@ test('the unanswered count and the status filter leave out answered threads', as
   const { id } = await openThread(rider);
   await sendMessage(agent, await openThread(rider), 'Done');
 
-  expect(await agent.call(supportRoutes.unanswered)).toEqual({ threadCount: 1 });
+  expect(await agent.call(supportRoutes.unanswered)).toMatchObject({ threadCount: 1 });
   const { items } = await agent.call(supportRoutes.list, { query: { status: 'open' } });
   expect(items).toMatchObject([{ id }]);
+});
+
+test('a follow-up in an unanswered thread raises the last message number', async ({ world }) => {
+  const [rider, agent] = [await world.rider(), await world.agent()];
+  const thread = await openThread(rider);
+  const before = await agent.call(supportRoutes.unanswered);
+  await sendMessage(rider, thread, 'They are orange');
+
+  const after = await agent.call(supportRoutes.unanswered);
+  expect(after.lastMessageNumber).toBeGreaterThan(before.lastMessageNumber);
 });
 
 test('a customer’s message reopens a closed thread', async ({ world }) => {

@@ -4,7 +4,9 @@ import {
   threadStatuses,
   type ThreadStatus,
   type ThreadSummary,
+  type UnansweredSummary,
 } from '@resort-taxi/domain/contract/support.ts';
+import { sql } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { numberInCursor, toPage } from '../platform/paging.ts';
 import type { Viewer } from '../trips/trip-record.ts';
@@ -61,8 +63,9 @@ export function listThreads(
   return viewer.role === 'agent' ? listInbox(threads, query) : listNewestFirst(threads, query);
 }
 
-export function countUnansweredThreads({ db }: Scope): Promise<{ threadCount: number }> {
+export function summarizeUnansweredThreads({ db }: Scope): Promise<UnansweredSummary> {
   return filterByStatus(db.selectFrom('supportThreads'), 'open')
     .select(({ fn }) => fn.countAll<number>().as('threadCount'))
+    .select(sql<number>`coalesce(max(last_message_number), 0)`.as('lastMessageNumber'))
     .executeTakeFirstOrThrow();
 }

@@ -16,6 +16,7 @@ const toOutcome = (totals) => ({
   tip: totals.tipCents,
   cardPayment: totals.cardPaymentCents,
   cardRefund: 0 - totals.cardRefundCents,
+  manualPayment: totals.manualPaymentCents,
   manualRefund: 0 - totals.manualRefundCents,
   cashKept: totals.cashKeptCents,
   owing: totals.owingCents,

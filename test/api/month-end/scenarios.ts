@@ -7,7 +7,9 @@ import {
   endRide,
   issueCreditNote,
   payBalance,
+  recordManualPayment,
   recordManualRefund,
+  refundTip,
   saveCard,
 } from '../../support/billing.ts';
 import { about, cards, rideUntil } from '../../support/rides.ts';
@@ -21,8 +23,8 @@ async function completeRide({ world, driver, getRandomInt }, card = undefined) {
 
 /**
  * Each scenario runs one trip through the API and returns the cents that it expects the books to
- * show: billed, credited, tip, cardPayment, cardRefund, manualRefund, cashKept and owing. Omitted
- * amounts are zero. The seeded month runs every scenario in this object several times.
+ * show: billed, credited, tip, cardPayment, cardRefund, manualPayment, manualRefund, cashKept and
+ * owing. Omitted amounts are zero. The seeded month runs every scenario in this object several times.
  */
 export const scenarios = {
   async payByCard(context) {
@@ -49,6 +51,13 @@ export const scenarios = {
     const tip = context.getRandomInt(50, 900);
     await addTip(rider, trip, tip);
     return { billed: totalCents, tip, cardPayment: totalCents + tip };
+  },
+
+  async refundMistakenTip(context) {
+    const { rider, trip, totalCents } = await completeRide(context, cards.good);
+    await addTip(rider, trip, 2000);
+    await refundTip(context.manager, trip);
+    return { billed: totalCents, cardPayment: totalCents + 2000, cardRefund: 2000 };
   },
 
   async refundFareInTwoParts(context) {
@@ -106,6 +115,12 @@ export const scenarios = {
   async leaveFeeUnpaid({ world, driver }) {
     await cancelWithFee(world, { driver });
     return { billed: 525, owing: 525 };
+  },
+
+  async payFeeAtOffice({ world, driver, manager }) {
+    const { trip } = await cancelWithFee(world, { driver });
+    await recordManualPayment(manager, trip, 525);
+    return { billed: 525, manualPayment: 525 };
   },
 
   async waiveFee({ world, driver, manager }) {

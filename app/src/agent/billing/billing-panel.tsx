@@ -1,21 +1,17 @@
 import type { Bill } from '@resort-taxi/domain/contract/billing.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AmountRow } from '../../billing/amount-row.tsx';
-import { CreditNoteRow } from '../../billing/credit-note-row.tsx';
+import { BillAdjustments } from '../../billing/bill-adjustments.tsx';
 import { billingText } from '../../billing/text.ts';
 import { useBill } from '../../billing/use-bill.ts';
 import { useMe } from '../../sync/use-session.ts';
 import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
-import { Row } from '../../ui/layout.tsx';
 import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ActionButton } from '../parts/action-button.tsx';
 import { Panel } from '../parts/panel.tsx';
-import { CreditNoteDialog } from './credit-note-dialog.tsx';
-import { ManualRefundDialog } from './manual-refund-dialog.tsx';
+import { ManagerActions } from './manager-actions.tsx';
 import { agentBillingText } from './text.ts';
 
 function BillRows({ bill }: { bill: Bill }): ReactNode {
@@ -32,13 +28,8 @@ function BillRows({ bill }: { bill: Bill }): ReactNode {
           cents={amountCents}
         />
       ))}
-      {bill.creditNotes.map((creditNote) => (
-        <CreditNoteRow key={creditNote.id} creditNote={creditNote} />
-      ))}
+      <BillAdjustments bill={bill} />
       {bill.owingCents > 0 && <AmountRow isTotal label={text.owing} cents={bill.owingCents} />}
-      {bill.refundPendingCents > 0 && (
-        <AmountRow label={text.refundPending} cents={bill.refundPendingCents} />
-      )}
       {bill.refundDueCents > 0 && (
         <AmountRow
           isTotal
@@ -48,46 +39,6 @@ function BillRows({ bill }: { bill: Bill }): ReactNode {
         />
       )}
     </>
-  );
-}
-
-function ManagerActions({ tripId, bill }: { tripId: string; bill: Bill }): ReactNode {
-  const text = useText(agentBillingText);
-  const [openDialog, setOpenDialog] = useState<'creditNote' | 'manualRefund' | null>(null);
-  const closeDialog = (): void => setOpenDialog(null);
-  const creditLabel = bill.owingCents > 0 ? text.waive : text.refund;
-  return (
-    <Row wrap>
-      {bill.refundDueCents > 0 && (
-        <ActionButton
-          variant="primary"
-          label={text.markPaidBack}
-          onPress={() => setOpenDialog('manualRefund')}
-        />
-      )}
-      {bill.creditableCents > 0 && (
-        <ActionButton
-          icon={Undo2}
-          label={creditLabel}
-          onPress={() => setOpenDialog('creditNote')}
-        />
-      )}
-      {openDialog === 'creditNote' && (
-        <CreditNoteDialog
-          tripId={tripId}
-          bill={bill}
-          actionLabel={creditLabel}
-          onClose={closeDialog}
-        />
-      )}
-      {openDialog === 'manualRefund' && (
-        <ManualRefundDialog
-          tripId={tripId}
-          amountCents={bill.refundDueCents}
-          onClose={closeDialog}
-        />
-      )}
-    </Row>
   );
 }
 

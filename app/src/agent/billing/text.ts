@@ -17,8 +17,14 @@ export const agentBillingText = catalogue({
     waivedPart: (amount: string) => `${amount} will no longer be owing.`,
     cardPart: (amount: string) => `${amount} goes back to the rider’s card.`,
     manualPart: (amount: string) =>
-      `The rider paid the driver, so pay ${amount} back by hand, then mark it as paid back.`,
+      `The rider didn’t pay by card, so pay ${amount} back by hand, then mark it as paid back.`,
     creditNoteIssued: 'Credit note issued',
+    refundTip: 'Refund tip',
+    refundTipMessage: (amount: string) =>
+      `The whole ${amount} goes back to the rider’s card and comes off the driver’s statement. This can’t be undone.`,
+    markPaid: 'Mark as paid',
+    markPaidMessage: (amount: string) =>
+      `Confirm that the company received ${amount} outside the app, and say how: cash at the office or e-Transfer, for example. This can’t be undone.`,
     markPaidBack: 'Mark as paid back',
     markPaidBackMessage: (amount: string) =>
       `Confirm that the company gave ${amount} back to the rider, such as in cash or by e-Transfer.`,
@@ -39,8 +45,14 @@ export const agentBillingText = catalogue({
     waivedPart: (amount) => `Le client n’aura plus à payer ${amount}.`,
     cardPart: (amount) => `La carte du client sera remboursée de ${amount}.`,
     manualPart: (amount) =>
-      `Le client a payé le chauffeur : remettez-lui ${amount}, puis marquez le montant comme remboursé.`,
+      `Le client n’a pas payé par carte : remettez-lui ${amount}, puis marquez le montant comme remboursé.`,
     creditNoteIssued: 'Note de crédit émise',
+    refundTip: 'Rembourser le pourboire',
+    refundTipMessage: (amount) =>
+      `Le pourboire de ${amount} est remboursé sur la carte du client et retiré du relevé du chauffeur. Cette action est définitive.`,
+    markPaid: 'Marquer comme payé',
+    markPaidMessage: (amount) =>
+      `Confirmez que l’entreprise a reçu ${amount} hors de l’appli et précisez comment : en argent au bureau ou par virement, par exemple. Cette action est définitive.`,
     markPaidBack: 'Marquer comme remboursé',
     markPaidBackMessage: (amount) =>
       `Confirmez que l’entreprise a remis ${amount} au client, par exemple en argent ou par virement.`,

@@ -18,6 +18,8 @@ const actionNames: Partial<Record<string, Catalogue<string>>> = {
   retry_capture: { en: 'Retried the capture', fr: 'A relancé le paiement' },
   issue_credit_note: { en: 'Issued a credit note', fr: 'A émis une note de crédit' },
   record_manual_refund: { en: 'Refunded by hand', fr: 'A remboursé manuellement' },
+  record_manual_payment: { en: 'Marked as paid', fr: 'A marqué comme payé' },
+  refund_tip: { en: 'Refunded the tip', fr: 'A remboursé le pourboire' },
   create_booking: { en: 'Made a booking', fr: 'A créé une réservation' },
   update_booking: { en: 'Changed a booking', fr: 'A modifié une réservation' },
   cancel_booking: { en: 'Cancelled a booking', fr: 'A annulé une réservation' },

@@ -9,6 +9,7 @@ import { AgentPage } from '../parts/agent-page.tsx';
 import { ManagersOnly } from '../parts/managers-only.tsx';
 import { CompanyPanel } from './company-panel.tsx';
 import { DispatchPanel } from './dispatch-panel.tsx';
+import { LicenseePanel } from './licensee-panel.tsx';
 import { PaymentMethodsPanel } from './payment-methods-panel.tsx';
 import { TariffHistory } from './tariff-history.tsx';
 import { TariffPanel } from './tariff-panel.tsx';
@@ -41,6 +42,7 @@ function SettingsPanels({ config }: { config: Config }): ReactNode {
           enabledMethods={config.paymentMethods}
           canTakeCards={config.canTakeCards}
         />
+        <LicenseePanel licensee={config.licensee} />
       </Column>
     </Row>
   );

@@ -29,6 +29,11 @@ export const settingsText = catalogue({
     invalidGstNumber: 'Enter nine digits, RT and four digits, like 123456789 RT0001',
     phone: 'Dispatch phone',
     saveCompany: 'Save company',
+    licensee: 'BC licence',
+    licenseeHint: 'Written into the trip and shift logs that you download from Reports.',
+    ptNumber: 'Passenger Transportation (PT) number',
+    nscNumber: 'National Safety Code (NSC) number',
+    saveLicensee: 'Save licence',
     dispatch: 'Dispatch',
     matchRadius: 'Match radius (km)',
     matchRadiusHint:
@@ -69,6 +74,12 @@ export const settingsText = catalogue({
     invalidGstNumber: 'Entrez neuf chiffres, RT et quatre chiffres, comme 123456789 RT0001',
     phone: 'Téléphone de la répartition',
     saveCompany: 'Enregistrer l’entreprise',
+    licensee: 'Permis de la C.-B.',
+    licenseeHint:
+      'Figure dans les registres des courses et des quarts téléchargés depuis Rapports.',
+    ptNumber: 'Numéro de transport de passagers (PT)',
+    nscNumber: 'Numéro du Code canadien de sécurité (NSC)',
+    saveLicensee: 'Enregistrer le permis',
     dispatch: 'Répartition',
     matchRadius: 'Rayon de recherche (km)',
     matchRadiusHint:

@@ -1,9 +1,11 @@
 import { boardRoutes } from '@resort-taxi/domain/contract/board.ts';
+import { supportRoutes } from '@resort-taxi/domain/contract/support.ts';
 import { Slot, useRouter } from 'expo-router';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDevice } from '../../device/context.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Announcer } from '../../ui/announcer.tsx';
@@ -11,7 +13,6 @@ import { Column } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { useBreakpoints, useTheme } from '../../ui/theme.ts';
 import { isUntakenEmergency, useAttentionSounds } from '../board/attention/use-attention-sounds.ts';
-import { useUnansweredCount } from '../support/use-unanswered-count.ts';
 import { ConsoleBanners } from './console-banners.tsx';
 import { Sidebar } from './sidebar.tsx';
 import { shellText } from './text.ts';
@@ -30,17 +31,22 @@ export function AgentLayout(): ReactNode {
   const { isWide } = useBreakpoints();
   const { width } = useWindowDimensions();
   const router = useRouter();
+  const { notifications } = useDevice();
   const isSoundBlocked = useIsSoundBlocked();
   const { data: attention } = useRead(
     boardRoutes.listAttention,
     {},
     { refetchInterval: ATTENTION_REFRESH_MS },
   );
-  const unansweredCount = useUnansweredCount();
-  const counts = { board: attention?.totalCount ?? 0, support: unansweredCount ?? 0 };
+  const { data: unanswered } = useRead(supportRoutes.unanswered, {});
+  const counts = { board: attention?.totalCount ?? 0, support: unanswered?.threadCount ?? 0 };
   useAttentionSounds(attention?.items);
-  useChimeOnIncrease(unansweredCount);
+  useChimeOnIncrease(unanswered?.lastMessageNumber);
   useShortcuts();
+  // For emergency alerts. Like sound, a browser's permission prompt needs user activation.
+  useEffect(() => {
+    if (!isSoundBlocked) void notifications.askPermission();
+  }, [notifications, isSoundBlocked]);
 
   const Navigation = isWide ? Sidebar : TopBar;
   return (

@@ -13,7 +13,7 @@ import { supportText } from '../../support/text.ts';
 import { ThreadList } from '../../support/thread-list.tsx';
 import type { ThreadRowContent } from '../../support/thread-row.tsx';
 import { useNow } from '../../sync/use-now.ts';
-import { usePages } from '../../sync/use-read.ts';
+import { usePages, useRead } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Divider } from '../../ui/layout.tsx';
@@ -22,7 +22,6 @@ import { FilterChips, type FilterOption } from '../parts/filter-chips.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { inboxText } from './text.ts';
-import { useUnansweredCount } from './use-unanswered-count.ts';
 
 const WAIT_REFRESH_MS = 5000;
 
@@ -70,7 +69,7 @@ function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
 export function InboxPanel({ selectedId, filter, onFilterChange }: InboxPanelProps): ReactNode {
   const text = useText(inboxText);
   const router = useRouter();
-  const unansweredCount = useUnansweredCount();
+  const unansweredCount = useRead(supportRoutes.unanswered, {}).data?.threadCount;
   const status = filter === 'all' ? undefined : filter;
   const threads = usePages(supportRoutes.list, { query: { status } });
   const rows = useInboxRows(threads.items);

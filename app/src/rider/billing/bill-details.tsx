@@ -1,7 +1,7 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import type { ReactNode } from 'react';
 import { AmountRow } from '../../billing/amount-row.tsx';
-import { CreditNoteRow } from '../../billing/credit-note-row.tsx';
+import { BillAdjustments } from '../../billing/bill-adjustments.tsx';
 import { billingText } from '../../billing/text.ts';
 import { useBill } from '../../billing/use-bill.ts';
 import { useText } from '../../text/language.tsx';
@@ -22,7 +22,8 @@ export function BillDetails({ trip }: { trip: Trip }): ReactNode {
     );
 
   const laterPayments = bill.cardPayments.filter(({ purpose }) => purpose !== 'fare');
-  const hasDetails = laterPayments.length > 0 || bill.creditNotes.length > 0;
+  const hasDetails =
+    laterPayments.length > 0 || bill.creditNotes.length > 0 || bill.manualPaymentCents > 0;
   return (
     <>
       {hasDetails && (
@@ -35,12 +36,7 @@ export function BillDetails({ trip }: { trip: Trip }): ReactNode {
               cents={amountCents}
             />
           ))}
-          {bill.creditNotes.map((creditNote) => (
-            <CreditNoteRow key={creditNote.id} creditNote={creditNote} />
-          ))}
-          {bill.refundPendingCents > 0 && (
-            <AmountRow label={text.refundPending} cents={bill.refundPendingCents} />
-          )}
+          <BillAdjustments bill={bill} />
           {bill.refundDueCents > 0 && (
             <AmountRow
               isTotal
