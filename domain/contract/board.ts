@@ -28,6 +28,7 @@ export const tripSummarySchema = z.object({
   searchEndsAt: instant,
   /** Earlier than `requestedAt` for a continued search. */
   waitingSince: instant,
+  isWaitlisted: z.boolean(),
   arrivedAt: instant.nullable(),
   estimateCents: cents.nullable(),
   totalCents: cents.nullable(),

@@ -8,7 +8,7 @@ import { useBill } from '../../billing/use-bill.ts';
 import { useMe } from '../../sync/use-session.ts';
 import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Panel } from '../parts/panel.tsx';
 import { ManagerActions } from './manager-actions.tsx';
@@ -46,12 +46,13 @@ function BillRows({ bill }: { bill: Bill }): ReactNode {
 export function BillingPanel({ trip }: { trip: Trip }): ReactNode {
   const text = useText(agentBillingText);
   const { isManager } = useMe();
-  const { data: bill, error, refetch } = useBill(trip);
+  const query = useBill(trip);
+  const bill = query.data;
   if (trip.totalCents === null) return null;
   if (!bill) {
     return (
       <Panel title={text.title}>
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </Panel>
     );
   }

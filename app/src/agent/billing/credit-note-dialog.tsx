@@ -11,12 +11,10 @@ import { z } from 'zod';
 import { useWrite } from '../../sync/use-write.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { partsText } from '../parts/text.ts';
 import { agentBillingText } from './text.ts';
 
@@ -85,21 +83,13 @@ export function CreditNoteDialog({
   const submitForm = (): void => void form.submitForm();
 
   return (
-    <Dialog
+    <FormDialog
       title={actionLabel}
       message={text.creditNoteMessage}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            label={isAmountValid ? `${actionLabel} ${money(amountCents)}` : actionLabel}
-            size="compact"
-            busy={issueCreditNote.isPending}
-            onPress={submitForm}
-          />
-          <Button label={text.goBack} variant="secondary" size="compact" onPress={onClose} />
-        </>
-      }
+      submitLabel={isAmountValid ? `${actionLabel} ${money(amountCents)}` : actionLabel}
+      request={issueCreditNote}
+      onSubmit={submitForm}
     >
       <FormikProvider value={form}>
         <FormField
@@ -120,7 +110,6 @@ export function CreditNoteDialog({
         />
       </FormikProvider>
       {isAmountValid && <CreditEffect bill={bill} amountCents={amountCents} />}
-      <FieldError message={issueCreditNote.error?.message} />
-    </Dialog>
+    </FormDialog>
   );
 }

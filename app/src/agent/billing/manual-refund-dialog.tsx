@@ -4,9 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../sync/use-write.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { agentBillingText } from './text.ts';
 
 interface ManualRefundDialogProps {
@@ -26,22 +24,13 @@ export function ManualRefundDialog({
   // Fixed when the dialog opens, so a retry repeats the same request.
   const [body] = useState(() => ({ id: randomUUID(), amountCents }));
   return (
-    <Dialog
+    <FormDialog
       title={text.markPaidBack}
       message={text.markPaidBackMessage(money(body.amountCents))}
       onClose={onClose}
-      actions={
-        <Button
-          label={text.markPaidBack}
-          size="compact"
-          busy={recordRefund.isPending}
-          onPress={() =>
-            recordRefund.mutate({ params: { id: tripId }, body }, { onSuccess: onClose })
-          }
-        />
-      }
-    >
-      <FieldError message={recordRefund.error?.message} />
-    </Dialog>
+      submitLabel={text.markPaidBack}
+      request={recordRefund}
+      onSubmit={() => recordRefund.mutate({ params: { id: tripId }, body }, { onSuccess: onClose })}
+    />
   );
 }

@@ -10,7 +10,7 @@ import { useRead } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Pill } from '../../ui/pill.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { AttentionStrip } from './attention/attention-strip.tsx';
@@ -46,9 +46,11 @@ export function BoardScreen(): ReactNode {
       scroll={!isSideBySide}
     >
       <AttentionStrip />
-      {board && <BoardPanels {...board} isSideBySide={isSideBySide} />}
-      {!board &&
-        (error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />)}
+      {board ? (
+        <BoardPanels {...board} isSideBySide={isSideBySide} />
+      ) : (
+        <QueryFallback query={{ error, refetch }} />
+      )}
     </AgentPage>
   );
 }

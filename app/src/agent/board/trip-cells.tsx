@@ -7,6 +7,7 @@ import { useText } from '../../text/language.tsx';
 import { Text } from '../../ui/text.tsx';
 import { getSecondsSince } from '../parts/cab-state.ts';
 import { CellText } from '../parts/cell-text.tsx';
+import { partsText } from '../parts/text.ts';
 import { agentTripText } from '../trips/text.ts';
 import { boardText } from './text.ts';
 
@@ -21,16 +22,18 @@ export function DriverCell({
   isSilent: boolean;
 }): ReactNode {
   const text = useText(boardText);
-  const { unassigned, cabNumber } = useText(agentTripText);
+  const { unassigned } = useText(agentTripText);
+  const { cabName } = useText(partsText);
   const { driver, offeredCabNumber } = trip;
   if (!driver) {
-    const progress = offeredCabNumber === null ? text.searching : text.offeredTo(offeredCabNumber);
+    const searchState = trip.isWaitlisted ? text.waitlisted : text.searching;
+    const progress = offeredCabNumber === null ? searchState : text.offeredTo(offeredCabNumber);
     return <CellText primary={unassigned} color="warn" secondary={progress} />;
   }
   return (
     <CellText
       primary={driver.name}
-      secondary={isSilent ? text.silentCab(driver.cabNumber) : cabNumber(driver.cabNumber)}
+      secondary={isSilent ? text.silentCab(driver.cabNumber) : cabName(driver.cabNumber)}
       secondaryColor={isSilent ? 'danger' : 'muted'}
     />
   );
@@ -68,7 +71,9 @@ export function WaitingCell({ trip }: { trip: TripSummary }): ReactNode {
   switch (trip.status) {
     case 'requested': {
       const limitSeconds = getSecondsSince(trip.waitingSince, Date.parse(trip.searchEndsAt));
-      return renderTimer(text.outOf(format.stopwatch(limitSeconds)), seconds > LONG_SEARCH_SECONDS);
+      // A waiting list's search renews itself, so its deadline means nothing to an agent.
+      const limit = trip.isWaitlisted ? null : text.outOf(format.stopwatch(limitSeconds));
+      return renderTimer(limit, seconds > LONG_SEARCH_SECONDS);
     }
     case 'arrived': {
       const isLate = seconds > RIDER_LATE_SECONDS;

@@ -9,11 +9,13 @@ import { useText } from '../../text/language.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import type { TableColumn } from '../parts/data-table.tsx';
 import { joinDetails } from '../parts/join-details.ts';
+import { partsText } from '../parts/text.ts';
 import { needsPromise } from './needs-promise.ts';
 import { bookingsText } from './text.ts';
 
 export function useBookingColumns(): TableColumn<Booking>[] {
   const text = useText(bookingsText);
+  const { cabName, toPlace } = useText(partsText);
   const needLabels = useText(needsText);
   const format = useFormat();
   const { matchRadiusKm } = useConfig();
@@ -44,7 +46,7 @@ export function useBookingColumns(): TableColumn<Booking>[] {
       title: text.route,
       flex: 2.4,
       render: ({ pickup, dropoff }) => (
-        <CellText primary={pickup.label} secondary={text.toPlace(dropoff.label)} />
+        <CellText primary={pickup.label} secondary={toPlace(dropoff.label)} />
       ),
     },
     {
@@ -62,8 +64,7 @@ export function useBookingColumns(): TableColumn<Booking>[] {
       flex: 1.2,
       render: (booking) => {
         const driver = booking.promisedDriver;
-        if (driver)
-          return <CellText primary={driver.name} secondary={text.cab(driver.cabNumber)} />;
+        if (driver) return <CellText primary={driver.name} secondary={cabName(driver.cabNumber)} />;
         return needsPromise(booking, matchRadiusKm) ? (
           <CellText primary={text.remotePickup} color="warn" />
         ) : (

@@ -1,22 +1,21 @@
 import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
 import { addSeconds, DAY, townDate } from '@resort-taxi/domain/time.ts';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useNow } from '../../sync/use-now.ts';
 import { usePages } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { EmptyState } from '../../ui/states.tsx';
-import { TextField } from '../../ui/text-field.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { DataTable } from '../parts/data-table.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
-import { KeyCap } from '../parts/key-cap.tsx';
 import { Panel } from '../parts/panel.tsx';
+import { SearchField } from '../parts/search-field.tsx';
+import { useSearchParam } from '../parts/use-search-param.ts';
 import { useBookingColumns } from './booking-columns.tsx';
+import { NewBookingButton } from './new-booking-button.tsx';
 import { SnowMarginButton } from './snow-margin-button.tsx';
 import { bookingsText } from './text.ts';
 
@@ -27,12 +26,17 @@ export function BookingsScreen(): ReactNode {
   const router = useRouter();
   const columns = useBookingColumns();
   const now = new Date(useNow(60_000));
-  const [day, setDay] = useState<(typeof days)[number]>('all');
-  const [search, setSearch] = useState('');
+  const params = useLocalSearchParams();
+  const day = days.find((candidate) => candidate === params.day) ?? 'all';
+  const { search, fieldProps } = useSearchParam();
   const dates = { all: undefined, today: townDate(now), tomorrow: townDate(addSeconds(now, DAY)) };
-  const bookings = usePages(bookingRoutes.list, {
-    query: { date: dates[day], search: search.trim() || undefined },
-  });
+  const bookings = usePages(
+    bookingRoutes.list,
+    {
+      query: { date: dates[day], search: search || undefined },
+    },
+    { keepPrevious: true },
+  );
 
   return (
     <AgentPage
@@ -42,24 +46,10 @@ export function BookingsScreen(): ReactNode {
       actions={
         <>
           <SnowMarginButton />
-          <TextField
-            role="searchbox"
-            hideLabel
-            label={text.search}
-            placeholder={text.search}
-            icon={Search}
-            size="desktop"
-            maxLength={100}
-            value={search}
-            onChangeText={setSearch}
-          />
-          <Button
-            label={text.newBooking}
-            icon={Plus}
-            size="desktop"
-            trailing={<KeyCap label="N" color="onAccent" />}
-            onPress={() => router.navigate('/agent/bookings/new')}
-          />
+          <Column style={{ width: 272, maxWidth: '100%' }}>
+            <SearchField {...fieldProps} label={text.search} />
+          </Column>
+          <NewBookingButton />
         </>
       }
     >
@@ -72,7 +62,7 @@ export function BookingsScreen(): ReactNode {
             label={text.day}
             options={days.map((value) => ({ value, label: text.days[value] }))}
             value={day}
-            onChange={setDay}
+            onChange={(value) => router.setParams({ day: value })}
           />
         }
       >

@@ -11,7 +11,8 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
-import { bookingsText, formText } from './text.ts';
+import { partsText } from '../parts/text.ts';
+import { formText } from './text.ts';
 
 export function FareSummary({ estimate }: { estimate: TripEstimate | undefined }): ReactNode {
   const text = useText(formText);
@@ -36,7 +37,7 @@ export function FareSummary({ estimate }: { estimate: TripEstimate | undefined }
 /** Shows what the number already has under way, so that a second call books no duplicate. */
 export function CallerPanel({ caller }: { caller: CallerProfile | undefined }): ReactNode {
   const text = useText(formText);
-  const { toPlace } = useText(bookingsText);
+  const { toPlace } = useText(partsText);
   const format = useFormat();
   const router = useRouter();
   if (!caller?.openBookings.length) return null;

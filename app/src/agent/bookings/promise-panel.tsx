@@ -1,6 +1,4 @@
 import { bookingRoutes, type Booking } from '@resort-taxi/domain/contract/bookings.ts';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useConfig } from '../../sync/use-config.ts';
@@ -8,13 +6,13 @@ import { useRead } from '../../sync/use-read.ts';
 import { useWrite } from '../../sync/use-write.ts';
 import { useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
-import { Icon } from '../../ui/icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { RadioRow } from '../parts/radio-row.tsx';
+import { partsText } from '../parts/text.ts';
 import { needsPromise } from './needs-promise.ts';
 import { bookingsText } from './text.ts';
 
@@ -26,27 +24,19 @@ export function PromisePanel({
   style: StyleProp<ViewStyle>;
 }): ReactNode {
   const text = useText(bookingsText);
+  const { cabName, seatCount } = useText(partsText);
   const { matchRadiusKm } = useConfig();
   const params = { id: booking.id };
   const drivers = useRead(bookingRoutes.listFittingDrivers, { params });
   const promise = useWrite(bookingRoutes.promise);
 
   function renderOption(driverId: string | null, title: string, subtitle?: string): ReactNode {
-    const isSelected = driverId === (booking.promisedDriver?.id ?? null);
     return (
-      <ListRow
+      <RadioRow
         key={driverId}
-        role="radio"
-        aria-checked={isSelected}
         title={title}
         subtitle={subtitle}
-        leading={
-          <Icon
-            icon={isSelected ? CircleCheck : Circle}
-            color={isSelected ? 'accent' : 'outline'}
-          />
-        }
-        trailing={null}
+        isSelected={driverId === (booking.promisedDriver?.id ?? null)}
         onPress={() => promise.mutate({ params, body: { driverId } })}
       />
     );
@@ -65,18 +55,11 @@ export function PromisePanel({
         <View role="radiogroup" aria-label={text.promisedTo}>
           {renderOption(null, text.anyCab)}
           {drivers.data.items.map(({ id, name, cabNumber, vehicleMake, seats }) =>
-            renderOption(
-              id,
-              name,
-              joinDetails(text.cab(cabNumber), vehicleMake, text.seats(seats)),
-            ),
+            renderOption(id, name, joinDetails(cabName(cabNumber), vehicleMake, seatCount(seats))),
           )}
         </View>
       )}
-      {drivers.isPending && <LoadingState />}
-      {drivers.isLoadingError && (
-        <FailedState message={drivers.error.message} onRetry={drivers.refetch} />
-      )}
+      {!drivers.data && <QueryFallback query={drivers} />}
     </Panel>
   );
 }

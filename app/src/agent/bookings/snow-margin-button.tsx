@@ -16,10 +16,9 @@ import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-field/date-field.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { marginText } from './text.ts';
 
 export function SnowMarginButton(): ReactNode {
@@ -89,23 +88,13 @@ function SnowMarginDialog({
   const submitForm = (): void => void form.submitForm();
 
   return (
-    <Dialog
+    <FormDialog
       title={text.title}
       message={text.hint(DEFAULT_MARGIN_MINUTES)}
       onClose={onClose}
-      actions={
-        <>
-          <Button label={text.apply} size="compact" busy={update.isPending} onPress={submitForm} />
-          {current && (
-            <Button
-              label={text.clear}
-              variant="secondary"
-              size="compact"
-              onPress={() => saveMargin(null)}
-            />
-          )}
-        </>
-      }
+      submitLabel={text.apply}
+      request={update}
+      onSubmit={submitForm}
     >
       <FormikProvider value={form}>
         <FormField
@@ -124,7 +113,14 @@ function SnowMarginDialog({
         onChange={(lastDate) => void form.setFieldValue('lastDate', lastDate)}
         onSubmit={submitForm}
       />
-      <FieldError message={update.error?.message} />
-    </Dialog>
+      {current && (
+        <Button
+          label={text.clear}
+          variant="outline"
+          size="compact"
+          onPress={() => saveMargin(null)}
+        />
+      )}
+    </FormDialog>
   );
 }

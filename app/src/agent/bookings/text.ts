@@ -19,8 +19,6 @@ export const bookingsText = catalogue({
     needs: 'Needs',
     promisedTo: 'Promised to',
     fare: 'Est. fare',
-    toPlace: (place: string) => `to ${place}`,
-    cab: (cabNumber: number) => `Cab ${cabNumber}`,
     appRider: 'Booked in the app',
     anyCab: 'Any cab that fits',
     remotePickup: 'Far pick-up',
@@ -36,7 +34,6 @@ export const bookingsText = catalogue({
     payDriverInstead: 'Pay the driver instead',
     promiseHint:
       'That driver is offered the ride first, at any distance. If they can’t take it, another cab is.',
-    seats: (count: number) => `${count} seats`,
     alerts: {
       no_driver:
         'No cab has accepted yet. The search repeats until 30 minutes after the pick-up time.',
@@ -62,8 +59,6 @@ export const bookingsText = catalogue({
     needs: 'Besoins',
     promisedTo: 'Promise à',
     fare: 'Tarif estimé',
-    toPlace: (place) => `vers ${place}`,
-    cab: (cabNumber) => `Taxi ${cabNumber}`,
     appRider: 'Réservée dans l’appli',
     anyCab: 'Tout taxi qui convient',
     remotePickup: 'Départ éloigné',
@@ -80,7 +75,6 @@ export const bookingsText = catalogue({
     payDriverInstead: 'Payer le chauffeur',
     promiseHint:
       'Ce chauffeur reçoit la demande en premier, peu importe la distance. S’il ne peut pas la prendre, un autre taxi la reçoit.',
-    seats: (count) => `${count} places`,
     alerts: {
       no_driver:
         'Aucun taxi n’a encore accepté. La recherche continue jusqu’à 30 minutes après l’heure de départ.',

@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { joinDetails } from '../parts/join-details.ts';
+import { partsText } from '../parts/text.ts';
 import { DetailsPanel } from './details-panel.tsx';
 import { DocumentsPanel } from './documents-panel.tsx';
 import { getDisplayName, VerificationPill } from './driver-summary.tsx';
@@ -17,13 +18,15 @@ import { VerificationActions } from './verification-actions.tsx';
 
 export function DriverScreen(): ReactNode {
   const text = useText(driversText);
+  const { cabName } = useText(partsText);
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const { data: driver, error, refetch } = useRead(fleetRoutes.get, { params: { userId } });
+  const query = useRead(fleetRoutes.get, { params: { userId } });
+  const driver = query.data;
 
   if (!driver) {
     return (
       <AgentPage back="/agent/drivers" title={text.driver}>
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </AgentPage>
     );
   }
@@ -32,7 +35,7 @@ export function DriverScreen(): ReactNode {
       back="/agent/drivers"
       title={getDisplayName(driver)}
       badge={<VerificationPill driver={driver} />}
-      subtitle={joinDetails(text.cabName(driver.cabNumber), text.duty[driver.duty])}
+      subtitle={joinDetails(cabName(driver.cabNumber), text.duty[driver.duty])}
       actions={<VerificationActions driver={driver} />}
     >
       <Row wrap gap="lg" align="flex-start">

@@ -8,6 +8,7 @@ import { useText } from '../../text/language.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import type { Tone } from '../../ui/tokens.ts';
 import { joinDetails } from '../parts/join-details.ts';
+import { partsText } from '../parts/text.ts';
 import { profileText } from './profile-text.ts';
 import { driversText } from './text.ts';
 
@@ -29,10 +30,10 @@ export function getDisplayName(driver: FleetDriver): string {
 }
 
 export function useEquipmentFormatter(): (driver: FleetDriver) => string {
-  const text = useText(driversText);
+  const { seatCount } = useText(partsText);
   const { labels } = useText(profileText);
   return ({ seats, hasSkiRack, hasRamp }) =>
-    joinDetails(text.seats(seats), hasSkiRack && labels.hasSkiRack, hasRamp && labels.hasRamp);
+    joinDetails(seatCount(seats), hasSkiRack && labels.hasSkiRack, hasRamp && labels.hasRamp);
 }
 
 export function VerificationPill({ driver }: { driver: FleetDriver }): ReactNode {

@@ -6,20 +6,20 @@ import {
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { EmptyState } from '../../ui/states.tsx';
-import { TextField } from '../../ui/text-field.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { SearchField } from '../parts/search-field.tsx';
+import { useSearchParam } from '../parts/use-search-param.ts';
 import { AddDriverDialog } from './add-driver-dialog.tsx';
 import {
   DocumentSummaryPill,
@@ -30,8 +30,6 @@ import {
 } from './driver-summary.tsx';
 import { profileText } from './profile-text.ts';
 import { driversText } from './text.ts';
-
-const searchSchema = fleetRoutes.list.query.shape.search.unwrap();
 
 function useColumns(): TableColumn<FleetDriver>[] {
   const text = useText(driversText);
@@ -79,18 +77,12 @@ export function DriversScreen(): ReactNode {
   const { add: addLabel } = useText(profileText);
   const router = useRouter();
   const columns = useColumns();
-  const params = useLocalSearchParams<{ search?: string; filter?: string }>();
+  const params = useLocalSearchParams<{ filter?: string }>();
   const filter = driverFilters.find((candidate) => candidate === params.filter) ?? 'all';
-  const [search, setSearch] = useState(params.search ?? '');
+  const { search, fieldProps } = useSearchParam();
   const [isAdding, setAdding] = useState(false);
   const drivers = usePages(fleetRoutes.list, { query: { search, filter } }, { keepPrevious: true });
   const isFiltered = filter !== 'all' || search !== '';
-
-  // The URL keeps the search across Back and reload, but updates too late to control the input.
-  function changeSearch(value: string): void {
-    setSearch(value);
-    router.setParams({ search: value || undefined });
-  }
 
   return (
     <AgentPage
@@ -98,19 +90,8 @@ export function DriversScreen(): ReactNode {
       scroll={false}
       actions={
         <>
-          <Column style={{ width: 320, maxWidth: '100%' }}>
-            <TextField
-              role="searchbox"
-              hideLabel
-              label={text.search}
-              placeholder={text.search}
-              icon={Search}
-              size="desktop"
-              maxLength={searchSchema.maxLength ?? undefined}
-              autoCorrect={false}
-              value={search}
-              onChangeText={changeSearch}
-            />
+          <Column style={{ width: 340, maxWidth: '100%' }}>
+            <SearchField {...fieldProps} label={text.search} />
           </Column>
           <Button label={addLabel} icon={Plus} size="desktop" onPress={() => setAdding(true)} />
         </>

@@ -4,12 +4,10 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { profileText } from './profile-text.ts';
 
 const textFields = [
@@ -82,12 +80,12 @@ export function ProfileDialog<Body>({
   };
 
   return (
-    <Dialog
+    <FormDialog
       title={title}
       onClose={onClose}
-      actions={
-        <Button label={submitLabel} size="compact" busy={save.isPending} onPress={submitForm} />
-      }
+      submitLabel={submitLabel}
+      request={save}
+      onSubmit={submitForm}
     >
       <FormikProvider value={form}>
         {header}
@@ -124,7 +122,6 @@ export function ProfileDialog<Body>({
         </Row>
         {footer}
       </FormikProvider>
-      <FieldError message={save.error?.message} />
-    </Dialog>
+    </FormDialog>
   );
 }

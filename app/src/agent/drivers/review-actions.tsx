@@ -12,6 +12,7 @@ import { DateField } from '../../ui/date-field/date-field.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ActionButton } from '../parts/action-button.tsx';
 import { ReasonDialog } from '../parts/reason-dialog.tsx';
+import { partsText } from '../parts/text.ts';
 import { driversText } from './text.ts';
 
 interface AcceptDialogProps {
@@ -50,6 +51,7 @@ function AcceptDialog({ document, ...dialog }: AcceptDialogProps): ReactNode {
 export function ReviewActions({ document }: { document: DriverDocument }): ReactNode {
   const text = useText(driversText);
   const name = useText(documentNames)[document.kind];
+  const { actionOn } = useText(partsText);
   const reject = useWrite(documentRoutes.reject);
   const [dialog, setDialog] = useState<'accept' | 'reject' | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -57,8 +59,8 @@ export function ReviewActions({ document }: { document: DriverDocument }): React
   if (reviewStatus === 'accepted' && !expiresOn) return null;
 
   const acceptLabel = reviewStatus === 'accepted' ? text.changeDate : text.accept;
-  const acceptTitle = text.actionOn(acceptLabel, name);
-  const rejectTitle = text.actionOn(text.reject, name);
+  const acceptTitle = actionOn(acceptLabel, name);
+  const rejectTitle = actionOn(text.reject, name);
   return (
     <Row wrap>
       <ActionButton

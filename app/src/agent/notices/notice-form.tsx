@@ -5,7 +5,7 @@ import {
 } from '@resort-taxi/domain/contract/notices.ts';
 import { addSeconds, getTownTime, HOUR, townDate, townInstant } from '@resort-taxi/domain/time.ts';
 import { randomUUID } from 'expo-crypto';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import { useRef, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useSync } from '../../sync/context.ts';
@@ -14,11 +14,10 @@ import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { DateField, TimeField } from '../../ui/date-field/date-field.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { Column } from '../../ui/layout.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
-import { FilterChips } from '../parts/filter-chips.tsx';
+import { useDraftForm } from '../../ui/use-draft-form.ts';
+import { ChipsField } from '../parts/chips-field.tsx';
 import { noticeText } from './text.ts';
 
 const DEFAULT_DURATION_SECONDS = 4 * HOUR;
@@ -44,10 +43,10 @@ export function NoticeForm(): ReactNode {
   const showToast = useToast();
   const { clock } = useSync();
   const post = useWrite(noticeRoutes.post);
-  const [initialValues] = useState(() => createInitialValues(clock.now()));
+  const [initialValues, setInitialValues] = useState(() => createInitialValues(clock.now()));
   // A retry with unchanged values reuses its id, so a lost response cannot post a notice twice.
   const lastAttempt = useRef<{ values: FormValues; id: string }>(null);
-  const form = useFormik({
+  const form = useDraftForm('notice', {
     initialValues,
     validate: validateWith(formSchema, {
       text: text.textInvalid,
@@ -61,7 +60,8 @@ export function NoticeForm(): ReactNode {
       const { endDate, endTime, ...notice } = values;
       const endsAt = townInstant(endDate, endTime).toISOString();
       const onSuccess = (): void => {
-        resetForm({ values: createInitialValues(clock.now()) });
+        resetForm();
+        setInitialValues(createInitialValues(clock.now()));
         showToast(text.posted);
       };
       post.mutate({ body: { ...notice, id: lastAttempt.current.id, endsAt } }, { onSuccess });
@@ -72,17 +72,11 @@ export function NoticeForm(): ReactNode {
     <FormikProvider value={form}>
       <FormField multiline name="text" label={text.text} size="desktop" />
       <FormField multiline name="frenchText" label={text.frenchText} size="desktop" />
-      <Column gap="xs">
-        <Text variant="secondary" weight={600} color="muted" aria-hidden>
-          {text.audience}
-        </Text>
-        <FilterChips
-          label={text.audience}
-          options={noticeAudiences.map((value) => ({ value, label: text.audiences[value] }))}
-          value={form.values.audience}
-          onChange={(audience) => void form.setFieldValue('audience', audience)}
-        />
-      </Column>
+      <ChipsField
+        name="audience"
+        label={text.audience}
+        options={noticeAudiences.map((value) => ({ value, label: text.audiences[value] }))}
+      />
       <DateField
         label={text.endDate}
         size="desktop"

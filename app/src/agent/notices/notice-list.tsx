@@ -3,14 +3,14 @@ import { Fragment, type ReactNode } from 'react';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Column, Divider, Row } from '../../ui/layout.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback, type QueryStatus } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
 import { noticeText } from './text.ts';
 
 interface NoticeListProps {
   /** Undefined until `query` has loaded. */
   notices: Notice[] | undefined;
-  query: { error: Error | null; refetch: () => unknown };
+  query: QueryStatus;
   emptyMessage: string;
   renderAction?: (notice: Notice) => ReactNode;
 }
@@ -23,10 +23,7 @@ export function NoticeList({
 }: NoticeListProps): ReactNode {
   const text = useText(noticeText);
   const format = useFormat();
-  if (!notices) {
-    const { error, refetch } = query;
-    return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
-  }
+  if (!notices) return <QueryFallback query={query} />;
   if (notices.length === 0) {
     return (
       <Text variant="secondary" color="muted">

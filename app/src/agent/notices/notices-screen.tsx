@@ -10,6 +10,7 @@ import { useToast } from '../../ui/toast.tsx';
 import { ActionButton } from '../parts/action-button.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { Panel } from '../parts/panel.tsx';
+import { ShowMoreButton } from '../parts/show-more-button.tsx';
 import { NoticeForm } from './notice-form.tsx';
 import { NoticeList } from './notice-list.tsx';
 import { noticeText } from './text.ts';
@@ -62,13 +63,7 @@ export function NoticesScreen(): ReactNode {
               query={ended}
               emptyMessage={text.noEnded}
             />
-            {ended.hasNextPage && (
-              <ActionButton
-                label={text.more}
-                busy={ended.isFetchingNextPage}
-                onPress={ended.loadMore}
-              />
-            )}
+            {ended.hasNextPage && <ShowMoreButton pages={ended} />}
           </Panel>
         </Column>
       </Column>

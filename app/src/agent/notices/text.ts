@@ -25,7 +25,6 @@ export const noticeText = catalogue({
     endsAt: (dateTime: string) => `until ${dateTime}`,
     endNow: 'End now',
     endConfirmed: 'Notice ended',
-    more: 'Show older notices',
   },
   fr: {
     title: 'Avis',
@@ -49,6 +48,5 @@ export const noticeText = catalogue({
     endsAt: (dateTime) => `jusqu’au ${dateTime}`,
     endNow: 'Retirer',
     endConfirmed: 'Avis retiré',
-    more: 'Afficher les avis précédents',
   },
 });

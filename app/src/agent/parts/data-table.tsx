@@ -2,16 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Column } from '../../ui/layout.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback, type QueryStatus } from '../../ui/query-fallback.tsx';
 import { getMinTableWidth, HeaderRow, TableRow, type TableColumn } from './table-row.tsx';
 
 export type { TableColumn };
 
 /** The part of a `useRead` or `usePages` result that the table needs. */
-interface TableQuery {
+interface TableQuery extends QueryStatus {
   data: unknown;
-  error: Error | null;
-  refetch: () => unknown;
   loadMore?: () => void;
   isFetchNextPageError?: boolean;
 }
@@ -48,11 +46,8 @@ export function DataTable<Item>({
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
   const isStacked = width < getMinTableWidth(columns) || fontScale > 1.3;
-  const failure = query?.error && (
-    <FailedState message={query.error.message} onRetry={query.refetch} />
-  );
 
-  if (query && query.data === undefined) return failure ?? <LoadingState />;
+  if (query && query.data === undefined) return <QueryFallback query={query} />;
   if (items.length === 0) return empty;
 
   const renderRow = (item: Item, key?: string): ReactElement => (
@@ -90,7 +85,11 @@ export function DataTable<Item>({
           items.map((item) => renderRow(item, getKey(item)))
         )}
       </Column>
-      {query?.isFetchNextPageError && <View>{failure}</View>}
+      {query?.isFetchNextPageError && (
+        <View>
+          <QueryFallback query={query} />
+        </View>
+      )}
     </>
   );
 }

@@ -3,10 +3,8 @@ import { FormikProvider, useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
+import { FormDialog } from './form-dialog.tsx';
 import { partsText } from './text.ts';
 
 interface ReasonDialogProps {
@@ -34,39 +32,29 @@ export function ReasonDialog({
   children,
 }: ReasonDialogProps): ReactNode {
   const text = useText(partsText);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [error, setError] = useState<Error | null>(null);
   const form = useFormik({
     initialValues: { reason: '' },
     validate: validateWith(z.object({ reason: isReasonOptional ? reason : reason.min(1) }), {
       reason: text.reasonMissing,
     }),
     onSubmit: (values) => {
-      setErrorMessage(null);
-      return onConfirm(values.reason.trim()).then(onClose, (error: Error) =>
-        setErrorMessage(error.message),
-      );
+      setError(null);
+      return onConfirm(values.reason.trim()).then(onClose, setError);
     },
   });
   const submitForm = (): void => {
     if (!form.isSubmitting) void form.submitForm();
   };
   return (
-    <Dialog
+    <FormDialog
       title={title}
       message={message}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            size="compact"
-            busy={form.isSubmitting}
-            onPress={submitForm}
-          />
-          <Button label={text.goBack} variant="secondary" size="compact" onPress={onClose} />
-        </>
-      }
+      submitLabel={confirmLabel}
+      isDestructive={isDestructive}
+      request={{ isPending: form.isSubmitting, error }}
+      onSubmit={submitForm}
     >
       {children}
       <FormikProvider value={form}>
@@ -80,7 +68,6 @@ export function ReasonDialog({
           onSubmitEditing={submitForm}
         />
       </FormikProvider>
-      <FieldError message={errorMessage} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -4,9 +4,7 @@ import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
 import { FormField } from '../../ui/form.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
-import { FilterChips } from '../parts/filter-chips.tsx';
+import { ChipsField } from '../parts/chips-field.tsx';
 import type { PlaceFormValues } from './place-form-values.ts';
 import { agentPlacesText } from './text.ts';
 
@@ -31,17 +29,11 @@ export function DetailFields(): ReactNode {
         multiline
       />
       <FormField {...lineProps} name="area" label={text.area} maxLength={maxPlaceLengths.area} />
-      <Column gap="xs">
-        <Text variant="secondary" weight={600} color="muted" aria-hidden>
-          {text.kind}
-        </Text>
-        <FilterChips
-          label={text.kind}
-          options={placeKinds.map((value) => ({ value, label: text.kinds[value] }))}
-          value={form.values.kind}
-          onChange={(kind) => void form.setFieldValue('kind', kind)}
-        />
-      </Column>
+      <ChipsField
+        name="kind"
+        label={text.kind}
+        options={placeKinds.map((value) => ({ value, label: text.kinds[value] }))}
+      />
     </>
   );
 }

@@ -1,16 +1,14 @@
 import { placeRoutes, type PlaceDetail } from '@resort-taxi/domain/contract/places.ts';
 import { useLocalSearchParams } from 'expo-router';
 import { FormikProvider } from 'formik';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { isFinal } from '../../sync/errors.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
-import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { Panel } from '../parts/panel.tsx';
@@ -27,17 +25,13 @@ export function NewPlaceScreen(): ReactNode {
 export function PlaceScreen(): ReactNode {
   const text = useText(agentPlacesText);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: place, error, refetch } = useRead(placeRoutes.get, { params: { id } });
+  const query = useRead(placeRoutes.get, { params: { id } });
+  const place = query.data;
   if (place) return <PlaceEditor key={id} place={place} />;
 
-  const failure = isFinal(error) ? (
-    <EmptyState icon={MapPinOff} title={text.notFound} />
-  ) : (
-    <FailedState onRetry={refetch} />
-  );
   return (
     <AgentPage title={text.place} back="/agent/places">
-      {error ? failure : <LoadingState />}
+      <QueryFallback query={query} />
     </AgentPage>
   );
 }

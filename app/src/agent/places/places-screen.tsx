@@ -1,10 +1,9 @@
 import { placeRoutes, type StoredPlace } from '@resort-taxi/domain/contract/places.ts';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePlaceList } from '../../places/use-places.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useMe } from '../../sync/use-session.ts';
@@ -12,7 +11,6 @@ import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { EmptyState } from '../../ui/states.tsx';
-import { TextField } from '../../ui/text-field.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { CellText } from '../parts/cell-text.tsx';
@@ -20,6 +18,8 @@ import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { SearchField } from '../parts/search-field.tsx';
+import { useSearchParam } from '../parts/use-search-param.ts';
 import { ExportButton } from './export-button.tsx';
 import { PlacesMap } from './places-map.tsx';
 import { agentPlacesText } from './text.ts';
@@ -31,10 +31,10 @@ export function PlacesScreen(): ReactNode {
   const text = useText(agentPlacesText);
   const router = useRouter();
   const { isWide } = useBreakpoints();
-  const [query, setQuery] = useState('');
-  const [status, setStatus] = useState<(typeof statuses)[number]>('active');
+  const { search, fieldProps } = useSearchParam();
+  const status = useLocalSearchParams().status === 'retired' ? 'retired' : 'active';
   const lists = { active: usePlaceList(), retired: useRead(placeRoutes.listRetired, {}) };
-  const places = useFilteredPlaces(lists[status].data?.items, query);
+  const places = useFilteredPlaces(lists[status].data?.items, search);
 
   const columns: TableColumn<StoredPlace>[] = [
     {
@@ -50,23 +50,13 @@ export function PlacesScreen(): ReactNode {
     { title: text.pickupNote, flex: 1.4, render: (place) => place.pickupNote || '–' },
   ];
   const emptyText =
-    status === 'retired' && !query
+    status === 'retired' && !search
       ? { title: text.noRetired, message: text.noRetiredHint }
       : { title: text.noMatch, message: text.noMatchHint };
   const filters = (
     <>
       <Column style={{ flexGrow: 1, flexBasis: 180 }}>
-        <TextField
-          role="searchbox"
-          label={text.search}
-          placeholder={text.search}
-          hideLabel
-          icon={Search}
-          size="desktop"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField {...fieldProps} label={text.search} />
       </Column>
       <FilterChips
         label={text.status}
@@ -76,7 +66,7 @@ export function PlacesScreen(): ReactNode {
           count: lists[value].data?.items.length,
         }))}
         value={status}
-        onChange={setStatus}
+        onChange={(value) => router.setParams({ status: value })}
       />
     </>
   );
@@ -95,7 +85,7 @@ export function PlacesScreen(): ReactNode {
             onPressRow={(place) => router.navigate(`/agent/places/${place.id}`)}
           />
         </Panel>
-        {isWide && <PlacesMap places={places} fitsPlaces={query !== '' || status === 'retired'} />}
+        {isWide && <PlacesMap places={places} fitsPlaces={search !== '' || status === 'retired'} />}
       </Row>
     </AgentPage>
   );

@@ -18,7 +18,6 @@ export const agentPlacesText = catalogue({
     map: 'Map of places',
     mapLimit: (count: number) => `The map shows the first ${count} places. Search to see others.`,
     newPlace: 'New place',
-    notFound: 'This place doesn’t exist',
     label: 'Name',
     missingLabel: 'Enter the name that riders will search for',
     aliases: 'Other names',
@@ -45,7 +44,6 @@ export const agentPlacesText = catalogue({
       school: 'School',
       other: 'Other',
     },
-    position: 'Position',
     positionMap: 'Map of the place',
     positionHint:
       'Drag the pin to where a cab can stop, move it with the arrows, or type its coordinates.',
@@ -82,7 +80,6 @@ export const agentPlacesText = catalogue({
     mapLimit: (count) =>
       `La carte montre les ${count} premiers lieux. Faites une recherche pour voir les autres.`,
     newPlace: 'Nouveau lieu',
-    notFound: 'Ce lieu n’existe pas',
     label: 'Nom',
     missingLabel: 'Entrez le nom que les passagers chercheront',
     aliases: 'Autres noms',
@@ -109,7 +106,6 @@ export const agentPlacesText = catalogue({
       school: 'École',
       other: 'Autre',
     },
-    position: 'Position',
     positionMap: 'Carte du lieu',
     positionHint:
       'Glissez le repère là où un taxi peut s’arrêter, déplacez-le avec les flèches ou entrez ses coordonnées.',

@@ -16,6 +16,8 @@ import { Text } from '../../ui/text.tsx';
 import { ActionButton } from '../parts/action-button.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import type { TableColumn } from '../parts/data-table.tsx';
+import { joinDetails } from '../parts/join-details.ts';
+import { partsText } from '../parts/text.ts';
 import { BarChart } from './parts/bar-chart.tsx';
 import { useLedgerColumns } from './parts/columns.ts';
 import { ReportContent } from './parts/report-content.tsx';
@@ -25,15 +27,14 @@ import { reportText } from './text.ts';
 
 export function DriversReport({ query }: { query: SeriesQuery }): ReactNode {
   const text = { ...useText(billingText), ...useText(reportText) };
+  const { cabName } = useText(partsText);
   const { wholeMoney } = useFormat();
   const result = useRead(reportRoutes.drivers, { query });
   const columns: TableColumn<DriverTotals>[] = [
     {
       title: text.driver,
       flex: 2,
-      render: (row) => (
-        <CellText primary={row.driverName} secondary={text.cabNumber(row.cabNumber)} />
-      ),
+      render: (row) => <CellText primary={row.driverName} secondary={cabName(row.cabNumber)} />,
     },
     ...useLedgerColumns(),
   ];
@@ -49,7 +50,7 @@ export function DriversReport({ query }: { query: SeriesQuery }): ReactNode {
               ]}
               bars={items.map((row) => ({
                 key: row.driverId,
-                label: text.cabNumber(row.cabNumber),
+                label: cabName(row.cabNumber),
                 values: [row.revenueCents, row.tipCents],
               }))}
               unit={CENTS_PER_DOLLAR}
@@ -77,6 +78,7 @@ export function DriverStatementReport({
   query: SeriesQuery;
 }): ReactNode {
   const text = useText(reportText);
+  const { cabName } = useText(partsText);
   const result = useRead(reportRoutes.statement, { params: { id: driverId }, query });
   return (
     <>
@@ -87,10 +89,9 @@ export function DriverStatementReport({
           onPress={() => router.setParams({ driverId: undefined })}
         />
         {result.data && (
-          <Text
-            variant="heading"
-            heading={2}
-          >{`${result.data.driverName} · ${text.cabNumber(result.data.cabNumber)}`}</Text>
+          <Text variant="heading" heading={2}>
+            {joinDetails(result.data.driverName, cabName(result.data.cabNumber))}
+          </Text>
         )}
       </Row>
       <ReportContent result={result}>

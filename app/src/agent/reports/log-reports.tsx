@@ -14,10 +14,10 @@ import { StatusPill } from '../../trip/status-pill.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import type { TableColumn } from '../parts/data-table.tsx';
+import { TimestampCell } from '../parts/timestamp-cell.tsx';
 import { createNumericColumn } from './parts/columns.ts';
 import { LedgerChart } from './parts/ledger-chart.tsx';
 import { ReportTable } from './parts/report-table.tsx';
-import { TimestampCell } from './parts/timestamp-cell.tsx';
 import { reportText } from './text.ts';
 
 export function TripLogReport({ query }: { query: SeriesQuery }): ReactNode {

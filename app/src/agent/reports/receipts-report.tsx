@@ -11,9 +11,9 @@ import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import type { TableColumn } from '../parts/data-table.tsx';
+import { TimestampCell } from '../parts/timestamp-cell.tsx';
 import { LedgerChart } from './parts/ledger-chart.tsx';
 import { ReportTable } from './parts/report-table.tsx';
-import { TimestampCell } from './parts/timestamp-cell.tsx';
 import { reportText } from './text.ts';
 
 export function ReceiptsReport({ query }: { query: SeriesQuery }): ReactNode {

@@ -6,19 +6,15 @@ import {
   getCsvFilename,
   type SeriesQuery,
 } from '@resort-taxi/domain/contract/reports.ts';
-import type { Route, RouteInput } from '@resort-taxi/domain/contract/route.ts';
 import { router, useLocalSearchParams } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import type { ComponentType, ReactNode } from 'react';
 import { z } from 'zod';
 import { billingText } from '../../billing/text.ts';
-import { useDownload } from '../../sync/use-file-transfer.ts';
 import { useTownDate } from '../../sync/use-town-date.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
 import { Divider } from '../../ui/layout.tsx';
-import { useToast } from '../../ui/toast.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
+import { DownloadButton } from '../parts/download-button.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
 import { ManagersOnly } from '../parts/managers-only.tsx';
 import { Panel } from '../parts/panel.tsx';
@@ -65,31 +61,10 @@ const paramsSchema = z.object({
   driverId: id.optional().catch(undefined),
 });
 
-interface CsvButtonProps<R extends Route> {
-  route: R;
-  input: RouteInput<R>;
-  filename: string;
-}
-
-function CsvButton<R extends Route>({ route, input, filename }: CsvButtonProps<R>): ReactNode {
-  const text = useText(billingText);
-  const showToast = useToast();
-  const download = useDownload(route);
-  const showError = (error: Error): void => showToast({ title: error.message, tone: 'danger' });
-  return (
-    <Button
-      size="desktop"
-      icon={Download}
-      label={text.downloadCsv}
-      busy={download.isPending}
-      onPress={() => download.mutate({ input, filename }, { onError: showError })}
-    />
-  );
-}
-
 /** The report, dates and driver are URL parameters, so a reload or a shared link keeps them. */
 export function ReportsScreen(): ReactNode {
   const text = useText(reportText);
+  const { downloadCsv } = useText(billingText);
   const today = useTownDate();
   const params = useLocalSearchParams();
   const { report, driverId } = paramsSchema.parse(params);
@@ -101,13 +76,15 @@ export function ReportsScreen(): ReactNode {
   const Report = reportComponents[report];
 
   const csvButton = driverId ? (
-    <CsvButton
+    <DownloadButton
+      label={downloadCsv}
       route={csvRoutes.statement}
       input={{ params: { id: driverId }, query }}
       filename={getCsvFilename('statement', range)}
     />
   ) : (
-    <CsvButton
+    <DownloadButton
+      label={downloadCsv}
       route={csvRoutes[report]}
       input={{ query }}
       filename={getCsvFilename(report, range)}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { ManagersOnly } from '../parts/managers-only.tsx';
 import { CompanyPanel } from './company-panel.tsx';
@@ -17,12 +17,12 @@ import { settingsText } from './text.ts';
 
 export function SettingsScreen(): ReactNode {
   const text = useText(settingsText);
-  const { data: config, error, refetch } = useRead(configRoute, {});
-  const placeholder = error ? <FailedState onRetry={refetch} /> : <LoadingState />;
+  const query = useRead(configRoute, {});
+  const config = query.data;
   return (
     <ManagersOnly>
       <AgentPage title={text.title} maxWidth={1280}>
-        {config ? <SettingsPanels config={config} /> : placeholder}
+        {config ? <SettingsPanels config={config} /> : <QueryFallback query={query} />}
       </AgentPage>
     </ManagersOnly>
   );

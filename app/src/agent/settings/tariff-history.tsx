@@ -4,11 +4,11 @@ import { usePages } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Card } from '../../ui/card.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ActionButton } from '../parts/action-button.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { ShowMoreButton } from '../parts/show-more-button.tsx';
 import { RateChanges } from './rate-changes.tsx';
 import { settingsText } from './text.ts';
 
@@ -20,20 +20,13 @@ export function TariffHistory(): ReactNode {
       {history.items.map((change) => (
         <HistoryEntry key={change.id} change={change} />
       ))}
-      {history.isPending && <LoadingState />}
-      {history.isError && <FailedState onRetry={history.refetch} />}
+      {!history.isSuccess && <QueryFallback query={history} />}
       {history.isSuccess && history.items.length === 0 && (
         <Text variant="secondary" color="muted">
           {text.noHistory}
         </Text>
       )}
-      {history.hasNextPage && (
-        <ActionButton
-          label={text.showOlder}
-          busy={history.isFetchingNextPage}
-          onPress={history.loadMore}
-        />
-      )}
+      {history.hasNextPage && <ShowMoreButton pages={history} />}
     </Panel>
   );
 }

@@ -20,7 +20,6 @@ export const settingsText = catalogue({
     history: 'Tariff history',
     noHistory:
       'The tariff hasn’t been changed yet. Each change is kept here with who made it and why.',
-    showOlder: 'Show older changes',
     company: 'Company',
     companyHint: 'Printed on new receipts. Receipts already issued don’t change.',
     companyName: 'Company name',
@@ -65,7 +64,6 @@ export const settingsText = catalogue({
     history: 'Historique du tarif',
     noHistory:
       'Le tarif n’a pas encore changé. Chaque changement est consigné ici avec son auteur et son motif.',
-    showOlder: 'Afficher les changements plus anciens',
     company: 'Entreprise',
     companyHint: 'Figure sur les nouveaux reçus. Les reçus déjà émis ne changent pas.',
     companyName: 'Nom de l’entreprise',

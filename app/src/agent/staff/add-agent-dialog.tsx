@@ -3,10 +3,9 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../sync/use-write.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Switch } from '../../ui/switch.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { partsText } from '../parts/text.ts';
 import { staffText } from './text.ts';
 
@@ -21,19 +20,18 @@ export function AddAgentDialog({ onClose }: { onClose: () => void }): ReactNode 
   });
   const submitForm = (): void => void form.submitForm();
   return (
-    <Dialog
+    <FormDialog
       title={text.addAgent}
       message={text.addAgentHint}
       onClose={onClose}
-      actions={
-        <Button size="compact" label={text.addAgent} busy={add.isPending} onPress={submitForm} />
-      }
+      submitLabel={text.addAgent}
+      request={add}
+      onSubmit={submitForm}
     >
       <FormikProvider value={form}>
         <FormField
           name="contact"
           label={text.contact}
-          error={add.error?.message}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
@@ -48,6 +46,6 @@ export function AddAgentDialog({ onClose }: { onClose: () => void }): ReactNode 
         />
         <FormField name="reason" label={optionalReason} onSubmitEditing={submitForm} />
       </FormikProvider>
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -11,6 +11,7 @@ import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { formatPhone } from '../../text/format-phone.ts';
 import { joinDetails } from '../parts/join-details.ts';
 import { ReasonDialog } from '../parts/reason-dialog.tsx';
+import { partsText } from '../parts/text.ts';
 import { staffText } from './text.ts';
 
 interface RoleChange {
@@ -24,13 +25,14 @@ function formatContacts({ email, phone }: Agent): string {
 
 export function AgentsTable(): ReactNode {
   const text = useText(staffText);
+  const { actionOn } = useText(partsText);
   const agents = useRead(staffRoutes.list, {});
   const update = useWrite(staffRoutes.update);
   const remove = useWrite(staffRoutes.remove);
   const [pendingChange, setPendingChange] = useState<RoleChange | null>(null);
 
   const describeChange = ({ agent, action }: RoleChange): string =>
-    text.actionOn(text[action], agent.name || formatContacts(agent));
+    actionOn(text[action], agent.name || formatContacts(agent));
 
   function applyChange({ agent, action }: RoleChange, reason: string): Promise<unknown> {
     const params = { id: agent.id };

@@ -2,13 +2,13 @@ import { staffRoutes, type AuditEntry } from '@resort-taxi/domain/contract/staff
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { usePages } from '../../sync/use-read.ts';
-import { useFormat } from '../../text/format.ts';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { getActionName } from '../parts/action-names.ts';
 import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { partsText } from '../parts/text.ts';
+import { TimestampCell } from '../parts/timestamp-cell.tsx';
 import { agentTripText } from '../trips/text.ts';
 import { staffText } from './text.ts';
 
@@ -17,13 +17,12 @@ export function AuditTable(): ReactNode {
   const reasonTitle = useText(partsText).reason;
   const tripText = useText(agentTripText);
   const language = useLanguage();
-  const format = useFormat();
   const entries = usePages(staffRoutes.listAudit, { query: {} });
   const columns: TableColumn<AuditEntry>[] = [
     {
       title: text.when,
       width: 120,
-      render: ({ at }) => <CellText primary={format.fullDate(at)} secondary={format.time(at)} />,
+      render: ({ at }) => <TimestampCell instant={at} />,
     },
     { title: text.agent, render: ({ agentName }) => agentName },
     {

@@ -21,6 +21,7 @@ import { EmptyState } from '../../ui/states.tsx';
 import { FilterChips, type FilterOption } from '../parts/filter-chips.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { partsText } from '../parts/text.ts';
 import { inboxText } from './text.ts';
 
 const WAIT_REFRESH_MS = 5000;
@@ -36,6 +37,7 @@ interface InboxPanelProps {
 function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
   const text = useText(inboxText);
   const { categories, trip } = useText(supportText);
+  const { roles } = useText(partsText);
   const format = useFormat();
   const now = useNow(WAIT_REFRESH_MS);
 
@@ -52,7 +54,7 @@ function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
 
   function getCaption({ category, customer, tripNumber }: ThreadSummary): string {
     const tripLabel = tripNumber === null ? null : trip(tripNumber);
-    return joinDetails(categories[category], text.roles[customer.role], tripLabel);
+    return joinDetails(categories[category], roles[customer.role], tripLabel);
   }
 
   return threads.map((thread) => ({

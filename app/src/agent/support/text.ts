@@ -7,7 +7,6 @@ export const inboxText = catalogue({
     filter: 'Status',
     all: 'All',
     statuses: { open: 'Unanswered', answered: 'Answered', closed: 'Closed' },
-    roles: { rider: 'Rider', driver: 'Driver', agent: 'Agent' },
     waiting: (duration: string) => `Waiting ${duration}`,
     noThreads: 'No conversations here',
     noThreadsHint: 'Messages from riders and drivers appear as they arrive.',
@@ -17,7 +16,6 @@ export const inboxText = catalogue({
     closeThread: 'Close conversation',
     closedHint: 'Closed. A new message reopens this conversation.',
     openTrip: 'Open trip',
-    cab: (number: number) => `Cab ${number}`,
   },
   fr: {
     title: 'Boîte de soutien',
@@ -25,7 +23,6 @@ export const inboxText = catalogue({
     filter: 'État',
     all: 'Toutes',
     statuses: { open: 'Sans réponse', answered: 'Avec réponse', closed: 'Fermée' },
-    roles: { rider: 'Client', driver: 'Chauffeur', agent: 'Agent' },
     waiting: (duration) => `Attend depuis ${duration}`,
     noThreads: 'Aucune conversation ici',
     noThreadsHint: 'Les messages des clients et des chauffeurs s’affichent dès leur arrivée.',
@@ -35,6 +32,5 @@ export const inboxText = catalogue({
     closeThread: 'Fermer la conversation',
     closedHint: 'Fermée. Un nouveau message rouvre cette conversation.',
     openTrip: 'Ouvrir la course',
-    cab: (number) => `Taxi ${number}`,
   },
 });

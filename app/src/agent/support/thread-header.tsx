@@ -13,11 +13,13 @@ import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { ActionButton } from '../parts/action-button.tsx';
 import { joinDetails } from '../parts/join-details.ts';
+import { partsText } from '../parts/text.ts';
 import { inboxText } from './text.ts';
 
 export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
   const text = useText(inboxText);
   const { categories } = useText(supportText);
+  const { roles } = useText(partsText);
   // Queued behind the agent's own reply, which would reopen the thread if it arrived later.
   const close = useBriefWrite(supportRoutes.close);
   const { id, category, status, customer, messages } = thread;
@@ -40,7 +42,7 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
       <Row wrap>
         <Pill label={categories[category]} {...categoryStyles[category]} />
         <Text selectable variant="secondary" color="muted">
-          {joinDetails(text.roles[customer.role], phone, customer.email)}
+          {joinDetails(roles[customer.role], phone, customer.email)}
         </Text>
       </Row>
       <FieldError message={close.error?.message} />

@@ -6,7 +6,7 @@ import { LinkedTripRow } from '../../support/trip-summary-row.tsx';
 import { useThread } from '../../support/use-thread.ts';
 import { useText } from '../../text/language.tsx';
 import { Divider, Row } from '../../ui/layout.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
 import { Panel } from '../parts/panel.tsx';
 import { inboxText } from './text.ts';
@@ -18,12 +18,12 @@ export function ThreadPane(): ReactNode {
   const router = useRouter();
   const { isWide } = useBreakpoints();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { thread, unsentMessages, error, refetch } = useThread(id);
+  const { thread, unsentMessages, ...query } = useThread(id);
 
   if (!thread) {
     return (
       <Panel fill>
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </Panel>
     );
   }

@@ -10,27 +10,29 @@ import { useText } from '../../text/language.tsx';
 import { ReceiptView } from '../../trip/receipt-view.tsx';
 import { RouteCard } from '../../trip/route-card.tsx';
 import { StatusPill } from '../../trip/status-pill.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { space } from '../../ui/tokens.ts';
 import { ActionButton } from '../parts/action-button.tsx';
 import { CellText } from '../parts/cell-text.tsx';
+import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { partsText } from '../parts/text.ts';
 import { inboxText } from './text.ts';
 
 function TripDetails({ trip }: { trip: Trip }): ReactNode {
-  const text = useText(inboxText);
+  const { cabName, roles } = useText(partsText);
   const format = useFormat();
   const { rider, driver } = trip;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <CellText
         primary={format.dateTime(trip.requestedAt)}
-        secondary={rider && `${text.roles.rider} · ${rider.name}`}
+        secondary={rider && joinDetails(roles.rider, rider.name)}
       />
       {driver && (
         <CellText
-          primary={`${text.cab(driver.cabNumber)} · ${driver.plate}`}
-          secondary={`${text.roles.driver} · ${driver.name}`}
+          primary={joinDetails(cabName(driver.cabNumber), driver.plate)}
+          secondary={joinDetails(roles.driver, driver.name)}
         />
       )}
       <RouteCard trip={trip} />
@@ -42,12 +44,8 @@ function TripDetails({ trip }: { trip: Trip }): ReactNode {
 export function TripPanel({ tripId, onOpen }: { tripId: string; onOpen: () => void }): ReactNode {
   const text = useText(supportText);
   const { openTrip } = useText(inboxText);
-  const { data: trip, error, refetch } = useRead(tripRoutes.get, { params: { id: tripId } });
-  const fallback = error ? (
-    <FailedState message={error.message} onRetry={refetch} />
-  ) : (
-    <LoadingState />
-  );
+  const query = useRead(tripRoutes.get, { params: { id: tripId } });
+  const trip = query.data;
   return (
     <View role="region" aria-label={text.linkedTrip} style={styles.panel}>
       <Panel
@@ -57,7 +55,7 @@ export function TripPanel({ tripId, onOpen }: { tripId: string; onOpen: () => vo
         actions={trip && <StatusPill status={trip.status} />}
         footer={<ActionButton label={openTrip} onPress={onOpen} />}
       >
-        {trip ? <TripDetails trip={trip} /> : fallback}
+        {trip ? <TripDetails trip={trip} /> : <QueryFallback query={query} />}
       </Panel>
     </View>
   );

@@ -11,7 +11,7 @@ import { StatusPill } from '../../trip/status-pill.tsx';
 import { TripStops } from '../../trip/trip-stops.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
+import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { space } from '../../ui/tokens.ts';
 import { BillingPanel } from '../billing/billing-panel.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
@@ -31,16 +31,13 @@ export function TripDetailScreen(): ReactNode {
   const format = useFormat();
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const {
-    data: detail,
-    error,
-    refetch,
-  } = useRead(agentTripRoutes.detail, { params: { id } }, { keepPrevious: true });
+  const query = useRead(agentTripRoutes.detail, { params: { id } }, { keepPrevious: true });
+  const detail = query.data;
   useFollowRenewedSearch(detail?.trip);
   if (!detail) {
     return (
       <AgentPage title={text.trip} back="/agent/trips">
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </AgentPage>
     );
   }

@@ -5,9 +5,9 @@ import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
 import { expectedWaitText, useExpectedWait } from '../../trip/use-expected-wait.ts';
 import { Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
 import { CallButton } from '../parts/call-button.tsx';
 import { formatPhone } from '../../text/format-phone.ts';
+import { DetailRows, type Detail } from '../parts/detail-rows.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { agentTripText } from './text.ts';
@@ -21,7 +21,7 @@ export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail })
   const expectedWait = useExpectedWait(isSearching ? trip.id : null);
   const { rider, driver } = summary;
   const { needs, driver: cab } = trip;
-  const facts: [label: string, value: string | null][] = [
+  const details: Detail[] = [
     [
       text.rider,
       rider ? joinDetails(rider.name, rider.phone && formatPhone(rider.phone)) : text.streetHail,
@@ -57,18 +57,7 @@ export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail })
   ];
   return (
     <Panel title={text.details}>
-      {facts
-        .filter(([, value]) => value)
-        .map(([label, value]) => (
-          <Row key={label} accessible align="flex-start">
-            <Text variant="secondary" color="muted" style={{ flex: 1 }}>
-              {label}
-            </Text>
-            <Text variant="secondary" weight={600} selectable style={{ flex: 3 }}>
-              {value}
-            </Text>
-          </Row>
-        ))}
+      <DetailRows details={details} />
       {(rider?.phone ?? driver?.phone) && (
         <Row wrap>
           {rider?.phone && <CallButton label={text.callRider} phone={rider.phone} />}

@@ -10,6 +10,7 @@ import { ErasedRouteNotice } from '../../trip/erased-route-notice.tsx';
 import type { MapCar, MapLine } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { useBreakpoints } from '../../ui/theme.ts';
+import { partsText } from '../parts/text.ts';
 import { agentTripText } from './text.ts';
 import { buildTripPins } from './trip-pins.ts';
 
@@ -18,6 +19,7 @@ const TRACK_REFRESH_MS = 10_000;
 /** The trip's track, and while it is active its cab and the route ahead. */
 export function TripMap({ detail: { trip, unbilledRide } }: { detail: TripDetail }): ReactNode {
   const text = useText(agentTripText);
+  const { cabName } = useText(partsText);
   const { isWide } = useBreakpoints();
   const hasCab = isActive(trip.status);
   const { data: liveTrip, refetch: refetchTrip } = useTrip(trip.id);
@@ -46,7 +48,7 @@ export function TripMap({ detail: { trip, unbilledRide } }: { detail: TripDetail
   const cars: MapCar[] = [];
   if (hasCab && liveTrip?.driver?.position) {
     const { position, cabNumber } = liveTrip.driver;
-    const label = text.cabNumber(cabNumber);
+    const label = cabName(cabNumber);
     cars.push({ id: 'cab', at: position, heading: position.heading, label, tag: { text: label } });
   }
   const pins = buildTripPins(trip);

@@ -10,11 +10,14 @@ import { EmptyState } from '../../ui/states.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { joinDetails } from '../parts/join-details.ts';
+import { partsText } from '../parts/text.ts';
+import { TimestampCell } from '../parts/timestamp-cell.tsx';
 import { agentTripText } from './text.ts';
 import { useTripColumns } from './use-trip-columns.tsx';
 
 export function TripResults(query: Pick<TripSearch, 'q' | 'field' | 'date'>): ReactNode {
   const text = useText(agentTripText);
+  const { cabName } = useText(partsText);
   const format = useFormat();
   const router = useRouter();
   const trips = usePages(agentTripRoutes.search, { query });
@@ -24,9 +27,7 @@ export function TripResults(query: Pick<TripSearch, 'q' | 'field' | 'date'>): Re
     {
       title: text.requested,
       width: 110,
-      render: ({ requestedAt }) => (
-        <CellText primary={format.fullDate(requestedAt)} secondary={format.time(requestedAt)} />
-      ),
+      render: ({ requestedAt }) => <TimestampCell instant={requestedAt} />,
     },
     { ...sharedColumns.status, width: 136 },
     sharedColumns.rider,
@@ -38,7 +39,7 @@ export function TripResults(query: Pick<TripSearch, 'q' | 'field' | 'date'>): Re
         driver ? (
           <CellText
             primary={driver.name}
-            secondary={joinDetails(text.cabNumber(driver.cabNumber), driver.plate)}
+            secondary={joinDetails(cabName(driver.cabNumber), driver.plate)}
           />
         ) : (
           '–'

@@ -1,7 +1,7 @@
 import { tripSearchFields, tripSearchSchema } from '@resort-taxi/domain/contract/agent-trips.ts';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
 import { DateField } from '../../ui/date-field/date-field.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -10,27 +10,19 @@ import { ActionButton } from '../parts/action-button.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
 import { Panel } from '../parts/panel.tsx';
+import { SearchField } from '../parts/search-field.tsx';
+import { useSearchParam } from '../parts/use-search-param.ts';
 import { agentTripText } from './text.ts';
 import { TripResults } from './trip-results.tsx';
-import { TripSearchField } from './trip-search-field.tsx';
 
-const DEBOUNCE_MS = 150;
-
-/** The search is stored in the address, so that it survives a reload and going back. */
 export function TripSearchScreen(): ReactNode {
   const text = useText(agentTripText);
   const router = useRouter();
   const { isWide, isDesktop } = useBreakpoints();
   const params = tripSearchSchema.safeParse(useLocalSearchParams());
-  const { q, field, date } = params.data ?? tripSearchSchema.parse({});
-  const [input, setInput] = useState(q);
+  const { field, date } = params.data ?? tripSearchSchema.parse({});
+  const { search, fieldProps } = useSearchParam();
   const [areFiltersOpen, setFiltersOpen] = useState(field !== 'all' || date !== undefined);
-
-  useEffect(() => {
-    if (input.trim() === q) return;
-    const timer = setTimeout(() => router.setParams({ q: input }), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [router, input, q]);
 
   const showsFilters = isWide || areFiltersOpen;
   const setDate = (value: string): void => router.setParams({ date: value || undefined });
@@ -51,7 +43,7 @@ export function TripSearchScreen(): ReactNode {
     >
       <Row wrap gap="md" align="flex-end">
         <Column style={{ flexGrow: 3, flexBasis: 280 }}>
-          <TripSearchField autoFocus={isDesktop} value={input} onChangeText={setInput} />
+          <SearchField {...fieldProps} label={text.search} autoFocus={isDesktop} />
         </Column>
         {showsFilters && (
           <Column style={{ width: isWide ? 320 : '100%' }}>
@@ -77,7 +69,7 @@ export function TripSearchScreen(): ReactNode {
           )
         }
       >
-        <TripResults q={q} field={field} date={date} />
+        <TripResults q={search} field={field} date={date} />
       </Panel>
     </AgentPage>
   );

@@ -1,11 +1,11 @@
 import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import { useText } from '../../text/language.tsx';
 import { StatusPill } from '../../trip/status-pill.tsx';
-import { tripText } from '../../trip/text.ts';
 import { Text } from '../../ui/text.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import type { TableColumn } from '../parts/data-table.tsx';
 import { formatPhone } from '../../text/format-phone.ts';
+import { StopsCell } from './stops-cell.tsx';
 import { agentTripText } from './text.ts';
 
 type TripColumns = Record<'number' | 'status' | 'rider' | 'stops', TableColumn<TripSummary>>;
@@ -13,7 +13,6 @@ type TripColumns = Record<'number' | 'status' | 'rider' | 'stops', TableColumn<T
 /** The columns that the live board and the search results share. */
 export function useTripColumns(): TripColumns {
   const text = useText(agentTripText);
-  const { noDestination } = useText(tripText);
   return {
     number: {
       title: text.trip,
@@ -42,12 +41,7 @@ export function useTripColumns(): TripColumns {
     stops: {
       title: text.stops,
       flex: 1.7,
-      render: ({ pickup, dropoff }) => (
-        <CellText
-          primary={pickup.label}
-          secondary={dropoff ? text.to(dropoff.label) : noDestination}
-        />
-      ),
+      render: (trip) => <StopsCell trip={trip} />,
     },
   };
 }

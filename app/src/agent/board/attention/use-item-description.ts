@@ -8,6 +8,7 @@ import { attentionNames } from '../../parts/attention-names.ts';
 import { getSecondsSince } from '../../parts/cab-state.ts';
 import { formatPhone } from '../../../text/format-phone.ts';
 import { joinDetails } from '../../parts/join-details.ts';
+import { partsText } from '../../parts/text.ts';
 import { agentTripText } from '../../trips/text.ts';
 import { attentionText } from './text.ts';
 
@@ -15,7 +16,8 @@ const AGE_REFRESH_MS = 10_000;
 
 export function useItemDescription(item: AttentionItem): { title: string; details: string } {
   const text = useText(attentionText);
-  const { tripNumber, cabNumber } = useText(agentTripText);
+  const { tripNumber } = useText(agentTripText);
+  const { cabName, roles } = useText(partsText);
   const kindName = useText(attentionNames)[item.kind];
   const format = useFormat();
   const nowMs = useNow(AGE_REFRESH_MS);
@@ -32,7 +34,7 @@ export function useItemDescription(item: AttentionItem): { title: string; detail
     if (kind === 'payment_failed' || kind === 'fee_owing') {
       return joinDetails(kindName, format.money(item.owingCents));
     }
-    const reporterRole = kind === 'emergency' && person && text.roles[person.role];
+    const reporterRole = kind === 'emergency' && person && roles[person.role];
     return joinDetails(kindName, reporterRole, item.takenBy && text.takenBy(item.takenBy));
   }
 
@@ -44,7 +46,7 @@ export function useItemDescription(item: AttentionItem): { title: string; detail
     trip && tripNumber(trip.number),
     contact?.name,
     !isAboutCab && contact?.phone && formatPhone(contact.phone),
-    isEmergency && driver && joinDetails(cabNumber(driver.cabNumber), driver.plate),
+    isEmergency && driver && joinDetails(cabName(driver.cabNumber), driver.plate),
     (isAboutCab || isEmergency) && cabPlace && text.lastSeen(cabPlace.label),
     kind === 'no_driver' && trip?.pickup.label,
     reservation && joinDetails(format.time(reservation.pickupAt), reservation.pickup.label),

@@ -3,7 +3,8 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactNode } from 'react';
 import { useText } from '../../../text/language.tsx';
 import { Banner } from '../../../ui/banner.tsx';
-import { EmptyState, FailedState, LoadingState } from '../../../ui/states.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
+import { EmptyState } from '../../../ui/states.tsx';
 import { reportText } from '../text.ts';
 
 export function EmptyReport(): ReactNode {
@@ -18,9 +19,8 @@ interface ReportContentProps<Data> {
 
 /** Renders a report's loading and failed states, and warns when cached figures may be stale. */
 export function ReportContent<Data>({ result, children }: ReportContentProps<Data>): ReactNode {
-  const { data, error, refetch } = result;
-  if (data === undefined)
-    return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
+  const { data, error } = result;
+  if (data === undefined) return <QueryFallback query={result} />;
   return (
     <>
       {error && <Banner title={error.message} />}

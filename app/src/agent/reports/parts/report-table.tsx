@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Pages } from '../../../sync/use-read.ts';
-import { useText } from '../../../text/language.tsx';
-import { ActionButton } from '../../parts/action-button.tsx';
 import { DataTable, type TableColumn } from '../../parts/data-table.tsx';
 import { Panel } from '../../parts/panel.tsx';
-import { reportText } from '../text.ts';
+import { ShowMoreButton } from '../../parts/show-more-button.tsx';
 import { EmptyReport } from './report-content.tsx';
 
 interface ReportTableProps<Row> {
@@ -18,10 +16,7 @@ interface ReportTableProps<Row> {
 }
 
 export function ReportTable<Row>({ pages, ...tableProps }: ReportTableProps<Row>): ReactNode {
-  const text = useText(reportText);
-  const footer = pages?.hasNextPage && (
-    <ActionButton label={text.showMore} busy={pages.isFetchingNextPage} onPress={pages.loadMore} />
-  );
+  const footer = pages?.hasNextPage && <ShowMoreButton pages={pages} />;
   return (
     <Panel flush footer={footer}>
       <DataTable {...tableProps} query={pages} scroll={false} empty={<EmptyReport />} />

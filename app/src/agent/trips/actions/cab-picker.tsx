@@ -1,21 +1,18 @@
 import { boardRoutes, type TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import { metresBetween } from '@resort-taxi/domain/geo.ts';
 import { cabFits } from '@resort-taxi/domain/needs.ts';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useNow } from '../../../sync/use-now.ts';
 import { useRead } from '../../../sync/use-read.ts';
 import { useFormat } from '../../../text/format.ts';
 import { useText } from '../../../text/language.tsx';
-import { Icon } from '../../../ui/icon.tsx';
-import { ListRow } from '../../../ui/list-row.tsx';
-import { FailedState, LoadingState } from '../../../ui/states.tsx';
+import { QueryFallback } from '../../../ui/query-fallback.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { getCabState } from '../../parts/cab-state.ts';
 import { joinDetails } from '../../parts/join-details.ts';
-import { agentTripText } from '../text.ts';
+import { RadioRow } from '../../parts/radio-row.tsx';
+import { partsText } from '../../parts/text.ts';
 import { tripActionText } from './text.ts';
 
 const REFRESH_INTERVAL_MS = 5000;
@@ -36,11 +33,11 @@ export function CabPicker({
   onChange,
 }: CabPickerProps): ReactNode {
   const text = useText(tripActionText);
-  const { cabNumber } = useText(agentTripText);
+  const { cabName, seatCount } = useText(partsText);
   const format = useFormat();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const board = useRead(boardRoutes.get, {}, { refetchInterval: REFRESH_INTERVAL_MS });
-  if (!board.data) return board.error ? <FailedState onRetry={board.refetch} /> : <LoadingState />;
+  if (!board.data) return <QueryFallback query={board} />;
 
   const cabOptions = board.data.cabs
     .filter((cab) => getCabState(cab, nowMs) === 'free' && cabFits(cab, trip.needs))
@@ -48,8 +45,8 @@ export function CabPicker({
     .sort((a, b) => a.metres - b.metres)
     .map(({ cab, metres }) => ({
       value: cab.driverId,
-      title: joinDetails(cabNumber(cab.cabNumber), cab.name),
-      subtitle: joinDetails(text.distanceAway(format.distance(metres)), text.seats(cab.seats)),
+      title: joinDetails(cabName(cab.cabNumber), cab.name),
+      subtitle: joinDetails(text.distanceAway(format.distance(metres)), seatCount(cab.seats)),
     }));
   const nearestOption = { value: undefined, title: text.nearestCab, subtitle: text.nearestCabHint };
   const options = hasNearestOption ? [nearestOption, ...cabOptions] : cabOptions;
@@ -64,13 +61,11 @@ export function CabPicker({
         style={{ maxHeight: 260 }}
       >
         {options.map(({ value, title, subtitle }) => (
-          <ListRow
+          <RadioRow
             key={value ?? 'nearest'}
-            role="radio"
-            aria-checked={value === driverId}
             title={title}
             subtitle={subtitle}
-            trailing={<Icon icon={value === driverId ? CircleCheck : Circle} color="accent" />}
+            isSelected={value === driverId}
             onPress={() => onChange(value)}
           />
         ))}

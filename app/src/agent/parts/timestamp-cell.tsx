@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useFormat } from '../../../text/format.ts';
-import { CellText } from '../../parts/cell-text.tsx';
+import { useFormat } from '../../text/format.ts';
+import { CellText } from './cell-text.tsx';
 
 export function TimestampCell({ instant }: { instant: string }): ReactNode {
   const { fullDate, time } = useFormat();

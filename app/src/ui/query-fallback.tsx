@@ -1,0 +1,24 @@
+import { catalogue } from '@resort-taxi/domain/language.ts';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { isFinal } from '../sync/errors.ts';
+import { useText } from '../text/language.tsx';
+import { EmptyState, FailedState, LoadingState } from './states.tsx';
+
+const refusedHint = catalogue({
+  en: 'Check the link, or go back and choose from the list.',
+  fr: 'Vérifiez le lien ou revenez choisir dans la liste.',
+});
+
+export interface QueryStatus {
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+/** Rendered while a query has no data: loading, refused for good, or failed with a retry. */
+export function QueryFallback({ query: { error, refetch } }: { query: QueryStatus }): ReactNode {
+  const hint = useText(refusedHint);
+  if (!error) return <LoadingState />;
+  if (isFinal(error)) return <EmptyState icon={SearchX} title={error.message} message={hint} />;
+  return <FailedState message={error.message} onRetry={refetch} />;
+}
