@@ -21,6 +21,12 @@ function getStops(pickupLabel, dropoffLabel) {
   return { pickup: bundledPlace(pickupLabel), dropoff: bundledPlace(dropoffLabel) };
 }
 
+/** Takes ten minutes, because the server rejects a fix that implies an impossible speed. */
+async function returnToPickup(world, driver) {
+  world.clock.advance(10 * MINUTE);
+  await driver.moveTo(longJourney.pickup);
+}
+
 /** A tipped and partly refunded card ride, a cash ride with a refund due, and an unpaid cancel fee. */
 export async function seedPastTrips(world, manager) {
   const driver = await createDriver(world, { phone: '+16045550171' });
@@ -34,11 +40,11 @@ export async function seedPastTrips(world, manager) {
   await addTip(rider, cardRide.trip, 2000);
   await issueCreditNote(manager, cardRide.trip, 500);
 
-  await driver.moveTo(longJourney.pickup);
+  await returnToPickup(world, driver);
   const cashRide = await rideUntil(world, 'completed', { driver });
   await issueCreditNote(manager, cashRide.trip, 300);
 
-  await driver.moveTo(longJourney.pickup);
+  await returnToPickup(world, driver);
   const cancelledRide = await cancelWithFee(world, { driver });
   await driver.call(driverRoutes.setStatus, { body: { online: false } });
   return {
