@@ -48,6 +48,16 @@ export async function hasAuthorizedHold(scope: Scope, bookingId: string): Promis
   return (await openHolds(scope, bookingId)).some(({ state }) => state === 'authorized');
 }
 
+export function findLatestPayment({ db }: Scope, bookingId: string): Promise<Payment | undefined> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('bookingId', '=', bookingId)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** Returns the trip's charges that have neither succeeded nor failed yet. */
 export function listUnsettledCharges({ db }: Scope, tripId: string): Promise<Payment[]> {
   return db

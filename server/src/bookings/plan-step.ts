@@ -4,7 +4,7 @@ import { isInRetryWindow } from '@resort-taxi/domain/reservations/schedule.ts';
 import { HOUR, secondsBetween } from '@resort-taxi/domain/time.ts';
 import { isActive } from '@resort-taxi/domain/trip.ts';
 import { listCards } from '../billing/cards.ts';
-import { hasAuthorizedHold } from '../billing/payments.ts';
+import { findLatestPayment, hasAuthorizedHold } from '../billing/payments.ts';
 import type { Scope } from '../platform/context.ts';
 import type { Reservation } from './reservation-record.ts';
 
@@ -67,13 +67,7 @@ async function isCardUnusable(scope: Scope, reservation: Reservation): Promise<b
   const [defaultCard] = await listCards(scope, riderId);
   if (!defaultCard) return true;
   if (defaultCard.id !== cardId) return false;
-  const lastHold = await scope.db
-    .selectFrom('payments')
-    .select('state')
-    .where('bookingId', '=', bookingId)
-    .orderBy('number', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const lastHold = await findLatestPayment(scope, bookingId);
   return lastHold?.state === 'declined' || lastHold?.state === 'needs_authentication';
 }
 

@@ -54,5 +54,6 @@ export async function authorizeExtraHold(context: Context, hold: Payment): Promi
     const { clientSecret } = authorization;
     throw new Refusal(cardRefusals.authentication_required, { clientSecret });
   }
-  if (authorization.state !== 'authorized') throw new Refusal(cardRefusals.card_declined);
+  if (authorization.state === 'declined') throw new Refusal(cardRefusals.card_declined);
+  if (authorization.state !== 'authorized') throw new Refusal(cardRefusals.payments_unavailable);
 }

@@ -2,7 +2,7 @@ import { cardRefusals } from '@resort-taxi/domain/contract/cards.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import { authorizePayment } from '../billing/advance-payment.ts';
-import { openHolds } from '../billing/payments.ts';
+import { findLatestPayment, openHolds } from '../billing/payments.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import type { Authorization } from '../providers.ts';
@@ -26,9 +26,15 @@ async function leaveToRider(
     .execute();
 }
 
-async function authorizeHold(context: Context, trip: TripRecord): Promise<Authorization> {
+async function authorizeHold(
+  context: Context,
+  trip: TripRecord,
+): Promise<Authorization | { state: 'released' }> {
   const hold = (await openHolds(context, trip.bookingId)).at(-1);
-  if (!hold) return { state: 'declined' };
+  if (!hold) {
+    const settledHold = await findLatestPayment(context, trip.bookingId);
+    return settledHold?.state === 'declined' ? { state: 'declined' } : { state: 'released' };
+  }
   try {
     return await authorizePayment(context, hold);
   } catch (error) {
@@ -60,6 +66,6 @@ export async function secureCard(context: Context, trip: TripRecord): Promise<vo
     if (current.awaitsCard) await (isHeld ? beginSearch(tx, current) : dropRequest(tx, current));
     return false;
   });
-  if (!isHeld) throw new Refusal(cardRefusals.card_declined);
-  if (wasDropped) throw new Refusal(cardRefusals.payments_unavailable);
+  if (authorization.state === 'declined') throw new Refusal(cardRefusals.card_declined);
+  if (wasDropped || !isHeld) throw new Refusal(cardRefusals.payments_unavailable);
 }
