@@ -10,13 +10,13 @@ import { createServerProcess } from './server-process.ts';
 import { createSharedClock } from './shared-clock.ts';
 
 /** Runs `work` with a new database, the payment service and two servers, then removes them all. */
-export async function withEnvironment(seed, work) {
+export async function withEnvironment({ seed, onViolation }, work) {
   const database = await createDatabase();
   const db = openDatabase(database.url, createLog('error'));
   const shared = {
     clock: createSharedClock(),
     random: createRandom(seed),
-    journal: createJournal(),
+    journal: createJournal(onViolation),
   };
   const payments = await startPaymentService(shared);
   const separator = database.url.includes('?') ? '&' : '?';

@@ -1,5 +1,5 @@
 /** What the clients observed during a run. The audit compares it with the database. */
-export function createJournal() {
+export function createJournal(onViolation) {
   const expectedRows = [];
   const violations = [];
   const faultCounts = {};
@@ -9,7 +9,10 @@ export function createJournal() {
     faultCounts,
     /** Records an acknowledged write: at the end, `table` must have a row with these `columns`. */
     expectRow: (table, columns) => void expectedRows.push({ table, columns }),
-    addViolation: (rule, detail) => void violations.push({ rule, detail }),
+    addViolation(rule, detail) {
+      violations.push({ rule, detail });
+      onViolation?.({ rule, detail });
+    },
     countFault(name) {
       faultCounts[name] = (faultCounts[name] ?? 0) + 1;
     },

@@ -30,11 +30,10 @@ const { violations, ...figures } = await runSoak({
   seed,
   rideCount: rides,
   riderCount: riders,
-  onRideStart(index, { length }) {
+  onViolation: (violation) => printViolations([violation]),
+  onRideStart(index) {
     if (index % PROGRESS_INTERVAL === 0)
-      console.log(
-        `Ride ${index} of ${rides}, ${Math.round(process.uptime())} s, ${length} violations`,
-      );
+      console.log(`Ride ${index} of ${rides}, ${Math.round(process.uptime())} s`);
   },
 });
 console.log(figures);

@@ -55,7 +55,7 @@ async function runRides(soak, plans, onRideStart) {
     soak.riders.map(async (rider, riderIndex) => {
       await soak.clock.sleep(riderIndex);
       for (const plan of queue) {
-        onRideStart?.(plan.index, soak.journal.violations);
+        onRideStart?.(plan.index);
         await runRide(soak, rider, plan);
       }
     }),
@@ -103,8 +103,14 @@ async function buildReport(soak) {
 }
 
 /** `seed` fixes each ride's choices. How rides and faults interleave depends on real timing. */
-export function runSoak({ seed, rideCount, riderCount, onRideStart = undefined }) {
-  return withEnvironment(seed, async (environment) => {
+export function runSoak({
+  seed,
+  rideCount,
+  riderCount,
+  onRideStart = undefined,
+  onViolation = undefined,
+}) {
+  return withEnvironment({ seed, onViolation }, async (environment) => {
     const plans = Array.from({ length: rideCount }, (_, index) => ({
       index,
       seed: environment.random.integer(0, 2 ** 31 - 1),
