@@ -100,6 +100,14 @@ export const billingRules = {
     managers,
     targetFixture('completedTrip', buildAmount),
   ),
+  'POST /v1/trips/:id/manual-payment': allowOnly(
+    managers,
+    targetFixture('completedTrip', buildAmount),
+  ),
+  'POST /v1/trips/:id/tip-refunds': allowOnly(
+    managers,
+    targetFixture('completedTrip', buildAmount),
+  ),
   'GET /v1/credit-notes/:id/pdf': allowOnly(riderAndAgents, targetFixture('creditNote')),
 };
 
