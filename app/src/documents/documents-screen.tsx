@@ -55,7 +55,7 @@ function DocumentList({ documents }: { documents: DriverDocument[] }): ReactNode
     const { latest } = findVersions(documents, kind);
     const status = getDocumentStatus(latest, now);
     const details = [
-      status !== 'expired' && text.status[status],
+      status !== 'expired' && status !== 'expiring' && text.status[status],
       latest && formatDocumentDate(latest),
     ];
     return (

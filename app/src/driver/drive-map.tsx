@@ -69,7 +69,8 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
     if (!trip || trip.status === 'cancelled') return { inView: [] };
     const lines = [...track, { kind: 'route', points: ahead } as const];
     if (!trip.startedAt) {
-      const pins = stopPins({ pickup: trip.pickup, dropoff: null }, trip.rider?.name || pickupTag);
+      const firstName = trip.rider?.name.split(' ')[0];
+      const pins = stopPins({ pickup: trip.pickup, dropoff: null }, firstName || pickupTag);
       return { pins, lines, inView: [trip.pickup, ...ahead] };
     }
     const pins = stopPins(trip);

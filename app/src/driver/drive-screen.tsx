@@ -89,6 +89,7 @@ export function DriveScreen(): ReactNode {
         map={(insets) => <DriveMap stage={stage} cab={cab} insets={insets} />}
         banner={<ShiftBanner isOnTrip={stage.kind === 'trip'} />}
         aboveTabs={isHome}
+        priority={stage.kind === 'request' ? 'sheet' : 'map'}
         top={
           <>
             <Row fill justify="space-between" style={styles.topControls}>

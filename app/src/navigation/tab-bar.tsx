@@ -66,7 +66,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                   <Icon icon={icon} color={color} />
                   {hasUnread && <View style={[styles.dot, { backgroundColor: colors.danger }]} />}
                 </View>
-                <Text variant="caption" weight={isOpen ? 700 : 600} color={color} numberOfLines={1}>
+                <Text
+                  variant="caption"
+                  weight={isOpen ? 700 : 600}
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                >
                   {text[label]}
                 </Text>
               </Touchable>

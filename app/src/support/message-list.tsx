@@ -63,6 +63,11 @@ export function MessageList({
   const scrollView = useRef<ScrollView>(null);
   const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
 
+  /** A customer's own messages need no name. */
+  function formatCaption({ authorName, at, isFromAgent }: SupportMessage): string {
+    return isAgent || isFromAgent ? `${authorName} · ${format.dateTime(at)}` : format.dateTime(at);
+  }
+
   return (
     <ScrollView
       ref={scrollView}
@@ -79,7 +84,7 @@ export function MessageList({
             key={message.id}
             variant={message.isFromAgent === isAgent ? 'sent' : 'received'}
             text={message.text}
-            caption={`${message.authorName} · ${format.dateTime(message.at)}`}
+            caption={formatCaption(message)}
           />
         ))}
         {unsentMessages.map(({ refusalMessage, ...message }) => (

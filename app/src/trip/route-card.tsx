@@ -44,6 +44,6 @@ export function RouteCard({ trip }: { trip: Trip }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  map: { height: 156 },
+  map: { height: 128 },
   stops: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

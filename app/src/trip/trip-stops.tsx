@@ -24,7 +24,7 @@ export function TripStops({ trip, withTimes }: { trip: Trip; withTimes?: boolean
       {stops.map(({ kind, label, at }) => (
         <Row key={kind} gap="md">
           <StopMark kind={kind} />
-          <Text weight={600} numberOfLines={2} style={{ flex: 1 }}>
+          <Text weight={600} style={{ flex: 1 }}>
             {label}
           </Text>
           {withTimes && at ? (

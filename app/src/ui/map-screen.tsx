@@ -8,7 +8,7 @@ import { useBreakpoints, useTheme } from './theme.ts';
 import { MIN_TARGET, radius, SIDE_PANEL_WIDTH, space } from './tokens.ts';
 
 /** The sheet always leaves this much map under the top controls. */
-const LEAST_MAP_HEIGHT = 72;
+const MIN_MAP_HEIGHTS = { map: 136, sheet: 40 };
 
 interface MapScreenProps {
   /** Draws the map, given how much of each edge the sheet and the controls cover. */
@@ -23,6 +23,8 @@ interface MapScreenProps {
   footer?: ReactNode;
   /** A tab bar below already keeps clear of the home bar. */
   aboveTabs?: boolean;
+  /** Which one keeps its height when the screen is too short for both. */
+  priority?: keyof typeof MIN_MAP_HEIGHTS;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function MapScreen({
   corner,
   footer,
   aboveTabs,
+  priority = 'map',
   children,
 }: MapScreenProps): ReactNode {
   const theme = useTheme();
@@ -100,7 +103,7 @@ export function MapScreen({
       {!isWide && (
         <Sheet
           footer={footer}
-          maxHeight={height - coveredTop - LEAST_MAP_HEIGHT}
+          maxHeight={height - coveredTop - MIN_MAP_HEIGHTS[priority]}
           bottomInset={bottomInset}
           onRest={setSheetHeight}
         >

@@ -76,7 +76,7 @@ export const sheetStyles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
-    paddingBottom: space.md,
+    paddingBottom: space.xs,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
 });

@@ -38,7 +38,8 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={2}
+      // A larger fare would wrap between its digits.
+      maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
       style={[
         textStyle(variant, weight),
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -16,9 +16,11 @@ interface Breakpoints {
   isWide: boolean;
   /** Room for a side bar and two panes. */
   isDesktop: boolean;
+  /** A small phone, or a large text size: the most important content has to come first. */
+  isShort: boolean;
 }
 
 export function useBreakpoints(): Breakpoints {
-  const { width } = useWindowDimensions();
-  return { isWide: width >= 768, isDesktop: width >= 1100 };
+  const { width, height, fontScale } = useWindowDimensions();
+  return { isWide: width >= 768, isDesktop: width >= 1100, isShort: height / fontScale < 760 };
 }

@@ -71,7 +71,7 @@ test('the trip, statement and document screens are accessible', async ({ world, 
   await auditWhenVisible(page, 'Your documents', 'driver-account');
   await clickButton(page, /^Your documents/);
   await auditWhenVisible(page, 'Only you and dispatch', 'driver-documents');
-  await clickButton(page, /Expires soon/);
+  await clickButton(page, /^Driver’s licence/);
   await auditWhenVisible(page, 'Choose a file', 'driver-document');
 });
 

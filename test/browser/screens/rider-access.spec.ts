@@ -2,6 +2,7 @@ import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { acceptCurrentOffer } from '../../support/bookings.ts';
 import { about, pickup, requestRide, rideUntil } from '../../support/rides.ts';
 import { expect, test } from '../harness/test.ts';
+import { createDriver, createRider, longJourney } from './audit-data.ts';
 
 const MAX_TAB_PRESSES = 30;
 
@@ -76,4 +77,18 @@ test('an alert does not cover the SOS button', async ({ world, openApp }) => {
 
   const alertBox = await page.getByRole('alert').filter({ hasText: driver.plate }).boundingBox();
   expect(alertBox.x + alertBox.width).toBeLessThan(buttonBox.x);
+});
+
+test('a small phone shows the boarding code and the plate without scrolling', async ({
+  world,
+  openApp,
+}) => {
+  const rider = await createRider(world, { wantsBoardingCode: true });
+  const driver = await createDriver(world);
+  await rideUntil(world, 'arrived', { rider, driver, ...longJourney });
+
+  const page = await openApp(rider, { viewport: { width: 360, height: 640 } });
+
+  await expect(page.getByRole('group', { name: /^Boarding code/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('group', { name: /^Plate/ })).toBeInViewport({ ratio: 1 });
 });

@@ -87,7 +87,7 @@ test('the screens of a search for a cab are accessible', async ({ world, openApp
 
 test('the screens of a live trip are accessible', async ({ world, openApp }) => {
   const rider = await createRider(world, { wantsBoardingCode: true });
-  const driver = await createDriver(world, { at: north(pickup, 1500) });
+  const driver = await createDriver(world, { at: north(pickup, 1500), phone: '+16045550102' });
   const trip = await requestRide(rider, { ...longJourney, paymentMethod: 'card' });
   await world.advance();
   await driver.call(dispatchRoutes.accept, about(trip));
@@ -188,6 +188,11 @@ test('the history, support and account screens are accessible', async ({ world, 
 
   await openTab(page, 'Account');
   await auditWhenVisible(page, 'Language', 'rider-account');
+  await auditDialog(page, /^Request data deletion/, 'account-deletion');
+  await clickButton(page, /^Cards/);
+  await auditWhenVisible(page, 'Default', 'rider-cards');
+  await auditDialog(page, /0119/, 'rider-card');
+  await clickButton(page, 'Back');
   await clickButton(page, /^Rates/);
   await auditWhenVisible(page, 'Typical fares', 'rider-rates');
   await clickButton(page, 'Back');

@@ -10,15 +10,14 @@ import { ReservedTime } from '../../ride-options/reserved-time.tsx';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
-import { Avatar } from '../../ui/avatar.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { StopMark } from '../../ui/stops.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useTheme } from '../../ui/theme.ts';
-import { radius, space } from '../../ui/tokens.ts';
+import { useBreakpoints } from '../../ui/theme.ts';
+import { space } from '../../ui/tokens.ts';
 import { uiText } from '../../ui/ui-text.ts';
 import { useRideFacts } from '../use-ride-facts.ts';
 import { driverTripText } from './text.ts';
@@ -31,18 +30,16 @@ interface PickupProps {
 
 export function PickupCard({ trip }: { trip: Trip }): ReactNode {
   const text = useText(uiText);
-  const backgroundColor = useTheme().colors.accentSoft;
+  const { isShort } = useBreakpoints();
   return (
-    <Card fill variant="floating">
+    <Card fill variant="floating" style={{ paddingVertical: space.sm }}>
       <Row accessible gap="md">
-        <Column style={{ padding: space.md, borderRadius: radius.tile, backgroundColor }}>
-          <StopMark kind="pickup" />
-        </Column>
+        <StopMark kind="pickup" />
         <Column fill>
           <Text variant="secondary" color="muted">
             {text.pickup}
           </Text>
-          <Text variant="heading" heading={1} numberOfLines={2}>
+          <Text variant={isShort ? 'row' : 'heading'} heading={1} numberOfLines={3}>
             {trip.pickup.label}
           </Text>
         </Column>
@@ -102,11 +99,8 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
       <Progress trip={trip} cab={cab} />
       <ReservedTime ride={trip} />
       <Row gap="md">
-        <Avatar name={name} />
         <Column fill accessible>
-          <Text variant="heading" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant="heading">{name}</Text>
           <Text variant="secondary" color="muted">
             {facts.map(({ label }) => label).join(' · ')}
           </Text>

@@ -47,9 +47,7 @@ export function RunningFare({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
       <Row gap="md">
         <StopMark kind="dropoff" />
         <Column fill accessible>
-          <Text variant="row" numberOfLines={2}>
-            {trip.dropoff?.label ?? noDestination}
-          </Text>
+          <Text variant="row">{trip.dropoff?.label ?? noDestination}</Text>
           <Text variant="secondary" color="muted">
             {notes.filter(Boolean).join(' · ')}
           </Text>

@@ -56,6 +56,7 @@ export function BookingReview({
 
   return (
     <MapScreen
+      priority="sheet"
       map={(insets) => <BookingMap {...stops} booking={booking} insets={insets} />}
       top={<BackButton floating back="/ride" />}
       banner={<ReconnectingBanner />}

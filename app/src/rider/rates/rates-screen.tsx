@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
 import { ratesText } from './text.ts';
 
 export function RatesScreen(): ReactNode {
@@ -65,7 +66,7 @@ function TypicalFares({ tariff }: { tariff: Tariff }): ReactNode {
       <Text variant="heading" heading={2}>
         {text.examples}
       </Text>
-      <Text variant="secondary" color="muted">
+      <Text variant="secondary" color="muted" style={{ marginBottom: space.sm }}>
         {text.examplesHint}
       </Text>
       {typicalTrips.map((trip) => (

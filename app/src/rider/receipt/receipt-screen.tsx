@@ -13,6 +13,7 @@ import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { BalanceNotice } from '../billing/balance-notice.tsx';
 import { BillDetails } from '../billing/bill-details.tsx';
 import { RatingCard } from './rating-card.tsx';
@@ -29,8 +30,10 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
   const format = useFormat();
   const router = useRouter();
   const { email } = useMe();
+  // On arrival, the total and the rating must be visible without scrolling.
+  const isRouteLast = useBreakpoints().isShort && !isFromHistory;
 
-  function title(): string {
+  function getTitle(): string {
     if (trip.status === 'cancelled') return text.cancelled;
     if (trip.status === 'no_driver') return text.noDriver;
     return isFromHistory ? text.receipt : text.arrived;
@@ -38,7 +41,7 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
 
   return (
     <Screen
-      title={title()}
+      title={getTitle()}
       subtitle={[format.dateTime(trip.requestedAt), trip.driver?.plate].filter(Boolean).join(' · ')}
       back={isFromHistory ? '/history' : undefined}
       footer={
@@ -46,7 +49,7 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
       }
     >
       <BalanceNotice trip={trip} />
-      <RouteCard trip={trip} />
+      {!isRouteLast && <RouteCard trip={trip} />}
       <ReceiptView trip={trip} />
       {trip.cancelledBy && (
         <Card gap="xs">
@@ -58,6 +61,7 @@ export function ReceiptScreen({ trip, isFromHistory }: ReceiptScreenProps): Reac
         <RatingCard trip={trip} driverName={trip.driver.name} />
       )}
       <BillDetails trip={trip} />
+      {isRouteLast && <RouteCard trip={trip} />}
       {trip.totalCents !== null && <ReceiptActions tripId={trip.id} defaultAddress={email} />}
       <TripSupportLinks trip={trip} />
     </Screen>

@@ -15,7 +15,12 @@ import { liveText } from './text.ts';
 /** Takes the rest of its row, and sends its neighbour to the next line rather than be crushed. */
 const roomy = { flexGrow: 1, flexShrink: 1, flexBasis: 100 };
 
-export function DriverCard({ driver }: { driver: NonNullable<Trip['driver']> }): ReactNode {
+interface DriverCardProps {
+  driver: NonNullable<Trip['driver']>;
+  isPlateFirst: boolean;
+}
+
+export function DriverCard({ driver, isPlateFirst }: DriverCardProps): ReactNode {
   const text = useText(liveText);
   const photo = useImageSource(driver.photoUrl);
   const features = [
@@ -24,18 +29,23 @@ export function DriverCard({ driver }: { driver: NonNullable<Trip['driver']> }):
     driver.hasRamp && text.ramp,
   ];
   return (
-    <Card style={{ paddingVertical: space.md }}>
-      <Row wrap gap="md">
+    <Card
+      style={{
+        paddingVertical: space.md,
+        flexDirection: isPlateFirst ? 'column-reverse' : 'column',
+      }}
+    >
+      <Row gap="md">
         <Avatar name={driver.name} photo={photo} />
-        <Column style={roomy}>
-          <Text variant="heading" numberOfLines={2}>
-            {driver.name}
-          </Text>
-          <Text variant="secondary" color="muted">
-            {text.cab(driver.cabNumber)}
-          </Text>
+        <Column fill>
+          <Text variant="heading">{driver.name}</Text>
+          <Row wrap>
+            <Text variant="secondary" color="muted">
+              {text.cab(driver.cabNumber)}
+            </Text>
+            {driver.verified && <Pill tone="ok" icon={BadgeCheck} label={text.verified} />}
+          </Row>
         </Column>
-        {driver.verified && <Pill tone="ok" icon={BadgeCheck} label={text.verified} />}
       </Row>
       <Divider />
       <Row wrap>

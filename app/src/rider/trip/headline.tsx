@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { LogoMark } from '../../ui/logo.tsx';
 import { ProgressRing } from '../../ui/progress-ring.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { ChangeStopButton } from '../change-stop/change-stop-button.tsx';
 import { waitlistText } from '../waiting-list/text.ts';
 import { liveText } from './text.ts';
@@ -42,11 +43,12 @@ function useHeadline(trip: Trip): [title: string, hint: string | null] {
 export function Headline({ trip }: { trip: Trip }): ReactNode {
   const text = useText(liveText);
   const { status } = useText(tripText);
+  const { isShort } = useBreakpoints();
   const [title, hint] = useHeadline(trip);
   return (
     <Row>
       <Column fill gap="xs">
-        <Text variant="title" heading={1}>
+        <Text variant={isShort ? 'heading' : 'title'} heading={1}>
           {title}
         </Text>
         <Text variant="secondary" color="muted">

@@ -13,6 +13,7 @@ import { TrackingPill } from '../../trip/tracking-pill.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Stops } from '../../ui/stops.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { ExpectedWait } from '../waiting-list/expected-wait.tsx';
 import { ActiveTripActions } from './active-trip-actions.tsx';
 import { CancelAction } from './cancel-action.tsx';
@@ -28,6 +29,7 @@ import { liveText } from './text.ts';
 export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
   const text = useText(liveText);
   const router = useRouter();
+  const { isShort } = useBreakpoints();
   const driver = isActive(trip.status) ? trip.driver : null;
   const SearchActions = isOpen(trip.status) ? CancelAction : SearchAgainActions;
   const Actions = driver ? ActiveTripActions : SearchActions;
@@ -57,8 +59,9 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
       {driver ? (
         <>
           <BoardingCodeCard trip={trip} />
-          <StatusSteps status={trip.status} />
-          <DriverCard driver={driver} />
+          {!isShort && <StatusSteps status={trip.status} />}
+          <DriverCard driver={driver} isPlateFirst={isShort} />
+          {isShort && <StatusSteps status={trip.status} />}
         </>
       ) : (
         trip.dropoff && <Stops pickup={trip.pickup.label} dropoff={trip.dropoff.label} />
