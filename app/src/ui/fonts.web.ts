@@ -1,3 +1,4 @@
+/* eslint @typescript-eslint/no-require-imports: ['error', { allow: ['[.]woff2$'] }] -- Metro assets */
 import { Asset } from 'expo-asset';
 import type { TextStyle } from 'react-native';
 import type { FontWeight } from './tokens.ts';
