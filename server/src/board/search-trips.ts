@@ -57,8 +57,11 @@ export async function searchTrips(
     ? buildSearchConditions(search.q, search.field)
     : [{ predicate: sql<boolean>`true` }];
   const matchedNumbers = await inTransaction(context, async (tx) => {
-    // Starting parallel workers takes longer than these index lookups do.
-    await sql`set local max_parallel_workers_per_gather = 0`.execute(tx.db);
+    // Index lookups beat both starting parallel workers and a join that scans a whole index.
+    await sql`
+      select set_config('max_parallel_workers_per_gather', '0', true),
+        set_config('enable_hashjoin', 'off', true), set_config('enable_mergejoin', 'off', true)
+    `.execute(tx.db);
     const results: number[] = [];
     for (const condition of conditions) {
       results.push(...(await findTripNumbers(tx, condition, search)));

@@ -4,13 +4,13 @@ import { formatPlacesCsv } from './csv/format-places.ts';
 import { parsePlacesCsv } from './csv/parse-places.ts';
 import { addPlace, setPlaceRetired, updatePlace } from './edit-place.ts';
 import { importPlaces, previewImport } from './import-places.ts';
-import { listPlaces, readListVersion, readPlace, readPlaceList } from './place-list.ts';
+import { createPlaceListReader, listPlaces, readListVersion, readPlace } from './place-list.ts';
 import { migrations } from './tables.ts';
 
 export const places: Feature = {
   migrations,
   wire({ context, serve }) {
-    serve(placeRoutes.list, () => readPlaceList(context));
+    serve(placeRoutes.list, createPlaceListReader(context));
     serve(placeRoutes.getVersion, () => readListVersion(context));
     serve(placeRoutes.listRetired, async () => ({ items: await listPlaces(context, 'retired') }));
 

@@ -6,6 +6,11 @@ import type { Scope } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
 import type { Tx } from '../platform/transaction.ts';
 
+interface PlaceList {
+  version: string;
+  items: StoredPlace[];
+}
+
 export const placeFieldColumns = [
   'label',
   'lat',
@@ -46,12 +51,17 @@ export function readListVersion({ db }: Scope): Promise<{ version: string }> {
   return db.selectFrom('placeList').select('version').executeTakeFirstOrThrow();
 }
 
-export async function readPlaceList(
-  scope: Scope,
-): Promise<{ version: string; items: StoredPlace[] }> {
-  // Version first: a write between the two reads then causes a refetch, never a stale cache.
-  const { version } = await readListVersion(scope);
-  return { version, items: await listPlaces(scope, 'active') };
+/** Returns a reader that loads the active places once per version of the list. */
+export function createPlaceListReader(scope: Scope): () => Promise<PlaceList> {
+  let cachedList: PlaceList | undefined;
+  return async () => {
+    // Version first: a write between the two reads then causes a refetch, never a stale cache.
+    const { version } = await readListVersion(scope);
+    if (cachedList?.version !== version) {
+      cachedList = { version, items: await listPlaces(scope, 'active') };
+    }
+    return cachedList;
+  };
 }
 
 /** Serialises writers of `places`. */

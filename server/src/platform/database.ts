@@ -15,6 +15,8 @@ export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // No query here runs long enough to repay JIT compilation.
+    options: '-c jit=off',
     // A frozen or unreachable process would otherwise hold its locks, and stop dispatch for all.
     idle_in_transaction_session_timeout: 30_000,
   });
