@@ -311,4 +311,15 @@ describe('a promise', () => {
     const live = await sedan.connect({ after: 0 });
     expect((await live.next({ about: 'promise_withdrawn' })).alert).not.toBeNull();
   });
+
+  test('once withdrawn, no longer tells the driver the pick-up', async ({ world }) => {
+    await world.driver({ cab: skiVan });
+    const sedan = await world.driver();
+    const { rider, booking } = await setUpPromise(world, sedan);
+    const body = buildBookingBody(world, { needs: { skis: true } });
+    await rider.call(bookingRoutes.update, about(booking, body));
+    const live = await sedan.connect({ after: 0 });
+    const { alert } = await live.next({ about: 'promise_withdrawn' });
+    expect(alert.body).not.toContain(body.pickup.label);
+  });
 });

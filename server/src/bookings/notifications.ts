@@ -80,7 +80,10 @@ export function describeBookingMessages(context: Context, inbox: Inbox): void {
     const isCurrent = event === 'withdrawn' ? !isPromised : isPromised;
     if (!reservation || !isCurrent) return { ...message, alert: null };
     const title = notificationText[language].driver[event];
-    const body = describePickup(reservation, language);
+    // The pick-up may have moved since the driver lost access to the booking.
+    const body = isPromised
+      ? describePickup(reservation, language)
+      : createFormat(language, false).dateTime(reservation.dueAt);
     return { ...message, alert: { title, body, href: '/drive', channel: 'messages' } };
   });
 }

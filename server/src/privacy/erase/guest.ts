@@ -9,7 +9,7 @@ import { listOpenTripIds } from '../open-trips.ts';
 import { eraseBookings, lockOpenReservations } from './bookings.ts';
 
 /** Matches a booking's guest name to `name`, ignoring case, accents and word order. */
-export function matchGuestName(name: string): Expression<boolean> {
+function matchGuestName(name: string): Expression<boolean> {
   return sql`strip(to_name_vector(guest_name)) = strip(to_name_vector(${name}))`;
 }
 

@@ -1,7 +1,6 @@
 import type { User } from '@resort-taxi/domain/contract/accounts.ts';
 import type { Scope } from '../../platform/context.ts';
 import { fixesBetween } from '../../tracking/tracks.ts';
-import { matchGuestName } from '../erase/guest.ts';
 
 async function readTrips(scope: Scope, bookingId: string): Promise<object[]> {
   const { db, clock } = scope;
@@ -35,7 +34,7 @@ async function readTrips(scope: Scope, bookingId: string): Promise<object[]> {
   return trips;
 }
 
-/** A phone booking must also match the user's name, because numbers are shared and reassigned. */
+/** Excludes phone bookings under the user's number, because numbers are shared and reassigned. */
 export async function* readBookings(scope: Scope, user: User): AsyncGenerator<object> {
   const bookings = await scope.db
     .selectFrom('bookings')
@@ -44,12 +43,7 @@ export async function* readBookings(scope: Scope, user: User): AsyncGenerator<ob
     .select(['id', 'kind', 'createdAt', 'pickupAt', 'arriveBy', 'outcome', 'waitlistEndsAt'])
     .select(['pickup', 'dropoff', 'needs', 'estimate', 'quotedPath', 'paymentMethod'])
     .select((row) => row('token', 'is not', null).as('hasShareLink'))
-    .where((row) =>
-      row.or([
-        row('riderId', '=', user.id),
-        row.and([row('guestPhone', '=', user.phone), matchGuestName(user.name)]),
-      ]),
-    )
+    .where('riderId', '=', user.id)
     .orderBy('createdAt')
     .execute();
   for (const booking of bookings) yield { ...booking, trips: await readTrips(scope, booking.id) };
