@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+import { cardRefusals } from '@resort-taxi/domain/contract/cards.ts';
 import { INJECTED_FAULT } from './payment-service.ts';
 
 /** A start fails when its database connection is terminated during the migration check. */
@@ -10,7 +11,7 @@ const MAX_START_ATTEMPTS = 10;
 const injectedErrorPattern = new RegExp(
   [
     INJECTED_FAULT,
-    'at askPayments',
+    cardRefusals.payments_unavailable.en,
     'terminating connection due to administrator command',
     'Connection terminated',
     'is not queryable',
