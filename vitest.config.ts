@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Keeps two cores busy while tests wait, and stays below PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'unit', include: ['{domain,app,bench}/**/*.test.ts'], testTimeout: 30_000 } },
       {

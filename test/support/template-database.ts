@@ -1,9 +1,20 @@
+import { withMaintenanceClient } from '@resort-taxi/dev/database/address.ts';
 import { migrate, openDatabase } from '@resort-taxi/server/platform/database.ts';
 import { createLog } from '@resort-taxi/server/platform/log.ts';
 import { migrations } from '@resort-taxi/server/start.ts';
-import { createDatabase } from './database.ts';
+import { createDatabase, dropDatabase } from './database.ts';
 
-/** A test run's global set-up: migrates once, so that each test only has to copy the result. */
+async function dropDatabasesWithPrefix(prefix) {
+  const { rows } = await withMaintenanceClient((client) =>
+    client.query('select datname from pg_database where starts_with(datname, $1)', [prefix]),
+  );
+  for (const { datname } of rows) await dropDatabase(datname);
+}
+
+/**
+ * A test run's global set-up: migrates once, so that tests only have to copy the result. Returns the
+ * teardown, which drops every database of the run.
+ */
 export default async function createTemplateDatabase() {
   const template = await createDatabase();
   const db = openDatabase(template.url, createLog('error'));
@@ -16,5 +27,5 @@ export default async function createTemplateDatabase() {
   }
   await db.destroy();
   process.env.TEST_TEMPLATE_DATABASE = template.name;
-  return template.drop;
+  return () => dropDatabasesWithPrefix(template.name);
 }

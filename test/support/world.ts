@@ -6,7 +6,7 @@ import { openSession } from '@resort-taxi/server/accounts/sessions.ts';
 import { startServer } from '@resort-taxi/server/start.ts';
 import { createClient } from './client.ts';
 import { stillClock } from './clocks.ts';
-import { createDatabase } from './database.ts';
+import { acquireDatabase } from './database-pool.ts';
 
 const baseSettings = {
   host: '127.0.0.1',
@@ -27,7 +27,7 @@ export async function startWorld({
   settings = {},
   extend = undefined,
 } = {}) {
-  const database = await createDatabase();
+  const database = await acquireDatabase();
   const providers = { ...createStandIns(), ...replaced };
   const logs = [];
   const servers = new Set();
@@ -46,7 +46,7 @@ export async function startWorld({
     return added;
   }
   let server = await addServer(settings.port).catch(async (error) => {
-    await database.drop();
+    await database.release();
     throw error;
   });
 
@@ -140,7 +140,7 @@ export async function startWorld({
 
     async stop() {
       await Promise.all([...servers].map((each) => each.stop()));
-      await database.drop();
+      await database.release();
     },
   };
   return world;
