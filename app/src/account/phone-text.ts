@@ -5,7 +5,7 @@ export const phoneText = catalogue({
     add: 'Add your phone number',
     change: 'Change your phone number',
     purpose: 'For calls during a trip',
-    privacy: "We'll text you a code. Riders and drivers never see each other's number.",
+    privacy: 'We’ll text you a code. Riders and drivers never see each other’s number.',
     number: 'Mobile number',
     numberMissing: 'Enter your phone number',
     confirm: 'Confirm number',

@@ -24,12 +24,12 @@ const option = {
 export function RoleChoice(): ReactNode {
   const text = useText(accountText);
   const { colors } = useTheme();
-  const { phone } = useConfig().company;
+  const { name: companyName, phone } = useConfig().company;
   const [wantsToDrive, setWantsToDrive] = useState(false);
   return (
     <Column gap="sm">
-      <Text color="muted">{text.welcomeHint}</Text>
-      <Column role="radiogroup" aria-label={text.welcomeHint} gap="sm">
+      <Text color="muted">{text.welcomeHint(companyName)}</Text>
+      <Column role="radiogroup" aria-label={text.welcomeHint(companyName)} gap="sm">
         <ListRow
           role="radio"
           aria-checked

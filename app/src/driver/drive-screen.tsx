@@ -75,6 +75,7 @@ export function DriveScreen(): ReactNode {
   const cab = useCab();
   const isOnShift = useStore(useShift().duty.state, ({ trackedSince }) => trackedSince !== null);
   const isHome = stage.kind === 'home';
+  const isAtPickup = stage.kind === 'trip' && stage.trip.status === 'arrived';
   const vehicle = useRead(driverRoutes.status, {}).data?.vehicle ?? null;
   // The dialog outlives the stage, so that a new offer does not discard a half-typed address.
   const [receiptTripId, setReceiptTripId] = useState<string | null>(null);
@@ -89,7 +90,7 @@ export function DriveScreen(): ReactNode {
         map={(insets) => <DriveMap stage={stage} cab={cab} insets={insets} />}
         banner={<ShiftBanner isOnTrip={stage.kind === 'trip'} />}
         aboveTabs={isHome}
-        priority={stage.kind === 'request' ? 'sheet' : 'map'}
+        priority={stage.kind === 'request' || isAtPickup ? 'sheet' : 'map'}
         top={
           <>
             <Row fill justify="space-between" style={styles.topControls}>

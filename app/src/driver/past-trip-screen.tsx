@@ -7,8 +7,8 @@ import { useText } from '../text/language.tsx';
 import { ReceiptActions } from '../trip/receipt-actions.tsx';
 import { ReceiptView } from '../trip/receipt-view.tsx';
 import { RouteCard } from '../trip/route-card.tsx';
+import { QueryFallback } from '../ui/query-fallback.tsx';
 import { Screen } from '../ui/screen.tsx';
-import { FailedState, LoadingState } from '../ui/states.tsx';
 import { driverText } from './text.ts';
 
 export function PastTripScreen(): ReactNode {
@@ -20,7 +20,7 @@ export function PastTripScreen(): ReactNode {
   if (!trip) {
     return (
       <Screen back="/driver-trips">
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={{ error, refetch }} />
       </Screen>
     );
   }

@@ -4,8 +4,8 @@ import { useMe } from '../sync/use-session.ts';
 import { useCurrentTrip } from '../sync/use-trip.ts';
 import { useText } from '../text/language.tsx';
 import { ReconnectingBanner } from '../trip/reconnecting-banner.tsx';
+import { QueryFallback } from '../ui/query-fallback.tsx';
 import { Screen } from '../ui/screen.tsx';
-import { FailedState, LoadingState } from '../ui/states.tsx';
 import { Composer } from './composer.tsx';
 import { MessageList } from './message-list.tsx';
 import { supportText } from './text.ts';
@@ -39,7 +39,7 @@ export function ThreadScreen(): ReactNode {
   if (!subject) {
     return (
       <Screen title={text.support} back="/support">
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={{ error, refetch }} />
       </Screen>
     );
   }

@@ -33,7 +33,7 @@ const RowContent = memo(function RowContent({
     <Row gap="md" style={{ minHeight: MIN_TARGET, paddingVertical: space.sm }}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fill>
-        <Text variant="row" color={tone === 'danger' ? 'danger' : 'ink'} numberOfLines={2}>
+        <Text variant="row" color={tone === 'danger' ? 'danger' : 'ink'}>
           {title}
         </Text>
         {subtitle ? (

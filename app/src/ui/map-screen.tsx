@@ -8,7 +8,7 @@ import { useBreakpoints, useTheme } from './theme.ts';
 import { MIN_TARGET, radius, SIDE_PANEL_WIDTH, space } from './tokens.ts';
 
 /** The sheet always leaves this much map under the top controls. */
-const MIN_MAP_HEIGHTS = { map: 136, sheet: 40 };
+const MIN_MAP_HEIGHTS = { map: 136, sheet: space.lg };
 
 interface MapScreenProps {
   /** Draws the map, given how much of each edge the sheet and the controls cover. */

@@ -68,9 +68,7 @@ export function StopLabel({ kind, label, note }: StopLabelProps): ReactNode {
       <Text variant={note ? 'secondary' : 'caption'} color="muted">
         {note ? `${text[kind]} · ${note}` : text[kind]}
       </Text>
-      <Text variant="row" numberOfLines={2}>
-        {label}
-      </Text>
+      <Text variant="row">{label}</Text>
     </Column>
   );
 }

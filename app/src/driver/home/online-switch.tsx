@@ -1,6 +1,8 @@
 import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSync } from '../../sync/context.ts';
+import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -9,6 +11,8 @@ import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { MIN_TARGET, radius, space, tones } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useShift } from '../shift/context.ts';
+import { whyUnseen } from '../shift/why-unseen.ts';
 import { homeText } from './text.ts';
 
 interface OnlineSwitchProps {
@@ -30,9 +34,11 @@ export function OnlineSwitch({
   const text = useText(homeText);
   const { colors } = useTheme();
   const format = useFormat();
-  const { color: onlineColor, ground } = tones[breakStartedAt ? 'warn' : 'ok'];
+  const isUnseen = whyUnseen(useSync(), useShift(), useNow()) !== null;
+  const { color: onlineColor, ground } = tones[breakStartedAt || isUnseen ? 'warn' : 'ok'];
   const onlineTitle = breakStartedAt ? text.onBreak : text.online;
-  const onlineHint = breakStartedAt ? text.breakHint(format.time(breakStartedAt)) : text.waiting;
+  const waitingHint = isUnseen ? text.noPosition : text.waiting;
+  const onlineHint = breakStartedAt ? text.breakHint(format.time(breakStartedAt)) : waitingHint;
   const offlineHint = isBlocked ? text.blocked : isBusy ? text.goingOnline : text.goOnlineHint;
   return (
     <Touchable

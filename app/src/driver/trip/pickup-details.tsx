@@ -92,6 +92,7 @@ function Progress({ trip, cab }: PickupProps): ReactNode {
 
 export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
   const text = useText(driverTripText);
+  const { isShort } = useBreakpoints();
   const facts = useRideFacts(trip);
   const name = trip.rider?.name || text.rider;
   return (
@@ -100,7 +101,7 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
       <ReservedTime ride={trip} />
       <Row gap="md">
         <Column fill accessible>
-          <Text variant="heading">{name}</Text>
+          <Text variant={isShort ? 'row' : 'heading'}>{name}</Text>
           <Text variant="secondary" color="muted">
             {facts.map(({ label }) => label).join(' · ')}
           </Text>
