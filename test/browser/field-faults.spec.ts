@@ -78,8 +78,9 @@ test('a connected driver with no fix for 31 s gets no offer and is told why', as
   await requestRide(await world.rider());
   await world.advance();
 
-  await expect(page.getByText("You won't get requests")).toBeVisible();
+  await expect(page.getByText('You won’t get requests')).toBeVisible();
   await expect(page.getByText('This phone has no GPS signal')).toBeVisible();
+  await expect(page.getByText('Waiting for your position')).toBeVisible();
   expect(await world.db.selectFrom('offers').select('tripId').execute()).toEqual([]);
   await saveScreenshot(page, 'no-gps');
 });

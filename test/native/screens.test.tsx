@@ -7,7 +7,7 @@ import { cards, pickup, rideUntil } from '../support/rides.ts';
 import { openThread } from '../support/threads.ts';
 import { createPhone, listStringsOutsideText, pressControl } from './phone.tsx';
 
-const FAILURE_TEXT = /Something went wrong|Page not found|That didn't load/;
+const FAILURE_TEXT = /Something went wrong|Page not found|That didn’t load/;
 
 /** `:name` stands for the id of `records[name]`. */
 const pathsByRole = {
