@@ -49,7 +49,7 @@ export interface Alert {
   /** The screen that a tap opens. */
   href: string;
   /** Also the Android notification channel. */
-  channel: 'offers' | 'trips' | 'messages';
+  channel: 'offers' | 'trips' | 'messages' | 'emergencies';
 }
 
 /**

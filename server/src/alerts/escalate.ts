@@ -13,6 +13,7 @@ const validSeconds: Record<Alert['channel'], number> = {
   offers: OFFER_SECONDS,
   trips: 5 * MINUTE,
   messages: 12 * HOUR,
+  emergencies: HOUR,
 };
 
 export const checkTicketJob: Kind<{ sessionId: string; ticket: string }> = {

@@ -44,6 +44,8 @@ export async function describeEmergency(
     type: 'news',
     about: 'emergency',
     id: emergencyId,
-    alert: hasAlert ? { ...alertText[reader.language], href: '/agent', channel: 'trips' } : null,
+    alert: hasAlert
+      ? { ...alertText[reader.language], href: '/agent', channel: 'emergencies' }
+      : null,
   };
 }

@@ -6,8 +6,18 @@ import { AppState, Platform } from 'react-native';
 import type { Notifications } from './notifications.ts';
 
 const channelNames = catalogue<Record<Alert['channel'], string>>({
-  en: { offers: 'Ride requests', trips: 'Trip updates', messages: 'Messages' },
-  fr: { offers: 'Demandes de course', trips: 'Suivi des courses', messages: 'Messages' },
+  en: {
+    offers: 'Ride requests',
+    trips: 'Trip updates',
+    messages: 'Messages',
+    emergencies: 'Emergencies',
+  },
+  fr: {
+    offers: 'Demandes de course',
+    trips: 'Suivi des courses',
+    messages: 'Messages',
+    emergencies: 'Urgences',
+  },
 });
 
 /** Android 13 asks for permission only once a channel exists. */
@@ -16,7 +26,8 @@ async function createChannels(): Promise<void> {
   for (const [id, name] of Object.entries(channelNames[languageOf(getLocales()[0].languageTag)])) {
     await System.setNotificationChannelAsync(id, {
       name,
-      importance: System.AndroidImportance[id === 'offers' ? 'MAX' : 'HIGH'],
+      importance:
+        System.AndroidImportance[id === 'offers' || id === 'emergencies' ? 'MAX' : 'HIGH'],
       enableVibrate: true,
     });
   }

@@ -37,6 +37,11 @@ export function createNotifications(): Notifications {
       }
     },
     show(alert, seq) {
+      if (alert.channel === 'emergencies') {
+        // A visible console has its own banner. It may be unattended, so phones still need the push.
+        if (document.hidden) raise(alert, seq);
+        return Promise.resolve(false);
+      }
       if (document.hidden) return Promise.resolve(raise(alert, seq));
       // A request takes over the driver's screen and rings by itself.
       if (alert.channel !== 'offers' && !mutedHrefs.has(alert.href)) banner.setState({ alert });
