@@ -11,8 +11,8 @@ import { OpenTripsPanel } from './open-trips-panel.tsx';
 import { useLiveCabs, type LiveCab } from './use-live-cabs.ts';
 
 const STATE_REFRESH_MS = 5000;
-const FLEET_WIDTH_RATIO = 0.295;
-const DRIVER_TILE_MIN_WIDTH = 136;
+const FLEET_WIDTH_RATIO = 0.28;
+const DRIVER_TILE_MIN_WIDTH = 134;
 
 function listSilentDriverIds(cabs: LiveCab[]): string[] {
   return cabs.filter(({ state }) => state === 'silent').map(({ driverId }) => driverId);

@@ -16,7 +16,7 @@ import { radius, space } from '../../ui/tokens.ts';
 import type { CabState } from '../parts/cab-state.ts';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
-import { agentTripText } from '../trips/text.ts';
+import { partsText } from '../parts/text.ts';
 import { buildTripPins } from '../trips/trip-pins.ts';
 import { boardText } from './text.ts';
 import type { LiveCab } from './use-live-cabs.ts';
@@ -55,7 +55,7 @@ export function FleetMap({
   onPressCab,
 }: FleetMapProps): ReactNode {
   const text = useText(boardText);
-  const tripText = useText(agentTripText);
+  const { cabName } = useText(partsText);
   const { colors } = useTheme();
   const paths = useRead(
     tripRoutes.lines,
@@ -76,7 +76,7 @@ export function FleetMap({
         heading: position.heading,
         tone,
         halo: isHighlighted,
-        label: joinDetails(tripText.cabNumber(cabNumber), text.cabStates[state]),
+        label: joinDetails(cabName(cabNumber), text.cabStates[state]),
         small: true,
         tag: hasTag ? { text: String(cabNumber), small: true, tone: tagTone } : undefined,
       },

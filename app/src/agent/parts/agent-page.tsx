@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { BackButton, type Back } from '../../ui/back-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
+
+const SHORT_WINDOW_HEIGHT = 600;
+/** In a short window, the page scrolls rather than shrink its list below this. */
+const MIN_LIST_HEIGHT = 380;
 
 interface AgentPageProps {
   title: string;
@@ -33,6 +37,8 @@ export function AgentPage({
   children,
 }: AgentPageProps): ReactNode {
   const { isWide } = useBreakpoints();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height < SHORT_WINDOW_HEIGHT * fontScale;
   const gutter = { paddingHorizontal: isWide ? space.xl : space.md };
   const contentStyle = [styles.content, gutter, { maxWidth }];
   return (
@@ -65,9 +71,16 @@ export function AgentPage({
           {children}
         </ScrollView>
       ) : (
-        <Column fill style={contentStyle}>
-          {children}
-        </Column>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          contentContainerStyle={{
+            flexGrow: 1,
+            minHeight: isShort ? MIN_LIST_HEIGHT * fontScale : 0,
+          }}
+        >
+          <Column style={[StyleSheet.absoluteFill, contentStyle]}>{children}</Column>
+        </ScrollView>
       )}
     </Column>
   );

@@ -77,6 +77,7 @@ export function DataTable<Item>({
             keyExtractor={getKey}
             renderItem={({ item }) => renderRow(item)}
             onEndReached={query?.loadMore}
+            nestedScrollEnabled
             keyboardShouldPersistTaps="handled"
             // The default scroll anchoring would hide a row inserted at the top.
             maintainVisibleContentPosition={{ disabled: true }}

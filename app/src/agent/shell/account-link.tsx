@@ -22,7 +22,7 @@ export function AccountLink({
       aria-label={text.account(name, role)}
       onPress={() => onNavigate('/agent/account')}
     >
-      <Row gap="md" style={{ padding: space.lg }}>
+      <Row gap="md" justify="center" style={{ padding: space.lg }}>
         <Avatar name={name} size={36} />
         {!isCollapsed && (
           <Column fill>

@@ -15,7 +15,7 @@ import { shellText } from './text.ts';
 
 export interface NavigationProps {
   counts: SectionCounts;
-  /** Shows icons only. */
+  /** A narrow rail, with each label under its icon. */
   isCollapsed?: boolean;
   onNavigate: (href: string) => void;
 }
@@ -39,14 +39,22 @@ export function SectionLinks({ counts, isCollapsed, onNavigate }: NavigationProp
             aria-label={count > 0 ? text.waiting(label, count) : label}
             aria-current={isCurrent ? 'page' : undefined}
             onPress={() => onNavigate(href)}
-            style={[styles.link, isCurrent && { backgroundColor: colors.accentSoft }]}
+            style={[
+              styles.link,
+              isCollapsed && styles.railLink,
+              isCurrent && { backgroundColor: colors.accentSoft },
+            ]}
           >
             <Icon icon={icon} size={20} color={isCurrent ? 'accent' : 'muted'} />
-            {!isCollapsed && (
-              <Text variant="secondary" weight={600} color={isCurrent ? 'accent' : 'ink'}>
-                {label}
-              </Text>
-            )}
+            <Text
+              variant={isCollapsed ? 'caption' : 'secondary'}
+              weight={600}
+              color={isCurrent ? 'accent' : 'ink'}
+              numberOfLines={isCollapsed ? 1 : undefined}
+              style={isCollapsed && styles.railLabel}
+            >
+              {label}
+            </Text>
             {count > 0 && (
               <View style={isCollapsed ? styles.cornerBadge : styles.trailingBadge}>
                 <CountBadge count={count} color={name === 'board' ? 'danger' : 'accent'} />
@@ -68,6 +76,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.tile,
   },
+  railLink: { flexDirection: 'column', gap: 2, paddingHorizontal: 0, paddingVertical: space.xs },
+  railLabel: { maxWidth: '100%', fontSize: 11 },
   trailingBadge: { marginLeft: 'auto' },
-  cornerBadge: { position: 'absolute', top: -space.xs, right: -space.sm },
+  cornerBadge: { position: 'absolute', top: -space.xs, right: space.sm },
 });

@@ -11,7 +11,7 @@ import { SectionLinks, type NavigationProps } from './section-links.tsx';
 import { shellText } from './text.ts';
 
 const EXPANDED_WIDTH = 208;
-const COLLAPSED_WIDTH = 69;
+const COLLAPSED_WIDTH = 85;
 
 export function Sidebar({ counts, isCollapsed, onNavigate }: NavigationProps): ReactNode {
   const text = useText(shellText);
@@ -27,9 +27,11 @@ export function Sidebar({ counts, isCollapsed, onNavigate }: NavigationProps): R
         borderRightWidth: 1,
       }}
     >
-      <View style={styles.logo}>{isCollapsed ? <LogoMark /> : <Logo />}</View>
+      <View style={[styles.logo, isCollapsed && styles.railLogo]}>
+        {isCollapsed ? <LogoMark /> : <Logo />}
+      </View>
       <ScrollView contentContainerStyle={styles.scrollContent}>
-        <View style={styles.links}>
+        <View style={[styles.links, isCollapsed && styles.railLinks]}>
           <SectionLinks counts={counts} isCollapsed={isCollapsed} onNavigate={onNavigate} />
         </View>
         {!isCollapsed && (
@@ -49,6 +51,8 @@ export function Sidebar({ counts, isCollapsed, onNavigate }: NavigationProps): R
 
 const styles = StyleSheet.create({
   logo: { paddingLeft: 18, paddingTop: 28, paddingBottom: space.lg },
+  railLogo: { alignItems: 'center', paddingLeft: 0 },
   scrollContent: { flexGrow: 1, justifyContent: 'space-between' },
   links: { padding: space.md },
+  railLinks: { paddingHorizontal: space.xs },
 });
