@@ -68,8 +68,10 @@ export function usePages<R extends Route>(
     () => result.data?.pages.flatMap((page) => page.items) ?? [],
     [result.data],
   );
-  const loadMore = (): void => {
-    if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
-  };
-  return { ...result, items, loadMore };
+  // A list calls `onEndReached` once per approach, so a call during a refetch waits for it.
+  async function fetchNextPage(): Promise<void> {
+    const latest = result.isRefetching ? await result.refetch({ cancelRefetch: false }) : result;
+    if (latest.hasNextPage) await latest.fetchNextPage({ cancelRefetch: false });
+  }
+  return { ...result, items, loadMore: () => void fetchNextPage() };
 }
