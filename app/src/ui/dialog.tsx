@@ -46,7 +46,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
       >
         <View style={[styles.dialog, raised, margins, { backgroundColor: colors.surface }]}>
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" heading={2}>
+            <Text variant="heading" heading={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={text.close} color="muted" onPress={onClose} />
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', paddingHorizontal: space.sm },
   dialog: { width: '100%', maxWidth: 460, flexShrink: 1, borderRadius: radius.sheet },
   header: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.md },
+  title: { paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.gutter, paddingTop: space.xs },
 });

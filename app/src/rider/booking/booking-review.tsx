@@ -12,7 +12,7 @@ import { BackButton } from '../../ui/back-button.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { StopLabel, StopsFrame } from '../../ui/stops.tsx';
 import { space } from '../../ui/tokens.ts';
@@ -71,6 +71,11 @@ export function BookingReview({
               }
             />
           )}
+          <PaymentRow
+            payment={booking.payment}
+            disabled={isRequesting}
+            onChoose={(paymentMethod) => booking.choose({ paymentMethod })}
+          />
           <Button
             label={booking.existing ? text.saveChanges : createLabel}
             disabled={!booking.canRequest}
@@ -98,14 +103,7 @@ export function BookingReview({
       ) : (
         <Price booking={booking} pickup={stops.pickup} />
       )}
-      <Column gap="xs" style={{ marginBottom: -space.xs }}>
-        <OptionChips booking={booking} />
-        <PaymentRow
-          payment={booking.payment}
-          disabled={isRequesting}
-          onChoose={(paymentMethod) => booking.choose({ paymentMethod })}
-        />
-      </Column>
+      <OptionChips booking={booking} />
     </MapScreen>
   );
 }
