@@ -26,7 +26,13 @@ export function Root({ services }: { services: Services }): ReactNode {
           <DeviceContext value={device}>
             <MapSettingsContext value={map}>
               <OverlayContext value={Overlay && <Overlay />}>
-                <ShiftContext value={shift}>{hasFonts && isRestored && <Screens />}</ShiftContext>
+                <ShiftContext value={shift}>
+                  {hasFonts && isRestored && (
+                    <AccountLanguageProvider>
+                      <ExpoRoot context={routes} />
+                    </AccountLanguageProvider>
+                  )}
+                </ShiftContext>
               </OverlayContext>
             </MapSettingsContext>
           </DeviceContext>
@@ -36,10 +42,7 @@ export function Root({ services }: { services: Services }): ReactNode {
   );
 }
 
-function Screens(): ReactNode {
-  return (
-    <LanguageProvider choice={useUser()?.language}>
-      <ExpoRoot context={routes} />
-    </LanguageProvider>
-  );
+/** Takes `ExpoRoot` as a child, because each render of `ExpoRoot` remounts every screen. */
+function AccountLanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  return <LanguageProvider choice={useUser()?.language}>{children}</LanguageProvider>;
 }

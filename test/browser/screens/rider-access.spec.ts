@@ -92,3 +92,13 @@ test('a small phone shows the boarding code and the plate without scrolling', as
   await expect(page.getByRole('group', { name: /^Boarding code/ })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('group', { name: /^Plate/ })).toBeInViewport({ ratio: 1 });
 });
+
+test('a change to the account keeps the keyboard focus', async ({ world, openApp }) => {
+  const page = await openApp(await world.rider(), { path: '/account' });
+  const frenchOption = page.getByRole('radio', { name: 'Français' });
+
+  await frenchOption.press('Space');
+
+  await expect(page.getByRole('heading', { name: 'Compte', exact: true })).toBeVisible();
+  await expect(frenchOption).toBeFocused();
+});
