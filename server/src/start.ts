@@ -9,7 +9,7 @@ import type { Wiring } from './platform/feature.ts';
 import { buildHttp } from './platform/http/build-http.ts';
 import { createServe } from './platform/http/serve.ts';
 import { serveStatusRoutes } from './platform/http/status-routes.ts';
-import { createJobs, jobQueued } from './platform/jobs.ts';
+import { createJobs, jobQueued, selectDueJobs } from './platform/jobs.ts';
 import { acceptSockets } from './platform/live/accept-sockets.ts';
 import { Live } from './platform/live/live.ts';
 import { pruneMessages } from './platform/live/messages.ts';
@@ -87,7 +87,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       live,
     };
     for (const feature of features) feature.wire?.(wiring);
-    sweeps.add(jobs.startDue, { wakeOn: [jobQueued] });
+    sweeps.add(jobs.startDue, { whenAny: selectDueJobs, wakeOn: [jobQueued] });
     sweeps.add(() => live.retryThoseBehind());
     sweeps.add(pruneMessages, { everySeconds: HOUR });
     sweeps.add(pruneQuotas, { everySeconds: HOUR });

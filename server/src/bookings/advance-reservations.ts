@@ -1,9 +1,11 @@
 import { MAX_LEAD_SECONDS, type CabSupply } from '@resort-taxi/domain/reservations/lead-time.ts';
 import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
+import type { SelectQueryBuilder } from 'kysely';
 import { readConfig } from '../config/read-config.ts';
 import { readIdleCabs } from '../dispatch/idle-cabs.ts';
-import type { Context } from '../platform/context.ts';
+import type { Context, Scope } from '../platform/context.ts';
 import { enqueue } from '../platform/jobs.ts';
+import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { openReservedTrip, secureReservedCardJob } from './dispatch-reservation.ts';
 import { notifyPassenger } from './notifications.ts';
@@ -13,17 +15,23 @@ import { closeReservation, setProblem } from './reservation-state.ts';
 
 const IMMINENT_SECONDS = 30 * MINUTE;
 
+export function selectOpenReservations(
+  { db, clock }: Scope,
+  withinSeconds: number = MAX_LEAD_SECONDS,
+): SelectQueryBuilder<Tables, 'reservations', { bookingId: string }> {
+  return db
+    .selectFrom('reservations')
+    .select('bookingId')
+    .where('outcome', 'is', null)
+    .where('dueAt', '<=', addSeconds(clock.now(), withinSeconds));
+}
+
 /** Selects ids first: given the range itself, the planner overestimates it and scans all bookings. */
 async function readOpenReservations(
   context: Context,
   withinSeconds: number,
 ): Promise<Reservation[]> {
-  const rows = await context.db
-    .selectFrom('reservations')
-    .select('bookingId')
-    .where('outcome', 'is', null)
-    .where('dueAt', '<=', addSeconds(context.clock.now(), withinSeconds))
-    .execute();
+  const rows = await selectOpenReservations(context, withinSeconds).execute();
   if (rows.length === 0) return [];
   const bookingIds = rows.map(({ bookingId }) => bookingId);
   return readReservations(context, (row) => row('bookings.id', 'in', bookingIds));

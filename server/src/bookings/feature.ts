@@ -3,7 +3,7 @@ import { fleetCouldCarry } from '../drivers/drivers.ts';
 import type { Caller, Context } from '../platform/context.ts';
 import type { Feature } from '../platform/feature.ts';
 import { guestTripStatusJob, tripsChanged } from '../trips/change-trip.ts';
-import { advanceReservations } from './advance-reservations.ts';
+import { advanceReservations, selectOpenReservations } from './advance-reservations.ts';
 import { listBookings, viewBooking } from './booking-view.ts';
 import { lookUpCaller } from './callers.ts';
 import { cancelBooking } from './cancel-booking.ts';
@@ -64,7 +64,7 @@ export const bookings: Feature = {
     }));
 
     describeBookingMessages(context, live.inbox);
-    sweep(advanceReservations, { wakeOn: [tripsChanged] });
+    sweep(advanceReservations, { whenAny: selectOpenReservations, wakeOn: [tripsChanged] });
     sweep(sendReminders, { everySeconds: 10 });
     handleJob(secureReservedCardJob, secureReservedCard);
     handleJob(messagePassengerJob, messagePassenger);

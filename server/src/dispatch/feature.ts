@@ -5,7 +5,7 @@ import { tripsChanged } from '../trips/change-trip.ts';
 import { acceptOffer, declineOffer } from './answer-offer.ts';
 import { readNearbyCabs } from './nearby-cabs.ts';
 import { describeOfferMessages, readOffer } from './offers.ts';
-import { runDispatchRound } from './round.ts';
+import { runDispatchRound, selectDispatchWork } from './round.ts';
 import { migrations } from './tables.ts';
 
 export const dispatch: Feature = {
@@ -18,6 +18,6 @@ export const dispatch: Feature = {
     serve(dispatchRoutes.decline, ({ caller, params }) => declineOffer(context, caller, params.id));
     serve(dispatchRoutes.nearbyCabs, ({ caller, query }) => readNearbyCabs(context, caller, query));
     describeOfferMessages(context, live.inbox);
-    sweep(runDispatchRound, { wakeOn: [tripsChanged, cabsChanged] });
+    sweep(runDispatchRound, { whenAny: selectDispatchWork, wakeOn: [tripsChanged, cabsChanged] });
   },
 };

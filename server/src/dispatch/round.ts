@@ -1,22 +1,25 @@
 import { assignCabs, type WaitingTrip } from '@resort-taxi/domain/dispatch/assign-cabs.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { OFFER_SECONDS } from '@resort-taxi/domain/trip.ts';
+import type { SelectQueryBuilder } from 'kysely';
 import { readConfig } from '../config/read-config.ts';
-import type { Context } from '../platform/context.ts';
+import type { Context, Scope } from '../platform/context.ts';
+import type { Tables } from '../platform/tables.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
 import { readIdleCabs } from './idle-cabs.ts';
 import { endOffer, makeOffer } from './offers.ts';
 import { waitingTripColumns } from './waiting-trips.ts';
 
-async function hasWork({ db }: Context): Promise<boolean> {
-  const work = await db
+/** The trips that are searching or have a live offer. */
+export function selectDispatchWork({
+  db,
+}: Scope): SelectQueryBuilder<Tables, 'trips', { id: string }> {
+  return db
     .selectFrom('trips')
     .select('id')
     .where('endedAt', 'is', null)
     .where('status', '=', 'requested')
-    .unionAll(db.selectFrom('offers').select('tripId as id').where('outcome', 'is', null))
-    .executeTakeFirst();
-  return work !== undefined;
+    .unionAll(db.selectFrom('offers').select('tripId as id').where('outcome', 'is', null));
 }
 
 /** Ends offers that expired, or whose trip was cancelled, or whose driver is no longer available. */
@@ -79,7 +82,7 @@ async function lockWaitingTrips(
 
 /** Offers waiting trips to free cabs. One round runs at a time, across all processes. */
 export async function runDispatchRound(context: Context): Promise<void> {
-  if (!(await hasWork(context))) return;
+  if (!(await selectDispatchWork(context).executeTakeFirst())) return;
   const { matchRadiusKm } = await readConfig(context);
 
   await inTransaction(context, async (tx) => {

@@ -1,11 +1,23 @@
 import { getExpiryTime } from '@resort-taxi/domain/driver-documents.ts';
+import type { SelectQueryBuilder } from 'kysely';
 import { raiseAttention, resolveAttention } from '../attention/attention.ts';
 import { lockCurrentDocuments } from '../documents/upload-document.ts';
 import { announceDriver, lockDriver } from '../drivers/drivers.ts';
 import { endShift } from '../drivers/shifts.ts';
-import type { Context } from '../platform/context.ts';
+import type { Context, Scope } from '../platform/context.ts';
+import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { notifyDocumentStatus } from './messages.ts';
+
+export function selectDueDocuments({
+  db,
+  clock,
+}: Scope): SelectQueryBuilder<Tables, 'driverDocuments', { id: string; driverId: string }> {
+  return db
+    .selectFrom('driverDocuments')
+    .select(['id', 'driverId'])
+    .where('expiryAlertAt', '<=', clock.now());
+}
 
 async function processExpiryAlert(
   tx: Tx,
@@ -46,12 +58,7 @@ async function processExpiryAlert(
  * ends the shift. A trip that the driver already has continues.
  */
 export async function processDocumentExpiries(context: Context): Promise<void> {
-  const dueDocuments = await context.db
-    .selectFrom('driverDocuments')
-    .select(['id', 'driverId'])
-    .where('expiryAlertAt', '<=', context.clock.now())
-    .execute();
-  for (const document of dueDocuments) {
+  for (const document of await selectDueDocuments(context).execute()) {
     await inTransaction(context, (tx) => processExpiryAlert(tx, document));
   }
 }

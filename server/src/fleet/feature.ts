@@ -2,7 +2,7 @@ import { documentRoutes } from '@resort-taxi/domain/contract/documents.ts';
 import { fleetRoutes } from '@resort-taxi/domain/contract/fleet.ts';
 import type { Feature } from '../platform/feature.ts';
 import { addDriver } from './add-driver.ts';
-import { processDocumentExpiries } from './document-expiry.ts';
+import { processDocumentExpiries, selectDueDocuments } from './document-expiry.ts';
 import { readDriverPhoto } from './driver-photo.ts';
 import { describeFleetMessages } from './messages.ts';
 import { listDrivers, readDriverDetail } from './read-drivers.ts';
@@ -33,6 +33,6 @@ export const fleet: Feature = {
       rejectDocument(context, caller, params.id, body.reason),
     );
     describeFleetMessages(context, live.inbox);
-    sweep(processDocumentExpiries);
+    sweep(processDocumentExpiries, { whenAny: selectDueDocuments });
   },
 };

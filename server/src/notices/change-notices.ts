@@ -12,6 +12,7 @@ import { addSeconds, DAY } from '@resort-taxi/domain/time.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context, Person } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
+import type { WorkQuery } from '../platform/sweeps.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
 import { findNotice, listActiveNotices, readNotice } from './read-notices.ts';
 
@@ -60,6 +61,13 @@ export function endNotice(context: Context, agent: Person, noticeId: string): Pr
     return readNotice(tx, noticeId);
   });
 }
+
+export const selectExpiredNotices: WorkQuery = ({ db, clock }) =>
+  db
+    .selectFrom('notices')
+    .select('id')
+    .where('isEndAnnounced', '=', false)
+    .where('endsAt', '<=', clock.now());
 
 export async function announceExpiredNotices(context: Context): Promise<void> {
   await inTransaction(context, async (tx) => {

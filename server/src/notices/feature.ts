@@ -1,6 +1,11 @@
 import { noticeRoutes } from '@resort-taxi/domain/contract/notices.ts';
 import type { Feature } from '../platform/feature.ts';
-import { announceExpiredNotices, endNotice, postNotice } from './change-notices.ts';
+import {
+  announceExpiredNotices,
+  endNotice,
+  postNotice,
+  selectExpiredNotices,
+} from './change-notices.ts';
 import { listActiveNotices, listEndedNotices } from './read-notices.ts';
 import { migrations } from './tables.ts';
 
@@ -14,6 +19,6 @@ export const notices: Feature = {
     serve(noticeRoutes.listEnded, ({ query }) => listEndedNotices(context, query));
     serve(noticeRoutes.post, ({ caller, body }) => postNotice(context, caller, body));
     serve(noticeRoutes.end, ({ caller, params }) => endNotice(context, caller, params.id));
-    sweep(announceExpiredNotices, { everySeconds: 1 });
+    sweep(announceExpiredNotices, { whenAny: selectExpiredNotices });
   },
 };

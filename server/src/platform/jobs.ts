@@ -3,6 +3,7 @@ import type { Selectable } from 'kysely';
 import { coalesced } from './coalesced.ts';
 import type { Context } from './context.ts';
 import type { Kind } from './kind.ts';
+import type { WorkQuery } from './sweeps.ts';
 import type { Tables } from './tables.ts';
 import type { Tx } from './transaction.ts';
 
@@ -32,6 +33,9 @@ export async function enqueue<Payload extends object>(
     .execute();
   if (afterSeconds === 0) tx.signal(jobQueued, {});
 }
+
+export const selectDueJobs: WorkQuery = ({ db, clock }) =>
+  db.selectFrom('jobs').select('id').where('runAt', '<=', clock.now());
 
 type Work<Payload> = (context: Context, payload: Payload, attempt: number) => Promise<void>;
 

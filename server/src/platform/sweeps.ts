@@ -1,36 +1,64 @@
 import { addSeconds } from '@resort-taxi/domain/time.ts';
+import { sql, type Expression } from 'kysely';
 import { coalesced } from './coalesced.ts';
-import type { Context } from './context.ts';
+import type { Context, Scope } from './context.ts';
 import type { Kind } from './kind.ts';
 import type { Signals } from './signals.ts';
 
 const TICK_MS = 500;
 
-export interface SweepOptions {
+/** Builds a query that returns a row whenever its sweep may have work. */
+export type WorkQuery = (scope: Scope) => Expression<unknown>;
+
+interface SweepOptions {
   /** On the handed-in clock. Without it the sweep runs on every tick. */
   everySeconds?: number;
+  /** A tick skips the sweep while this is empty. One statement checks it for all sweeps. */
+  whenAny?: WorkQuery;
   /** Signals that run it at once. */
   wakeOn?: Kind<object>[];
+}
+
+interface Sweep extends Pick<SweepOptions, 'whenAny'> {
+  run: () => Promise<void>;
 }
 
 /** A sweep compares deadline columns with the clock. Every process runs every sweep. */
 export interface Sweeps {
   add: (sweep: (context: Context) => Promise<void>, options?: SweepOptions) => void;
   start(): void;
+  /** Runs the sweeps in order, so that each sees the results of the earlier ones. */
   runAll(): Promise<void>;
   stop(): Promise<void>;
 }
 
+async function filterSweepsWithWork(context: Context, sweeps: Sweep[]): Promise<Sweep[]> {
+  if (sweeps.every(({ whenAny }) => !whenAny)) return sweeps;
+  const conditions = sweeps.map(({ whenAny }) =>
+    whenAny ? sql`exists ${whenAny(context)}` : sql`true`,
+  );
+  try {
+    const { hasWork } = await context.db
+      .selectNoFrom(sql<boolean[]>`array[${sql.join(conditions)}]`.as('hasWork'))
+      .executeTakeFirstOrThrow();
+    return sweeps.filter((_, index) => hasWork[index]);
+  } catch (error) {
+    context.log.error({ err: error }, 'Failed to check the sweeps for work');
+    return [];
+  }
+}
+
 export function createSweeps(context: Context, signals: Signals): Sweeps {
-  const sweeps: (() => Promise<void>)[] = [];
+  const sweeps: Sweep[] = [];
   let timer: NodeJS.Timeout | null = null;
 
-  async function runAll(): Promise<void> {
-    for (const run of sweeps) await run();
-  }
+  const runTick = coalesced(async () => {
+    if (!timer) return;
+    for (const { run } of await filterSweepsWithWork(context, sweeps)) void run();
+  });
 
   return {
-    add(sweep, { everySeconds, wakeOn = [] } = {}) {
+    add(sweep, { everySeconds, whenAny, wakeOn = [] } = {}) {
       let dueAt: Date | null = null;
       const run = coalesced(async () => {
         const now = context.clock.now();
@@ -43,7 +71,7 @@ export function createSweeps(context: Context, signals: Signals): Sweeps {
           context.log.error({ err: error, sweep: sweep.name }, 'A sweep failed');
         }
       });
-      sweeps.push(run);
+      sweeps.push({ run, whenAny });
       for (const kind of wakeOn) {
         signals.on(kind, () => {
           dueAt = null;
@@ -52,13 +80,18 @@ export function createSweeps(context: Context, signals: Signals): Sweeps {
       }
     },
     start() {
-      timer = setInterval(() => sweeps.forEach((run) => void run()), TICK_MS);
+      timer = setInterval(() => void runTick(), TICK_MS);
     },
-    runAll,
+    async runAll() {
+      for (const sweep of sweeps) {
+        for (const { run } of await filterSweepsWithWork(context, [sweep])) await run();
+      }
+    },
     async stop() {
       if (timer) clearInterval(timer);
       timer = null;
-      await runAll();
+      // Without a timer these start nothing, and only wait for the runs in progress.
+      await Promise.all([runTick(), ...sweeps.map(({ run }) => run())]);
     },
   };
 }

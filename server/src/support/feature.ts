@@ -9,7 +9,7 @@ import {
 } from './replies.ts';
 import { createThread, sendMessage } from './send-message.ts';
 import { migrations } from './tables.ts';
-import { closeThread, flagWaitingThreads } from './thread-status.ts';
+import { closeThread, flagWaitingThreads, selectOverdueThreads } from './thread-status.ts';
 import { viewThread } from './thread-view.ts';
 
 export const support: Feature = {
@@ -39,6 +39,6 @@ export const support: Feature = {
     live.inbox.describe(supportReplyMessage, (reader, reply) =>
       describeReply(context, reader, reply),
     );
-    sweep(flagWaitingThreads, { everySeconds: 1 });
+    sweep(flagWaitingThreads, { whenAny: selectOverdueThreads });
   },
 };

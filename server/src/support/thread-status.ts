@@ -4,6 +4,7 @@ import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import { raiseAttention, resolveAttention } from '../attention/attention.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context } from '../platform/context.ts';
+import type { WorkQuery } from '../platform/sweeps.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import type { Viewer } from '../trips/trip-record.ts';
 import {
@@ -80,6 +81,9 @@ export function closeThread(
     announceThreadChange(tx, thread);
   });
 }
+
+export const selectOverdueThreads: WorkQuery = ({ db, clock }) =>
+  db.selectFrom('supportThreads').select('id').where('attentionDueAt', '<=', clock.now());
 
 /** Raises attention once per wait, so an item that an agent cleared does not return. */
 export async function flagWaitingThreads(context: Context): Promise<void> {

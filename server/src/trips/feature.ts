@@ -8,6 +8,7 @@ import { readReceipt } from '../billing/receipts.ts';
 import { readConfig } from '../config/read-config.ts';
 import type { Caller, Context } from '../platform/context.ts';
 import type { Feature } from '../platform/feature.ts';
+import type { WorkQuery } from '../platform/sweeps.ts';
 import { waiveBoardingCode } from './boarding-code.ts';
 import { cancelTrip } from './cancel-trip.ts';
 import { resendTrip, tripsChanged } from './change-trip.ts';
@@ -24,6 +25,9 @@ import { releaseUnusedHold, releaseUnusedHoldJob, searchAgain } from './search-a
 import { migrations } from './tables.ts';
 import { findTripFor } from './trip-record.ts';
 import { listTrips, viewCurrentTrip, viewTrip } from './trip-view.ts';
+
+const selectOpenTrips: WorkQuery = ({ db }) =>
+  db.selectFrom('trips').select('id').where('endedAt', 'is', null);
 
 export const trips: Feature = {
   migrations,
@@ -75,9 +79,9 @@ export const trips: Feature = {
 
     describeTripMessages(context, live.inbox);
     relayPositions(wiring);
-    sweep(passDeadlines);
-    sweep(refreshRoutesAhead, { wakeOn: [tripsChanged] });
-    sweep(alertNearRiders);
+    sweep(passDeadlines, { whenAny: selectOpenTrips });
+    sweep(refreshRoutesAhead, { whenAny: selectOpenTrips, wakeOn: [tripsChanged] });
+    sweep(alertNearRiders, { whenAny: selectOpenTrips });
     handleJob(releaseUnusedHoldJob, releaseUnusedHold, { mostAttempts: Infinity });
     handleJob(billChangedJob, resendTrip);
   },

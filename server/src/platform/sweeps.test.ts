@@ -1,0 +1,17 @@
+import { test } from '@resort-taxi/test/support/api-test.ts';
+import pg from 'pg';
+import { expect, vi } from 'vitest';
+
+const CONNECTION_CHECK = 'select 1';
+
+test('an idle server sends only its combined check for work', async ({ world, onTestFinished }) => {
+  await world.advance();
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+  onTestFinished(() => querySpy.mockRestore());
+  const listStatements = () =>
+    querySpy.mock.calls.map(([text]) => text).filter((text) => text !== CONNECTION_CHECK);
+
+  await expect.poll(() => listStatements().length, { timeout: 20_000 }).toBeGreaterThan(2);
+
+  expect(new Set(listStatements()).size).toBe(1);
+});
