@@ -2,6 +2,7 @@ import { attentionKinds } from '@resort-taxi/domain/contract/attention.ts';
 import type { AttentionItem } from '@resort-taxi/domain/contract/board.ts';
 import { sql } from 'kysely';
 import type { Scope } from '../platform/context.ts';
+import { matchAnyId } from '../platform/match-any-id.ts';
 import { positionOf } from '../tracking/position.ts';
 import { listTripSummaries } from './trip-summaries.ts';
 
@@ -68,7 +69,7 @@ export async function listAttentionItems(
 
   const tripIds = rows.map(({ tripId }) => tripId);
   const summaries = await listTripSummaries(scope, (trips) =>
-    trips.where('id', '=', sql<string>`any(${tripIds}::uuid[])`),
+    trips.where('id', '=', matchAnyId(tripIds)),
   );
   const items = rows.map(({ name, phone, pickup, pickupAt, ...row }) => ({
     id: row.id,

@@ -5,6 +5,7 @@ import {
 } from '@resort-taxi/domain/contract/bookings.ts';
 import { raiseAttention, resolveAttention } from '../attention/attention.ts';
 import type { Tx } from '../platform/transaction.ts';
+import { deleteShareLinks } from '../sharing/share-links.ts';
 import { notifyDriver, notifyPassenger } from './notifications.ts';
 import { dropPendingTrip, updateReservation, type Reservation } from './reservation-record.ts';
 
@@ -35,7 +36,7 @@ export async function closeReservation(
     await resolveAttention(tx, `reservation_${problem}`, bookingId);
   if (!reservation.tripId) {
     await notifyDriver(tx, reservation, 'withdrawn');
-    await tx.db.deleteFrom('shareLinks').where('bookingId', '=', bookingId).execute();
+    await deleteShareLinks(tx, [bookingId]);
   }
   if (outcome !== 'missed') return;
 

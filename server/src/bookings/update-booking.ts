@@ -3,6 +3,7 @@ import { hasSameStops } from '@resort-taxi/domain/reservations/same-stops.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
+import { deleteShareLinks } from '../sharing/share-links.ts';
 import { draftBooking } from '../trips/request-trip.ts';
 import type { Viewer } from '../trips/trip-record.ts';
 import { assertPickupTime, resolvePickupTime, validatePassenger } from './booking-input.ts';
@@ -56,7 +57,12 @@ export async function updateBooking(
       dueAt,
       arriveBy: details.arriveBy ? new Date(details.arriveBy) : null,
       remindAt: computeReminderTime(dueAt, tx.clock.now()),
+      guestLanguage: guest?.language,
     });
+
+    // The previous number received the share link, and may belong to a stranger.
+    const hasNewPhone = guest !== null && guest.phone !== previous.guestPhone;
+    if (hasNewPhone) await deleteShareLinks(tx, [bookingId]);
 
     const fittingDrivers = await listFittingDrivers(tx, details.needs);
     if (fittingDrivers.some(({ id }) => id === reservation.promisedDriverId))
@@ -65,7 +71,7 @@ export async function updateBooking(
 
     if (caller.role === 'agent') {
       await recordAction(tx, caller, { action: 'update_booking', subjectId: bookingId, reason });
-      await notifyPassenger(tx, reservation, 'changed');
+      await notifyPassenger(tx, reservation, hasNewPhone ? 'booked' : 'changed');
     }
   });
 }

@@ -1,10 +1,10 @@
 import { addSeconds, MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
 import type { Context, Scope } from '../platform/context.ts';
+import { matchAnyId } from '../platform/match-any-id.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { cancelForCompany } from '../trips/cancel-trip.ts';
 import { completeTrip, prepareBill, type MeasuredRide } from '../trips/complete-trip.ts';
 import { findTrip, lockTrip, type TripRecord } from '../trips/trip-record.ts';
-import { matchAnyId } from './erase/match-any-id.ts';
 
 /** The open trips of `bookingIds`, and the one that `driverId` is driving. */
 export async function listOpenTripIds(

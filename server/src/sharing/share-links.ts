@@ -5,6 +5,7 @@ import { recordAction } from '../audit/record-action.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import type { Kind } from '../platform/kind.ts';
 import { announce } from '../platform/live/messages.ts';
+import { matchAnyId } from '../platform/match-any-id.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { stepRefusal } from '../trips/change-trip.ts';
 import { findTripFor, type TripRecord, type Viewer } from '../trips/trip-record.ts';
@@ -32,6 +33,12 @@ async function ensureShareToken({ db }: Scope, bookingId: string): Promise<strin
 /** Returns the URL of the booking's share link, creating the link on first use. */
 export async function ensureShareLink(context: Context, bookingId: string): Promise<string> {
   return buildShareUrl(context, await ensureShareToken(context, bookingId));
+}
+
+/** Deletes the share links of `bookingIds` and disconnects their viewers. */
+export async function deleteShareLinks(tx: Tx, bookingIds: string[]): Promise<void> {
+  await tx.db.deleteFrom('shareLinks').where('bookingId', '=', matchAnyId(bookingIds)).execute();
+  tx.signal(shareLinkRevoked, {});
 }
 
 async function recordLinkChange(
@@ -70,8 +77,7 @@ export function createShareLink(context: Context, caller: Viewer, tripId: string
 export function revokeShareLink(context: Context, caller: Viewer, tripId: string): Promise<void> {
   return inTransaction(context, async (tx) => {
     const trip = await findTripFor(tx, caller, tripId);
-    await tx.db.deleteFrom('shareLinks').where('bookingId', '=', trip.bookingId).execute();
-    tx.signal(shareLinkRevoked, {});
+    await deleteShareLinks(tx, [trip.bookingId]);
     await recordLinkChange(tx, caller, trip, 'revoke_share_link');
   });
 }

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import type { Wiring } from '../platform/feature.ts';
 import type { Kind } from '../platform/kind.ts';
+import { matchAnyId } from '../platform/match-any-id.ts';
 import { signalsMissed } from '../platform/signals.ts';
 import type { TripRecord } from './trip-record.ts';
 
@@ -43,7 +43,7 @@ export function createDriverTripCache({ context, signals }: Wiring): LoadDriverT
       .selectFrom('trips')
       .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
       .select(['trips.id', 'driverId', 'status', 'pickup', 'dropoff', 'aheadPace'])
-      .where('driverId', '=', sql<string>`any(${missingIds}::uuid[])`)
+      .where('driverId', '=', matchAnyId(missingIds))
       .where('endedAt', 'is', null)
       .$narrowType<{ driverId: string }>()
       .execute();

@@ -1,6 +1,6 @@
 import { announce } from '../../platform/live/messages.ts';
+import { matchAnyId } from '../../platform/match-any-id.ts';
 import type { Tx } from '../../platform/transaction.ts';
-import { matchAnyId } from './match-any-id.ts';
 
 /**
  * Erases agents' notes about `subjectIds`, for the actions that are LIKE `actionPattern`. The audit

@@ -4,9 +4,10 @@ import { releaseHolds } from '../../billing/payments.ts';
 import { announceBookings, lockReservation } from '../../bookings/reservation-record.ts';
 import { closeReservation } from '../../bookings/reservation-state.ts';
 import { announce } from '../../platform/live/messages.ts';
+import { matchAnyId } from '../../platform/match-any-id.ts';
 import type { Tx } from '../../platform/transaction.ts';
+import { deleteShareLinks } from '../../sharing/share-links.ts';
 import { eraseActionReasons } from './action-reasons.ts';
-import { matchAnyId } from './match-any-id.ts';
 import { eraseTracks } from './tracks.ts';
 
 /** Locks the open reservations among `bookingIds` and returns their ids. */
@@ -64,7 +65,7 @@ export async function eraseBookings(tx: Tx, bookingIds: string[]): Promise<void>
     })
     .where('id', '=', matchAnyId(bookingIds))
     .execute();
-  await tx.db.deleteFrom('shareLinks').where('bookingId', '=', matchAnyId(bookingIds)).execute();
+  await deleteShareLinks(tx, bookingIds);
 
   const tripIds = await eraseTrips(tx, bookingIds);
   await eraseTracks(tx, tripIds);

@@ -1,7 +1,7 @@
 import { MINUTE } from '@resort-taxi/domain/time.ts';
 import { sql } from 'kysely';
+import { matchAnyId } from '../../platform/match-any-id.ts';
 import type { Tx } from '../../platform/transaction.ts';
-import { matchAnyId } from './match-any-id.ts';
 
 /** A cab waits at a stop before and after a trip, so those positions also reveal the address. */
 const MARGIN_SECONDS = 5 * MINUTE;
