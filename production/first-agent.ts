@@ -1,11 +1,12 @@
 import { nameField } from '@resort-taxi/domain/contract/accounts.ts';
+import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { parseContact } from '@resort-taxi/server/accounts/contact.ts';
 import { findOrCreateUser, updateUser } from '@resort-taxi/server/accounts/users.ts';
+import { assertNoOpenRide } from '@resort-taxi/server/bookings/rider-limits.ts';
 import { migrate, openDatabase } from '@resort-taxi/server/platform/database.ts';
 import { createLog } from '@resort-taxi/server/platform/log.ts';
 import { inTransaction } from '@resort-taxi/server/platform/transaction.ts';
 import { migrations } from '@resort-taxi/server/start.ts';
-import { lockOpenTrip } from '@resort-taxi/server/trips/trip-record.ts';
 import { z } from 'zod';
 import { clock } from './clock.ts';
 import { OperatorError, runCommand } from './command.ts';
@@ -31,9 +32,11 @@ await runCommand(async () => {
   await migrate(db, migrations);
   await inTransaction({ db, clock }, async (tx) => {
     const { id, role } = await findOrCreateUser(tx, parseContact(email));
-    if (role === 'driver' || (await lockOpenTrip(tx, 'riderId', id))) {
-      throw new OperatorError(`${email} is a driver or is on a trip. Use another address.`);
-    }
+    if (role === 'driver') throw new OperatorError(`${email} is a driver. Use another address.`);
+    await assertNoOpenRide(tx, id).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      throw new OperatorError(`${email} has an open trip or reservation. Use another address.`);
+    });
     await updateUser(tx, id, { name, role: 'agent', isManager: true });
   });
   await db.destroy();

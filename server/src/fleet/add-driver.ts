@@ -3,11 +3,10 @@ import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { parseContact } from '../accounts/contact.ts';
 import { findOrCreateUser } from '../accounts/users.ts';
 import { recordAction } from '../audit/record-action.ts';
-import { assertNoOpenReservation } from '../bookings/rider-limits.ts';
+import { assertNoOpenRide } from '../bookings/rider-limits.ts';
 import { makeDriver } from '../drivers/drivers.ts';
 import type { Caller, Context } from '../platform/context.ts';
-import { inTransaction, takeTurn } from '../platform/transaction.ts';
-import { lockOpenTrip } from '../trips/trip-record.ts';
+import { inTransaction } from '../platform/transaction.ts';
 
 export function addDriver(
   context: Context,
@@ -17,9 +16,7 @@ export function addDriver(
   return inTransaction(context, async (tx) => {
     const { id: userId, role } = await findOrCreateUser(tx, parseContact(contact));
     if (role !== 'rider') throw new Refusal(fleetRefusals.not_a_rider);
-    await takeTurn(tx, `rider ${userId}`);
-    if (await lockOpenTrip(tx, 'riderId', userId)) throw new Refusal(fleetRefusals.rider_on_trip);
-    await assertNoOpenReservation(tx, userId);
+    await assertNoOpenRide(tx, userId);
     await makeDriver(tx, { userId, ...profile });
     await recordAction(tx, agent, { action: 'add_driver', subjectId: userId, reason });
     return { userId };

@@ -4,7 +4,8 @@ import type { NotNull, SelectQueryBuilder } from 'kysely';
 import { lockDriver } from '../drivers/drivers.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import type { Tables } from '../platform/tables.ts';
-import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
+import { lockRider } from '../trips/open-trip.ts';
 import { setDeletionRequest, wouldLeaveNoManager } from './deletion-requests.ts';
 import { eraseAccount, listBookingIds, type Account } from './erase/account.ts';
 import { lockOpenReservations } from './erase/bookings.ts';
@@ -22,8 +23,8 @@ function selectDueUsers({ db, clock }: Scope): SelectQueryBuilder<Tables, 'users
 }
 
 async function runDeletion(context: Context, tx: Tx, userId: string): Promise<void> {
-  // The lock that a ride request takes, so that no trip opens between the check and the erasure.
-  await takeTurn(tx, `rider ${userId}`);
+  // No trip may open between the check and the erasure.
+  await lockRider(tx, userId);
   const user = await selectDueUsers(tx)
     .select(['id', 'role', 'email', 'phone'])
     .where('id', '=', userId)

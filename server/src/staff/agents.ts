@@ -4,11 +4,10 @@ import { staffRefusals, type Agent, type NewAgent } from '@resort-taxi/domain/co
 import { parseContact } from '../accounts/contact.ts';
 import { findOrCreateUser, updateUser } from '../accounts/users.ts';
 import { recordAction } from '../audit/record-action.ts';
-import { assertNoOpenReservation } from '../bookings/rider-limits.ts';
+import { assertNoOpenRide } from '../bookings/rider-limits.ts';
 import type { Caller, Context, Scope } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
-import { lockOpenTrip } from '../trips/trip-record.ts';
 
 export function listAgents({ db }: Scope): Promise<Agent[]> {
   return db
@@ -39,9 +38,7 @@ export function addAgent(
   return inTransaction(context, async (tx) => {
     const { id, role } = await findOrCreateUser(tx, parseContact(contact));
     if (role !== 'rider') throw new Refusal(fleetRefusals.not_a_rider);
-    await takeTurn(tx, `rider ${id}`);
-    if (await lockOpenTrip(tx, 'riderId', id)) throw new Refusal(fleetRefusals.rider_on_trip);
-    await assertNoOpenReservation(tx, id);
+    await assertNoOpenRide(tx, id);
     const action = isManager ? 'add_manager' : 'add_agent';
     await recordAction(tx, manager, { action, subjectId: id, reason });
     announce(tx, 'staff', { role: 'agent' });

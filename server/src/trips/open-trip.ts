@@ -13,6 +13,11 @@ import { resolveAttention } from '../attention/attention.ts';
 /** Longer than a slow authorisation, so that an impatient second tap does not cost a second hold. */
 const SLOT_KEPT_SECONDS = 15;
 
+/** Serializes the transactions that open a ride for `riderId`, or that rely on none being opened. */
+export function lockRider(tx: Tx, riderId: string): Promise<void> {
+  return takeTurn(tx, `rider ${riderId}`);
+}
+
 /** Takes back a trip that never got its card, as if it had not been asked for. */
 export async function dropRequest(tx: Tx, trip: TripRecord): Promise<void> {
   await releaseHolds(tx, trip.bookingId);
@@ -28,7 +33,7 @@ export async function claimRiderSlot(
   riderId: string,
   tripId: string,
 ): Promise<TripRecord | null> {
-  await takeTurn(tx, `rider ${riderId}`);
+  await lockRider(tx, riderId);
   const earlier = await findTrip(tx, tripId);
   if (earlier && earlier.riderId !== riderId) throw new Refusal(generalRefusals.not_found);
   if (earlier) return earlier;
