@@ -2,13 +2,11 @@ import { agentTripRefusals, type Redispatch } from '@resort-taxi/domain/contract
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { cabFits } from '@resort-taxi/domain/needs.ts';
 import { canRedispatch } from '@resort-taxi/domain/redispatch.ts';
-import { addSeconds } from '@resort-taxi/domain/time.ts';
-import { OFFER_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { recordAction } from '../audit/record-action.ts';
 import { readIdleCabs } from '../dispatch/idle-cabs.ts';
-import { endOffer, makeOffer } from '../dispatch/offers.ts';
+import { endOffer, lockDispatch, makeOffer } from '../dispatch/offers.ts';
 import type { Caller, Context } from '../platform/context.ts';
-import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { cancelForCompany } from '../trips/cancel-trip.ts';
 import { amendTrip, stepRefusal } from '../trips/change-trip.ts';
 import { claimRiderSlot, openTrip } from '../trips/open-trip.ts';
@@ -32,14 +30,6 @@ async function assertNoOtherOpenTrip(tx: Tx, trip: TripRecord): Promise<void> {
   if (otherTrip) throw new Refusal(agentTripRefusals.rider_has_open_trip);
 }
 
-/** Bypasses the dispatch round, which could give the cab to another trip. Needs the dispatch lock. */
-function makeDirectOffer(tx: Tx, trip: TripRecord, driverId: string): Promise<void> {
-  const offeredAt = tx.clock.now();
-  const offerEndsAt = addSeconds(offeredAt, OFFER_SECONDS);
-  const expiresAt = trip.searchEndsAt < offerEndsAt ? trip.searchEndsAt : offerEndsAt;
-  return makeOffer(tx, { tripId: trip.id, driverId, offeredAt, expiresAt });
-}
-
 /** Withdraws the trip's live offer, if any, and offers the trip to `driverId`. */
 export function offerToCab(
   context: Context,
@@ -48,7 +38,7 @@ export function offerToCab(
   { driverId, reason }: { driverId: string; reason?: string },
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
-    await takeTurn(tx, 'dispatch');
+    await lockDispatch(tx);
     const trip = await lockTripFor(tx, agent, tripId);
     if (trip.status !== 'requested' || trip.searchEndsAt <= tx.clock.now()) throw stepRefusal(trip);
 
@@ -68,7 +58,7 @@ export function offerToCab(
     await recordAction(tx, agent, { action: 'offer_trip', subjectId: tripId, reason });
     if (liveOffer) await endOffer(tx, liveOffer, 'withdrawn');
     await amendTrip(tx, trip, { chosenDriverId: driverId });
-    await makeDirectOffer(tx, trip, driverId);
+    await makeOffer(tx, trip, driverId);
   });
 }
 
@@ -80,7 +70,7 @@ export async function redispatchTrip(
   { id, driverId, reason }: Redispatch,
 ): Promise<void> {
   const newTrip = await inTransaction(context, async (tx) => {
-    await takeTurn(tx, 'dispatch');
+    await lockDispatch(tx);
     const trip = await lockTripFor(tx, agent, tripId);
     const existingTrip = await findTrip(tx, id);
     if (existingTrip?.bookingId === trip.bookingId) return existingTrip;
@@ -101,7 +91,8 @@ export async function redispatchTrip(
       waitingSince: trip.waitingSince,
       chosenDriverId: driverId,
     });
-    if (driverId && !openedTrip.awaitsCard) await makeDirectOffer(tx, openedTrip, driverId);
+    // Offered directly, because the dispatch round could give the cab to another trip.
+    if (driverId && !openedTrip.awaitsCard) await makeOffer(tx, openedTrip, driverId);
     return openedTrip;
   });
   await secureCard(context, newTrip);

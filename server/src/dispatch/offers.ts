@@ -1,13 +1,15 @@
 import type { Offer } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driveSeconds, waitMinutes } from '@resort-taxi/domain/eta.ts';
 import { metresBetween } from '@resort-taxi/domain/geo.ts';
+import { addSeconds } from '@resort-taxi/domain/time.ts';
+import { OFFER_SECONDS } from '@resort-taxi/domain/trip.ts';
 import type { Selectable } from 'kysely';
 import type { Context, Scope } from '../platform/context.ts';
 import type { Kind } from '../platform/kind.ts';
 import type { Inbox } from '../platform/live/inbox.ts';
 import { announce, queueMessage } from '../platform/live/messages.ts';
 import type { Tables } from '../platform/tables.ts';
-import type { Tx } from '../platform/transaction.ts';
+import { takeTurn, type Tx } from '../platform/transaction.ts';
 import { recordEvent } from '../trips/change-trip.ts';
 import type { OfferOutcome } from './tables.ts';
 import { offerText } from './text.ts';
@@ -17,9 +19,21 @@ export type OfferRow = Selectable<Tables['offers']>;
 const offerMessage: Kind<{ tripId: string }> = { name: 'offer' };
 const offerEndedMessage: Kind<{ tripId: string }> = { name: 'offer_ended' };
 
-export async function makeOffer(tx: Tx, offer: Omit<OfferRow, 'id' | 'outcome'>): Promise<void> {
-  const { tripId, driverId } = offer;
-  await tx.db.insertInto('offers').values(offer).execute();
+/** Serializes the transactions that make offers, so that no cab or trip gets two. */
+export function lockDispatch(tx: Tx): Promise<void> {
+  return takeTurn(tx, 'dispatch');
+}
+
+/** The caller holds `lockDispatch`. The offer expires no later than the trip's search. */
+export async function makeOffer(
+  tx: Tx,
+  { id: tripId, searchEndsAt }: { id: string; searchEndsAt: Date },
+  driverId: string,
+): Promise<void> {
+  const offeredAt = tx.clock.now();
+  const offerEndsAt = addSeconds(offeredAt, OFFER_SECONDS);
+  const expiresAt = searchEndsAt < offerEndsAt ? searchEndsAt : offerEndsAt;
+  await tx.db.insertInto('offers').values({ tripId, driverId, offeredAt, expiresAt }).execute();
   await recordEvent(tx, tripId, 'offered', { userId: driverId });
   await queueMessage(tx, driverId, offerMessage, { tripId }, { alerts: true });
   announce(tx, 'board', { role: 'agent' });

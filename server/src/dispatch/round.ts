@@ -1,13 +1,11 @@
 import { assignCabs, type WaitingTrip } from '@resort-taxi/domain/dispatch/assign-cabs.ts';
-import { addSeconds } from '@resort-taxi/domain/time.ts';
-import { OFFER_SECONDS } from '@resort-taxi/domain/trip.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { readConfig } from '../config/read-config.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import type { Tables } from '../platform/tables.ts';
-import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
+import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { readIdleCabs } from './idle-cabs.ts';
-import { endOffer, makeOffer } from './offers.ts';
+import { endOffer, lockDispatch, makeOffer } from './offers.ts';
 import { waitingTripColumns } from './waiting-trips.ts';
 
 /** The trips that are searching or have a live offer. */
@@ -86,7 +84,7 @@ export async function runDispatchRound(context: Context): Promise<void> {
   const { matchRadiusKm } = await readConfig(context);
 
   await inTransaction(context, async (tx) => {
-    await takeTurn(tx, 'dispatch');
+    await lockDispatch(tx);
     const now = tx.clock.now();
     await endStaleOffers(tx, now);
     const waiting = await lockWaitingTrips(tx, now);
@@ -95,11 +93,9 @@ export async function runDispatchRound(context: Context): Promise<void> {
     const cabs = (await readIdleCabs(tx)).filter((cab) => !cab.holdsOffer);
     const assignments = assignCabs({ now: now.getTime(), waiting, cabs, matchRadiusKm });
     const driverByTrip = new Map(assignments.map(({ tripId, driverId }) => [tripId, driverId]));
-    const fullTerm = addSeconds(now, OFFER_SECONDS);
-    for (const { id: tripId, searchEndsAt } of waiting) {
-      const driverId = driverByTrip.get(tripId);
-      const expiresAt = searchEndsAt < fullTerm ? searchEndsAt : fullTerm;
-      if (driverId) await makeOffer(tx, { tripId, driverId, offeredAt: now, expiresAt });
+    for (const trip of waiting) {
+      const driverId = driverByTrip.get(trip.id);
+      if (driverId) await makeOffer(tx, trip, driverId);
     }
   });
 }
