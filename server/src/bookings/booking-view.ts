@@ -1,12 +1,11 @@
 import type { Booking, bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
-import { id, type Page } from '@resort-taxi/domain/contract/fields.ts';
-import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import type { ParsedInput } from '@resort-taxi/domain/contract/route.ts';
 import { addSeconds, DAY, townInstant } from '@resort-taxi/domain/time.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
 import { sql } from 'kysely';
 import type { Scope } from '../platform/context.ts';
-import { numberInCursor, toPage } from '../platform/paging.ts';
+import { formatKeysetCursor, parseKeysetCursor, toPage } from '../platform/paging.ts';
 import type { Viewer } from '../trips/trip-record.ts';
 import {
   findReservation,
@@ -61,10 +60,8 @@ export async function viewBooking(
 }
 
 function filterAfterCursor(cursor: string): ReservationFilter {
-  const [epochMs = '', lastId] = cursor.split('.');
-  if (!id.safeParse(lastId).success) throw new Refusal(generalRefusals.invalid_request);
-  const lastDueAt = new Date(numberInCursor(epochMs));
-  return () => sql`(due_at, reservations.booking_id) > (${lastDueAt}, ${lastId})`;
+  const { sortKey, rowId } = parseKeysetCursor(cursor);
+  return () => sql`(due_at, reservations.booking_id) > (${new Date(sortKey)}, ${rowId})`;
 }
 
 function filterByPassenger(search: string): ReservationFilter {
@@ -108,6 +105,6 @@ export async function listBookings(
   return toPage(
     rows.map((row) => toBooking(viewer, row)),
     limit,
-    (booking) => `${Date.parse(booking.pickupAt)}.${booking.id}`,
+    (booking) => formatKeysetCursor(Date.parse(booking.pickupAt), booking.id),
   );
 }

@@ -1,4 +1,4 @@
-import { id, type Page } from '@resort-taxi/domain/contract/fields.ts';
+import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import type {
   DriverDetail,
   DriverFilter,
@@ -12,7 +12,7 @@ import { getWarningCutoffDate } from '@resort-taxi/domain/driver-documents.ts';
 import { sql, type Expression } from 'kysely';
 import { listCurrentDocuments } from '../documents/read-documents.ts';
 import type { Scope } from '../platform/context.ts';
-import { numberInCursor, toPage } from '../platform/paging.ts';
+import { formatKeysetCursor, parseKeysetCursor, toPage } from '../platform/paging.ts';
 import { searchDriverIds } from './search-drivers.ts';
 
 const MAX_HISTORY_ENTRIES = 100;
@@ -69,9 +69,8 @@ function buildFilterCondition(filter: DriverFilter, now: Date): Expression<boole
 }
 
 function buildCursorCondition(cursor: string): Expression<boolean> {
-  const [cabNumber = '', userId] = cursor.split(':');
-  if (!id.safeParse(userId).success) throw new Refusal(generalRefusals.invalid_request);
-  return sql`(cab_number, user_id) > (${numberInCursor(cabNumber)}::bigint, ${userId}::uuid)`;
+  const { sortKey, rowId } = parseKeysetCursor(cursor);
+  return sql`(cab_number, user_id) > (${sortKey}::bigint, ${rowId}::uuid)`;
 }
 
 export async function listDrivers(
@@ -82,7 +81,7 @@ export async function listDrivers(
   if (cursor) conditions.push(buildCursorCondition(cursor));
   if (search) conditions.push(sql`user_id = any(${await searchDriverIds(scope, search)}::uuid[])`);
   const drivers = await selectDrivers(scope, conditions, limit + 1);
-  return toPage(drivers, limit, ({ cabNumber, userId }) => `${cabNumber}:${userId}`);
+  return toPage(drivers, limit, ({ cabNumber, userId }) => formatKeysetCursor(cabNumber, userId));
 }
 
 export async function readDriverDetail(scope: Scope, driverId: string): Promise<DriverDetail> {

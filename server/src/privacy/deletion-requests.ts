@@ -1,14 +1,14 @@
 import type { User } from '@resort-taxi/domain/contract/accounts.ts';
-import { id, type Page } from '@resort-taxi/domain/contract/fields.ts';
+import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import type { PendingDeletion } from '@resort-taxi/domain/contract/privacy.ts';
-import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
+import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { staffRefusals } from '@resort-taxi/domain/contract/staff.ts';
 import { getDeletionDeadline, getDeletionDueAt } from '@resort-taxi/domain/erasure.ts';
 import { sql, type Expression, type NotNull } from 'kysely';
 import { readUser } from '../accounts/users.ts';
 import type { Caller, Context, Scope } from '../platform/context.ts';
 import { announce } from '../platform/live/messages.ts';
-import { numberInCursor, toPage } from '../platform/paging.ts';
+import { formatKeysetCursor, parseKeysetCursor, toPage } from '../platform/paging.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
 
 /** True if `user` is an agent and every other manager, if any, has a pending deletion. */
@@ -64,9 +64,8 @@ const hasOpenTrip = sql<boolean>`exists (
 )`;
 
 function buildCursorCondition(cursor: string): Expression<boolean> {
-  const [epochMs = '', userId] = cursor.split('.');
-  if (!id.safeParse(userId).success) throw new Refusal(generalRefusals.invalid_request);
-  return sql`(deletion_requested_at, id) > (${new Date(numberInCursor(epochMs))}, ${userId})`;
+  const { sortKey, rowId } = parseKeysetCursor(cursor);
+  return sql`(deletion_requested_at, id) > (${new Date(sortKey)}, ${rowId})`;
 }
 
 export async function listPendingDeletions(
@@ -90,5 +89,7 @@ export async function listPendingDeletions(
     dueAt: getDeletionDueAt(deletionRequestedAt).toISOString(),
     deadline: getDeletionDeadline(deletionRequestedAt).toISOString(),
   }));
-  return toPage(deletions, limit, (item) => `${Date.parse(item.requestedAt)}.${item.id}`);
+  return toPage(deletions, limit, (item) =>
+    formatKeysetCursor(Date.parse(item.requestedAt), item.id),
+  );
 }
