@@ -1,3 +1,5 @@
+import { foldText } from '../fold-text.ts';
+
 /** Removes what copying from a web page or word processor adds to a text. */
 export function normalizePlaceText(value: string): string {
   return value
@@ -12,10 +14,7 @@ export function normalizePlaceText(value: string): string {
 
 /** Labels with the same key name the same place: case, accents and spacing are ignored. */
 export function getLabelKey(label: string): string {
-  return normalizePlaceText(label)
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  return foldText(normalizePlaceText(label));
 }
 
 export const ALIAS_SEPARATOR = /[,;|\n]/;

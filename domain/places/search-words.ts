@@ -1,3 +1,4 @@
+import { foldText } from '../fold-text.ts';
 import type { PlaceKind } from './known-place.ts';
 
 const spelledOut = new Map([
@@ -26,10 +27,8 @@ export const kindWords: Partial<Record<PlaceKind, string>> = {
 
 /** The words of a text, without case, accents or punctuation. */
 export function wordsOf(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\bl['’]|[\u0300-\u036f'’]/g, '')
+  return foldText(text)
+    .replace(/\bl['’]|['’]/g, '')
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
 }

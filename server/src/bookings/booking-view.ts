@@ -3,7 +3,7 @@ import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import type { ParsedInput } from '@resort-taxi/domain/contract/route.ts';
 import { addSeconds, DAY, townInstant } from '@resort-taxi/domain/time.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { formatKeysetCursor, parseKeysetCursor, toPage } from '../platform/paging.ts';
 import type { Viewer } from '../trips/trip-record.ts';
@@ -64,6 +64,11 @@ function filterAfterCursor(cursor: string): ReservationFilter {
   return () => sql`(due_at, reservations.booking_id) > (${new Date(sortKey)}, ${rowId})`;
 }
 
+/** The SQL counterpart of `foldText`. */
+function foldSqlText(value: Expression<string | null>): Expression<string | null> {
+  return sql`lower(regexp_replace(normalize(${value}, nfkd), '[\u0300-\u036f]', '', 'g'))`;
+}
+
 function filterByPassenger(search: string): ReservationFilter {
   const isPhone = /^[\s()+.-]*\d[\d\s()+.-]*$/.test(search);
   const term = isPhone ? search.replace(/\D/g, '') : search;
@@ -74,7 +79,7 @@ function filterByPassenger(search: string): ReservationFilter {
         .whereRef('users.id', '=', 'bookings.riderId'),
       isPhone ? 'guestPhone' : 'guestName',
     );
-    return sql`strpos(lower(${value}), lower(${term})) > 0`;
+    return sql`strpos(${foldSqlText(value)}, ${foldSqlText(sql.val(term))}) > 0`;
   };
 }
 

@@ -147,3 +147,14 @@ describe('caller lookup', () => {
     expect((await lookUpCaller(await world.agent(), '604 93')).phone).toBeNull();
   });
 });
+
+test.for(['helene', 'CÔTÉ'])(
+  'a search for "%s" finds the guest Hélène Côté',
+  async (search, { world }) => {
+    const agent = await world.agent();
+    const { id } = await createBooking(world, agent, { guest: { ...guest, name: 'Hélène Côté' } });
+    expect((await agent.call(bookingRoutes.list, { query: { search } })).items).toMatchObject([
+      { id },
+    ]);
+  },
+);

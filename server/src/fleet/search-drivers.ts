@@ -1,3 +1,4 @@
+import { foldText } from '@resort-taxi/domain/fold-text.ts';
 import type { Scope } from '../platform/context.ts';
 
 /** Shorter digit strings occur in most phone and licence numbers. */
@@ -5,10 +6,7 @@ const MIN_NUMBER_MATCH_LENGTH = 4;
 
 /** Removes case, accents, spaces and punctuation, so that "wt1-04a" matches "WT1 04A". */
 function normalizeText(text: string | null): string {
-  return (text ?? '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+  return foldText(text ?? '').replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** Filters in memory: a fleet has at most hundreds of drivers, and this needs no SQL extension. */
