@@ -3,7 +3,7 @@ import type { PaymentMethod } from '@resort-taxi/domain/contract/config.ts';
 import { isActive } from '@resort-taxi/domain/trip.ts';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { openDialer } from '../../device/dialer.ts';
 import { useSync } from '../../sync/context.ts';
 import { useConfig } from '../../sync/use-config.ts';
 import { useWrite } from '../../sync/use-write.ts';
@@ -26,7 +26,9 @@ export function ReservationActions({ reservation }: { reservation: Booking }): R
 
   if (status === 'missed') {
     const callDispatch = (): void =>
-      void Linking.openURL(`tel:${phone}`).catch(() => showToast(phone));
+      void openDialer(phone).then((isOpened) => {
+        if (!isOpened) showToast(phone);
+      });
     return <Button label={text.callDispatch} onPress={callDispatch} />;
   }
   if (status === 'cancelled')
