@@ -1,6 +1,7 @@
 import { billingRoutes } from '@resort-taxi/domain/contract/billing.ts';
 import { cardRoutes } from '@resort-taxi/domain/contract/cards.ts';
 import type { Feature } from '../platform/feature.ts';
+import { createActionHandler } from '../platform/http/action-handler.ts';
 import { advancePayment } from './advance-payment.ts';
 import {
   beginCardSetup,
@@ -41,30 +42,18 @@ export const billing: Feature = {
       items: await listUnpaidReceipts(context, caller.id),
       next: null,
     }));
-    serve(billingRoutes.pay, async ({ caller, params, body }) => {
-      await payBalance(context, caller, params.id, body);
-      return readBill(context, caller, params.id);
-    });
-    serve(billingRoutes.tip, async ({ caller, params, body }) => {
-      await addTip(context, caller, params.id, body);
-      return readBill(context, caller, params.id);
-    });
-    serve(billingRoutes.issueCreditNote, async ({ caller, params, body }) => {
-      await issueCreditNote(context, caller, params.id, body);
-      return readBill(context, caller, params.id);
-    });
-    serve(billingRoutes.recordManualRefund, async ({ caller, params, body }) => {
-      await recordManualRefund(context, caller, params.id, body);
-      return readBill(context, caller, params.id);
-    });
-    serve(billingRoutes.recordManualPayment, async ({ caller, params, body }) => {
-      await recordManualPayment(context, caller, params.id, body);
-      return readBill(context, caller, params.id);
-    });
-    serve(billingRoutes.refundTip, async ({ caller, params, body }) => {
-      await refundTip(context, caller, params.id, body);
-      return readBill(context, caller, params.id);
-    });
+    serve(billingRoutes.pay, createActionHandler(context, payBalance, readBill));
+    serve(billingRoutes.tip, createActionHandler(context, addTip, readBill));
+    serve(billingRoutes.issueCreditNote, createActionHandler(context, issueCreditNote, readBill));
+    serve(
+      billingRoutes.recordManualRefund,
+      createActionHandler(context, recordManualRefund, readBill),
+    );
+    serve(
+      billingRoutes.recordManualPayment,
+      createActionHandler(context, recordManualPayment, readBill),
+    );
+    serve(billingRoutes.refundTip, createActionHandler(context, refundTip, readBill));
 
     live.inbox.describe(tipRefundMessage, describeTipRefund);
     live.inbox.describe(creditNoteMessage, (reader, { creditNoteId }) =>

@@ -1,7 +1,7 @@
-import { bookingRoutes, type Booking } from '@resort-taxi/domain/contract/bookings.ts';
+import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
 import { fleetCouldCarry } from '../drivers/drivers.ts';
-import type { Caller, Context } from '../platform/context.ts';
 import type { Feature } from '../platform/feature.ts';
+import { createActionHandler } from '../platform/http/action-handler.ts';
 import { guestTripStatusJob, tripsChanged } from '../trips/change-trip.ts';
 import { advanceReservations, selectOpenReservations } from './advance-reservations.ts';
 import { listBookings, viewBooking } from './booking-view.ts';
@@ -18,33 +18,17 @@ import { readSnowMargin, setSnowMargin } from './snow-margin.ts';
 import { migrations } from './tables.ts';
 import { updateBooking } from './update-booking.ts';
 
-interface BookingRequest<Body> {
-  caller: Caller;
-  params: { id: string };
-  body: Body;
-}
-
 export const bookings: Feature = {
   migrations,
   wire({ context, serve, sweep, handleJob, live }) {
-    /** Wraps `action` in a handler that responds with the changed booking. */
-    function createHandler<Body>(
-      action: (context: Context, caller: Caller, bookingId: string, body: Body) => Promise<void>,
-    ): (request: BookingRequest<Body>) => Promise<Booking> {
-      return async ({ caller, params, body }) => {
-        await action(context, caller, params.id, body);
-        return viewBooking(context, caller, params.id);
-      };
-    }
-
     serve(bookingRoutes.create, async ({ caller, body }) => {
       await createBooking(context, caller, body);
       return viewBooking(context, caller, body.id);
     });
-    serve(bookingRoutes.update, createHandler(updateBooking));
-    serve(bookingRoutes.cancel, createHandler(cancelBooking));
-    serve(bookingRoutes.retryPayment, createHandler(retryPayment));
-    serve(bookingRoutes.promise, createHandler(promiseBooking));
+    serve(bookingRoutes.update, createActionHandler(context, updateBooking, viewBooking));
+    serve(bookingRoutes.cancel, createActionHandler(context, cancelBooking, viewBooking));
+    serve(bookingRoutes.retryPayment, createActionHandler(context, retryPayment, viewBooking));
+    serve(bookingRoutes.promise, createActionHandler(context, promiseBooking, viewBooking));
     serve(bookingRoutes.setSnowMargin, ({ caller, body }) =>
       setSnowMargin(context, caller, body.snowMargin),
     );

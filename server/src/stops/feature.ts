@@ -1,5 +1,6 @@
 import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import type { Feature } from '../platform/feature.ts';
+import { createActionHandler } from '../platform/http/action-handler.ts';
 import { viewTrip } from '../trips/trip-view.ts';
 import { changeStop, previewStopChange } from './change-stop.ts';
 import { describeStopMessages } from './messages.ts';
@@ -9,10 +10,7 @@ export const stops: Feature = {
     serve(stopRoutes.quote, ({ caller, params, body }) =>
       previewStopChange(context, caller, params.id, body),
     );
-    serve(stopRoutes.change, async ({ caller, params, body }) => {
-      await changeStop(context, caller, params.id, body);
-      return viewTrip(context, caller, params.id);
-    });
+    serve(stopRoutes.change, createActionHandler(context, changeStop, viewTrip));
     describeStopMessages(context, live.inbox);
   },
 };

@@ -1,5 +1,6 @@
 import { supportRoutes } from '@resort-taxi/domain/contract/support.ts';
 import type { Feature } from '../platform/feature.ts';
+import { createActionHandler } from '../platform/http/action-handler.ts';
 import { listThreads, summarizeUnansweredThreads } from './list-threads.ts';
 import {
   countUnreadReplies,
@@ -19,10 +20,7 @@ export const support: Feature = {
       await createThread(context, caller, body);
       return viewThread(context, caller, body.id);
     });
-    serve(supportRoutes.sendMessage, async ({ caller, params, body }) => {
-      await sendMessage(context, caller, params.id, body);
-      return viewThread(context, caller, params.id);
-    });
+    serve(supportRoutes.sendMessage, createActionHandler(context, sendMessage, viewThread));
     serve(supportRoutes.close, async ({ caller, params, body }) => {
       await closeThread(context, caller, params.id, body.lastMessageId);
       return viewThread(context, caller, params.id);

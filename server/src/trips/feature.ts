@@ -1,13 +1,12 @@
 import { waiveBoardingCodeRoute } from '@resort-taxi/domain/contract/boarding-code.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
-import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { billChangedJob } from '../billing/bill-change.ts';
 import { readReceipt } from '../billing/receipts.ts';
 import { readConfig } from '../config/read-config.ts';
-import type { Caller, Context } from '../platform/context.ts';
 import type { Feature } from '../platform/feature.ts';
+import { createActionHandler } from '../platform/http/action-handler.ts';
 import type { WorkQuery } from '../platform/sweeps.ts';
 import { waiveBoardingCode } from './boarding-code.ts';
 import { cancelTrip } from './cancel-trip.ts';
@@ -34,24 +33,6 @@ export const trips: Feature = {
   wire(wiring) {
     const { context, serve, sweep, handleJob, live } = wiring;
 
-    /** A handler that acts on a trip and answers with the trip as it then stands. */
-    const onTrip =
-      <Body>(
-        act: (context: Context, caller: Caller, tripId: string, body: Body) => Promise<void>,
-      ) =>
-      async ({
-        caller,
-        params,
-        body,
-      }: {
-        caller: Caller;
-        params: { id: string };
-        body: Body;
-      }): Promise<Trip> => {
-        await act(context, caller, params.id, body);
-        return viewTrip(context, caller, params.id);
-      };
-
     serve(quoteRoute, async ({ body }) =>
       quoteJourney(context, (await readConfig(context)).fareConfig, body),
     );
@@ -59,12 +40,12 @@ export const trips: Feature = {
     serve(tripRoutes.searchAgain, ({ caller, params, body }) =>
       searchAgain(context, caller, params.id, body),
     );
-    serve(tripRoutes.arrive, onTrip(arrive));
-    serve(tripRoutes.start, onTrip(startTrip));
-    serve(waiveBoardingCodeRoute, onTrip(waiveBoardingCode));
-    serve(tripRoutes.end, onTrip(end));
-    serve(tripRoutes.cancel, onTrip(cancelTrip));
-    serve(tripRoutes.rate, onTrip(rateTrip));
+    serve(tripRoutes.arrive, createActionHandler(context, arrive, viewTrip));
+    serve(tripRoutes.start, createActionHandler(context, startTrip, viewTrip));
+    serve(waiveBoardingCodeRoute, createActionHandler(context, waiveBoardingCode, viewTrip));
+    serve(tripRoutes.end, createActionHandler(context, end, viewTrip));
+    serve(tripRoutes.cancel, createActionHandler(context, cancelTrip, viewTrip));
+    serve(tripRoutes.rate, createActionHandler(context, rateTrip, viewTrip));
 
     serve(tripRoutes.list, ({ caller, query }) => listTrips(context, caller, query));
     serve(tripRoutes.current, async ({ caller }) => ({
