@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { accountRefusals, CODE_DIGITS } from '@resort-taxi/domain/contract/accounts.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
@@ -8,6 +7,7 @@ import { readConfig } from '../config/read-config.ts';
 import type { Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/keyed-hash.ts';
 import { takeQuota } from '../platform/quota.ts';
+import { generateDigits } from '../platform/random-digits.ts';
 import type { Tables } from '../platform/tables.ts';
 import { inTransaction, takeTurn, type Tx } from '../platform/transaction.ts';
 import type { Delivery } from '../providers.ts';
@@ -74,7 +74,7 @@ export async function sendCode(
   };
   if (!(await takeQuota(context, quota))) throw new Refusal(accountRefusals.too_many_codes);
 
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const code = generateDigits(CODE_DIGITS);
   const contactHash = keyedHash(context, 'contact', contact.value);
   const codeHash = keyedHash(context, 'code', contact.value, purpose, code);
   await inTransaction(context, async (tx) => {

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import {
   BOARDING_CODE_DIGITS,
   boardingCodeRefusals,
@@ -6,6 +5,7 @@ import {
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context, Scope } from '../platform/context.ts';
+import { generateDigits } from '../platform/random-digits.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { isBoardingLocked, MAX_WRONG_CODES } from './boarding-status.ts';
 import { amendTrip, recordEvent, stepRefusal } from './change-trip.ts';
@@ -26,7 +26,7 @@ export async function generateBoardingCode(
     .where('id', '=', riderId)
     .executeTakeFirstOrThrow();
   if (!wantsBoardingCode) return null;
-  return String(randomInt(10 ** BOARDING_CODE_DIGITS)).padStart(BOARDING_CODE_DIGITS, '0');
+  return generateDigits(BOARDING_CODE_DIGITS);
 }
 
 /**
