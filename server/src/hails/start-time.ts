@@ -3,9 +3,10 @@ import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Driver } from '../drivers/drivers.ts';
 import { assertMayDrive } from '../drivers/shifts.ts';
 import type { Tx } from '../platform/transaction.ts';
+import { clampTapTime } from '../trips/tap-time.ts';
 
 /** Clamps `tappedAt` between the end of the driver's previous trip and now. */
-async function clampTapTime(tx: Tx, driverId: string, tappedAt?: string): Promise<Date> {
+async function readTapTime(tx: Tx, driverId: string, tappedAt?: string): Promise<Date> {
   const previousTrip = await tx.db
     .selectFrom('trips')
     .select('endedAt')
@@ -13,9 +14,7 @@ async function clampTapTime(tx: Tx, driverId: string, tappedAt?: string): Promis
     .orderBy('number', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const nowMs = tx.clock.now().getTime();
-  const tapMs = tappedAt ? Math.min(Date.parse(tappedAt), nowMs) : nowMs;
-  return new Date(Math.max(tapMs, previousTrip?.endedAt?.getTime() ?? 0));
+  return clampTapTime(tappedAt, previousTrip?.endedAt ?? new Date(0), tx.clock.now());
 }
 
 /**
@@ -23,7 +22,7 @@ async function clampTapTime(tx: Tx, driverId: string, tappedAt?: string): Promis
  * hail that was queued without a connection is still billed after a suspension or an expiry.
  */
 export async function resolveStartTime(tx: Tx, driver: Driver, tappedAt?: string): Promise<Date> {
-  const tapTime = await clampTapTime(tx, driver.userId, tappedAt);
+  const tapTime = await readTapTime(tx, driver.userId, tappedAt);
   const shift = await tx.db
     .selectFrom('shifts')
     .select('startedAt')

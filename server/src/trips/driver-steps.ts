@@ -10,6 +10,7 @@ import { lastGoodFix } from '../tracking/tracks.ts';
 import { checkBoardingCode } from './boarding-code.ts';
 import { recordEvent, stepRefusal, takeStep } from './change-trip.ts';
 import { completeTrip, prepareBill } from './complete-trip.ts';
+import { clampTapTime } from './tap-time.ts';
 import { findTrip, lockTrip, type TripRecord, type Viewer } from './trip-record.ts';
 
 /** An End that took this long to arrive was made without a connection. */
@@ -25,10 +26,9 @@ function drivenBy(driver: Viewer, trip: TripRecord | undefined): TripRecord {
 }
 
 /** A step counts from its tap, but from no earlier than the step before it and no later than now. */
-function stepTime(trip: TripRecord, tap: Tap, now: Date): Date {
+function getStepTime(trip: TripRecord, tap: Tap, now: Date): Date {
   const previous = trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
-  const tapped = tap.at ? Math.min(Date.parse(tap.at), now.getTime()) : now.getTime();
-  return new Date(Math.max(tapped, previous.getTime()));
+  return clampTapTime(tap.at, previous, now);
 }
 
 /** The ride may have happened all the same, so agents get its times and can bill it from the track. */
@@ -39,7 +39,7 @@ async function reportRefusedTap(
   tap: Tap,
 ): Promise<void> {
   if (!tap.at) return;
-  const at = stepTime(trip, tap, tx.clock.now());
+  const at = getStepTime(trip, tap, tx.clock.now());
   const reported = await tx.db
     .selectFrom('tripEvents')
     .select('id')
@@ -58,7 +58,7 @@ export function arrive(context: Context, driver: Viewer, tripId: string, tap: Ta
     if (trip.arrivedAt) return;
 
     const now = tx.clock.now();
-    const at = stepTime(trip, tap, now);
+    const at = getStepTime(trip, tap, now);
     // A tap made just now follows every stored fix, also one stamped slightly ahead of our clock.
     const fix = await lastGoodFix(
       tx,
@@ -77,7 +77,7 @@ export function arrive(context: Context, driver: Viewer, tripId: string, tap: Ta
  * has left the pick-up by the time the code is corrected, the meter counts from that first tap.
  */
 async function findStartTime(tx: Tx, driver: Viewer, trip: TripRecord, tap: Tap): Promise<Date> {
-  const tappedAt = stepTime(trip, tap, tx.clock.now());
+  const tappedAt = getStepTime(trip, tap, tx.clock.now());
   const refusedStart = await tx.db
     .selectFrom('tripEvents')
     .select('at')
@@ -133,7 +133,7 @@ export async function end(
   }
 
   const now = context.clock.now();
-  const endedAt = stepTime(trip, tap, now);
+  const endedAt = getStepTime(trip, tap, now);
   const wasOffline = tap.offline === true || secondsBetween(endedAt, now) > OFFLINE_AFTER_SECONDS;
   // The phone's meter knows only straight lines, and the cap as of its last connection.
   const collectedPhoneFare = wasOffline && trip.paymentMethod === 'driver';
