@@ -71,6 +71,14 @@ export function fareCap(estimatedFareCents: number): number {
   return divideHalfUp(estimatedFareCents * CAP_PERCENT, 100);
 }
 
+/** `meteredMetres` is null for a trip with no usable track, which is billed its estimated distance. */
+export function getBilledMetres(
+  meteredMetres: number | null,
+  estimate: Pick<Estimate, 'distanceKm'> | null,
+): number {
+  return meteredMetres ?? (estimate?.distanceKm ?? 0) * 1000;
+}
+
 export function tripFare(tariff: Tariff, drive: Drive, capCents: number | null): Fare {
   const hundredthsOfKm = Math.round(drive.metres / 10);
   const seconds = Math.round(drive.seconds);

@@ -1,5 +1,5 @@
 import type { Company } from '@resort-taxi/domain/contract/config.ts';
-import { tripFare } from '@resort-taxi/domain/fare.ts';
+import { getBilledMetres, tripFare } from '@resort-taxi/domain/fare.ts';
 import { secondsBetween } from '@resort-taxi/domain/time.ts';
 import { raiseAttention } from '../attention/attention.ts';
 import { billTrip } from '../billing/receipts.ts';
@@ -36,7 +36,7 @@ export async function billRide(
 ): Promise<void> {
   if (metres === null) await raiseAttention(tx, 'no_track', trip.id);
   const drive = {
-    metres: metres ?? (trip.estimate?.distanceKm ?? 0) * 1000,
+    metres: getBilledMetres(metres, trip.estimate),
     seconds: secondsBetween(startedAt, endedAt),
   };
   await billTrip(tx, trip, {

@@ -1,5 +1,5 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
-import { tripFare, type Fare } from '@resort-taxi/domain/fare.ts';
+import { getBilledMetres, tripFare, type Fare } from '@resort-taxi/domain/fare.ts';
 import type { Fix } from '@resort-taxi/domain/fix.ts';
 import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
 
@@ -12,10 +12,10 @@ export function meteredFixes({ startedAt, endedAt }: Span, fixes: Fix[]): Fix[] 
   return fixes.filter(({ at }) => at >= from && at <= to);
 }
 
-/** As on the server, a trip that ends with no usable track bills the estimated distance. */
+/** The distance so far, or the distance to bill once the trip has ended. */
 export function meteredMetres(trip: Trip, fixes: Fix[]): number {
-  const fallbackKm = trip.endedAt ? (trip.estimate?.distanceKm ?? 0) : 0;
-  return readMeter(meteredFixes(trip, fixes))?.metres ?? fallbackKm * 1000;
+  const metres = readMeter(meteredFixes(trip, fixes))?.metres ?? null;
+  return trip.endedAt ? getBilledMetres(metres, trip.estimate) : (metres ?? 0);
 }
 
 /** The fare at End, or at `now` while the trip is under way. */
