@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { companySchema } from '@resort-taxi/domain/contract/settings.ts';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhone } from '@resort-taxi/server/accounts/contact.ts';
 import { z } from 'zod';
 import { isLoopback, isPrivate } from './addresses.ts';
 
@@ -33,11 +33,8 @@ const serviceUrl = webUrl
   .transform(noFinalSlash);
 
 const phone = text
-  .refine(
-    (typed) => parsePhoneNumberFromString(typed, 'CA')?.isPossible(),
-    'must be a phone number with its area code',
-  )
-  .transform((typed) => String(parsePhoneNumberFromString(typed, 'CA')?.number));
+  .transform(parsePhone)
+  .pipe(z.string('must be a phone number with its area code'));
 
 const gstNumber = text
   .refine(

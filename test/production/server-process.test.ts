@@ -5,8 +5,10 @@ import { withClient } from '@resort-taxi/dev/database/address.ts';
 import { claimDatabase } from '@resort-taxi/dev/database/mark.ts';
 import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
 import { bundleServer } from '@resort-taxi/production/build/server.ts';
+import { clock } from '@resort-taxi/production/clock.ts';
 import { Agent } from 'undici';
 import { afterAll, test as base, beforeAll, expect } from 'vitest';
+import { createBooking } from '../support/bookings.ts';
 import { dropoff, pickup } from '../support/rides.ts';
 import { writeCertificate } from './support/certificate.ts';
 import { createDeployment } from './support/deployment.ts';
@@ -126,5 +128,16 @@ test('first-agent prints its usage when the name is missing', async ({ deploymen
   await expect(deployment.runFirstAgent('noor@example.com')).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining('Usage: npm run first-agent'),
+  });
+});
+
+test('first-agent refuses a rider who has a reservation', async ({ deployment }) => {
+  await deployment.startServer();
+  const rider = await deployment.signIn('noor@example.com');
+  await createBooking({ clock }, rider);
+
+  await expect(deployment.runFirstAgent('noor@example.com', 'Noor')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('has an open trip or reservation'),
   });
 });
