@@ -68,3 +68,5 @@ export async function endRide(world, { driver, trip }, lastFixIndex) {
   await world.advance();
   return endedTrip;
 }
+
+export const listHoldStates = (world) => world.providers.payments.holds().map(({ state }) => state);

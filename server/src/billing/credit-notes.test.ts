@@ -8,10 +8,8 @@ import {
   issueCreditNote,
   readBill,
 } from '@resort-taxi/test/support/billing.ts';
-import { about, cards, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { about, completeCardRide } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
-
-const completeCardRide = (world) => rideUntil(world, 'completed', { card: cards.good });
 
 test('a partial refund returns the amount to the card under a numbered credit note', async ({
   world,

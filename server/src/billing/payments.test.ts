@@ -3,11 +3,10 @@ import { cardRoutes } from '@resort-taxi/domain/contract/cards.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { about, cards, requestRide, rideUntil, routerOf } from '@resort-taxi/test/support/rides.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { dropNextResponse } from '@resort-taxi/test/support/billing.ts';
+import { dropNextResponse, listHoldStates } from '@resort-taxi/test/support/billing.ts';
 import { expect } from 'vitest';
 
 const createCardRequest = () => ({ id: randomUUID(), paymentMethod: 'card' });
-const listHoldStates = (world) => world.providers.payments.holds().map(({ state }) => state);
 const listTrips = async (rider) => (await rider.call(tripRoutes.list)).items;
 
 test('a declined card blocks the request and leaves no trip', async ({ world }) => {

@@ -9,11 +9,10 @@ import {
   readBill,
   recordManualRefund,
 } from '@resort-taxi/test/support/billing.ts';
-import { cards, rideUntil, routerOf } from '@resort-taxi/test/support/rides.ts';
+import { cards, completeCardRide, rideUntil, routerOf } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 import { recheckPayment } from './advance-payment.ts';
 
-const completeCardRide = (world) => rideUntil(world, 'completed', { card: cards.good });
 const listRefundedCents = (world) =>
   world.providers.payments.holds().map(({ refundedCents }) => refundedCents);
 

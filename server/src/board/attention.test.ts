@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { boardRoutes } from '@resort-taxi/domain/contract/board.ts';
-import { safetyRoutes } from '@resort-taxi/domain/contract/safety.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import {
@@ -8,6 +6,7 @@ import {
   cards,
   north,
   pickup,
+  raiseEmergency,
   requestRide,
   rideUntil,
 } from '@resort-taxi/test/support/rides.ts';
@@ -20,8 +19,6 @@ import {
 import { expect } from 'vitest';
 
 const listItems = async (agent) => (await agent.call(boardRoutes.listAttention)).items;
-const raiseEmergency = (user) =>
-  user.call(safetyRoutes.raiseEmergency, { body: { id: randomUUID() } });
 
 /** Accepts a trip 2 km from the pick-up, then reports a fix every 30 s for 210 s. */
 async function approachPickup(world, metresPerFix) {

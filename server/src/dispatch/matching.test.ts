@@ -1,11 +1,17 @@
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
-import { about, north, pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import {
+  about,
+  getOffer,
+  north,
+  pickup,
+  requestRide,
+  rideUntil,
+} from '@resort-taxi/test/support/rides.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import { expect } from 'vitest';
 
-const getOffer = async (driver) => (await driver.call(dispatchRoutes.offer)).offer;
 const getStatus = async (rider, trip) => (await rider.call(tripRoutes.get, about(trip))).status;
 const createDriversAt = (world, ...distances) =>
   Promise.all(distances.map((metres) => world.driver({ at: north(pickup, metres) })));

@@ -2,11 +2,10 @@ import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { expect } from 'vitest';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { about, north, pickup, requestRide } from '@resort-taxi/test/support/rides.ts';
+import { about, getOffer, north, pickup, requestRide } from '@resort-taxi/test/support/rides.ts';
 
 const setStatus = (driver, body) => driver.call(driverRoutes.setStatus, { body });
 const startBreak = (driver) => setStatus(driver, { online: true, onBreak: true });
-const getOffer = async (driver) => (await driver.call(dispatchRoutes.offer)).offer;
 
 test('a break continues the shift', async ({ world }) => {
   const onlineSince = world.clock.now().toISOString();

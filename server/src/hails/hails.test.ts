@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import { fleetRoutes } from '@resort-taxi/domain/contract/fleet.ts';
-import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { expect } from 'vitest';
 import { test } from '@resort-taxi/test/support/api-test.ts';
@@ -17,10 +16,8 @@ import {
   requestRide,
   rideUntil,
   routerOf,
+  startHail,
 } from '@resort-taxi/test/support/rides.ts';
-
-const startHail = (driver, overrides = {}) =>
-  driver.call(startHailRoute, { body: { id: randomUUID(), pickup, ...overrides } });
 
 /** Drives 5 km in 10 minutes and returns the receipt. */
 async function completeHail(world, overrides = {}) {

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
 import { settingsRoutes } from '@resort-taxi/domain/contract/settings.ts';
 import { defaultTariff } from '@resort-taxi/domain/fare.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { pickup } from '@resort-taxi/test/support/rides.ts';
+import { pickup, startHail } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 
 const raisedTariff = { ...defaultTariff, perKmCents: 300 };
@@ -14,9 +12,6 @@ async function raiseTariff(world) {
   await manager.call(settingsRoutes.update, { body: { fareConfig: raisedTariff, reason: 'Fuel' } });
   await world.advance(60);
 }
-
-const startHail = (driver, details) =>
-  driver.call(startHailRoute, { body: { id: randomUUID(), pickup, ...details } });
 
 test('a hail queued before a tariff change keeps the old tariff', async ({ world }) => {
   const driver = await world.driver({ at: pickup });

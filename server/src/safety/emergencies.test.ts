@@ -1,14 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { boardRoutes } from '@resort-taxi/domain/contract/board.ts';
 import { safetyRoutes } from '@resort-taxi/domain/contract/safety.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { about, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { about, raiseEmergency, rideUntil } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 
 const position = { lat: 50.11, lng: -122.95, accuracyM: 12 };
-
-const raiseEmergency = (user, body = {}) =>
-  user.call(safetyRoutes.raiseEmergency, { body: { id: randomUUID(), ...body } });
 
 const listOpenItems = (world) =>
   world.db

@@ -4,6 +4,7 @@ import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { WAITLIST_SECONDS } from '@resort-taxi/domain/dispatch/waitlist.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
+import { listHoldStates } from '@resort-taxi/test/support/billing.ts';
 import {
   acceptCurrentOffer,
   createBooking,
@@ -16,7 +17,6 @@ import { describe, expect } from 'vitest';
 const PUSH_DELAY_SECONDS = 3;
 
 const listPushTitles = (world) => world.providers.push.sent.map(({ alert }) => alert.title);
-const listHoldStates = (world) => world.providers.payments.holds().map(({ state }) => state);
 const listTrips = async (rider) => (await rider.call(tripRoutes.list)).items;
 
 async function failSearches(world, count) {
