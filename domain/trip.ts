@@ -28,7 +28,7 @@ export const OFFER_SECONDS = 20;
 export const SET_OFF_SECONDS = 10;
 /** The rider is alerted once the cab is this close to the pick-up. */
 export const NEAR_SECONDS = 120;
-export const ARRIVAL_RADIUS_M = 150;
+const ARRIVAL_RADIUS_M = 150;
 
 export function isOpen(status: TripStatus): boolean {
   return openStatuses.some((open) => open === status);

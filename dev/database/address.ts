@@ -54,7 +54,7 @@ export async function withMaintenanceClient<T>(
   return closingAfter(client, work);
 }
 
-export async function connect(url: string): Promise<pg.Client> {
+async function connect(url: string): Promise<pg.Client> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 15_000 });
   await client.connect();
   return client;

@@ -6,7 +6,7 @@ import { refusals } from './refusal.ts';
 import { route } from './route.ts';
 
 /** Card networks reject smaller charges. */
-export const MIN_FARE_CENTS = 50;
+const MIN_FARE_CENTS = 50;
 export const MIN_MATCH_RADIUS_KM = 1;
 export const MAX_MATCH_RADIUS_KM = 2 * town.pickupRadiusKm;
 

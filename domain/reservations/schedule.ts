@@ -1,6 +1,6 @@
 import { addSeconds, DAY, MINUTE, secondsBetween, townDate } from '../time.ts';
 
-export const MIN_ADVANCE_SECONDS = 30 * MINUTE;
+const MIN_ADVANCE_SECONDS = 30 * MINUTE;
 export const MAX_ADVANCE_SECONDS = 90 * DAY;
 export const DEFAULT_MARGIN_MINUTES = 15;
 export const MAX_MARGIN_MINUTES = 240;

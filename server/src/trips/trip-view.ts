@@ -30,7 +30,7 @@ function iso(instant: Date | null): string | null {
 }
 
 /** The trips that `choose` picks, newest first, as far as the viewer may see them. */
-export async function viewTrips(
+async function viewTrips(
   { db }: Scope,
   viewer: Viewer,
   choose: (trips: TripQuery) => TripQuery,
