@@ -67,7 +67,7 @@ export async function listAttentionItems(
     .orderBy('items.id')
     .execute();
 
-  const tripIds = rows.map(({ tripId }) => tripId);
+  const tripIds = rows.flatMap(({ tripId }) => tripId ?? []);
   const summaries = await listTripSummaries(scope, (trips) =>
     trips.where('id', '=', matchAnyId(tripIds)),
   );
