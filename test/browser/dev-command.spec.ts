@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { test as base, expect } from '@playwright/test';
-import { databaseUrl, withMaintenanceClient } from '@resort-taxi/dev/database/address.ts';
+import { databaseUrl } from '@resort-taxi/dev/database/address.ts';
+import { dropDatabase, generateDatabaseName } from '../support/database.ts';
 import { chooseDestination } from './harness/actions.ts';
 
 const STARTUP_TIMEOUT_MS = 300_000;
@@ -20,7 +20,7 @@ const test = base.extend({
   printedUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright parses dependencies from this pattern.
     async ({}, use) => {
-      const databaseName = `resort_taxi_test_${randomUUID().replaceAll('-', '')}`;
+      const databaseName = generateDatabaseName();
       const child = spawn(process.execPath, ['--import', 'tsx', 'dev/cli/dev.ts'], {
         env: { ...process.env, DATABASE_URL: databaseUrl(databaseName), PORT: '0', APP_PORT: '0' },
         stdio: ['ignore', 'pipe', 'inherit'],
@@ -31,9 +31,7 @@ const test = base.extend({
       } finally {
         child.kill('SIGINT');
         await exited;
-        await withMaintenanceClient((client) =>
-          client.query(`drop database if exists ${databaseName} with (force)`),
-        );
+        await dropDatabase(databaseName);
       }
     },
     { timeout: STARTUP_TIMEOUT_MS },
