@@ -69,3 +69,14 @@ test('the two-minute alert goes out once, though the cab comes near twice', asyn
   ]);
   expect(world.providers.mailbox.to(phone)).toEqual([]);
 });
+
+test('an arrival goes by text, once, while the push service is down', async ({ world }) => {
+  const rider = await createRiderWithPush(world);
+  world.providers.push.send = () => Promise.reject(new Error('Service unavailable'));
+  await rideUntil(world, 'arrived', { rider });
+  await world.advance(3);
+  await world.advance(60);
+  expect(world.providers.mailbox.to(phone)).toMatchObject([
+    { text: expect.stringContaining('Your driver has arrived') },
+  ]);
+});

@@ -90,6 +90,22 @@ async function textArrival(
   );
 }
 
+/** Returns whether `alert` was sent. A push error is rethrown for a retry, unless a text replaces the push. */
+async function deliverAlert(
+  context: Context,
+  { id: userId, phone }: { id: string; phone: string | null },
+  message: QueuedMessage,
+  alert: Alert,
+): Promise<boolean> {
+  try {
+    if (await pushToPhones(context, userId, message.seq, alert)) return true;
+  } catch (error) {
+    if (await textArrival(context, phone, message, alert)) return true;
+    throw error;
+  }
+  return textArrival(context, phone, message, alert);
+}
+
 /** A locked phone has no socket, so an alert that no app has acknowledged goes another way. */
 export async function escalate(
   context: Context,
@@ -105,15 +121,11 @@ export async function escalate(
   const [message] = await inbox.read(user, { after: seq - 1, limit: 1 });
   if (message?.seq !== seq || !message.alert) return;
 
-  const wasSent =
-    (await pushToPhones(context, userId, seq, message.alert)) ||
-    (await textArrival(context, user.phone, message, message.alert));
-  if (wasSent) {
-    await context.db
-      .updateTable('messages')
-      .set({ escalated: true })
-      .where('userId', '=', userId)
-      .where('seq', '=', seq)
-      .execute();
-  }
+  if (!(await deliverAlert(context, user, message, message.alert))) return;
+  await context.db
+    .updateTable('messages')
+    .set({ escalated: true })
+    .where('userId', '=', userId)
+    .where('seq', '=', seq)
+    .execute();
 }
