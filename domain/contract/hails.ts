@@ -15,6 +15,10 @@ const hailRequestSchema = z.object({
   at: instant.optional(),
   /** The phone could not get a quote for `dropoff`, so the trip has no estimate and no cap. */
   skipEstimate: z.boolean().default(false),
+  /** From the quote that the phone showed. Used only if the router fails when the hail arrives. */
+  quotedRoute: z
+    .object({ distanceKm: z.number().min(0).max(1000), minutes: z.int().min(0).max(1440) })
+    .nullish(),
   /** The tariff on the phone's meter. Ignored unless the company used it during this shift. */
   tariff: tariffSchema.optional(),
 });

@@ -81,6 +81,14 @@ test('a hail starts without an estimate while the router is down', async ({ worl
   expect(trip).toMatchObject({ status: 'in_progress', dropoff, estimate: null });
 });
 
+test('a hail keeps the cap that the phone showed if the router is down at upload', async ({
+  world,
+}) => {
+  world.providers.routing = { route: () => Promise.reject(new Error('Router timeout')) };
+  const quotedRoute = { distanceKm: 0.8, minutes: 3 };
+  expect((await completeHail(world, { dropoff, quotedRoute })).totalCents).toBe(1050);
+});
+
 test('a driver on a hail gets no offer', async ({ world }) => {
   const driver = await world.driver({ at: pickup });
   await startHail(driver);

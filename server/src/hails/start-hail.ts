@@ -2,7 +2,7 @@ import { hailRefusals, type HailRequest } from '@resort-taxi/domain/contract/hai
 import { quoteRefusals, type Quote } from '@resort-taxi/domain/contract/quotes.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { needsSchema } from '@resort-taxi/domain/contract/trip.ts';
-import type { Tariff } from '@resort-taxi/domain/fare.ts';
+import { estimateFare, type Tariff } from '@resort-taxi/domain/fare.ts';
 import { validateHailStops } from '@resort-taxi/domain/hail.ts';
 import { raiseAttention } from '../attention/attention.ts';
 import { lockDriver, vehicleOf, type Driver } from '../drivers/drivers.ts';
@@ -15,18 +15,20 @@ import { findTrip, lockOpenTrip, type TripRecord } from '../trips/trip-record.ts
 import { resolveTariff } from './resolve-tariff.ts';
 import { resolveStartTime } from './start-time.ts';
 
-/** The passenger is already on board, so a routing failure means no estimate instead of an error. */
+/** The passenger is already on board, so a routing failure is not an error. */
 async function quoteHail(
   context: Context,
   tariff: Tariff,
-  { pickup, dropoff, skipEstimate }: HailRequest,
+  { pickup, dropoff, skipEstimate, quotedRoute }: HailRequest,
 ): Promise<Quote | null> {
   if (!dropoff || skipEstimate) return null;
   try {
     return await quoteJourney(context, tariff, { pickup, dropoff });
   } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
+    if (!(error instanceof Refusal)) throw error;
+    if (!quotedRoute) return null;
+    const drive = { metres: quotedRoute.distanceKm * 1000, seconds: quotedRoute.minutes * 60 };
+    return { ...estimateFare(tariff, drive), approximate: true, path: [] };
   }
 }
 

@@ -11,7 +11,8 @@ export async function startHail(sync: Sync, { job, fixes }: Shift, hail: Hail): 
 
   const { quote, ...request } = hail;
   const { fareConfig } = sync.reads.peek(configRoute, {}) ?? defaultConfig;
-  const body = { ...request, at, skipEstimate: !quote, tariff: fareConfig };
+  const quotedRoute = quote && { distanceKm: quote.distanceKm, minutes: quote.minutes };
+  const body = { ...request, at, skipEstimate: !quote, quotedRoute, tariff: fareConfig };
   await sync.outbox.add(startHailRoute, { body });
   job.startDraft(createHailDraft(hail, fareConfig, at));
   // The fix of the tap arrived before there was a trip to record it for.
