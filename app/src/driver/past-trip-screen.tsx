@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TripSupportLinks } from '../support/trip-support-links.tsx';
+import { QueryFallback } from '../sync/query-fallback.tsx';
 import { useTrip } from '../sync/use-trip.ts';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
 import { ReceiptActions } from '../trip/receipt-actions.tsx';
 import { ReceiptView } from '../trip/receipt-view.tsx';
 import { RouteCard } from '../trip/route-card.tsx';
-import { QueryFallback } from '../ui/query-fallback.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { driverText } from './text.ts';
 

@@ -1,10 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../sync/query-fallback.tsx';
 import { useMe } from '../sync/use-session.ts';
 import { useCurrentTrip } from '../sync/use-trip.ts';
 import { useText } from '../text/language.tsx';
 import { ReconnectingBanner } from '../trip/reconnecting-banner.tsx';
-import { QueryFallback } from '../ui/query-fallback.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { Composer } from './composer.tsx';
 import { MessageList } from './message-list.tsx';

@@ -56,3 +56,15 @@ test('a follow-up in an unanswered conversation chimes', async ({ world, openApp
 
   await expect.poll(() => soundCount).toBe(1);
 });
+
+test('the Tab key follows the order of a filtered list', async ({ world, openApp }) => {
+  const page = await openApp(await world.agent());
+  await page.getByRole('link', { name: 'Places' }).click();
+  await expect(page.getByRole('row', { name: 'Abbotsford Airport (YXX)' })).toBeVisible();
+  await page.keyboard.type('/lodge');
+  await expect(page.getByRole('row', { name: 'Abbotsford Airport (YXX)' })).toBeHidden();
+
+  await page.getByRole('row', { name: 'Alpenglow Lodge' }).press('Tab');
+
+  await expect(page.getByRole('row', { name: 'Carleton Lodge' })).toBeFocused();
+});

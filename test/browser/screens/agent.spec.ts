@@ -83,9 +83,17 @@ test('bookings, past trips and support pass the audit', async ({ world, openApp 
   await clickRow(page, 'Marie-Christine');
   await auditWhenVisible(page, 'Credit note 1', 'agent-past-trip');
   await auditDialog(page, 'Refund', 'agent-refund');
+  await clickButton(page, 'Refund tip');
+  await auditWhenVisible(page, 'comes off the driver’s statement', 'agent-tip-refund');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Meant 2.00');
+  await page.keyboard.press('Enter');
+  await auditWhenVisible(page, 'Tip refunded', 'agent-tip-refunded');
   await page.goBack();
   await clickRow(page, /Completed.*Alex Morgan/);
   await auditDialog(page, 'Mark as paid back', 'agent-manual-refund');
+  await page.goBack();
+  await clickRow(page, 'Cancelled');
+  await auditDialog(page, 'Mark as paid', 'agent-manual-payment');
 
   await openSection(page, 'Support');
   await auditWhenVisible(page, 'Black ice', 'agent-inbox');

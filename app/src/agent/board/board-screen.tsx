@@ -4,13 +4,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Radio from 'lucide-react-native/icons/radio';
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useIsConnected } from '../../sync/use-connection.ts';
 import { useNow } from '../../sync/use-now.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Pill } from '../../ui/pill.tsx';
-import { QueryFallback } from '../../ui/query-fallback.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { AttentionStrip } from './attention/attention-strip.tsx';
@@ -25,6 +26,7 @@ export function BoardScreen(): ReactNode {
   const format = useFormat();
   const now = new Date(useNow(10_000));
   const isConnected = useIsConnected();
+  const { isDesktop } = useBreakpoints();
   const { width, height } = useWindowDimensions();
   const isSideBySide =
     width >= SIDE_BY_SIDE_MIN_SIZE.width && height >= SIDE_BY_SIDE_MIN_SIZE.height;
@@ -41,7 +43,7 @@ export function BoardScreen(): ReactNode {
           <Pill size="small" tone="warn" icon={CloudOff} label={text.connecting} />
         )
       }
-      subtitle={joinDetails(town.name, format.dateTime(now))}
+      subtitle={joinDetails(isDesktop && town.name, format.dateTime(now))}
       actions={<HeaderActions />}
       scroll={!isSideBySide}
     >

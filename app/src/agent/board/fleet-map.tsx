@@ -26,7 +26,7 @@ const OVERVIEW_RADIUS_M = 12_000;
 const [southWest, northEast] = getBoundingBox(town.centre, OVERVIEW_RADIUS_M) as [LatLng, LatLng];
 const ROUTE_REFRESH_MS = 15_000;
 
-const legendStates = ['free', 'pickup', 'onTrip', 'silent'] as const;
+const legendStates = ['free', 'pickup', 'onTrip', 'onBreak', 'silent'] as const;
 const stateTones: Record<CabState, MapTone> = {
   free: 'ok',
   pickup: 'accent',
@@ -100,7 +100,7 @@ export function FleetMap({
         onCarPress={onPressCab}
         style={{ flex: 1 }}
       />
-      <Row wrap justify="space-between" style={[styles.legend, { borderColor: colors.line }]}>
+      <Row wrap justify="center" style={[styles.legend, { borderColor: colors.line }]}>
         {legendStates.map((state) => (
           <Row key={state} gap="xs" accessible>
             <View style={[styles.dot, { backgroundColor: colors[stateTones[state]] }]} />
@@ -116,6 +116,11 @@ export function FleetMap({
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingHorizontal: space.lg, paddingVertical: 10, borderTopWidth: 1 },
+  legend: {
+    columnGap: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+  },
   dot: { width: 10, height: 10, borderRadius: radius.full },
 });

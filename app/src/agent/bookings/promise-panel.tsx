@@ -1,12 +1,12 @@
 import { bookingRoutes, type Booking } from '@resort-taxi/domain/contract/bookings.ts';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useConfig } from '../../sync/use-config.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useWrite } from '../../sync/use-write.ts';
 import { useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
-import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { joinDetails } from '../parts/join-details.ts';

@@ -1,7 +1,6 @@
 import { privacyRoutes, type PendingDeletion } from '@resort-taxi/domain/contract/privacy.ts';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
-import { accountText } from '../../account/text.ts';
 import { usePages } from '../../sync/use-read.ts';
 import { formatPhone } from '../../text/format-phone.ts';
 import { useFormat } from '../../text/format.ts';
@@ -13,12 +12,13 @@ import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
+import { partsText } from '../parts/text.ts';
 import { EraseGuestDialog } from './erase-guest-dialog.tsx';
 import { deletionsText } from './text.ts';
 
 function useDeletionColumns(): TableColumn<PendingDeletion>[] {
   const text = useText(deletionsText);
-  const { roles } = useText(accountText);
+  const { roles } = useText(partsText);
   const { fullDate, time } = useFormat();
   return [
     {

@@ -3,11 +3,9 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../sync/use-write.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { deletionsText } from './text.ts';
 
 export function EraseGuestDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -26,19 +24,14 @@ export function EraseGuestDialog({ onClose }: { onClose: () => void }): ReactNod
     onSubmit: (body) => erase.mutate({ body }, { onSuccess: handleErased }),
   });
   return (
-    <Dialog
+    <FormDialog
       title={text.eraseGuest}
       message={text.eraseGuestHint}
       onClose={onClose}
-      actions={
-        <Button
-          size="compact"
-          variant="danger"
-          label={text.erase}
-          busy={erase.isPending}
-          onPress={() => void form.submitForm()}
-        />
-      }
+      isDestructive
+      submitLabel={text.erase}
+      request={erase}
+      onSubmit={() => void form.submitForm()}
     >
       <FormikProvider value={form}>
         <FormField name="phone" label={text.phone} inputMode="tel" autoComplete="off" autoFocus />
@@ -51,7 +44,6 @@ export function EraseGuestDialog({ onClose }: { onClose: () => void }): ReactNod
           autoCorrect={false}
         />
       </FormikProvider>
-      <FieldError message={erase.error?.message} />
-    </Dialog>
+    </FormDialog>
   );
 }

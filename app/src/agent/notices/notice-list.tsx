@@ -1,9 +1,9 @@
 import type { Notice } from '@resort-taxi/domain/contract/notices.ts';
 import { Fragment, type ReactNode } from 'react';
+import { QueryFallback, type QueryStatus } from '../../sync/query-fallback.tsx';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Column, Divider, Row } from '../../ui/layout.tsx';
-import { QueryFallback, type QueryStatus } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
 import { noticeText } from './text.ts';
 

@@ -1,11 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { QueryFallback, type QueryStatus } from '../../sync/query-fallback.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { QueryFallback, type QueryStatus } from '../../ui/query-fallback.tsx';
 import { getMinTableWidth, HeaderRow, TableRow, type TableColumn } from './table-row.tsx';
 
 export type { TableColumn };
+
+const INITIAL_ROW_COUNT = 16;
+const RENDERED_SCREEN_COUNT = 3;
 
 /** The part of a `useRead` or `usePages` result that the table needs. */
 interface TableQuery extends QueryStatus {
@@ -70,7 +72,8 @@ export function DataTable<Item>({
       >
         {!isStacked && <HeaderRow columns={columns} />}
         {scroll ? (
-          <FlashList
+          // FlashList recycles rows out of order, which breaks the Tab and screen reader order.
+          <FlatList
             role="rowgroup"
             tabIndex={onPressRow ? undefined : 0}
             data={items}
@@ -79,8 +82,8 @@ export function DataTable<Item>({
             onEndReached={query?.loadMore}
             nestedScrollEnabled
             keyboardShouldPersistTaps="handled"
-            // The default scroll anchoring would hide a row inserted at the top.
-            maintainVisibleContentPosition={{ disabled: true }}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={RENDERED_SCREEN_COUNT}
           />
         ) : (
           items.map((item) => renderRow(item, getKey(item)))

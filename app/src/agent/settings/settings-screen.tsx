@@ -1,10 +1,10 @@
 import { configRoute, type Config } from '@resort-taxi/domain/contract/config.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { ManagersOnly } from '../parts/managers-only.tsx';
 import { CompanyPanel } from './company-panel.tsx';
@@ -37,12 +37,12 @@ function SettingsPanels({ config }: { config: Config }): ReactNode {
       </Column>
       <Column gap="lg" style={styles.sideColumn}>
         <CompanyPanel company={config.company} />
+        <LicenseePanel licensee={config.licensee} />
         <DispatchPanel matchRadiusKm={config.matchRadiusKm} />
         <PaymentMethodsPanel
           enabledMethods={config.paymentMethods}
           canTakeCards={config.canTakeCards}
         />
-        <LicenseePanel licensee={config.licensee} />
       </Column>
     </Row>
   );

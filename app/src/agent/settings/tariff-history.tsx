@@ -1,10 +1,10 @@
 import { settingsRoutes, type TariffChange } from '@resort-taxi/domain/contract/settings.ts';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { usePages } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Card } from '../../ui/card.tsx';
-import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { Text } from '../../ui/text.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';

@@ -73,5 +73,5 @@ export function AgentLayout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  soundHint: { position: 'absolute', top: 2, alignSelf: 'center', pointerEvents: 'none' },
+  soundHint: { position: 'absolute', top: -2, alignSelf: 'center', pointerEvents: 'none' },
 });

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   railLink: { flexDirection: 'column', gap: 2, paddingHorizontal: 0, paddingVertical: space.xs },
   railLabel: { maxWidth: '100%', fontSize: 11 },
   trailingBadge: { marginLeft: 'auto' },
-  cornerBadge: { position: 'absolute', top: -space.xs, right: space.sm },
+  cornerBadge: { position: 'absolute', top: -space.xs, right: 2 },
 });

@@ -15,7 +15,7 @@ export function StopsCell({ trip: { pickup, dropoff, needs } }: { trip: TripSumm
   const [, ...equipmentNeeds] = useNeedLabels(needs);
   return (
     <Row gap="xs" style={{ width: '100%' }}>
-      <Column style={{ flexShrink: 1 }}>
+      <Column fill>
         <CellText
           primary={pickup.label}
           secondary={dropoff ? toPlace(dropoff.label) : noDestination}

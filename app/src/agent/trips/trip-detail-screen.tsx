@@ -2,6 +2,7 @@ import { agentTripRoutes } from '@resort-taxi/domain/contract/agent-trips.ts';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -11,7 +12,6 @@ import { StatusPill } from '../../trip/status-pill.tsx';
 import { TripStops } from '../../trip/trip-stops.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { QueryFallback } from '../../ui/query-fallback.tsx';
 import { space } from '../../ui/tokens.ts';
 import { BillingPanel } from '../billing/billing-panel.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
@@ -56,6 +56,7 @@ export function TripDetailScreen(): ReactNode {
       <Row wrap gap="lg" align="flex-start">
         <Column gap="lg" style={styles.sideColumn}>
           <TripFacts detail={detail} />
+          <BillingPanel trip={trip} />
           {relatedTrips.length > 0 && (
             <Panel title={text.relatedTrips}>
               {relatedTrips.map((related) => (
@@ -75,7 +76,6 @@ export function TripDetailScreen(): ReactNode {
               {trip.totalCents !== null && <ReceiptActions tripId={trip.id} size="desktop" />}
             </Panel>
           )}
-          <BillingPanel trip={trip} />
         </Column>
         <Column gap="lg" style={styles.mainColumn}>
           <Panel

@@ -12,6 +12,11 @@ import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { agentTripText } from './text.ts';
 
+/** The phone number has its own line, so that it never wraps at a hyphen. */
+function formatPerson({ name, phone }: { name: string; phone: string | null }): string {
+  return phone ? `${name}\n${formatPhone(phone)}` : name;
+}
+
 export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail }): ReactNode {
   const text = useText(agentTripText);
   const { payDriver, cardEnding } = useText(tripText);
@@ -22,11 +27,8 @@ export function TripFacts({ detail: { trip, summary } }: { detail: TripDetail })
   const { rider, driver } = summary;
   const { needs, driver: cab } = trip;
   const details: Detail[] = [
-    [
-      text.rider,
-      rider ? joinDetails(rider.name, rider.phone && formatPhone(rider.phone)) : text.streetHail,
-    ],
-    [text.driver, driver && joinDetails(driver.name, driver.phone && formatPhone(driver.phone))],
+    [text.rider, rider ? formatPerson(rider) : text.streetHail],
+    [text.driver, driver && formatPerson(driver)],
     [
       text.cab,
       cab && joinDetails(String(cab.cabNumber), cab.plate, cab.vehicleMake, cab.vehicleColour),

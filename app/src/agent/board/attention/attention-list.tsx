@@ -50,7 +50,7 @@ export function AttentionList({ items, totalCount, renderItem }: AttentionListPr
             variant="link"
             label={isExpanded ? text.showFewer : text.showAll(items.length)}
             aria-expanded={isExpanded}
-            style={isDesktop && { minHeight: 28 }}
+            style={isDesktop ? { minHeight: 28 } : isWide && { marginBottom: -space.md }}
             onPress={() => setExpanded(!isExpanded)}
           />
         )}

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../../../sync/query-fallback.tsx';
 import { useText } from '../../../text/language.tsx';
 import { Banner } from '../../../ui/banner.tsx';
-import { QueryFallback } from '../../../ui/query-fallback.tsx';
 import { EmptyState } from '../../../ui/states.tsx';
 import { reportText } from '../text.ts';
 

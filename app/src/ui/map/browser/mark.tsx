@@ -9,6 +9,7 @@ import { TURN_MS, type MovingCar } from '../moving-cars.ts';
 interface MarkProps {
   mark: MovingCar | MapPin;
   animates: boolean;
+  /** Pointer only: marks overlap, so keyboard users choose from the list beside the map. */
   onPress?: (id: string) => void;
 }
 
@@ -30,31 +31,22 @@ export function Mark({ mark, animates, onPress }: MarkProps): ReactNode {
     <CarBody tone={mark.tone} size={carSize(mark)} />
   );
   const style = isPin ? pinStyle(mark) : carStyle(mark, animates);
-  const named = { 'aria-label': label, 'data-lat': at.lat, 'data-lng': at.lng };
 
   return (
     <div style={{ pointerEvents: 'none' }}>
       <Surround mark={mark} animates={animates} />
-      {onPress && isPin ? (
-        <button
-          {...named}
-          title={label}
-          style={{ ...style, ...pressable }}
-          onClick={() => onPress(id)}
-        >
-          {body}
-        </button>
-      ) : (
-        <div
-          {...named}
-          role="img"
-          aria-hidden={!label}
-          style={{ ...style, ...(onPress && pressable) }}
-          onClick={onPress && (() => onPress(id))}
-        >
-          {body}
-        </div>
-      )}
+      <div
+        aria-label={label}
+        data-lat={at.lat}
+        data-lng={at.lng}
+        title={onPress && isPin ? label : undefined}
+        role="img"
+        aria-hidden={!label}
+        style={{ ...style, ...(onPress && pressable) }}
+        onClick={onPress && (() => onPress(id))}
+      >
+        {body}
+      </div>
     </div>
   );
 }

@@ -1,9 +1,9 @@
 import { catalogue } from '@resort-taxi/domain/language.ts';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { isFinal } from '../sync/errors.ts';
 import { useText } from '../text/language.tsx';
-import { EmptyState, FailedState, LoadingState } from './states.tsx';
+import { EmptyState, FailedState, LoadingState } from '../ui/states.tsx';
+import { isFinal } from './errors.ts';
 
 const refusedHint = catalogue({
   en: 'Check the link, or go back and choose from the list.',
@@ -15,7 +15,7 @@ export interface QueryStatus {
   refetch: () => unknown;
 }
 
-/** Rendered while a query has no data: loading, refused for good, or failed with a retry. */
+/** Rendered while a query has no data: loading, permanently refused, or failed with a retry. */
 export function QueryFallback({ query: { error, refetch } }: { query: QueryStatus }): ReactNode {
   const hint = useText(refusedHint);
   if (!error) return <LoadingState />;
