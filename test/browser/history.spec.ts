@@ -6,6 +6,11 @@ import { expect, test } from './harness/test.ts';
 
 const PAGE_SIZE = 50;
 
+test('the browser’s title names the focused screen', async ({ world, openApp }) => {
+  const page = await openApp(await world.rider(), { path: '/history' });
+  await expect(page).toHaveTitle('Ride history · Resort Taxi');
+});
+
 test('history loads its next page when scrolled to the end during a refetch', async ({
   world,
   openApp,

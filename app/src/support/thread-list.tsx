@@ -1,9 +1,9 @@
 import type { ThreadSummary } from '@resort-taxi/domain/contract/support.ts';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import type { Pages } from '../sync/use-read.ts';
 import { Divider } from '../ui/layout.tsx';
 import { FailedState, LoadingState } from '../ui/states.tsx';
+import { VirtualList } from '../ui/virtual-list';
 import { ThreadRow, type ThreadRowContent } from './thread-row.tsx';
 
 interface ThreadListProps {
@@ -20,7 +20,7 @@ export function ThreadList({ rows, query, empty, selectedId, onOpen }: ThreadLis
   const failure = query.error && <FailedState message={query.error.message} onRetry={retry} />;
   if (rows.length === 0) return query.data ? empty : (failure ?? <LoadingState />);
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -33,8 +33,6 @@ export function ThreadList({ rows, query, empty, selectedId, onOpen }: ThreadLis
       ItemSeparatorComponent={Divider}
       ListFooterComponent={query.isFetchNextPageError ? failure : null}
       onEndReached={query.loadMore}
-      // The default scroll anchoring would hide a row inserted at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

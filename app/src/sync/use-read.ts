@@ -70,8 +70,8 @@ export function usePages<R extends Route>(
   );
   // A list calls `onEndReached` once per approach, so a call during a refetch waits for it.
   async function fetchNextPage(): Promise<void> {
-    const latest = result.isRefetching ? await result.refetch({ cancelRefetch: false }) : result;
-    if (latest.hasNextPage) await latest.fetchNextPage({ cancelRefetch: false });
+    if (result.isRefetching) await result.refetch({ cancelRefetch: false });
+    if (result.hasNextPage) await result.fetchNextPage({ cancelRefetch: false });
   }
   return { ...result, items, loadMore: () => void fetchNextPage() };
 }

@@ -1,12 +1,12 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import type { TripStatus } from '@resort-taxi/domain/trip.ts';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { usePages } from '../sync/use-read.ts';
 import { Divider } from '../ui/layout.tsx';
 import { FailedState, LoadingState } from '../ui/states.tsx';
 import { space } from '../ui/tokens.ts';
+import { VirtualList } from '../ui/virtual-list';
 import { TripRow } from './trip-row.tsx';
 
 interface TripListProps {
@@ -29,7 +29,7 @@ export function TripList({ status, empty, onOpen }: TripListProps): ReactNode {
   if (!trips.data) return failure ?? <LoadingState />;
   if (trips.items.length === 0) return empty;
   return (
-    <FlashList
+    <VirtualList
       data={trips.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TripRow trip={item} onPress={() => onOpen(item)} />}
@@ -38,8 +38,6 @@ export function TripList({ status, empty, onOpen }: TripListProps): ReactNode {
         trips.isFetchingNextPage ? <LoadingState /> : trips.isFetchNextPageError ? failure : null
       }
       onEndReached={trips.loadMore}
-      // By default the list holds its place, which would leave a new trip out of sight above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: space.gutter }}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton, type Back } from './back-button.tsx';
+import { useDocumentTitle } from './document-title';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
@@ -34,6 +35,7 @@ export function Screen({
   maxWidth = 560,
   children,
 }: ScreenProps): ReactNode {
+  useDocumentTitle(title);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { BackButton, type Back } from '../../ui/back-button.tsx';
+import { useDocumentTitle } from '../../ui/document-title';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
@@ -36,6 +37,7 @@ export function AgentPage({
   maxWidth,
   children,
 }: AgentPageProps): ReactNode {
+  useDocumentTitle(title);
   const { isWide } = useBreakpoints();
   const { height, fontScale } = useWindowDimensions();
   const isShort = height < SHORT_WINDOW_HEIGHT * fontScale;

@@ -1,13 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { QueryFallback, type QueryStatus } from '../../sync/query-fallback.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { VirtualList } from '../../ui/virtual-list';
 import { getMinTableWidth, HeaderRow, TableRow, type TableColumn } from './table-row.tsx';
 
 export type { TableColumn };
-
-const INITIAL_ROW_COUNT = 16;
-const RENDERED_SCREEN_COUNT = 3;
 
 /** The part of a `useRead` or `usePages` result that the table needs. */
 interface TableQuery extends QueryStatus {
@@ -72,8 +70,7 @@ export function DataTable<Item>({
       >
         {!isStacked && <HeaderRow columns={columns} />}
         {scroll ? (
-          // FlashList recycles rows out of order, which breaks the Tab and screen reader order.
-          <FlatList
+          <VirtualList
             role="rowgroup"
             tabIndex={onPressRow ? undefined : 0}
             data={items}
@@ -82,8 +79,6 @@ export function DataTable<Item>({
             onEndReached={query?.loadMore}
             nestedScrollEnabled
             keyboardShouldPersistTaps="handled"
-            initialNumToRender={INITIAL_ROW_COUNT}
-            windowSize={RENDERED_SCREEN_COUNT}
           />
         ) : (
           items.map((item) => renderRow(item, getKey(item)))

@@ -1,5 +1,4 @@
 import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { ListDivider } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
 import { space } from '../../ui/tokens.ts';
+import { VirtualList } from '../../ui/virtual-list';
 import { reservationText } from './text.ts';
 
 export function ReservationsScreen(): ReactNode {
@@ -40,7 +40,7 @@ function ReservationList(): ReactNode {
   if (items.length === 0)
     return <EmptyState icon={CalendarClock} title={text.empty} message={text.emptyHint} />;
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -48,7 +48,6 @@ function ReservationList(): ReactNode {
       )}
       ItemSeparatorComponent={ListDivider}
       onEndReached={loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: space.gutter }}
     />
   );
