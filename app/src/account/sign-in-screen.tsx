@@ -8,12 +8,12 @@ import { ContactStep } from './contact-step.tsx';
 
 export function SignInScreen(): ReactNode {
   const user = useUser();
-  const params = useLocalSearchParams<{ next?: string }>();
+  const { next } = useLocalSearchParams<{ next?: string }>();
   const [contact, setContact] = useState('');
   const [isCodeSent, setCodeSent] = useState(false);
 
-  if (user?.name) return <Leave to={destination(params.next, user.role)} />;
-  if (user) return <Leave to={{ pathname: '/welcome', params }} />;
+  if (user?.name) return <Leave to={destination(next, user.role)} />;
+  if (user) return <Leave to="/welcome" next={next} />;
   if (isCodeSent) return <CodeStep contact={contact} onBack={() => setCodeSent(false)} />;
   return (
     <ContactStep

@@ -9,11 +9,11 @@ export function Guard({ screen, children }: { screen: string; children: ReactNod
   const user = useUser();
   const href = useUnstableGlobalHref();
   // Only a link opened by a stranger is taken up again; after a sign-out the next user starts at home.
-  const [params] = useState(user?.name || screen === 'index' ? {} : { next: href });
+  const [next] = useState(user?.name || screen === 'index' ? undefined : href);
   const access = accessTo(screen);
   if (access === 'public') return children;
-  if (!user) return <Leave to={{ pathname: '/sign-in', params }} />;
-  if (!user.name) return <Leave to={{ pathname: '/welcome', params }} />;
+  if (!user) return <Leave to="/sign-in" next={next} />;
+  if (!user.name) return <Leave to="/welcome" next={next} />;
   if (!access.includes(user.role)) return <Leave to={homes[user.role]} />;
   return (
     <MeContext key={user.id} value={user}>
