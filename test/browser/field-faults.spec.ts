@@ -102,7 +102,7 @@ test('a socket that dies without closing shows "Reconnecting…" with the last p
       deliveredTypes.push(JSON.parse(message).type);
     }),
   );
-  await page.clock.install();
+  await page.clock.install({ time: world.clock.now() });
   await page.reload();
   await expect.poll(() => deliveredTypes).toContain('ready');
   const marker = page.getByRole('img', { name: 'Your cab' });

@@ -25,7 +25,9 @@ export default class extends NativeEnvironment {
       const { startWorld } = await tsImport('../support/world.ts', import.meta.url);
       // A clock created in the sandbox would return Dates that fail the server's `instanceof Date`.
       const { runningClock } = await tsImport('../support/clocks.ts', import.meta.url);
-      return startWorld({ clock: runningClock() });
+      const clock = runningClock();
+      this.global.Date.now = () => clock.now().getTime();
+      return startWorld({ clock });
     };
   }
 }

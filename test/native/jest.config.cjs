@@ -3,6 +3,12 @@ const { join } = require('node:path');
 function project(platform) {
   const { watchPlugins, transform, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babel] = transform['\\.[jt]sx?$'];
+  const babelOptions = {
+    ...babel,
+    presets: ['babel-preset-expo'],
+    // Metro implements `import()` itself, so Expo's preset leaves it untransformed.
+    plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+  };
   return {
     ...preset,
     rootDir: join(__dirname, '../..'),
@@ -10,7 +16,7 @@ function project(platform) {
     testEnvironment: '<rootDir>/test/native/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/test/native/native-views.tsx'],
     transform: {
-      '\\.[jt]sx?$|lucide.*\\.mjs$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$|lucide.*\\.mjs$': ['babel-jest', babelOptions],
       ...transform,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
@@ -22,6 +28,8 @@ function project(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 180_000,
-  // Timers of the app and its libraries can outlive the last test.
-  forceExit: true,
+  globalSetup: join(__dirname, 'global-setup.mjs'),
+  globalTeardown: join(__dirname, 'global-teardown.mjs'),
+  // The default leaves one core idle.
+  maxWorkers: 2,
 };

@@ -22,7 +22,7 @@ test('an alert is raised on its channel, and its late push is not', async () => 
   await tray.receive(push);
   expect(tray.showing).toMatchObject([{ request: { trigger: { channelId: 'trips' } } }]);
   expect([...tray.channels]).toEqual(
-    Platform.OS === 'android' ? ['offers', 'trips', 'messages'] : [],
+    Platform.OS === 'android' ? ['offers', 'trips', 'messages', 'emergencies'] : [],
   );
 });
 

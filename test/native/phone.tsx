@@ -57,7 +57,10 @@ export function createPhone({ namespace, serverUrl, position }) {
         expect(screen.queryAllByLabelText('Loading…').length).toBe(0);
         expect(screen.queryAllByRole('button').length).toBeGreaterThan(0);
       }),
+    /** Query observers hold timers, so the screens and the shift stop before the cache is cleared. */
     async stopServices() {
+      if (!screen.isDetached) screen.unmount();
+      services.shift.stop();
       services.sync.stop();
       await location.stopShift();
     },

@@ -1,6 +1,6 @@
 import { homes } from '@resort-taxi/app/navigation/access.ts';
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createBooking } from '../support/bookings.ts';
 import { cards, pickup, rideUntil } from '../support/rides.ts';
@@ -101,17 +101,28 @@ describe.each(Object.entries(pathsByRole))('%s', (role, paths) => {
   });
 });
 
-describe('safety', () => {
-  afterAll(() => phone.stopServices());
-
-  test('the emergency dialog offers to call 911', async () => {
+describe('the emergency dialog', () => {
+  beforeEach(async () => {
     phone = await createSignedInPhone(await world.driver());
     phone.openApp();
     await phone.waitForScreen(homes.driver);
-
     await pressControl('Emergency (SOS)');
+  });
 
-    expect(await screen.findAllByRole('button', { name: 'Call 911' })).toHaveLength(1);
+  afterEach(() => phone.stopServices());
+
+  test('offers to call 911', async () => {
+    expect(await screen.findByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
     expect(listStringsOutsideText()).toEqual([]);
+  });
+
+  test('stays open when the account changes', async () => {
+    const callButton = await screen.findByRole('button', { name: 'Call 911' });
+
+    await phone.sync.api.call(accountRoutes.updateMe, { body: { language: 'en' } });
+    phone.sync.reads.reread();
+    await waitFor(() => expect(phone.sync.session.state.getState().user.language).toBe('en'));
+
+    expect(callButton).toBeOnTheScreen();
   });
 });

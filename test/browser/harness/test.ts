@@ -60,9 +60,10 @@ export const test = base.extend({
       consoleMonitor.watchContext(context);
       // A named window hides the demo tools.
       await context.addInitScript(() => (globalThis.name ||= 'test'));
+      await context.addInitScript(shiftDeviceClock, world.clock.now() - Date.now());
 
       const page = await context.newPage();
-      await page.goto(user ? '/sign-in' : path);
+      await page.goto(user ? `/sign-in?next=${encodeURIComponent(path)}` : path);
       if (position) await setDevicePosition(page, position);
       if (locationMode) await setLocationMode(page, locationMode);
       if (user) {
@@ -71,7 +72,6 @@ export const test = base.extend({
           user.email ?? user.phone,
         );
         await page.waitForURL(({ pathname }) => !['/', '/sign-in'].includes(pathname));
-        if (path !== '/') await page.goto(path);
       }
       return page;
     });
@@ -80,6 +80,12 @@ export const test = base.extend({
     expect(unexpectedMessages, 'unexpected browser console messages').toEqual([]);
   },
 });
+
+/** Runs in the page. Playwright's own clock would also replace timers and animation frames. */
+function shiftDeviceClock(offsetMs) {
+  const readSystemTime = Date.now;
+  Date.now = () => readSystemTime() + offsetMs;
+}
 
 export function setDevicePosition(page, { lat, lng }) {
   return page.evaluate((position) => globalThis.remote.location.moveTo(position), { lat, lng });

@@ -15,6 +15,7 @@ export interface Shift {
   job: Job;
   fixes: FixSender;
   steps: TripSteps;
+  stop: () => void;
 }
 
 interface Parts {
@@ -36,12 +37,16 @@ export function createShift({ sync, location, timers, foreground }: Parts): Shif
     return followDriver();
   });
 
+  function stopFollowingDriver(): void {
+    stopFollowing.splice(0).forEach((stop) => stop());
+  }
+
   async function followDriver(): Promise<void> {
     const { user } = sync.session.state.getState();
     const id = user?.role === 'driver' ? user.id : undefined;
     if (id === driverId) return;
     driverId = id;
-    stopFollowing.splice(0).forEach((stop) => stop());
+    stopFollowingDriver();
     if (!id) return;
     await job.restore().catch(carryOn);
     if (id !== driverId) return;
@@ -56,5 +61,11 @@ export function createShift({ sync, location, timers, foreground }: Parts): Shif
     await (driverId ? fixes.send(readings) : location.stopShift());
   });
 
-  return { duty, job, fixes, steps: createTripSteps(sync, timers, job, fixes) };
+  return {
+    duty,
+    job,
+    fixes,
+    steps: createTripSteps(sync, timers, job, fixes),
+    stop: stopFollowingDriver,
+  };
 }

@@ -1,0 +1,3 @@
+export default function tearDownDatabases() {
+  return globalThis.dropTestDatabases();
+}
