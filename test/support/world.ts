@@ -17,6 +17,9 @@ const baseSettings = {
   logLevel: 'info',
 };
 
+/** On a still clock nothing falls due between calls of `advance`, so no timer should race a test. */
+const stillClockSettings = { sweepIntervalMs: 3_600_000 };
+
 /**
  * A real server on a database of its own, with stand-ins, a clock to move and people to make.
  * `providers` replace stand-ins; a test may also change `world.providers` while it runs.
@@ -36,7 +39,7 @@ export async function startWorld({
   async function addServer(port = 0) {
     const added = await startServer({
       databaseUrl: database.url,
-      settings: { ...baseSettings, ...settings, port },
+      settings: { ...baseSettings, ...(clock.isStill && stillClockSettings), ...settings, port },
       providers,
       clock,
       extend,

@@ -19,6 +19,8 @@ export interface Settings {
   publicUrl: string;
   company: Company;
   logLevel: string;
+  /** Real time between sweep ticks. Defaults to 500. */
+  sweepIntervalMs?: number;
   /** Browser origins other than the server's own that may call it. */
   allowedOrigins?: (string | RegExp)[];
   tls?: { cert: string | Buffer; key: string | Buffer };

@@ -1,10 +1,12 @@
-import { test } from '@resort-taxi/test/support/api-test.ts';
+import { startWorld } from '@resort-taxi/test/support/world.ts';
 import pg from 'pg';
-import { expect, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 const CONNECTION_CHECK = 'select 1';
 
-test('an idle server sends only its combined check for work', async ({ world, onTestFinished }) => {
+test('an idle server sends only its combined check for work', async ({ onTestFinished }) => {
+  const world = await startWorld({ settings: { sweepIntervalMs: 20 } });
+  onTestFinished(() => world.stop());
   await world.advance();
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   onTestFinished(() => querySpy.mockRestore());

@@ -5,7 +5,7 @@ import type { Context, Scope } from './context.ts';
 import type { Kind } from './kind.ts';
 import type { Signals } from './signals.ts';
 
-const TICK_MS = 500;
+const DEFAULT_INTERVAL_MS = 500;
 
 /** Builds a query that returns a row whenever its sweep may have work. */
 export type WorkQuery = (scope: Scope) => Expression<unknown>;
@@ -80,7 +80,8 @@ export function createSweeps(context: Context, signals: Signals): Sweeps {
       }
     },
     start() {
-      timer = setInterval(() => void runTick(), TICK_MS);
+      const { sweepIntervalMs = DEFAULT_INTERVAL_MS } = context.settings;
+      timer = setInterval(() => void runTick(), sweepIntervalMs);
     },
     async runAll() {
       for (const sweep of sweeps) {
