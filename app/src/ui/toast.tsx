@@ -29,7 +29,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    // The timer can fire after a newer toast is set and before this effect is cleaned up.
+    const hideToast = (): void => setToast((current) => (current === toast ? null : current));
+    const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
