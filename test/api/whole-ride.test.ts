@@ -68,6 +68,7 @@ test('a newcomer signs in, books by card, watches the cab come, rides and gets a
   await world.advance(200);
   await driver.moveTo(north(pickup, -100));
   await live.next({ type: 'position', lat: north(pickup, -100).lat });
+  await world.advance();
   await live.next({ type: 'driver_near' });
   await driver.call(tripRoutes.arrive, about(trip));
   await live.next({ status: 'arrived' });
