@@ -14,11 +14,12 @@ export function RefusedWriteNotice(): ReactNode {
   const { outbox } = useSync();
   const write = useRefusedWrite();
   if (!write) return null;
+  const titleByPath: Record<string, string> = text.refused;
   return (
     <TopNotice>
       <Banner
         tone="danger"
-        title={text.refused[write.path] ?? text.refusedOther}
+        title={titleByPath[write.path] ?? text.refusedOther}
         message={write.refusal?.message}
         action={
           <IconButton icon={X} label={text.dismiss} onPress={() => outbox.dismiss(write.id)} />

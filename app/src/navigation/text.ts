@@ -30,7 +30,7 @@ export const navigationText = catalogue({
       [supportRoutes.create.path]: 'Your message to support wasn’t sent',
       [supportRoutes.sendMessage.path]: 'Your message wasn’t sent',
       [accountRoutes.updateMe.path]: 'Your account wasn’t changed',
-    } as Record<string, string>,
+    },
   },
   fr: {
     tabBar: 'Menu principal',

@@ -23,7 +23,7 @@ export const partsText = catalogue({
     reasonMissing: 'Indiquez un motif',
     goBack: 'Retour',
     showMore: 'Afficher la suite',
-    actionOn: (action, name) => `${action} : ${name}`,
+    actionOn: (action, name) => `${action}\u00a0: ${name}`,
     cabName: (cabNumber) => `Taxi ${cabNumber}`,
     seatCount: (count) => `${count} ${count > 1 ? 'places' : 'place'}`,
     toPlace: (place) => `vers ${place}`,
