@@ -11,7 +11,11 @@ import { expireNoDriverItems } from './expire-attention.ts';
 import { clearAttentionItem, takeAttentionItem } from './handle-attention.ts';
 import { listAttentionItems } from './list-attention.ts';
 import { listBoardCabs, listOpenTrips } from './live-board.ts';
-import { MONITOR_INTERVAL_SECONDS, monitorTrips } from './monitor-trips.ts';
+import {
+  MONITOR_INTERVAL_SECONDS,
+  raiseTripProblems,
+  resolveTripProblems,
+} from './monitor-trips.ts';
 import { retryCapture } from './retry-capture.ts';
 import { searchTrips } from './search-trips.ts';
 import { migrations } from './tables.ts';
@@ -53,7 +57,8 @@ export const board: Feature = {
       retryCapture(context, caller, params.id),
     );
 
-    sweep(monitorTrips, {
+    sweep(raiseTripProblems, { everySeconds: MONITOR_INTERVAL_SECONDS });
+    sweep(resolveTripProblems, {
       everySeconds: MONITOR_INTERVAL_SECONDS,
       wakeOn: [tripsChanged, cabsChanged],
     });

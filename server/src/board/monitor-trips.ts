@@ -35,7 +35,12 @@ interface Problem {
   suppressIfClearedAfter: Date;
 }
 
-async function listActiveTrips({ db }: Scope, now: Date): Promise<ActiveTrip[]> {
+/** Lists the open trips that have a cab: all of them, or those among `tripIds`. */
+async function listActiveTrips(
+  { db }: Scope,
+  now: Date,
+  tripIds?: string[],
+): Promise<ActiveTrip[]> {
   const rows = await db
     .selectFrom('trips')
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
@@ -62,6 +67,7 @@ async function listActiveTrips({ db }: Scope, now: Date): Promise<ActiveTrip[]> 
     )
     .where('trips.endedAt', 'is', null)
     .where('acceptedAt', 'is not', null)
+    .$call((query) => (tripIds ? query.where('trips.id', 'in', tripIds) : query))
     .$narrowType<{ acceptedAt: Date }>()
     .execute();
   return rows.map(({ marker, seenAt, ...trip }) => ({
@@ -91,38 +97,54 @@ function findProblem(trip: ActiveTrip, now: Date): Problem | null {
   return null;
 }
 
-/** Raises silent and stalled cabs, and resolves the items whose cause or trip has ended. */
-export async function monitorTrips(context: Context): Promise<void> {
+/** Raises an attention item for each silent or stalled cab. */
+export async function raiseTripProblems(context: Context): Promise<void> {
   const now = context.clock.now();
   const trips = await listActiveTrips(context, now);
-  const problemByTripId = new Map(trips.map((trip) => [trip.id, findProblem(trip, now)]));
 
   const itemQuery = context.db
     .selectFrom('attentionItems')
     .select(['kind', 'subjectId', 'clearedAt'])
-    .where('kind', 'in', ['cab_silent', 'cab_stalled', 'suspended_on_trip']);
+    .where('kind', 'in', ['cab_silent', 'cab_stalled']);
   const openTripIds = context.db.selectFrom('trips').select('id').where('endedAt', 'is', null);
   const items = await itemQuery
     .where('clearedAt', 'is', null)
     .unionAll(itemQuery.where('clearedBy', 'is not', null).where('subjectId', 'in', openTripIds))
     .execute();
 
-  for (const { kind, subjectId } of items.filter(({ clearedAt }) => !clearedAt)) {
+  for (const trip of trips) {
+    const problem = findProblem(trip, now);
+    if (!problem) continue;
+    const isReported = items.some(
+      ({ kind, subjectId, clearedAt }) =>
+        subjectId === trip.id &&
+        kind === problem.kind &&
+        (!clearedAt || clearedAt > problem.suppressIfClearedAfter),
+    );
+    if (!isReported)
+      await inTransaction(context, (tx) => raiseAttention(tx, problem.kind, trip.id));
+  }
+}
+
+/** Resolves the items whose cause or trip has ended. It reads only the trips that have an item. */
+export async function resolveTripProblems(context: Context): Promise<void> {
+  const items = await context.db
+    .selectFrom('attentionItems')
+    .select(['kind', 'subjectId'])
+    .where('kind', 'in', ['cab_silent', 'cab_stalled', 'suspended_on_trip'])
+    .where('clearedAt', 'is', null)
+    .execute();
+  if (items.length === 0) return;
+
+  const now = context.clock.now();
+  const tripIds = items.map(({ subjectId }) => subjectId);
+  const trips = await listActiveTrips(context, now, tripIds);
+  const problemByTripId = new Map(trips.map((trip) => [trip.id, findProblem(trip, now)]));
+  for (const { kind, subjectId } of items) {
     const isCurrent =
       kind === 'suspended_on_trip'
         ? problemByTripId.has(subjectId)
         : problemByTripId.get(subjectId)?.kind === kind;
     if (!isCurrent) await inTransaction(context, (tx) => resolveAttention(tx, kind, subjectId));
-  }
-
-  for (const [tripId, problem] of problemByTripId) {
-    if (!problem) continue;
-    const isReported = items.some(
-      ({ kind, subjectId, clearedAt }) =>
-        subjectId === tripId &&
-        kind === problem.kind &&
-        (!clearedAt || clearedAt > problem.suppressIfClearedAfter),
-    );
-    if (!isReported) await inTransaction(context, (tx) => raiseAttention(tx, problem.kind, tripId));
   }
 }
