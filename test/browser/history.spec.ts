@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { announce } from '@resort-taxi/server/platform/live/messages.ts';
 import { inTransaction } from '@resort-taxi/server/platform/transaction.ts';
@@ -5,6 +6,27 @@ import { about, dropoff, requestRide } from '../support/rides.ts';
 import { expect, test } from './harness/test.ts';
 
 const PAGE_SIZE = 50;
+
+const getChalet = (index) => ({ ...dropoff, label: `Chalet ${index}.` });
+
+/** Makes the first trip through the API, and the rest as copies of its rows, which is much faster. */
+async function createCancelledTrips({ db }, rider, tripCount) {
+  const firstTrip = await requestRide(rider, { dropoff: getChalet(0) });
+  await rider.call(tripRoutes.cancel, about(firstTrip));
+  const booking = await db.selectFrom('bookings').selectAll().executeTakeFirstOrThrow();
+  const { number, ...trip } = await db.selectFrom('trips').selectAll().executeTakeFirstOrThrow();
+  for (let index = 1; index < tripCount; index++) {
+    const id = randomUUID();
+    await db
+      .insertInto('bookings')
+      .values({ ...booking, id, dropoff: getChalet(index), quotedPath: null })
+      .execute();
+    await db
+      .insertInto('trips')
+      .values({ ...trip, id, bookingId: id })
+      .execute();
+  }
+}
 
 test('the browser’s title names the focused screen', async ({ world, openApp }) => {
   const page = await openApp(await world.rider(), { path: '/history' });
@@ -16,10 +38,7 @@ test('history loads its next page when scrolled to the end during a refetch', as
   openApp,
 }) => {
   const rider = await world.rider();
-  for (let index = 0; index <= PAGE_SIZE; index++) {
-    const trip = await requestRide(rider, { dropoff: { ...dropoff, label: `Chalet ${index}.` } });
-    await rider.call(tripRoutes.cancel, about(trip));
-  }
+  await createCancelledTrips(world, rider, PAGE_SIZE + 1);
   const page = await openApp(rider, { path: '/history' });
   await page.getByText(`Chalet ${PAGE_SIZE}.`).hover();
 

@@ -28,12 +28,14 @@ function expectTotalsToMatch(totals, outcomes) {
   expect(actual).toEqual(Object.fromEntries(expected));
 }
 
+const SEED_TIMEOUT_MS = 180_000;
+
 let month;
 let totals;
 beforeAll(async () => {
   month = await seedMonth();
   ({ totals } = await month.manager.call(reportRoutes.revenue, { query }));
-});
+}, SEED_TIMEOUT_MS);
 afterAll(() => month.world.stop());
 
 test('the ledger equals what happened in the month', () => {
