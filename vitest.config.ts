@@ -1,4 +1,16 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+/** The slowest tests, which `npm run test:extended` runs. */
+const EXTENDED_TESTS = 'test/{fuzz,soak}/**/*.test.ts';
+
+const serverTestOptions = {
+  globalSetup: 'test/support/template-database.ts',
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+  // Each test has a server and a database of its own, so files can share loaded modules.
+  isolate: false,
+};
 
 export default defineConfig({
   test: {
@@ -8,16 +20,13 @@ export default defineConfig({
       { test: { name: 'unit', include: ['{domain,app,bench}/**/*.test.ts'], testTimeout: 30_000 } },
       {
         test: {
+          ...serverTestOptions,
           name: 'api',
           include: ['{server,production,dev,test}/**/*.test.ts'],
-          globalSetup: 'test/support/template-database.ts',
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 20_000 } },
-          // Each test has a server and a database of its own, so files can share loaded modules.
-          isolate: false,
+          exclude: [...defaultExclude, EXTENDED_TESTS],
         },
       },
+      { test: { ...serverTestOptions, name: 'extended', include: [EXTENDED_TESTS] } },
     ],
   },
 });

@@ -53,7 +53,7 @@ test('history loads its next page when scrolled to the end during a refetch', as
   await expect(async () => {
     await page.mouse.wheel(0, 10_000);
     await expect(page.getByText('Chalet 1.')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ intervals: [100] });
   isPaused = false;
   await Promise.all(pausedRequests.map((route) => route.continue()));
 

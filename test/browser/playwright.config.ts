@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './harness/chromium.ts';
 
+/** The slowest specs, which `npm run test:extended` runs. */
+const EXTENDED_SPECS = ['screens/{agent,driver,rider}.spec.ts', 'dev-command.spec.ts'];
+
 export default defineConfig({
   globalSetup: '../support/template-database.ts',
   outputDir: '../../test-results',
@@ -17,7 +20,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'export', testMatch: 'harness/export.setup.ts', timeout: 600_000 },
-    { name: 'app', testMatch: '*.spec.ts', dependencies: ['export'] },
+    { name: 'app', testMatch: '*.spec.ts', testIgnore: EXTENDED_SPECS, dependencies: ['export'] },
+    { name: 'extended', testMatch: EXTENDED_SPECS, dependencies: ['export'] },
     { name: 'production', testDir: '../production', testMatch: '*.spec.ts' },
   ],
 });
