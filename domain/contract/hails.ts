@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_VOID_METRES } from '../hail.ts';
 import { tariffSchema } from './config.ts';
 import { id, instant, place } from './fields.ts';
+import { quotedRouteSchema } from './quotes.ts';
 import { refusals } from './refusal.ts';
 import { route } from './route.ts';
 import { tripSchema } from './trip.ts';
@@ -13,12 +14,8 @@ const hailRequestSchema = z.object({
   dropoff: place.nullable().default(null),
   /** When the driver started the meter, if that was before the request could be sent. */
   at: instant.optional(),
-  /** The phone could not get a quote for `dropoff`, so the trip has no estimate and no cap. */
-  skipEstimate: z.boolean().default(false),
-  /** From the quote that the phone showed. Used only if the router fails when the hail arrives. */
-  quotedRoute: z
-    .object({ distanceKm: z.number().min(0).max(1000), minutes: z.int().min(0).max(1440) })
-    .nullish(),
+  /** From the quote that the phone showed. Without a valid one, the trip has no estimate or cap. */
+  quotedRoute: quotedRouteSchema.nullish(),
   /** The tariff on the phone's meter. Ignored unless the company used it during this shift. */
   tariff: tariffSchema.optional(),
 });

@@ -22,6 +22,12 @@ export type TripEstimate = z.infer<typeof estimateSchema>;
 export const quoteSchema = estimateSchema.extend({ path: z.array(latLng) });
 export type Quote = z.infer<typeof quoteSchema>;
 
+/** The part of a quote that a street hail sends back, so that its cap is the one the driver saw. */
+export const quotedRouteSchema = estimateSchema
+  .pick({ distanceKm: true, minutes: true, approximate: true })
+  .extend({ signature: z.string().max(100) });
+export type QuotedRoute = z.infer<typeof quotedRouteSchema>;
+
 export const quoteRoute = route({
   method: 'POST',
   path: '/v1/quotes',
@@ -29,7 +35,7 @@ export const quoteRoute = route({
   access: roles,
   skipsWriteLimit: true,
   body: z.object({ pickup: place, dropoff: place }),
-  response: quoteSchema,
+  response: quoteSchema.extend(quotedRouteSchema.shape),
   topics: ['config'],
 });
 

@@ -121,8 +121,8 @@ export const tripRoutes = {
     body: tapped.extend({
       /** The phone could not wait for the receipt and showed its own meter's fare. */
       offline: z.boolean().optional(),
-      /** The phone's meter applied the fare cap, which a destination change may since have lifted. */
-      capped: z.boolean().optional(),
+      /** The cap on the phone's meter, which a stop change may since have replaced. */
+      capCents: cents.nullish(),
     }),
     response: tripSchema,
   }),

@@ -2,7 +2,7 @@ import { hailRefusals, type HailRequest } from '@resort-taxi/domain/contract/hai
 import { quoteRefusals, type Quote } from '@resort-taxi/domain/contract/quotes.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { needsSchema } from '@resort-taxi/domain/contract/trip.ts';
-import { estimateFare, type Tariff } from '@resort-taxi/domain/fare.ts';
+import type { Tariff } from '@resort-taxi/domain/fare.ts';
 import { validateHailStops } from '@resort-taxi/domain/hail.ts';
 import { raiseAttention } from '../attention/attention.ts';
 import { lockDriver, vehicleOf, type Driver } from '../drivers/drivers.ts';
@@ -10,27 +10,11 @@ import { setBreak } from '../drivers/shifts.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { recordEvent, takeStep } from '../trips/change-trip.ts';
-import { priceColumns, quoteJourney } from '../trips/quote.ts';
+import { priceColumns } from '../trips/quote.ts';
 import { findTrip, lockOpenTrip, type TripRecord } from '../trips/trip-record.ts';
+import { resolveQuote } from './resolve-quote.ts';
 import { resolveTariff } from './resolve-tariff.ts';
 import { resolveStartTime } from './start-time.ts';
-
-/** The passenger is already on board, so a routing failure is not an error. */
-async function quoteHail(
-  context: Context,
-  tariff: Tariff,
-  { pickup, dropoff, skipEstimate, quotedRoute }: HailRequest,
-): Promise<Quote | null> {
-  if (!dropoff || skipEstimate) return null;
-  try {
-    return await quoteJourney(context, tariff, { pickup, dropoff });
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    if (!quotedRoute) return null;
-    const drive = { metres: quotedRoute.distanceKm * 1000, seconds: quotedRoute.minutes * 60 };
-    return { ...estimateFare(tariff, drive), approximate: true, path: [] };
-  }
-}
 
 async function insertTrip(
   tx: Tx,
@@ -92,7 +76,7 @@ export async function startHail(
   const errorCode = validateHailStops(request.pickup, request.dropoff);
   if (errorCode) throw new Refusal(quoteRefusals[errorCode]);
   const tariff = await resolveTariff(context, driverId, request);
-  const quote = await quoteHail(context, tariff, request);
+  const quote = await resolveQuote(context, tariff, request);
 
   await inTransaction(context, async (tx) => {
     const driver = await lockDriver(tx, driverId);

@@ -3,7 +3,7 @@ import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Driver } from '../drivers/drivers.ts';
 import { assertMayDrive } from '../drivers/shifts.ts';
 import type { Tx } from '../platform/transaction.ts';
-import { clampTapTime } from '../trips/tap-time.ts';
+import { clampTapTime } from '../trips/driver-steps/tap.ts';
 
 /** Clamps `tappedAt` between the end of the driver's previous trip and now. */
 async function readTapTime(tx: Tx, driverId: string, tappedAt?: string): Promise<Date> {

@@ -73,8 +73,16 @@ test.for([
   const { driver, trip, changeDestination } = await startRide(world, payment);
   await changeDestination();
   await driveToPemberton(world, driver, trip);
-  const ended = await driver.call(tripRoutes.end, about(trip, { offline, capped: true }));
+  const ended = await driver.call(tripRoutes.end, about(trip, { offline, capCents: 2438 }));
   expect(ended.totalCents).toBe(totalCents);
+});
+
+test('a cap that the trip never had is ignored', async ({ world }) => {
+  const { driver, trip, changeDestination } = await startRide(world, {});
+  await changeDestination();
+  await driveToPemberton(world, driver, trip);
+  const ended = await driver.call(tripRoutes.end, about(trip, { offline: true, capCents: 1000 }));
+  expect(ended.totalCents).toBe(9230);
 });
 
 test('the quote adds the remaining route to the metered distance and time', async ({ world }) => {

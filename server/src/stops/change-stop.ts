@@ -65,7 +65,7 @@ async function saveStopChange(
     .execute();
   await amendTrip(tx, trip, {
     ...newStopChanges(tx, nextStop({ ...trip, [stop]: place }) !== null),
-    liftedCapCents: isCapLifted ? (trip.capCents ?? trip.liftedCapCents) : null,
+    previousCapsCents: trip.previousCapsCents.concat(trip.capCents ?? []),
   });
   await recordEvent(tx, trip.id, eventKinds[stop], { userId: caller.id });
   if (caller.role === 'agent')

@@ -1,7 +1,14 @@
 import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { about, north, pickup, rideUntil, routerOf } from '@resort-taxi/test/support/rides.ts';
+import {
+  about,
+  baseTrack,
+  north,
+  pickup,
+  rideUntil,
+  routerOf,
+} from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 
 function movePickup(caller, trip, metres) {
@@ -24,6 +31,23 @@ test('moving the pick-up recalculates the cap instead of lifting it', async ({ w
     estimate: { fareCents: 1950 },
     capCents: 2438,
   });
+});
+
+test('cash collected offline under the cap from before a move is billed as collected', async ({
+  world,
+}) => {
+  world.providers.routing = routerOf(0.8, 3);
+  const { rider, driver, trip } = await rideUntil(world, 'accepted');
+  world.providers.routing = routerOf(5, 10);
+  await movePickup(rider, trip, 100);
+  await driver.call(tripRoutes.arrive, about(trip));
+  const { startedAt } = await driver.call(tripRoutes.start, about(trip));
+  await world.advance(600);
+  await driver.upload(baseTrack(startedAt));
+
+  const ended = await driver.call(tripRoutes.end, about(trip, { offline: true, capCents: 1000 }));
+
+  expect(ended.totalCents).toBe(1050);
 });
 
 test('an agent’s move alerts both rider and driver', async ({ world }) => {

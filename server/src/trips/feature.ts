@@ -4,7 +4,6 @@ import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { billChangedJob } from '../billing/bill-change.ts';
 import { readReceipt } from '../billing/receipts.ts';
-import { readConfig } from '../config/read-config.ts';
 import type { Feature } from '../platform/feature.ts';
 import { createActionHandler } from '../platform/http/action-handler.ts';
 import type { WorkQuery } from '../platform/sweeps.ts';
@@ -12,12 +11,14 @@ import { waiveBoardingCode } from './boarding-code.ts';
 import { cancelTrip } from './cancel-trip.ts';
 import { resendTrip, tripsChanged } from './change-trip.ts';
 import { passDeadlines } from './deadlines.ts';
-import { arrive, end, startTrip } from './driver-steps.ts';
+import { endTrip } from './driver-steps/end-trip.ts';
+import { markArrived } from './driver-steps/mark-arrived.ts';
+import { startTrip } from './driver-steps/start-trip.ts';
 import { readDriverToday } from './driver-today.ts';
 import { alertNearRiders, relayPositions } from './following.ts';
 import { readLines, refreshRoutesAhead } from './lines.ts';
 import { describeTripMessages } from './messages.ts';
-import { quoteJourney } from './quote.ts';
+import { createSignedQuote } from './quote.ts';
 import { rateTrip } from './rate-trip.ts';
 import { requestTrip } from './request-trip.ts';
 import { releaseUnusedHold, releaseUnusedHoldJob, searchAgain } from './search-again.ts';
@@ -33,17 +34,15 @@ export const trips: Feature = {
   wire(wiring) {
     const { context, serve, sweep, handleJob, live } = wiring;
 
-    serve(quoteRoute, async ({ body }) =>
-      quoteJourney(context, (await readConfig(context)).fareConfig, body),
-    );
+    serve(quoteRoute, ({ body }) => createSignedQuote(context, body));
     serve(tripRoutes.request, ({ caller, body }) => requestTrip(context, caller, body));
     serve(tripRoutes.searchAgain, ({ caller, params, body }) =>
       searchAgain(context, caller, params.id, body),
     );
-    serve(tripRoutes.arrive, createActionHandler(context, arrive, viewTrip));
+    serve(tripRoutes.arrive, createActionHandler(context, markArrived, viewTrip));
     serve(tripRoutes.start, createActionHandler(context, startTrip, viewTrip));
     serve(waiveBoardingCodeRoute, createActionHandler(context, waiveBoardingCode, viewTrip));
-    serve(tripRoutes.end, createActionHandler(context, end, viewTrip));
+    serve(tripRoutes.end, createActionHandler(context, endTrip, viewTrip));
     serve(tripRoutes.cancel, createActionHandler(context, cancelTrip, viewTrip));
     serve(tripRoutes.rate, createActionHandler(context, rateTrip, viewTrip));
 

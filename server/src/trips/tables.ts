@@ -60,8 +60,8 @@ declare module '../platform/tables.ts' {
       /** Required to start. Null when the rider has codes turned off or this one was waived. */
       boardingCode: string | null;
       wrongBoardingCodes: Generated<string[]>;
-      /** The cap that a destination change removed. An offline phone may still apply it. */
-      liftedCapCents: number | null;
+      /** The caps that stop changes replaced. An offline phone may still apply one. */
+      previousCapsCents: Generated<number[]>;
       startedAt: Date | null;
       endedAt: Date | null;
       cancelledBy: Role | null;
@@ -131,7 +131,7 @@ export const migrations: Migrations = {
       arrived_at timestamptz,
       boarding_code text,
       wrong_boarding_codes text[] not null default '{}',
-      lifted_cap_cents integer,
+      previous_caps_cents integer[] not null default '{}',
       started_at timestamptz,
       ended_at timestamptz,
       cancelled_by text,

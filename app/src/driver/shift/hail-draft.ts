@@ -1,14 +1,16 @@
-import type { Quote } from '@resort-taxi/domain/contract/quotes.ts';
+import type { QuotedRoute } from '@resort-taxi/domain/contract/quotes.ts';
 import { needsSchema, type Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { fareCap, type Tariff } from '@resort-taxi/domain/fare.ts';
+import { estimateHail } from '@resort-taxi/domain/hail.ts';
 
 export interface Hail extends Pick<Trip, 'id' | 'pickup' | 'dropoff'> {
   /** The quote for `dropoff` that the driver saw, if any. */
-  quote: Quote | null;
+  quote: QuotedRoute | null;
 }
 
 /** The trip that the phone meters until the server has received the hail. */
 export function createHailDraft({ quote, ...hail }: Hail, tariff: Tariff, startedAt: string): Trip {
+  const estimate = quote && estimateHail(tariff, quote);
   return {
     ...hail,
     number: 0,
@@ -17,8 +19,8 @@ export function createHailDraft({ quote, ...hail }: Hail, tariff: Tariff, starte
     kind: 'hail',
     status: 'in_progress',
     tariff,
-    estimate: quote,
-    capCents: quote && fareCap(quote.fareCents),
+    estimate,
+    capCents: estimate && fareCap(estimate.fareCents),
     needs: needsSchema.parse({}),
     paymentMethod: 'driver',
     paymentStatus: 'none',

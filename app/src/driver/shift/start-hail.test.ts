@@ -1,5 +1,5 @@
 import { defaultConfig } from '@resort-taxi/domain/contract/config.ts';
-import { defaultTariff, estimateFare } from '@resort-taxi/domain/fare.ts';
+import { defaultTariff } from '@resort-taxi/domain/fare.ts';
 import { settle } from '@resort-taxi/test/phone/device.ts';
 import { signedInPhone } from '@resort-taxi/test/phone/phone.ts';
 import { sampleTrip, TRIP_ID } from '@resort-taxi/test/phone/sample-trip.ts';
@@ -77,7 +77,7 @@ test('an unsent hail uses the cached tariff', async () => {
 
 test('an unsent hail is capped by the quote that the driver saw', async () => {
   const cab = await createOfflineCab();
-  const quote = estimateFare(defaultTariff, { metres: 800, seconds: 180 });
+  const quote = { distanceKm: 0.8, minutes: 3, approximate: false, signature: 'signed' };
   await cab.startHail({ dropoff, quote });
   await cab.driveBaseTrip();
   expect((await cab.endTrip()).totalCents).toBe(1050);

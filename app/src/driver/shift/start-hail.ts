@@ -1,5 +1,6 @@
 import { configRoute, defaultConfig } from '@resort-taxi/domain/contract/config.ts';
 import { startHailRoute } from '@resort-taxi/domain/contract/hails.ts';
+import { quotedRouteSchema } from '@resort-taxi/domain/contract/quotes.ts';
 import type { Sync } from '../../sync/create-sync.ts';
 import type { Shift } from './create-shift.ts';
 import { createHailDraft, type Hail } from './hail-draft.ts';
@@ -11,8 +12,9 @@ export async function startHail(sync: Sync, { job, fixes }: Shift, hail: Hail): 
 
   const { quote, ...request } = hail;
   const { fareConfig } = sync.reads.peek(configRoute, {}) ?? defaultConfig;
-  const quotedRoute = quote && { distanceKm: quote.distanceKm, minutes: quote.minutes };
-  const body = { ...request, at, skipEstimate: !quote, quotedRoute, tariff: fareConfig };
+  // Parsing drops the quote's amounts and path.
+  const quotedRoute = quote && quotedRouteSchema.parse(quote);
+  const body = { ...request, at, quotedRoute, tariff: fareConfig };
   await sync.outbox.add(startHailRoute, { body });
   job.startDraft(createHailDraft(hail, fareConfig, at));
   // The fix of the tap arrived before there was a trip to record it for.

@@ -7,8 +7,8 @@ import type { Timers } from '../../sync/timers.ts';
 import type { FixSender } from './fix-sender.ts';
 import type { Job } from './job.ts';
 
-/** How long a rider, wallet in hand, is kept waiting for the server's fare. */
-const RECEIPT_PATIENCE_MS = 2500;
+/** How long End waits for the server's receipt before the phone shows its own fare. */
+const RECEIPT_TIMEOUT_MS = 2500;
 
 export type Arrival = 'arrived' | 'too_far' | 'no_position';
 
@@ -22,7 +22,7 @@ export interface TripSteps {
   cancel: (reason: string) => Promise<void>;
 }
 
-/** Lets the phone's own fare stand for any End that the server has not answered. */
+/** Marks each pending End as `offline`, so that the server bills the phone's fare. */
 export function stopWaitingForReceipt({ outbox }: Sync): void {
   for (const write of outbox.state.getState().pending) {
     if (!isWriteOf(tripRoutes.end, write)) continue;
@@ -68,10 +68,10 @@ export function createTripSteps(sync: Sync, timers: Timers, job: Job, fixes: Fix
       const at = (await fixes.markTap()).toISOString();
       const { trip } = job.state.getState();
       if (trip?.status !== 'in_progress') return;
-      const body = { at, offline: !live.state.getState().isOpen, capped: trip.capCents !== null };
+      const body = { at, offline: !live.state.getState().isOpen, capCents: trip.capCents };
       const { result } = await outbox.add(tripRoutes.end, { params: { id: trip.id }, body });
-      const cancelWait = timers.after(RECEIPT_PATIENCE_MS, () => stopWaitingForReceipt(sync));
-      result.then(cancelWait, cancelWait);
+      const cancelTimeout = timers.after(RECEIPT_TIMEOUT_MS, () => stopWaitingForReceipt(sync));
+      result.then(cancelTimeout, cancelTimeout);
     },
     async cancel(reason) {
       const { trip } = job.state.getState();

@@ -1,0 +1,52 @@
+import { secondsBetween } from '@resort-taxi/domain/time.ts';
+import type { Context } from '../../platform/context.ts';
+import { inTransaction } from '../../platform/transaction.ts';
+import { stepRefusal } from '../change-trip.ts';
+import { completeTrip, prepareBill } from '../complete-trip.ts';
+import { findTrip, lockTrip, type TripRecord, type Viewer } from '../trip-record.ts';
+import { getStepTime, reportRefusedTap, requireOwnTrip, type Tap } from './tap.ts';
+
+/** An End that took this long to arrive was made without a connection. */
+const OFFLINE_DELAY_SECONDS = 30;
+
+interface EndTap extends Tap {
+  offline?: boolean;
+  capCents?: number | null;
+}
+
+/** `tap.capCents` if a stop change replaced that cap, and otherwise the trip's current cap. */
+function resolvePhoneCap(trip: TripRecord, tap: EndTap): number | null {
+  return trip.previousCapsCents.find((capCents) => capCents === tap.capCents) ?? trip.capCents;
+}
+
+export async function endTrip(
+  context: Context,
+  driver: Viewer,
+  tripId: string,
+  tap: EndTap,
+): Promise<void> {
+  const trip = requireOwnTrip(driver, await findTrip(context, tripId));
+  if (trip.status === 'completed') return;
+  if (!trip.startedAt) {
+    await inTransaction(context, (tx) => reportRefusedTap(tx, trip, 'end_refused', tap));
+    throw stepRefusal(trip);
+  }
+
+  const now = context.clock.now();
+  const endedAt = getStepTime(trip, tap, now);
+  const wasOffline = tap.offline === true || secondsBetween(endedAt, now) > OFFLINE_DELAY_SECONDS;
+  // The phone's meter knows only straight lines, and the cap as of its last connection.
+  const collectedPhoneFare = wasOffline && trip.paymentMethod === 'driver';
+  const ride = await prepareBill(
+    context,
+    { driverId: driver.id, startedAt: trip.startedAt, endedAt },
+    { bridgeByRoad: !collectedPhoneFare },
+  );
+
+  await inTransaction(context, async (tx) => {
+    const lockedTrip = requireOwnTrip(driver, await lockTrip(tx, tripId));
+    if (lockedTrip.status === 'completed') return;
+    const capCents = collectedPhoneFare ? resolvePhoneCap(lockedTrip, tap) : lockedTrip.capCents;
+    await completeTrip(tx, { ...lockedTrip, capCents }, ride, driver.id);
+  });
+}
