@@ -1,7 +1,9 @@
 import { metresBetween, type LatLng } from './geo.ts';
 
+/** The cab is driving to the pick-up. */
+export const approachingStatuses = ['accepted', 'arriving'] as const;
 /** A driver is on the trip. */
-export const activeStatuses = ['accepted', 'arriving', 'arrived', 'in_progress'] as const;
+export const activeStatuses = [...approachingStatuses, 'arrived', 'in_progress'] as const;
 export const openStatuses = ['requested', ...activeStatuses] as const;
 export const tripStatuses = [...openStatuses, 'completed', 'cancelled', 'no_driver'] as const;
 export type TripStatus = (typeof tripStatuses)[number];
@@ -39,7 +41,7 @@ export function isActive(status: TripStatus): boolean {
 }
 
 export function isApproaching(status: TripStatus): boolean {
-  return status === 'accepted' || status === 'arriving';
+  return approachingStatuses.some((approaching) => approaching === status);
 }
 
 export function isAtPickup(cab: LatLng, pickup: LatLng): boolean {

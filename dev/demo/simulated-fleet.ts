@@ -4,7 +4,7 @@ import { metresBetween } from '@resort-taxi/domain/geo.ts';
 import { cabFits } from '@resort-taxi/domain/needs.ts';
 import { bundledPlace } from '@resort-taxi/domain/places/bundled-places.ts';
 import { readConfig } from '@resort-taxi/server/config/read-config.ts';
-import { readIdleCabs } from '@resort-taxi/server/dispatch/idle-cabs.ts';
+import { readIdleCabs } from '@resort-taxi/server/dispatch/working-cabs.ts';
 import type { Context } from '@resort-taxi/server/platform/context.ts';
 import type { RunningServer } from '@resort-taxi/server/start.ts';
 import { simulatedDrivers } from '../accounts.ts';

@@ -5,7 +5,7 @@ import type { Authorization } from '../providers.ts';
 import { announceBillChange, resolveOwingAttention } from './bill-change.ts';
 import { readLedgerTotals, writeLedger } from './ledger.ts';
 import { unsettledStates, type Payment } from './payments.ts';
-import { askPayments } from './provider.ts';
+import { callPaymentProvider } from './provider.ts';
 import { recheckRefunds } from './refunds.ts';
 import type { PaymentState } from './tables.ts';
 
@@ -78,7 +78,7 @@ function recordProviderResult(
 async function askForAuthorization(context: Context, payment: Payment): Promise<Authorization> {
   const { id: key, reference, amountCents, riderPresent } = payment;
   if (reference)
-    return askPayments(context, (payments) => payments.checkAuthorization({ reference }));
+    return callPaymentProvider(context, (payments) => payments.checkAuthorization({ reference }));
   const payer = await context.db
     .selectFrom('cards')
     .innerJoin('paymentCustomers', 'paymentCustomers.userId', 'cards.userId')
@@ -86,7 +86,7 @@ async function askForAuthorization(context: Context, payment: Payment): Promise<
     .where('cards.id', '=', payment.cardId)
     .executeTakeFirst();
   if (!payer) return { state: 'declined' };
-  return askPayments(context, (payments) =>
+  return callPaymentProvider(context, (payments) =>
     payments.authorize({ key, ...payer, amountCents, riderPresent }),
   );
 }
@@ -116,14 +116,18 @@ export async function advancePayment(
   const call = `${paymentId}:${attempt}`;
   if (state === 'authorized' && captureCents > 0) {
     const capture = { key: `capture:${call}`, reference, amountCents: captureCents };
-    if ((await askPayments(context, (payments) => payments.capture(capture))) === 'captured') {
+    if (
+      (await callPaymentProvider(context, (payments) => payments.capture(capture))) === 'captured'
+    ) {
       return recordProviderResult(context, paymentId, { state: 'captured' });
     }
     // It may have been refused only because an earlier attempt got through after all.
     const authorization = await authorizePayment(context, { ...known, reference });
     if (authorization.state !== 'authorized') return;
   }
-  await askPayments(context, (payments) => payments.release({ key: `release:${call}`, reference }));
+  await callPaymentProvider(context, (payments) =>
+    payments.release({ key: `release:${call}`, reference }),
+  );
   await recordProviderResult(context, paymentId, { state: 'released' });
 }
 

@@ -10,7 +10,7 @@ import { announce } from '../platform/live/messages.ts';
 import { takeQuota } from '../platform/quota.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { unsettledStates } from './payments.ts';
-import { askPayments } from './provider.ts';
+import { callPaymentProvider } from './provider.ts';
 
 /** Enough for any rider, and too few for trying out stolen numbers. */
 const MOST_CARD_STEPS_PER_DAY = 100;
@@ -50,7 +50,7 @@ async function customerAddingCard(context: Context, userId: string): Promise<{ c
     .where('userId', '=', userId);
   if (!(await known.executeTakeFirst())) {
     // A fresh key, because a provider replays a failure for as long as it remembers the key.
-    const created = await askPayments(context, (payments) =>
+    const created = await callPaymentProvider(context, (payments) =>
       payments.createCustomer({ key: randomUUID() }),
     );
     await context.db
@@ -67,7 +67,7 @@ export async function beginCardSetup(
   rider: Caller,
 ): Promise<{ clientSecret: string }> {
   const customer = await customerAddingCard(context, rider.id);
-  return askPayments(context, (payments) => payments.beginCardSetup(customer));
+  return callPaymentProvider(context, (payments) => payments.beginCardSetup(customer));
 }
 
 export async function saveCard(
@@ -76,7 +76,9 @@ export async function saveCard(
   token: string,
 ): Promise<Card> {
   const customer = await customerAddingCard(context, userId);
-  const saved = await askPayments(context, (payments) => payments.saveCard({ ...customer, token }));
+  const saved = await callPaymentProvider(context, (payments) =>
+    payments.saveCard({ ...customer, token }),
+  );
   if (!saved) throw new Refusal(cardRefusals.card_not_saved);
   return inTransaction(context, async (tx) => {
     const card = await tx.db
@@ -145,5 +147,5 @@ export async function forgetCard(context: Context, { cardId }: { cardId: string 
     .where('id', '=', cardId)
     .where('removedAt', 'is not', null)
     .executeTakeFirst();
-  if (removed) await askPayments(context, (payments) => payments.removeCard(removed));
+  if (removed) await callPaymentProvider(context, (payments) => payments.removeCard(removed));
 }

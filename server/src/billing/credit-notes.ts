@@ -18,7 +18,7 @@ import { getBilledTrip, type BilledTrip } from './billed-trip.ts';
 import { creditNoteMessage } from './credit-note-message.ts';
 import { lockBalance, readLedgerTotals, writeLedger } from './ledger.ts';
 import { updateRefundAttention } from './manual-refunds.ts';
-import { listUnsettledCharges } from './payments.ts';
+import { assertChargesSettled } from './payments.ts';
 import { queueFareRefunds } from './refunds.ts';
 
 export const creditNoteIssuedJob: Kind<{ creditNoteId: string }> = { name: 'credit_note_issued' };
@@ -41,8 +41,7 @@ async function calculateCredit(
   totalCents: number,
 ): Promise<CreditAmounts> {
   // Until a charge settles it is unknown whether the credit is a waiver or a refund.
-  if ((await listUnsettledCharges(tx, trip.id)).length > 0)
-    throw new Refusal(billingRefusals.payment_in_progress);
+  await assertChargesSettled(tx, trip.id);
   const totals = await readLedgerTotals(tx, trip.id);
   const maxCents = getCreditableCents(totals);
   if (totalCents > maxCents) throw new Refusal(billingRefusals.refund_too_large, { maxCents });

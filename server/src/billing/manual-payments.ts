@@ -9,7 +9,7 @@ import { inTransaction } from '../platform/transaction.ts';
 import { announceBillChange, resolveOwingAttention } from './bill-change.ts';
 import { getBilledTrip } from './billed-trip.ts';
 import { lockBalance, readLedgerTotals, writeLedger } from './ledger.ts';
-import { listUnsettledCharges } from './payments.ts';
+import { assertChargesSettled } from './payments.ts';
 
 /** Settles the whole balance, so a trip has at most one manual payment and a repeat is ignored. */
 export function recordManualPayment(
@@ -21,8 +21,7 @@ export function recordManualPayment(
   return inTransaction(context, async (tx) => {
     const trip = await getBilledTrip(tx, tripId);
     await lockBalance(tx, tripId);
-    if ((await listUnsettledCharges(tx, tripId)).length > 0)
-      throw new Refusal(billingRefusals.payment_in_progress);
+    await assertChargesSettled(tx, tripId);
     const { owingCents, manualPaymentCents } = await readLedgerTotals(tx, tripId);
     if (manualPaymentCents === amountCents) return;
     if (owingCents <= 0) throw new Refusal(billingRefusals.nothing_owing);

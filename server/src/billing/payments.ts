@@ -1,4 +1,6 @@
 import { MIN_CHARGE_CENTS } from '@resort-taxi/domain/billing.ts';
+import { billingRefusals } from '@resort-taxi/domain/contract/billing.ts';
+import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Insertable, Selectable } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { enqueue } from '../platform/jobs.ts';
@@ -32,7 +34,7 @@ export function insertPayment(
 }
 
 /** The booking's holds that are neither captured nor released yet, oldest first. */
-export function openHolds({ db }: Scope, bookingId: string): Promise<Payment[]> {
+export function lockOpenHolds({ db }: Scope, bookingId: string): Promise<Payment[]> {
   return db
     .selectFrom('payments')
     .selectAll()
@@ -45,7 +47,7 @@ export function openHolds({ db }: Scope, bookingId: string): Promise<Payment[]> 
 }
 
 export async function hasAuthorizedHold(scope: Scope, bookingId: string): Promise<boolean> {
-  return (await openHolds(scope, bookingId)).some(({ state }) => state === 'authorized');
+  return (await lockOpenHolds(scope, bookingId)).some(({ state }) => state === 'authorized');
 }
 
 export function findLatestPayment({ db }: Scope, bookingId: string): Promise<Payment | undefined> {
@@ -68,7 +70,13 @@ export function listUnsettledCharges({ db }: Scope, tripId: string): Promise<Pay
     .execute();
 }
 
-/** Records the wish for a hold. `authorizePayment` asks for it after the commit. */
+/** The trip's balance is unknown while a charge is unsettled. The caller holds `lockBalance`. */
+export async function assertChargesSettled(tx: Tx, tripId: string): Promise<void> {
+  const charges = await listUnsettledCharges(tx, tripId);
+  if (charges.length > 0) throw new Refusal(billingRefusals.payment_in_progress);
+}
+
+/** Inserts a pending hold, which `authorizePayment` requests after the commit. */
 export function addHold(
   tx: Tx,
   { bookingId, cardId }: Payer,
@@ -78,7 +86,7 @@ export function addHold(
   return insertPayment(tx, { bookingId, cardId, amountCents, riderPresent: hold.riderPresent });
 }
 
-async function decide(
+async function scheduleSettlement(
   tx: Tx,
   hold: Payment,
   decision: Pick<Payment, 'captureCents' | 'tripId'>,
@@ -88,11 +96,11 @@ async function decide(
 }
 
 export function releaseHold(tx: Tx, hold: Payment): Promise<void> {
-  return decide(tx, hold, { captureCents: 0, tripId: null });
+  return scheduleSettlement(tx, hold, { captureCents: 0, tripId: null });
 }
 
 export async function releaseHolds(tx: Tx, bookingId: string): Promise<void> {
-  for (const hold of await openHolds(tx, bookingId)) await releaseHold(tx, hold);
+  for (const hold of await lockOpenHolds(tx, bookingId)) await releaseHold(tx, hold);
 }
 
 /** Takes an amount from the booking's holds, frees the rest of them and charges any remainder. */
@@ -103,12 +111,12 @@ export async function collectByCard(
   totalCents: number,
 ): Promise<void> {
   let remainder = totalCents;
-  for (const hold of await openHolds(tx, bookingId)) {
+  for (const hold of await lockOpenHolds(tx, bookingId)) {
     const captureCents = hold.state === 'authorized' ? Math.min(remainder, hold.amountCents) : 0;
     if (captureCents < MIN_CHARGE_CENTS) {
       await releaseHold(tx, hold);
     } else {
-      await decide(tx, hold, { captureCents, tripId });
+      await scheduleSettlement(tx, hold, { captureCents, tripId });
       remainder -= captureCents;
     }
   }

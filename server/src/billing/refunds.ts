@@ -8,7 +8,7 @@ import type { RefundResult } from '../providers.ts';
 import { announceBillChange } from './bill-change.ts';
 import { lockBalance, writeLedger } from './ledger.ts';
 import { updateRefundAttention } from './manual-refunds.ts';
-import { askPayments } from './provider.ts';
+import { callPaymentProvider } from './provider.ts';
 
 const PENDING_POLL_SECONDS = HOUR;
 
@@ -91,7 +91,7 @@ async function syncRefund(context: Context, refundId: string): Promise<RefundRes
   if (refund.state === 'failed') return refund.state;
 
   const { reference, paymentReference, amountCents } = refund;
-  const result = await askPayments(context, (payments) =>
+  const result = await callPaymentProvider(context, (payments) =>
     reference
       ? payments.checkRefund({ reference })
       : payments.refund({ key: `refund:${refundId}`, reference: paymentReference, amountCents }),

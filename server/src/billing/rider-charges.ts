@@ -17,10 +17,12 @@ import { chooseCard } from './cards.ts';
 import { lockBalance, readLedgerTotals } from './ledger.ts';
 import {
   advancePaymentJob,
+  assertChargesSettled,
   insertPayment,
   listUnsettledCharges,
   type Payment,
 } from './payments.ts';
+import { createAuthorizationRefusal } from './provider.ts';
 import { isPaidCardRide } from './read-bill.ts';
 
 /** After this, a job captures or releases a charge whose request was never repeated. */
@@ -62,8 +64,7 @@ async function findOrCreatePayment(
   const existing = await findPayment(tx, id);
   if (existing?.tripId === trip.id && existing.purpose === purpose) return existing;
   if (existing) throw new Refusal(generalRefusals.id_taken);
-  if ((await listUnsettledCharges(tx, trip.id)).length > 0)
-    throw new Refusal(billingRefusals.payment_in_progress);
+  await assertChargesSettled(tx, trip.id);
 
   const amountCents = getAmountCents(trip, await readLedgerTotals(tx, trip.id));
   await enqueue(tx, advancePaymentJob, { paymentId: id }, { afterSeconds: CHARGE_TIMEOUT_SECONDS });
@@ -82,10 +83,8 @@ async function findOrCreatePayment(
 async function capturePayment(context: Context, payment: Payment): Promise<void> {
   if (payment.state === 'pending' || payment.state === 'needs_authentication') {
     const authorization = await authorizePayment(context, payment);
-    if (authorization.state === 'needs_authentication') {
-      const { clientSecret } = authorization;
-      throw new Refusal(cardRefusals.authentication_required, { clientSecret });
-    }
+    if (authorization.state === 'needs_authentication')
+      throw createAuthorizationRefusal(authorization);
   }
   await advancePayment(context, { paymentId: payment.id }, REQUEST_ATTEMPT);
   const settled = await findPayment(context, payment.id);

@@ -3,12 +3,12 @@ import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { cabFits } from '@resort-taxi/domain/needs.ts';
 import { canRedispatch } from '@resort-taxi/domain/redispatch.ts';
 import { recordAction } from '../audit/record-action.ts';
-import { readIdleCabs } from '../dispatch/idle-cabs.ts';
 import { endOffer, lockDispatch, makeOffer } from '../dispatch/offers.ts';
+import { readIdleCabs } from '../dispatch/working-cabs.ts';
 import type { Caller, Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { cancelForCompany } from '../trips/cancel-trip.ts';
-import { amendTrip, stepRefusal } from '../trips/change-trip.ts';
+import { amendTrip, createStepRefusal } from '../trips/change-trip.ts';
 import { claimRiderSlot, openTrip } from '../trips/open-trip.ts';
 import { secureCard } from '../trips/secure-card.ts';
 import { findTrip, lockTripFor, type TripRecord } from '../trips/trip-record.ts';
@@ -40,7 +40,8 @@ export function offerToCab(
   return inTransaction(context, async (tx) => {
     await lockDispatch(tx);
     const trip = await lockTripFor(tx, agent, tripId);
-    if (trip.status !== 'requested' || trip.searchEndsAt <= tx.clock.now()) throw stepRefusal(trip);
+    if (trip.status !== 'requested' || trip.searchEndsAt <= tx.clock.now())
+      throw createStepRefusal(trip);
 
     const offers = await tx.db
       .selectFrom('offers')
@@ -75,7 +76,7 @@ export async function redispatchTrip(
     const existingTrip = await findTrip(tx, id);
     if (existingTrip?.bookingId === trip.bookingId) return existingTrip;
 
-    if (!canRedispatch(trip, tx.clock.now())) throw stepRefusal(trip);
+    if (!canRedispatch(trip, tx.clock.now())) throw createStepRefusal(trip);
     await assertNoOtherOpenTrip(tx, trip);
     if (driverId) await assertCabIsAvailable(tx, trip, driverId);
 

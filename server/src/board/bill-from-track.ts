@@ -5,7 +5,13 @@ import { resolveAttention } from '../attention/attention.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Caller, Context, Scope } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
-import { amendTrip, enterStatus, recordEvent, takeStep } from '../trips/change-trip.ts';
+import {
+  amendTrip,
+  enterStatus,
+  recordArrival,
+  recordEvent,
+  takeStep,
+} from '../trips/change-trip.ts';
 import { billRide, completeTrip, prepareBill, type MeasuredRide } from '../trips/complete-trip.ts';
 import type { Ride } from '../trips/measure-ride.ts';
 import { findTripFor, lockTripFor, type TripRecord } from '../trips/trip-record.ts';
@@ -32,12 +38,10 @@ async function completeOpenTrip(
 ): Promise<string> {
   const at = ride.startedAt;
   const userId = agent.id;
-  let trip = openTrip;
-  if (trip.status === 'accepted') trip = await takeStep(tx, trip, 'set_off', { at });
-  if (trip.status === 'arriving') {
-    trip = await takeStep(tx, trip, 'arrive', { userId, at, changes: { arrivedAt: at } });
-  }
-  trip = await takeStep(tx, trip, 'start', { userId, at, changes: { startedAt: at } });
+  const arrivedTrip = openTrip.arrivedAt
+    ? openTrip
+    : await recordArrival(tx, openTrip, { userId, at });
+  const trip = await takeStep(tx, arrivedTrip, 'start', { userId, at, changes: { startedAt: at } });
   await completeTrip(tx, trip, ride, userId);
   return trip.id;
 }

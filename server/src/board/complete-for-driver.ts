@@ -5,7 +5,7 @@ import { recordAction } from '../audit/record-action.ts';
 import type { Caller, Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { lastGoodFix } from '../tracking/tracks.ts';
-import { stepRefusal } from '../trips/change-trip.ts';
+import { createStepRefusal } from '../trips/change-trip.ts';
 import { completeTrip, prepareBill } from '../trips/complete-trip.ts';
 import { measureExtraRoadMetres, type Ride } from '../trips/measure-ride.ts';
 import { findTripFor, lockTripFor } from '../trips/trip-record.ts';
@@ -37,7 +37,7 @@ export async function completeForDriver(
   const trip = await findTripFor(context, agent, tripId);
   const { driverId, startedAt, dropoff } = trip;
   if (trip.status === 'completed') return;
-  if (!driverId || !startedAt) throw stepRefusal(trip);
+  if (!driverId || !startedAt) throw createStepRefusal(trip);
 
   const elapsedSeconds = secondsBetween(startedAt, context.clock.now());
   const endedAt = addSeconds(startedAt, Math.min(minutes * MINUTE, elapsedSeconds));

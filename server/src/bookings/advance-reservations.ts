@@ -2,7 +2,7 @@ import { MAX_LEAD_SECONDS, type CabSupply } from '@resort-taxi/domain/reservatio
 import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { readConfig } from '../config/read-config.ts';
-import { readIdleCabs } from '../dispatch/idle-cabs.ts';
+import { readIdleCabs } from '../dispatch/working-cabs.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import { enqueue } from '../platform/jobs.ts';
 import type { Tables } from '../platform/tables.ts';

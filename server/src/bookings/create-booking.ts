@@ -5,7 +5,7 @@ import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
-import { draftBooking } from '../trips/request-trip.ts';
+import { draftBooking } from '../trips/draft-booking.ts';
 import type { Viewer } from '../trips/trip-record.ts';
 import { advanceReservation } from './advance-reservations.ts';
 import { assertPickupTime, resolvePickupTime, validatePassenger } from './booking-input.ts';

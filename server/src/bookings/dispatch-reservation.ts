@@ -7,7 +7,7 @@ import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
 import { recordAction } from '../audit/record-action.ts';
 import { chooseCard } from '../billing/cards.ts';
-import { openHolds } from '../billing/payments.ts';
+import { lockOpenHolds } from '../billing/payments.ts';
 import { readConfig } from '../config/read-config.ts';
 import type { Context } from '../platform/context.ts';
 import type { Kind } from '../platform/kind.ts';
@@ -35,7 +35,7 @@ export async function openReservedTrip(
   const id = randomUUID();
   const previousTrip = tripId ? await findTrip(tx, tripId) : undefined;
   if (riderId) await claimRiderSlot(tx, riderId, id);
-  const holds = await openHolds(tx, bookingId);
+  const holds = await lockOpenHolds(tx, bookingId);
   if (holds.length === 0) await updateBookingRow(tx, bookingId, { cardId: null });
   announceBookings(tx, riderId, promisedDriverId);
   return openTrip(tx, {

@@ -4,7 +4,7 @@ import { recordAction } from '../audit/record-action.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { deleteShareLinks } from '../sharing/share-links.ts';
-import { draftBooking } from '../trips/request-trip.ts';
+import { draftBooking } from '../trips/draft-booking.ts';
 import type { Viewer } from '../trips/trip-record.ts';
 import { assertPickupTime, resolvePickupTime, validatePassenger } from './booking-input.ts';
 import { notifyDriver, notifyPassenger } from './notifications.ts';

@@ -1,7 +1,7 @@
 import { callRefusals } from '@resort-taxi/domain/contract/calls.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Context } from '../platform/context.ts';
-import { stepRefusal } from '../trips/change-trip.ts';
+import { createStepRefusal } from '../trips/change-trip.ts';
 import { findTripFor, type Viewer } from '../trips/trip-record.ts';
 import { listTripPhones } from './trip-phones.ts';
 
@@ -13,7 +13,7 @@ export async function prepareMaskedCall(
 ): Promise<string> {
   const trip = await findTripFor(context, caller, tripId);
   const [phones] = await listTripPhones(context, { tripId });
-  if (!phones) throw stepRefusal(trip);
+  if (!phones) throw createStepRefusal(trip);
   const { calls } = context.providers;
   if (!calls) throw new Refusal(callRefusals.calls_not_offered);
 

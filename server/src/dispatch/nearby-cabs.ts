@@ -6,7 +6,7 @@ import { MINUTE } from '@resort-taxi/domain/time.ts';
 import { readConfig } from '../config/read-config.ts';
 import type { Caller, Context } from '../platform/context.ts';
 import { keyedHash } from '../platform/keyed-hash.ts';
-import { readIdleCabs } from './idle-cabs.ts';
+import { readIdleCabs } from './working-cabs.ts';
 
 const MOST_SHOWN = 8;
 /** A key lasts long enough for a car to glide, and too briefly to follow a driver through a day. */

@@ -4,9 +4,9 @@ import { readConfig } from '../config/read-config.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
-import { readIdleCabs } from './idle-cabs.ts';
 import { endOffer, lockDispatch, makeOffer } from './offers.ts';
 import { waitingTripColumns } from './waiting-trips.ts';
+import { readIdleCabs } from './working-cabs.ts';
 
 /** The trips that are searching or have a live offer. */
 export function selectDispatchWork({

@@ -9,7 +9,7 @@ import { lockDriver, vehicleOf, type Driver } from '../drivers/drivers.ts';
 import { setBreak } from '../drivers/shifts.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
-import { recordEvent, takeStep } from '../trips/change-trip.ts';
+import { recordArrival, recordEvent, takeStep } from '../trips/change-trip.ts';
 import { priceColumns } from '../trips/quote.ts';
 import { findTrip, lockOpenTrip, type TripRecord } from '../trips/trip-record.ts';
 import { resolveQuote } from './resolve-quote.ts';
@@ -63,8 +63,7 @@ async function advanceToInProgress(tx: Tx, requested: TripRecord, driver: Driver
   };
   await recordEvent(tx, requested.id, 'requested', event);
   const accepted = await takeStep(tx, requested, 'accept', { ...event, changes: assignment });
-  const arriving = await takeStep(tx, accepted, 'set_off', event);
-  const arrived = await takeStep(tx, arriving, 'arrive', { ...event, changes: { arrivedAt: at } });
+  const arrived = await recordArrival(tx, accepted, event);
   await takeStep(tx, arrived, 'start', { ...event, changes: { startedAt: at } });
 }
 

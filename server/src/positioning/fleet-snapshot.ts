@@ -5,8 +5,8 @@ import {
 } from '@resort-taxi/domain/dispatch/advise-stands.ts';
 import { townStands } from '@resort-taxi/domain/dispatch/stands.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
-import { readBusyCabs } from '../dispatch/busy-cabs.ts';
 import { readHistoricalDemand, readRecentRequests } from '../dispatch/demand.ts';
+import { readBusyCabs } from '../dispatch/working-cabs.ts';
 import type { Scope } from '../platform/context.ts';
 
 async function readUnassignedReservations({

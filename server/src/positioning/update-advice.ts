@@ -3,7 +3,7 @@ import {
   adviseStands,
 } from '@resort-taxi/domain/dispatch/advise-stands.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
-import { readIdleCabs } from '../dispatch/idle-cabs.ts';
+import { readIdleCabs } from '../dispatch/working-cabs.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { readFleetAdvice, saveFleetAdvice, type AdviceByDriver } from './advice-store.ts';

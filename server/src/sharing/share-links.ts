@@ -7,7 +7,7 @@ import type { Kind } from '../platform/kind.ts';
 import { announce } from '../platform/live/messages.ts';
 import { matchAnyId } from '../platform/match-any-id.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
-import { stepRefusal } from '../trips/change-trip.ts';
+import { createStepRefusal } from '../trips/change-trip.ts';
 import { findTripFor, type TripRecord, type Viewer } from '../trips/trip-record.ts';
 
 /** How long after its booking's last trip a link still reports how that trip ended. */
@@ -68,7 +68,7 @@ export async function findShareLink(
 export function createShareLink(context: Context, caller: Viewer, tripId: string): Promise<string> {
   return inTransaction(context, async (tx) => {
     const trip = await findTripFor(tx, caller, tripId);
-    if (trip.endedAt) throw stepRefusal(trip);
+    if (trip.endedAt) throw createStepRefusal(trip);
     await recordLinkChange(tx, caller, trip, 'share_trip');
     return buildShareUrl(context, await ensureShareToken(tx, trip.bookingId));
   });

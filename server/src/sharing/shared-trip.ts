@@ -1,10 +1,10 @@
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { sharedTripSchema, type SharedTrip } from '@resort-taxi/domain/contract/sharing.ts';
+import { getEtaSeconds } from '@resort-taxi/domain/eta.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
 import { sql } from 'kysely';
 import type { Scope } from '../platform/context.ts';
 import { positionOf } from '../tracking/position.ts';
-import { etaSeconds } from '../trips/trip-view.ts';
 
 export interface LinkState {
   trip: SharedTrip;
@@ -45,7 +45,7 @@ export async function readLinkStates(
       now,
       stops: { pickup, dropoff },
       cab: vehicle && { ...vehicle, position },
-      etaSeconds: etaSeconds({ ...row, status }, position),
+      etaSeconds: getEtaSeconds({ ...row, status }, position),
     });
   }
 

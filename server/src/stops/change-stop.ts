@@ -16,7 +16,12 @@ import { nextStop } from '@resort-taxi/domain/trip.ts';
 import { recordAction } from '../audit/record-action.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
-import { amendTrip, newStopChanges, recordEvent, stepRefusal } from '../trips/change-trip.ts';
+import {
+  amendTrip,
+  createStepRefusal,
+  recordEvent,
+  resetRouteAhead,
+} from '../trips/change-trip.ts';
 import { priceColumns } from '../trips/quote.ts';
 import { findTripFor, lockTripFor, type TripRecord, type Viewer } from '../trips/trip-record.ts';
 import { authorizeExtraHold, calculateExtraHoldCents, prepareExtraHold } from './extra-hold.ts';
@@ -34,7 +39,7 @@ async function assertChangeAllowed(
   trip: TripRecord,
   { stop, place }: StopChange,
 ): Promise<void> {
-  if (!canChangeStop(trip.status, stop)) throw stepRefusal(trip);
+  if (!canChangeStop(trip.status, stop)) throw createStepRefusal(trip);
   if (stop === 'dropoff' || caller.role === 'agent') return;
 
   if (metresBetween(trip.pickup, place) > MAX_PICKUP_MOVE_M)
@@ -64,7 +69,7 @@ async function saveStopChange(
     .where('id', '=', trip.bookingId)
     .execute();
   await amendTrip(tx, trip, {
-    ...newStopChanges(tx, nextStop({ ...trip, [stop]: place }) !== null),
+    ...resetRouteAhead(tx, nextStop({ ...trip, [stop]: place }) !== null),
     previousCapsCents: trip.previousCapsCents.concat(trip.capCents ?? []),
   });
   await recordEvent(tx, trip.id, eventKinds[stop], { userId: caller.id });

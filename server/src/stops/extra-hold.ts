@@ -1,8 +1,7 @@
-import { cardRefusals } from '@resort-taxi/domain/contract/cards.ts';
 import type { TripEstimate } from '@resort-taxi/domain/contract/quotes.ts';
-import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { authorizePayment } from '../billing/advance-payment.ts';
-import { addHold, openHolds, releaseHold, type Payment } from '../billing/payments.ts';
+import { addHold, lockOpenHolds, releaseHold, type Payment } from '../billing/payments.ts';
+import { createAuthorizationRefusal } from '../billing/provider.ts';
 import type { Context, Scope } from '../platform/context.ts';
 import type { Tx } from '../platform/transaction.ts';
 import type { TripRecord } from '../trips/trip-record.ts';
@@ -17,7 +16,7 @@ export async function calculateExtraHoldCents(
   estimate: TripEstimate,
 ): Promise<number> {
   if (trip.paymentMethod !== 'card') return 0;
-  const heldCents = (await openHolds(scope, trip.bookingId))
+  const heldCents = (await lockOpenHolds(scope, trip.bookingId))
     .filter(({ state }) => state === 'authorized')
     .reduce((sum, { amountCents }) => sum + amountCents, 0);
   return estimate.totalCents <= heldCents ? 0 : estimate.holdCents - heldCents;
@@ -35,7 +34,7 @@ export async function prepareExtraHold(
 ): Promise<Payment | null> {
   const amountCents = await calculateExtraHoldCents(tx, trip, estimate);
   const marginCents = estimate.holdCents - estimate.totalCents;
-  const holds = await openHolds(tx, trip.bookingId);
+  const holds = await lockOpenHolds(tx, trip.bookingId);
   const unfinished = holds.find(({ state }) => state !== 'authorized');
   if (unfinished) {
     const isReusable =
@@ -50,10 +49,5 @@ export async function prepareExtraHold(
 
 export async function authorizeExtraHold(context: Context, hold: Payment): Promise<void> {
   const authorization = await authorizePayment(context, hold);
-  if (authorization.state === 'needs_authentication') {
-    const { clientSecret } = authorization;
-    throw new Refusal(cardRefusals.authentication_required, { clientSecret });
-  }
-  if (authorization.state === 'declined') throw new Refusal(cardRefusals.card_declined);
-  if (authorization.state !== 'authorized') throw new Refusal(cardRefusals.payments_unavailable);
+  if (authorization.state !== 'authorized') throw createAuthorizationRefusal(authorization);
 }

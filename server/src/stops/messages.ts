@@ -6,7 +6,7 @@ import type { Kind } from '../platform/kind.ts';
 import type { Inbox } from '../platform/live/inbox.ts';
 import { announce, queueMessage } from '../platform/live/messages.ts';
 import type { Tx } from '../platform/transaction.ts';
-import { partiesOf } from '../trips/change-trip.ts';
+import { listPartyIds } from '../trips/change-trip.ts';
 import { findTrip, type TripRecord } from '../trips/trip-record.ts';
 
 const stopChangedMessage: Kind<{ tripId: string; stop: Stop }> = { name: 'stop_changed' };
@@ -23,7 +23,7 @@ export async function notifyStopChange(
   stop: Stop,
   authorId: string,
 ): Promise<void> {
-  for (const userId of partiesOf(trip)) {
+  for (const userId of listPartyIds(trip)) {
     announce(tx, 'trip_lines', { userId });
     if (userId !== authorId)
       await queueMessage(

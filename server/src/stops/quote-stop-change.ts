@@ -8,7 +8,7 @@ import { isInServiceArea } from '@resort-taxi/domain/service-area.ts';
 import { secondsBetween } from '@resort-taxi/domain/time.ts';
 import type { Context } from '../platform/context.ts';
 import { fixesBetween } from '../tracking/tracks.ts';
-import { stepRefusal } from '../trips/change-trip.ts';
+import { createStepRefusal } from '../trips/change-trip.ts';
 import { findRoute, quoteJourney } from '../trips/quote.ts';
 import { thinLine } from '../trips/thin-line.ts';
 import type { TripRecord } from '../trips/trip-record.ts';
@@ -42,7 +42,7 @@ export function quoteStopChange(
 ): Promise<Quote> {
   const pickup = stop === 'pickup' ? place : trip.pickup;
   const dropoff = stop === 'dropoff' ? place : trip.dropoff;
-  if (!dropoff) throw stepRefusal(trip);
+  if (!dropoff) throw createStepRefusal(trip);
   const { driverId, startedAt } = trip;
   return driverId && startedAt
     ? quoteStartedTrip(context, { ...trip, driverId, startedAt }, dropoff)

@@ -8,7 +8,7 @@ import type { Context, Scope } from '../platform/context.ts';
 import { generateDigits } from '../platform/random-digits.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { isBoardingLocked, MAX_WRONG_CODES } from './boarding-status.ts';
-import { amendTrip, recordEvent, stepRefusal } from './change-trip.ts';
+import { amendTrip, createStepRefusal, recordEvent } from './change-trip.ts';
 import { lockTripFor, type TripRecord, type Viewer } from './trip-record.ts';
 
 // Only the server checks a code. Anything that let the driver's app check it offline, a hash
@@ -60,7 +60,7 @@ export function waiveBoardingCode(
   return inTransaction(context, async (tx) => {
     const trip = await lockTripFor(tx, caller, tripId);
     if (!trip.boardingCode) return;
-    if (trip.startedAt || trip.endedAt) throw stepRefusal(trip);
+    if (trip.startedAt || trip.endedAt) throw createStepRefusal(trip);
     await amendTrip(tx, trip, { boardingCode: null });
     await recordEvent(tx, tripId, 'boarding_code_waived', { userId: caller.id });
     if (caller.role === 'agent')

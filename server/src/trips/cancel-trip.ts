@@ -10,8 +10,8 @@ import { readConfig } from '../config/read-config.ts';
 import type { Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
-import { keepHoldBriefly } from './search-again.ts';
 import { lockTripFor, type TripRecord, type Viewer } from './trip-record.ts';
+import { scheduleHoldRelease } from './unused-hold.ts';
 import { voidHail } from './void-hail.ts';
 
 function markCancelled(
@@ -34,7 +34,7 @@ export async function cancelForCompany(
   reason?: string,
 ): Promise<void> {
   await markCancelled(tx, trip, by, reason);
-  await keepHoldBriefly(tx, trip);
+  await scheduleHoldRelease(tx, trip);
 }
 
 export interface CancelRequest {

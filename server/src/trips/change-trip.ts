@@ -10,7 +10,7 @@ import { announce, queueMessage } from '../platform/live/messages.ts';
 import type { Tables } from '../platform/tables.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { driverTripChanged } from './driver-trip-cache.ts';
-import { statusAlerts, tripChangedMessage, tripStatusMessage } from './messages.ts';
+import { hasStatusAlert, tripChangedMessage, tripStatusMessage } from './messages.ts';
 import { lockTrip, type TripRecord } from './trip-record.ts';
 
 export type TripChanges = Updateable<Tables['trips']>;
@@ -21,7 +21,7 @@ export const guestTripStatusJob: Kind<{ tripId: string; status: TripStatus }> = 
   name: 'guest_trip_status',
 };
 
-export function partiesOf(trip: Pick<TripRecord, 'riderId' | 'driverId'>): string[] {
+export function listPartyIds(trip: Pick<TripRecord, 'riderId' | 'driverId'>): string[] {
   return [trip.riderId, trip.driverId].filter((userId) => userId !== null);
 }
 
@@ -34,7 +34,7 @@ export async function recordEvent(
   await tx.db.insertInto('tripEvents').values({ tripId, kind, userId, at }).execute();
 }
 
-async function save(tx: Tx, trip: TripRecord, changes: TripChanges): Promise<TripRecord> {
+async function saveTrip(tx: Tx, trip: TripRecord, changes: TripChanges): Promise<TripRecord> {
   const saved = await tx.db
     .updateTable('trips')
     .set((row) => ({ ...changes, version: row('version', '+', 1) }))
@@ -53,8 +53,8 @@ export async function amendTrip(
   trip: TripRecord,
   changes: TripChanges = {},
 ): Promise<TripRecord> {
-  const saved = await save(tx, trip, changes);
-  for (const userId of partiesOf(saved)) {
+  const saved = await saveTrip(tx, trip, changes);
+  for (const userId of listPartyIds(saved)) {
     await queueMessage(tx, userId, tripChangedMessage, { tripId: trip.id });
     announce(tx, 'trips', { userId });
   }
@@ -69,8 +69,8 @@ export function resendTrip(context: Context, { tripId }: { tripId: string }): Pr
   });
 }
 
-interface Occasion {
-  /** Left out where a deadline did it. */
+interface StepOptions {
+  /** Who took the step. Omitted if a deadline caused it. */
   userId?: string | null;
   at?: Date;
   changes?: TripChanges;
@@ -80,14 +80,14 @@ interface Occasion {
 export async function enterStatus(
   tx: Tx,
   trip: TripRecord,
-  { changes = {}, ...occasion }: Occasion,
+  { changes = {}, ...options }: StepOptions,
 ): Promise<TripRecord> {
-  const saved = await save(tx, trip, changes);
+  const saved = await saveTrip(tx, trip, changes);
   const { id: tripId, status } = saved;
-  await recordEvent(tx, tripId, status, occasion);
+  await recordEvent(tx, tripId, status, options);
   if (saved.guestPhone) await enqueue(tx, guestTripStatusJob, { tripId, status });
-  for (const userId of partiesOf(saved)) {
-    const alerts = statusAlerts(userId === saved.driverId ? 'driver' : 'rider', saved);
+  for (const userId of listPartyIds(saved)) {
+    const alerts = hasStatusAlert(userId === saved.driverId ? 'driver' : 'rider', saved);
     await queueMessage(tx, userId, tripStatusMessage, { tripId, status }, { alerts });
     announce(tx, 'trips', { userId });
     if (status === 'completed') announce(tx, 'trip_lines', { userId });
@@ -95,32 +95,43 @@ export async function enterStatus(
   return saved;
 }
 
-/** What was known of the road to the old stop is dropped, and the new one is routed at once. */
-export function newStopChanges(tx: Tx, hasStop: boolean): TripChanges {
+/** The changes that discard the route to the previous stop and, if `hasStop`, request a new one. */
+export function resetRouteAhead(tx: Tx, hasStop: boolean): TripChanges {
   return { aheadPath: null, aheadPace: null, aheadDueAt: hasStop ? tx.clock.now() : null };
 }
 
-/** Moves a locked trip on by one step, or refuses where the machine does. */
+/** Applies `step` to a locked trip. Throws if the state machine does not allow it. */
 export function takeStep(
   tx: Tx,
   trip: TripRecord,
   step: TripStep,
-  occasion: Occasion = {},
+  options: StepOptions = {},
 ): Promise<TripRecord> {
   const status = statusAfter(trip.status, step);
-  if (!status) throw stepRefusal(trip);
-  const { at = tx.clock.now() } = occasion;
+  if (!status) throw createStepRefusal(trip);
+  const { at = tx.clock.now() } = options;
   const stop = nextStop({ ...trip, status });
   const changes = {
-    ...occasion.changes,
-    ...(stop !== nextStop(trip) && newStopChanges(tx, stop !== null)),
+    ...options.changes,
+    ...(stop !== nextStop(trip) && resetRouteAhead(tx, stop !== null)),
     status,
     endedAt: isOpen(status) ? null : at,
   };
-  return enterStatus(tx, trip, { ...occasion, at, changes });
+  return enterStatus(tx, trip, { ...options, at, changes });
 }
 
-export function stepRefusal({ status }: TripRecord): Refusal {
+/** Takes the `arrive` step, through `arriving` if the trip is still `accepted`. */
+export async function recordArrival(
+  tx: Tx,
+  trip: TripRecord,
+  { userId, at }: { userId: string; at: Date },
+): Promise<TripRecord> {
+  const arrivingTrip =
+    trip.status === 'accepted' ? await takeStep(tx, trip, 'set_off', { at }) : trip;
+  return takeStep(tx, arrivingTrip, 'arrive', { userId, at, changes: { arrivedAt: at } });
+}
+
+export function createStepRefusal({ status }: TripRecord): Refusal {
   return new Refusal(
     status === 'cancelled' ? tripRefusals.trip_cancelled : tripRefusals.step_not_allowed,
   );

@@ -9,8 +9,8 @@ import { announce } from '../platform/live/messages.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
 import { dropRequest, openTrip } from './open-trip.ts';
-import { keepHoldBriefly } from './search-again.ts';
 import { lockTrip, type TripRecord } from './trip-record.ts';
+import { scheduleHoldRelease } from './unused-hold.ts';
 
 /** Runs in the transaction that ends `failedTrip`, so the ride is never without an open trip. */
 async function renewSearch(tx: Tx, failedTrip: TripRecord): Promise<void> {
@@ -30,7 +30,7 @@ async function endSearch(tx: Tx, trip: TripRecord): Promise<void> {
   if (trip.awaitsCard) return dropRequest(tx, trip);
   await takeStep(tx, trip, 'give_up');
   if (await canRenewSearch(tx, trip)) return renewSearch(tx, trip);
-  await keepHoldBriefly(tx, trip);
+  await scheduleHoldRelease(tx, trip);
   await raiseAttention(tx, 'no_driver', trip.id);
 }
 

@@ -15,16 +15,19 @@ import { endTrip } from './driver-steps/end-trip.ts';
 import { markArrived } from './driver-steps/mark-arrived.ts';
 import { startTrip } from './driver-steps/start-trip.ts';
 import { readDriverToday } from './driver-today.ts';
-import { alertNearRiders, relayPositions } from './following.ts';
-import { readLines, refreshRoutesAhead } from './lines.ts';
+import { readLines } from './lines.ts';
 import { describeTripMessages } from './messages.ts';
+import { alertNearRiders } from './near-alerts.ts';
 import { createSignedQuote } from './quote.ts';
 import { rateTrip } from './rate-trip.ts';
+import { relayPositions } from './relay-positions.ts';
 import { requestTrip } from './request-trip.ts';
-import { releaseUnusedHold, releaseUnusedHoldJob, searchAgain } from './search-again.ts';
+import { refreshRoutesAhead } from './route-ahead.ts';
+import { searchAgain } from './search-again.ts';
 import { migrations } from './tables.ts';
 import { findTripFor } from './trip-record.ts';
 import { listTrips, viewCurrentTrip, viewTrip } from './trip-view.ts';
+import { releaseUnusedHold, releaseUnusedHoldJob } from './unused-hold.ts';
 
 const selectOpenTrips: WorkQuery = ({ db }) =>
   db.selectFrom('trips').select('id').where('endedAt', 'is', null);

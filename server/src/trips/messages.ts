@@ -9,8 +9,8 @@ import type { Inbox } from '../platform/live/inbox.ts';
 import { alertText } from './text.ts';
 import { findTripView } from './trip-view.ts';
 
-/** After this, how a trip ended is history rather than news. */
-const ENDING_IS_NEWS_SECONDS = 15 * MINUTE;
+/** A message delivered this long after its trip ended carries no alert. */
+const ENDED_ALERT_TTL_SECONDS = 15 * MINUTE;
 
 export const tripStatusMessage: Kind<{ tripId: string; status: TripStatus }> = {
   name: 'trip_status',
@@ -21,7 +21,7 @@ export const driverNearMessage: Kind<{ tripId: string }> = { name: 'driver_near'
 type Headline = 'accepted' | 'near' | 'arrived' | 'cancelled' | 'no_driver';
 
 /** Nobody is alerted to what they did themselves. */
-function headlineFor(
+function getHeadline(
   role: Role,
   { status, cancelledBy }: Pick<Trip, 'status' | 'cancelledBy'>,
 ): Headline | null {
@@ -30,8 +30,8 @@ function headlineFor(
   return isForRiders && role === 'rider' ? status : null;
 }
 
-export function statusAlerts(role: Role, trip: Pick<Trip, 'status' | 'cancelledBy'>): boolean {
-  return headlineFor(role, trip) !== null;
+export function hasStatusAlert(role: Role, trip: Pick<Trip, 'status' | 'cancelledBy'>): boolean {
+  return getHeadline(role, trip) !== null;
 }
 
 function buildAlert(reader: Person, trip: Trip, headline: Headline): Alert {
@@ -46,10 +46,10 @@ function buildAlert(reader: Person, trip: Trip, headline: Headline): Alert {
   return { title, body, href, channel: 'trips' };
 }
 
-function isStillNews(status: TripStatus, trip: Trip, now: Date): boolean {
+function isStatusCurrent(status: TripStatus, trip: Trip, now: Date): boolean {
   if (isApproaching(status)) return isApproaching(trip.status);
   const isOld =
-    trip.endedAt !== null && secondsBetween(new Date(trip.endedAt), now) > ENDING_IS_NEWS_SECONDS;
+    trip.endedAt !== null && secondsBetween(new Date(trip.endedAt), now) > ENDED_ALERT_TTL_SECONDS;
   return trip.status === status && trip.nextTripId === null && !isOld;
 }
 
@@ -58,8 +58,8 @@ export function describeTripMessages(context: Context, inbox: Inbox): void {
     const trip = await findTripView(context, reader, tripId);
     const headline =
       trip &&
-      isStillNews(status, trip, context.clock.now()) &&
-      headlineFor(reader.role, { ...trip, status });
+      isStatusCurrent(status, trip, context.clock.now()) &&
+      getHeadline(reader.role, { ...trip, status });
     return {
       type: 'trip_status',
       tripId,

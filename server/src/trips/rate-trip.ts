@@ -1,6 +1,6 @@
 import type { Context } from '../platform/context.ts';
 import { inTransaction } from '../platform/transaction.ts';
-import { amendTrip, stepRefusal } from './change-trip.ts';
+import { amendTrip, createStepRefusal } from './change-trip.ts';
 import { lockTripFor, type Viewer } from './trip-record.ts';
 
 export function rateTrip(
@@ -11,7 +11,7 @@ export function rateTrip(
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
     const trip = await lockTripFor(tx, rider, tripId);
-    if (trip.status !== 'completed') throw stepRefusal(trip);
+    if (trip.status !== 'completed') throw createStepRefusal(trip);
     await amendTrip(tx, trip, { rating, ratingComment: (comment ?? trip.ratingComment) || null });
   });
 }

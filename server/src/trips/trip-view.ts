@@ -1,10 +1,9 @@
 import type { Page } from '@resort-taxi/domain/contract/fields.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
-import { driveSeconds } from '@resort-taxi/domain/eta.ts';
-import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { getEtaSeconds } from '@resort-taxi/domain/eta.ts';
 import { getFreeCancelDeadline } from '@resort-taxi/domain/reservations/free-cancel.ts';
-import { isActive, nextStop, type TripStatus } from '@resort-taxi/domain/trip.ts';
+import { isActive, type TripStatus } from '@resort-taxi/domain/trip.ts';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { creditedCents, owingCents, paymentStatus } from '../billing/payment-status.ts';
@@ -13,33 +12,25 @@ import { numberInCursor, toPage } from '../platform/paging.ts';
 import type { Tables } from '../platform/tables.ts';
 import { positionOf } from '../tracking/position.ts';
 import { viewBoarding } from './boarding-status.ts';
-import { bookingColumns, maySee, type TripRecord, type Viewer } from './trip-record.ts';
+import { bookingColumns, maySee, type Viewer } from './trip-record.ts';
 
 type TripQuery = SelectQueryBuilder<Tables, 'trips', object>;
 
-export function etaSeconds(
-  trip: Pick<TripRecord, 'status' | 'pickup' | 'dropoff' | 'aheadPace'>,
-  cab: LatLng | null,
-): number | null {
-  const stop = nextStop(trip);
-  return cab && stop && driveSeconds(cab, stop, trip.aheadPace);
-}
-
-function iso(instant: Date | null): string | null {
+function toIsoString(instant: Date | null): string | null {
   return instant?.toISOString() ?? null;
 }
 
-/** The trips that `choose` picks, newest first, as far as the viewer may see them. */
+/** The trips that `filter` selects, newest first, as far as the viewer may see them. */
 async function viewTrips(
   { db }: Scope,
   viewer: Viewer,
-  choose: (trips: TripQuery) => TripQuery,
+  filter: (trips: TripQuery) => TripQuery,
 ): Promise<Trip[]> {
-  const chosen = choose(
+  const selectedTrips = filter(
     db.selectFrom('trips').where('awaitsCard', '=', false).orderBy('number', 'desc'),
   );
   const rows = await db
-    .selectFrom(chosen.selectAll('trips').as('trips'))
+    .selectFrom(selectedTrips.selectAll('trips').as('trips'))
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
     .leftJoin('drivers', 'drivers.userId', 'trips.driverId')
     .leftJoin('cabPositions', 'cabPositions.driverId', 'trips.driverId')
@@ -93,15 +84,15 @@ async function viewTrips(
         totalCents: row.totalCents,
         owingCents: row.owingCents,
         creditedCents: row.creditedCents,
-        pickupAt: iso(row.pickupAt),
+        pickupAt: toIsoString(row.pickupAt),
         requestedAt: row.requestedAt.toISOString(),
         searchEndsAt: row.searchEndsAt.toISOString(),
-        waitlistEndsAt: iso(row.waitlistEndsAt),
-        acceptedAt: iso(row.acceptedAt),
-        freeCancelUntil: iso(getFreeCancelDeadline(row)),
-        arrivedAt: iso(row.arrivedAt),
-        startedAt: iso(row.startedAt),
-        endedAt: iso(row.endedAt),
+        waitlistEndsAt: toIsoString(row.waitlistEndsAt),
+        acceptedAt: toIsoString(row.acceptedAt),
+        freeCancelUntil: toIsoString(getFreeCancelDeadline(row)),
+        arrivedAt: toIsoString(row.arrivedAt),
+        startedAt: toIsoString(row.startedAt),
+        endedAt: toIsoString(row.endedAt),
         cancelledBy: row.cancelledBy,
         cancelReason: row.cancelReason,
         // In a small town a driver who knows the rider's address must not also know their verdict.
@@ -115,7 +106,7 @@ async function viewTrips(
           photoUrl: row.photoUrl,
           position,
         },
-        etaSeconds: etaSeconds(row, position),
+        etaSeconds: getEtaSeconds(row, position),
       };
     });
 }
@@ -135,7 +126,7 @@ export async function viewTrip(scope: Scope, viewer: Viewer, tripId: string): Pr
   return trip;
 }
 
-function ownTrips(trips: TripQuery, viewer: Viewer): TripQuery {
+function filterOwnTrips(trips: TripQuery, viewer: Viewer): TripQuery {
   if (viewer.role === 'driver') return trips.where('driverId', '=', viewer.id);
   const onePerBooking = trips.where('nextTripId', 'is', null);
   return viewer.role === 'rider' ? onePerBooking.where('riderId', '=', viewer.id) : onePerBooking;
@@ -143,7 +134,7 @@ function ownTrips(trips: TripQuery, viewer: Viewer): TripQuery {
 
 export async function viewCurrentTrip(scope: Scope, viewer: Viewer): Promise<Trip | null> {
   const [trip] = await viewTrips(scope, viewer, (trips) =>
-    ownTrips(trips, viewer).where('endedAt', 'is', null),
+    filterOwnTrips(trips, viewer).where('endedAt', 'is', null),
   );
   return trip ?? null;
 }
@@ -154,7 +145,7 @@ export async function listTrips(
   { cursor, limit, status }: { cursor?: string; limit: number; status?: TripStatus },
 ): Promise<Page<Trip>> {
   const found = await viewTrips(scope, viewer, (trips) => {
-    let query = ownTrips(trips, viewer).limit(limit + 1);
+    let query = filterOwnTrips(trips, viewer).limit(limit + 1);
     if (status) query = query.where('status', '=', status);
     if (cursor) query = query.where('number', '<', numberInCursor(cursor));
     return query;

@@ -4,10 +4,9 @@ import { RETRY_GRACE_SECONDS } from '@resort-taxi/domain/dispatch/waitlist.ts';
 import { addSeconds, MINUTE } from '@resort-taxi/domain/time.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { readConfig } from '../config/read-config.ts';
-import { readBusyCabs } from '../dispatch/busy-cabs.ts';
 import { readRecentRequests } from '../dispatch/demand.ts';
-import { readIdleCabs } from '../dispatch/idle-cabs.ts';
 import { waitingTripColumns } from '../dispatch/waiting-trips.ts';
+import { readBusyCabs, readIdleCabs } from '../dispatch/working-cabs.ts';
 import type { Context } from '../platform/context.ts';
 
 /** Lets the query find recently failed searches through the index on `requested_at`. */

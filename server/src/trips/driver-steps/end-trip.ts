@@ -1,7 +1,7 @@
 import { secondsBetween } from '@resort-taxi/domain/time.ts';
 import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/transaction.ts';
-import { stepRefusal } from '../change-trip.ts';
+import { createStepRefusal } from '../change-trip.ts';
 import { completeTrip, prepareBill } from '../complete-trip.ts';
 import { findTrip, lockTrip, type TripRecord, type Viewer } from '../trip-record.ts';
 import { getStepTime, reportRefusedTap, requireOwnTrip, type Tap } from './tap.ts';
@@ -29,7 +29,7 @@ export async function endTrip(
   if (trip.status === 'completed') return;
   if (!trip.startedAt) {
     await inTransaction(context, (tx) => reportRefusedTap(tx, trip, 'end_refused', tap));
-    throw stepRefusal(trip);
+    throw createStepRefusal(trip);
   }
 
   const now = context.clock.now();

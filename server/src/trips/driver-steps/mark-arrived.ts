@@ -6,7 +6,7 @@ import { isAtPickup } from '@resort-taxi/domain/trip.ts';
 import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/transaction.ts';
 import { lastGoodFix } from '../../tracking/tracks.ts';
-import { stepRefusal, takeStep } from '../change-trip.ts';
+import { createStepRefusal, recordArrival } from '../change-trip.ts';
 import { lockTrip, type Viewer } from '../trip-record.ts';
 import { getStepTime, requireOwnTrip, type Tap } from './tap.ts';
 
@@ -17,8 +17,8 @@ export function markArrived(
   tap: Tap,
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
-    let trip = requireOwnTrip(driver, await lockTrip(tx, tripId));
-    if (trip.status === 'cancelled') throw stepRefusal(trip);
+    const trip = requireOwnTrip(driver, await lockTrip(tx, tripId));
+    if (trip.status === 'cancelled') throw createStepRefusal(trip);
     if (trip.arrivedAt) return;
 
     const now = tx.clock.now();
@@ -31,7 +31,6 @@ export function markArrived(
     );
     if (!fix || !isAtPickup(fix, trip.pickup)) throw new Refusal(tripRefusals.too_far_from_pickup);
 
-    if (trip.status === 'accepted') trip = await takeStep(tx, trip, 'set_off', { at });
-    await takeStep(tx, trip, 'arrive', { userId: driver.id, at, changes: { arrivedAt: at } });
+    await recordArrival(tx, trip, { userId: driver.id, at });
   });
 }

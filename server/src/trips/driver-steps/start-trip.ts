@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import { inTransaction, type Tx } from '../../platform/transaction.ts';
 import { lastGoodFix } from '../../tracking/tracks.ts';
 import { checkBoardingCode } from '../boarding-code.ts';
-import { stepRefusal, takeStep } from '../change-trip.ts';
+import { createStepRefusal, takeStep } from '../change-trip.ts';
 import { lockTrip, type TripRecord, type Viewer } from '../trip-record.ts';
 import { getStepTime, reportRefusedTap, requireOwnTrip, type Tap } from './tap.ts';
 
@@ -39,7 +39,7 @@ export async function startTrip(
     const startRefusal =
       trip.status === 'arrived'
         ? await checkBoardingCode(tx, trip, tap.boardingCode)
-        : stepRefusal(trip);
+        : createStepRefusal(trip);
     if (startRefusal) {
       const isWaitingForCodeCheck = trip.boardingCode !== null && !tap.offline;
       if (!isWaitingForCodeCheck) await reportRefusedTap(tx, trip, 'start_refused', tap);
