@@ -1,6 +1,8 @@
 import { addSeconds, DAY, HOUR } from '@resort-taxi/domain/time.ts';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Authenticate, Caller, Context, Person } from '../platform/context.ts';
+import { enqueue } from '../platform/jobs.ts';
+import type { Kind } from '../platform/kind.ts';
 import { accessChanged } from '../platform/live/messages.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { spokenLanguage } from './users.ts';
@@ -9,7 +11,9 @@ const SESSION_SECONDS = 30 * DAY;
 /** Renewing on every request would turn each read into a write. */
 const RENEW_AFTER_SECONDS = HOUR;
 
-function signingKey({ settings }: Context): Uint8Array {
+export const driverSignedOutJob: Kind<{ driverId: string }> = { name: 'driver_signed_out' };
+
+function getSigningKey({ settings }: Context): Uint8Array {
   return new TextEncoder().encode(settings.secret);
 }
 
@@ -29,13 +33,13 @@ export async function openSession(
     .setSubject(user.id)
     .setJti(session.id)
     .setIssuedAt(now)
-    .sign(signingKey(context));
+    .sign(getSigningKey(context));
 }
 
 /** Role and rights come from the database, so that a change to them holds from the next request. */
 export function createAuthenticate(context: Context): Authenticate {
   const { db, clock } = context;
-  const key = signingKey(context);
+  const key = getSigningKey(context);
   return async (token) => {
     const verified = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => null);
     const sessionId = verified?.payload.jti;
@@ -67,6 +71,7 @@ export function signOut(context: Context, caller: Caller): Promise<void> {
   return inTransaction(context, async (tx) => {
     await tx.db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
     tx.signal(accessChanged, { userId: caller.id });
+    if (caller.role === 'driver') await enqueue(tx, driverSignedOutJob, { driverId: caller.id });
   });
 }
 

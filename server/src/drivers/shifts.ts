@@ -83,7 +83,23 @@ export function setDriverStatus(
   });
 }
 
-export async function secondsOnlineSince(
+/** Without a session a driver cannot go offline, and would stay on the board and in the shift log. */
+export function endShiftIfSignedOut(
+  context: Context,
+  { driverId }: { driverId: string },
+): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    const driver = await lockDriver(tx, driverId);
+    const session = await tx.db
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', driverId)
+      .executeTakeFirst();
+    if (!session) await endShift(tx, driver);
+  });
+}
+
+export async function sumOnlineSeconds(
   { db, clock }: Scope,
   driverId: string,
   since: Date,

@@ -1,7 +1,7 @@
 import type { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
 import type { RouteOutput } from '@resort-taxi/domain/contract/route.ts';
 import { townDate, townInstant } from '@resort-taxi/domain/time.ts';
-import { secondsOnlineSince } from '../drivers/shifts.ts';
+import { sumOnlineSeconds } from '../drivers/shifts.ts';
 import type { Scope } from '../platform/context.ts';
 
 export async function readDriverToday(
@@ -22,6 +22,6 @@ export async function readDriverToday(
     faresCents: receipts.reduce((sum, { totalCents }) => sum + totalCents, 0),
     distanceKm:
       Math.round(receipts.reduce((sum, { distanceKm }) => sum + distanceKm * 100, 0)) / 100,
-    onlineSeconds: await secondsOnlineSince(scope, driverId, midnight),
+    onlineSeconds: await sumOnlineSeconds(scope, driverId, midnight),
   };
 }

@@ -1,8 +1,11 @@
+import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
+import { boardRoutes } from '@resort-taxi/domain/contract/board.ts';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { driverRoutes } from '@resort-taxi/domain/contract/driver.ts';
-import { expect } from 'vitest';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import { about, getOffer, north, pickup, requestRide } from '@resort-taxi/test/support/rides.ts';
+import { expect } from 'vitest';
+import { openSession } from '../accounts/sessions.ts';
 
 const setStatus = (driver, body) => driver.call(driverRoutes.setStatus, { body });
 const startBreak = (driver) => setStatus(driver, { online: true, onBreak: true });
@@ -48,4 +51,20 @@ test('going offline ends the break', async ({ world }) => {
   const driver = await world.driver({ at: pickup });
   await startBreak(driver);
   expect((await setStatus(driver, { online: false })).breakStartedAt).toBeNull();
+});
+
+test('signing out of the last session ends the shift', async ({ world }) => {
+  const driver = await world.driver({ at: pickup });
+  await driver.call(accountRoutes.signOut);
+  await world.advance();
+  const agent = await world.agent();
+  expect((await agent.call(boardRoutes.get)).cabs).toEqual([]);
+});
+
+test('signing out on a second device continues the shift', async ({ world }) => {
+  const driver = await world.driver({ at: pickup });
+  const browser = world.client(await openSession(world.context, driver));
+  await browser.call(accountRoutes.signOut);
+  await world.advance();
+  expect((await driver.call(driverRoutes.status)).online).toBe(true);
 });
