@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { bookingRoutes } from '@resort-taxi/domain/contract/bookings.ts';
 import { dispatchRoutes } from '@resort-taxi/domain/contract/dispatch.ts';
 import { addSeconds, MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
-import { about, dropoff, pickup } from './rides.ts';
+import { about, cards, dropoff, north, pickup } from './rides.ts';
 
 export const skiVan = { seats: 6, hasSkiRack: true, vehicleMake: 'Toyota Sienna' };
 export const guest = { name: 'Ms Tanaka', phone: '+16049380111' };
@@ -55,3 +55,13 @@ export async function acceptCurrentOffer(driver) {
 
 export const listTexts = (world, contact) =>
   world.providers.mailbox.to(contact).map(({ text }) => text);
+
+/** A card reservation whose cab, 2 km away, accepted 25 minutes before the pick-up. */
+export async function setUpAcceptedReservation(world) {
+  const position = north(pickup, 2000);
+  const rider = await world.rider({ card: cards.good });
+  const driver = await world.driver({ at: position });
+  const booking = await createBooking(world, rider, { paymentMethod: 'card' });
+  await advanceToMinutesBefore(world, booking, 25, [[driver, position]]);
+  return { rider, driver, booking, trip: await acceptCurrentOffer(driver) };
+}

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { cardRoutes } from '@resort-taxi/domain/contract/cards.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
-import { about, cards, requestRide, rideUntil, routerOf } from '@resort-taxi/test/support/rides.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import { dropNextResponse, listHoldStates } from '@resort-taxi/test/support/billing.ts';
+import { about, cards, requestRide, rideUntil, routerOf } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 
 const createCardRequest = () => ({ id: randomUUID(), paymentMethod: 'card' });
+const saveCard = (rider, token) => rider.call(cardRoutes.save, { body: { token } });
 const listTrips = async (rider) => (await rider.call(tripRoutes.list)).items;
 
 test('a declined card blocks the request and leaves no trip', async ({ world }) => {
@@ -29,18 +30,18 @@ test('four taps while authorising takes 8 s make one trip and one hold', async (
   const rider = await world.rider({ card: cards.good });
   const { payments } = world.providers;
   const { authorize } = payments;
-  const waiting = [];
+  const pendingCalls = [];
   payments.authorize = (request) =>
-    new Promise((resolve) => waiting.push(() => resolve(authorize(request))));
+    new Promise((resolve) => pendingCalls.push(() => resolve(authorize(request))));
 
   const request = createCardRequest();
   const taps = [1, 2, 3, 4].map(() => requestRide(rider, request));
-  await expect.poll(() => waiting.length).toBe(4);
+  await expect.poll(() => pendingCalls.length).toBe(4);
   await world.advance(8);
   await expect(requestRide(rider, createCardRequest())).rejects.toMatchObject({
     code: 'trip_already_open',
   });
-  waiting.forEach((answer) => answer());
+  pendingCalls.forEach((respond) => respond());
 
   expect((await Promise.all(taps)).map(({ status }) => status)).toEqual(Array(4).fill('requested'));
   expect(await listTrips(rider)).toHaveLength(1);
@@ -68,7 +69,7 @@ test('a hold that lost its response is found and released when nobody repeats', 
   expect(await listTrips(rider)).toEqual([]);
 });
 
-test('a rider answers their bank and repeats the request', async ({ world }) => {
+test('a repeat after 3-D Secure starts the search', async ({ world }) => {
   const rider = await world.rider({ card: cards.challenged });
   const request = createCardRequest();
   const { code, clientSecret } = await requestRide(rider, request).catch((refusal) => refusal);
@@ -82,7 +83,7 @@ test('a rider answers their bank and repeats the request', async ({ world }) => 
   expect(listHoldStates(world)).toEqual(['authorized']);
 });
 
-test('a rider who gives up on their bank can pay the driver at once', async ({ world }) => {
+test('a rider who abandons 3-D Secure can pay the driver at once', async ({ world }) => {
   const rider = await world.rider({ card: cards.challenged });
   await expect(requestRide(rider, createCardRequest())).rejects.toMatchObject({ status: 402 });
   await requestRide(rider);
@@ -125,10 +126,11 @@ test('a late cancel is confirmed with its fee, which comes from the hold', async
   ]);
 });
 
-test('on a pay-driver trip a fare is paid to the driver and a cancel fee stays owing', async ({
-  world,
-}) => {
+test('End records a pay-driver fare as paid to the driver', async ({ world }) => {
   expect((await rideUntil(world, 'completed')).trip.paymentStatus).toBe('paid_to_driver');
+});
+
+test('a cancel fee on a pay-driver trip stays owing', async ({ world }) => {
   const { rider, trip } = await rideUntil(world, 'accepted');
   await world.advance(240);
   expect(await rider.call(tripRoutes.cancel, about(trip))).toMatchObject({
@@ -137,29 +139,40 @@ test('on a pay-driver trip a fare is paid to the driver and a cancel fee stays o
   });
 });
 
-test('a driver’s late cancel is free, and another search keeps the one hold until it is given up', async ({
+test('a driver’s late cancel is free', async ({ world }) => {
+  const { driver, trip } = await rideUntil(world, 'arrived', { card: cards.good });
+  await world.advance(400);
+  const cancelledTrip = await driver.call(tripRoutes.cancel, about(trip, { reason: 'No show' }));
+  expect(cancelledTrip.totalCents).toBeNull();
+});
+
+test('a search after a driver’s cancel continues on the same booking and hold', async ({
   world,
 }) => {
-  const { rider, driver, trip } = await rideUntil(world, 'arrived', { card: cards.good });
-  await world.advance(400);
-  expect(await driver.call(tripRoutes.cancel, about(trip, { reason: 'No show' }))).toMatchObject({
-    totalCents: null,
-  });
-
+  const { rider, driver, trip } = await rideUntil(world, 'accepted', { card: cards.good });
+  await driver.call(tripRoutes.cancel, about(trip));
   await world.advance(60);
-  const next = await rider.call(tripRoutes.searchAgain, about(trip, { id: randomUUID() }));
+
+  const nextTrip = await rider.call(tripRoutes.searchAgain, about(trip, { id: randomUUID() }));
   await world.advance(119);
+
   expect(await listTrips(rider)).toMatchObject([
-    { id: next.id, bookingId: trip.bookingId, status: 'requested' },
+    { id: nextTrip.id, bookingId: trip.bookingId, status: 'requested' },
   ]);
   expect(listHoldStates(world)).toEqual(['authorized']);
+});
 
-  await world.advance(1);
+test('a failed search releases its hold after two minutes, so a later search holds again', async ({
+  world,
+}) => {
+  const rider = await world.rider({ card: cards.good });
+  const trip = await requestRide(rider, createCardRequest());
+  await world.advance(120);
   expect(await listTrips(rider)).toMatchObject([{ status: 'no_driver', paymentStatus: 'none' }]);
   await world.advance(120);
-  expect(listHoldStates(world)).toEqual(['released']);
 
-  await rider.call(tripRoutes.searchAgain, about(next, { id: randomUUID() }));
+  await rider.call(tripRoutes.searchAgain, about(trip, { id: randomUUID() }));
+
   expect(listHoldStates(world)).toEqual(['released', 'authorized']);
 });
 
@@ -196,18 +209,26 @@ test('a capture that lost its response is entered once', async ({ world }) => {
   ]);
 });
 
-test('a rider chooses and removes cards, but not one that is paying for a ride', async ({
-  world,
-}) => {
+test('a request uses the card that the rider made the default', async ({ world }) => {
   const rider = await world.rider();
-  const first = await rider.call(cardRoutes.save, { body: { token: cards.good } });
-  const second = await rider.call(cardRoutes.save, { body: { token: '5555 5555 5555 4444' } });
-  await rider.call(cardRoutes.makeDefault, about(first));
+  const firstCard = await saveCard(rider, cards.good);
+  await saveCard(rider, '5555 5555 5555 4444');
+  await rider.call(cardRoutes.makeDefault, about(firstCard));
   expect((await requestRide(rider, createCardRequest())).card.last4).toBe('4242');
+});
 
-  await expect(rider.call(cardRoutes.remove, about(first))).rejects.toMatchObject({
+test('removing the default card makes the previous one the default', async ({ world }) => {
+  const rider = await world.rider();
+  const firstCard = await saveCard(rider, cards.good);
+  await rider.call(cardRoutes.remove, about(await saveCard(rider, '5555 5555 5555 4444')));
+  expect((await rider.call(cardRoutes.list)).items).toEqual([firstCard]);
+});
+
+test('a card with an open hold cannot be removed', async ({ world }) => {
+  const rider = await world.rider();
+  const card = await saveCard(rider, cards.good);
+  await requestRide(rider, createCardRequest());
+  await expect(rider.call(cardRoutes.remove, about(card))).rejects.toMatchObject({
     code: 'card_in_use',
   });
-  await rider.call(cardRoutes.remove, about(second));
-  expect((await rider.call(cardRoutes.list)).items).toEqual([first]);
 });

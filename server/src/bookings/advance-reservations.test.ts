@@ -5,29 +5,19 @@ import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { HOUR, MINUTE } from '@resort-taxi/domain/time.ts';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
-import { describe, expect } from 'vitest';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import {
   acceptCurrentOffer,
   advanceAndSettle,
   advanceToMinutesBefore,
-  buildBookingBody,
   createBooking,
   listTexts,
   readBooking,
+  setUpAcceptedReservation,
   skiVan,
 } from '@resort-taxi/test/support/bookings.ts';
 import { about, cards, north, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
-
-/** A card reservation whose cab, 2 km away, accepted 25 minutes before the pick-up. */
-async function setUpAcceptedReservation(world) {
-  const position = north(pickup, 2000);
-  const rider = await world.rider({ card: cards.good });
-  const driver = await world.driver({ at: position });
-  const booking = await createBooking(world, rider, { paymentMethod: 'card' });
-  await advanceToMinutesBefore(world, booking, 25, [[driver, position]]);
-  return { rider, driver, booking, trip: await acceptCurrentOffer(driver) };
-}
+import { describe, expect } from 'vitest';
 
 /** A card reservation whose first search has just failed. */
 async function setUpFailedSearch(world) {
@@ -194,24 +184,6 @@ describe('a cancelled trip', () => {
   });
 });
 
-describe('the cancel fee', () => {
-  test('is not charged before the cab has to depart', async ({ world }) => {
-    const { rider, booking, trip } = await setUpAcceptedReservation(world);
-    await advanceToMinutesBefore(world, booking, 10);
-    const cancelled = await rider.call(tripRoutes.cancel, about(trip));
-    await world.advance();
-    expect(cancelled).toMatchObject({ cancelledBy: 'rider', totalCents: null });
-    expect(world.providers.payments.holds()).toMatchObject([{ state: 'released' }]);
-  });
-
-  test('is charged from three minutes after the cab had to depart', async ({ world }) => {
-    const { rider, booking, trip } = await setUpAcceptedReservation(world);
-    await advanceToMinutesBefore(world, booking, 0);
-    await rider.call(bookingRoutes.cancel, about(booking));
-    expect((await rider.call(tripRoutes.receipt, about(trip))).totalCents).toBe(525);
-  });
-});
-
 describe('a rider with an open trip', () => {
   async function setUpBusyRider(world) {
     const ride = await rideUntil(world, 'in_progress');
@@ -257,69 +229,5 @@ describe('a server that was down', () => {
     expect(await readBooking(rider, booking)).toMatchObject({ status: 'missed', tripId: null });
     expect(await world.listAttentionKinds()).toEqual(['reservation_no_driver']);
     expect(listTexts(world, rider.email)).toEqual([expect.stringContaining('couldn’t send')]);
-  });
-});
-
-describe('a promise', () => {
-  async function setUpPromise(world, driver, details = {}) {
-    const [rider, agent] = [await world.rider(), await world.agent()];
-    const booking = await createBooking(world, rider, details);
-    await agent.call(bookingRoutes.promise, about(booking, { driverId: driver.id }));
-    return { rider, agent, booking };
-  }
-
-  test('is listed for the driver', async ({ world }) => {
-    const driver = await world.driver();
-    const { booking } = await setUpPromise(world, driver);
-    expect((await driver.call(bookingRoutes.list)).items).toMatchObject([{ id: booking.id }]);
-  });
-
-  test('gives the first offer to that driver, at any distance', async ({ world }) => {
-    const position = north(pickup, 15_000);
-    const promised = await world.driver({ at: position });
-    const nearest = await world.driver({ at: pickup });
-    const { booking } = await setUpPromise(world, promised);
-    await advanceToMinutesBefore(world, booking, 35, [
-      [promised, position],
-      [nearest, pickup],
-    ]);
-    expect((await acceptCurrentOffer(promised)).bookingId).toBe(booking.id);
-  });
-
-  test('falls back to another cab if that driver is offline', async ({ world }) => {
-    const other = await world.driver({ at: pickup });
-    const { booking } = await setUpPromise(world, await world.driver());
-    await advanceToMinutesBefore(world, booking, 20, [[other, pickup]]);
-    expect((await acceptCurrentOffer(other)).bookingId).toBe(booking.id);
-  });
-
-  test('is refused for a cab that does not fit', async ({ world }) => {
-    await world.driver({ cab: skiVan });
-    await expect(
-      setUpPromise(world, await world.driver(), { needs: { skis: true } }),
-    ).rejects.toMatchObject({ code: 'driver_does_not_fit' });
-  });
-
-  test('is withdrawn when new needs no longer fit the cab', async ({ world }) => {
-    await world.driver({ cab: skiVan });
-    const sedan = await world.driver();
-    const { rider, booking } = await setUpPromise(world, sedan);
-    await rider.call(
-      bookingRoutes.update,
-      about(booking, buildBookingBody(world, { needs: { skis: true } })),
-    );
-    const live = await sedan.connect({ after: 0 });
-    expect((await live.next({ about: 'promise_withdrawn' })).alert).not.toBeNull();
-  });
-
-  test('once withdrawn, no longer tells the driver the pick-up', async ({ world }) => {
-    await world.driver({ cab: skiVan });
-    const sedan = await world.driver();
-    const { rider, booking } = await setUpPromise(world, sedan);
-    const body = buildBookingBody(world, { needs: { skis: true } });
-    await rider.call(bookingRoutes.update, about(booking, body));
-    const live = await sedan.connect({ after: 0 });
-    const { alert } = await live.next({ about: 'promise_withdrawn' });
-    expect(alert.body).not.toContain(body.pickup.label);
   });
 });

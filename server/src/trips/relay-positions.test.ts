@@ -1,6 +1,6 @@
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
-import { about, north, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
+import { about, baseTrack, north, pickup, rideUntil } from '@resort-taxi/test/support/rides.ts';
 import { expect } from 'vitest';
 
 async function watchTrip({ rider, trip }) {
@@ -40,4 +40,22 @@ test('the time in a position message follows a change of status', async ({ world
   await ride.driver.call(tripRoutes.arrive, about(ride.trip));
 
   expect((await relayFix(world, ride.driver, live, 20)).etaSeconds).toBeNull();
+});
+
+test('the rider’s marker neither jumps to an outlier nor moves back to a late one', async ({
+  world,
+}) => {
+  const { rider, driver, trip } = await rideUntil(world, 'in_progress');
+  const live = await rider.connect();
+  live.send({ type: 'watch', tripId: trip.id });
+  await live.next({ type: 'position' });
+  await world.advance(30);
+  const track = baseTrack(trip.startedAt);
+  for (const point of [track[1], { ...track[2], lng: -122.922 }, track[4], track[3], track[5]])
+    await driver.upload([point]);
+
+  await live.next({ type: 'position', at: track[5].at });
+  const shown = live.messages.filter(({ type }) => type === 'position').map(({ at }) => at);
+  expect(shown).not.toContain(track[2].at);
+  expect(shown).not.toContain(track[3].at);
 });
