@@ -1,10 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useFormik, type FormikConfig, type FormikValues } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 
 export type DraftForm<Values extends FormikValues> = ReturnType<typeof useFormik<Values>>;
 
 const DRAFT_KEY_PREFIX = 'form-draft';
+
+export function hasDrafts(client: QueryClient): boolean {
+  return client.getQueriesData({ queryKey: [DRAFT_KEY_PREFIX] }).length > 0;
+}
 
 /**
  * A Formik form over stored data. It follows `initialValues` while it is unedited, and keeps

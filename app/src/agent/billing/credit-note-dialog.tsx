@@ -5,7 +5,6 @@ import {
 } from '@resort-taxi/domain/contract/billing.ts';
 import { formatDollars, parseDollars } from '@resort-taxi/domain/money.ts';
 import { randomUUID } from 'expo-crypto';
-import { FormikProvider, useFormik } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useWrite } from '../../sync/use-write.ts';
@@ -16,6 +15,7 @@ import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
 import { partsText } from '../parts/text.ts';
+import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { agentBillingText } from './text.ts';
 
 const requestFields = creditNoteRequestSchema.shape;
@@ -59,56 +59,54 @@ export function CreditNoteDialog({
   const { money } = useFormat();
   const showToast = useToast();
   const issueCreditNote = useWrite(billingRoutes.issueCreditNote);
-  // One id per opened dialog, so a retry after a lost response cannot refund twice.
-  const [id] = useState(randomUUID);
-
-  function handleSuccess(): void {
-    showToast(text.creditNoteIssued);
-    onClose();
-  }
-
-  const form = useFormik({
-    initialValues: { amount: formatDollars(bill.owingCents || bill.creditableCents), reason: '' },
+  // The id is part of the draft, so a retry after a lost response cannot refund twice.
+  const [initialId] = useState(randomUUID);
+  const dialogForm = useDialogForm(`credit-note-${tripId}`, {
+    initialValues: {
+      id: initialId,
+      amount: formatDollars(bill.owingCents || bill.creditableCents),
+      reason: '',
+    },
     validate: validateWith(createFormSchema(bill.creditableCents), {
       amount: text.amountRange(money(1), money(bill.creditableCents)),
       reason: text.reasonMissing,
     }),
-    onSubmit: ({ amount, reason }) => {
+    async onSubmit({ id, amount, reason }) {
       const body = { id, reason, amountCents: parseDollars(amount) ?? 0 };
-      issueCreditNote.mutate({ params: { id: tripId }, body }, { onSuccess: handleSuccess });
+      await issueCreditNote.mutateAsync({ params: { id: tripId }, body });
+      showToast(text.creditNoteIssued);
     },
+    onClose,
   });
+  const { form, submitForm } = dialogForm;
   const amountCents = parseDollars(form.values.amount) ?? 0;
   const isAmountValid = amountCents > 0 && amountCents <= bill.creditableCents;
-  const submitForm = (): void => void form.submitForm();
 
   return (
     <FormDialog
+      dialogForm={dialogForm}
       title={actionLabel}
       message={text.creditNoteMessage}
-      onClose={onClose}
       submitLabel={isAmountValid ? `${actionLabel} ${money(amountCents)}` : actionLabel}
-      request={issueCreditNote}
-      onSubmit={submitForm}
     >
-      <FormikProvider value={form}>
-        <FormField
-          name="amount"
-          label={text.amount}
-          hint={text.amountHint(money(bill.creditableCents))}
-          inputMode="decimal"
-          autoFocus
-          selectTextOnFocus
-        />
-        <FormField
-          name="reason"
-          label={text.reason}
-          hint={text.reasonHint}
-          maxLength={requestFields.reason.maxLength ?? undefined}
-          enterKeyHint="done"
-          onSubmitEditing={submitForm}
-        />
-      </FormikProvider>
+      <FormField
+        name="amount"
+        label={text.amount}
+        hint={text.amountHint(money(bill.creditableCents))}
+        size="desktop"
+        inputMode="decimal"
+        autoFocus
+        selectTextOnFocus
+      />
+      <FormField
+        name="reason"
+        label={text.reason}
+        hint={text.reasonHint}
+        size="desktop"
+        maxLength={requestFields.reason.maxLength ?? undefined}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
       {isAmountValid && <CreditEffect bill={bill} amountCents={amountCents} />}
     </FormDialog>
   );

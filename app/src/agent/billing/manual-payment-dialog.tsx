@@ -24,6 +24,7 @@ export function ManualPaymentDialog({
   const [amountCents] = useState(owingCents);
   return (
     <ReasonDialog
+      draftKey={`manual-payment-${tripId}`}
       title={text.markPaid}
       message={text.markPaidMessage(money(amountCents))}
       confirmLabel={text.markPaid}

@@ -5,6 +5,7 @@ import { useWrite } from '../../sync/use-write.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
+import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { agentBillingText } from './text.ts';
 
 interface ManualRefundDialogProps {
@@ -22,15 +23,18 @@ export function ManualRefundDialog({
   const { money } = useFormat();
   const recordRefund = useWrite(billingRoutes.recordManualRefund);
   // Fixed when the dialog opens, so a retry repeats the same request.
-  const [body] = useState(() => ({ id: randomUUID(), amountCents }));
+  const [initialValues] = useState(() => ({ id: randomUUID(), amountCents }));
+  const dialogForm = useDialogForm(`manual-refund-${tripId}`, {
+    initialValues,
+    onSubmit: (body) => recordRefund.mutateAsync({ params: { id: tripId }, body }),
+    onClose,
+  });
   return (
     <FormDialog
+      dialogForm={dialogForm}
       title={text.markPaidBack}
-      message={text.markPaidBackMessage(money(body.amountCents))}
-      onClose={onClose}
+      message={text.markPaidBackMessage(money(initialValues.amountCents))}
       submitLabel={text.markPaidBack}
-      request={recordRefund}
-      onSubmit={() => recordRefund.mutate({ params: { id: tripId }, body }, { onSuccess: onClose })}
     />
   );
 }

@@ -20,6 +20,7 @@ export function TipRefundDialog({ tripId, tipCents, onClose }: TipRefundDialogPr
   const [id] = useState(randomUUID);
   return (
     <ReasonDialog
+      draftKey={`tip-refund-${tripId}`}
       title={text.refundTip}
       message={text.refundTipMessage(money(tipCents))}
       confirmLabel={text.refundTip}

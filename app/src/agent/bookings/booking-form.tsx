@@ -11,6 +11,7 @@ import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
+import { ActionButton } from '../parts/action-button.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { Panel } from '../parts/panel.tsx';
 import { CallerPanel, FareSummary } from './form-panels.tsx';
@@ -21,11 +22,10 @@ import { useBookingForm, type BookingFormOptions } from './use-booking-form.ts';
 
 interface BookingFormProps extends BookingFormOptions {
   title: string;
-  request: { isPending: boolean; error: Error | null };
 }
 
 /** Enter runs through phone, name, pick-up, destination and note, and then books. */
-export function BookingForm({ title, request, ...options }: BookingFormProps): ReactNode {
+export function BookingForm({ title, ...options }: BookingFormProps): ReactNode {
   const text = useText(formText);
   const form = useBookingForm(options);
   const { values, setValues } = form;
@@ -37,7 +37,7 @@ export function BookingForm({ title, request, ...options }: BookingFormProps): R
   const noteInput = useRef<TextInput>(null);
 
   function submitForm(): void {
-    if (request.isPending) return;
+    if (form.isSubmitting) return;
     form.submitForm();
     const inputs = {
       phone: phoneInput,
@@ -46,6 +46,11 @@ export function BookingForm({ title, request, ...options }: BookingFormProps): R
       dropoff: dropoffInput,
     };
     if (form.firstInvalidField) inputs[form.firstInvalidField].current?.focus();
+  }
+
+  function resetForm(): void {
+    form.resetForm();
+    phoneInput.current?.focus();
   }
 
   if (pinnedStop) {
@@ -71,9 +76,16 @@ export function BookingForm({ title, request, ...options }: BookingFormProps): R
     onPin: () => setPinnedStop(stop),
   });
   const createLabel = values.schedule.mode === 'now' ? text.bookNow : text.reserve;
+  const resetLabel = options.existing ? text.discardChanges : text.clearForm;
 
   return (
-    <AgentPage title={title} subtitle={text.keyboardHint} back="/agent/bookings" maxWidth={1200}>
+    <AgentPage
+      title={title}
+      subtitle={text.keyboardHint}
+      back="/agent/bookings"
+      actions={form.isDirty && <ActionButton label={resetLabel} onPress={resetForm} />}
+      maxWidth={1200}
+    >
       <Row wrap gap="lg" align="flex-start" style={styles.raised}>
         <Panel style={[styles.column, styles.raised]}>
           {form.hasGuest && (
@@ -150,11 +162,11 @@ export function BookingForm({ title, request, ...options }: BookingFormProps): R
             </Row>
           )}
           <FareSummary estimate={form.estimate} />
-          <FieldError message={form.rideError ?? request.error?.message} />
+          <FieldError message={form.formError} />
           <Button
             size="desktop"
             label={options.existing ? text.save : createLabel}
-            busy={request.isPending}
+            busy={form.isSubmitting}
             onPress={submitForm}
           />
         </Panel>

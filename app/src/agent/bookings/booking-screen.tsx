@@ -99,6 +99,7 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
       )}
       {isCancelling && (
         <ReasonDialog
+          draftKey={`cancel-booking-${id}`}
           title={text.cancel}
           message={text.cancelHint}
           confirmLabel={text.cancel}

@@ -29,7 +29,8 @@ export function NewBookingScreen(): ReactNode {
     write.mutateAsync({ body: { id, ...details } }),
   );
 
-  function confirmBooking(booking: Booking): void {
+  async function createBooking(details: BookingDetails): Promise<void> {
+    const booking = await creation.mutateAsync(details);
     setLastBooking(booking);
     showToast({
       title: text.booked(booking.passengerName),
@@ -46,8 +47,7 @@ export function NewBookingScreen(): ReactNode {
       key={lastBooking?.id}
       title={newBooking}
       initialPhone={lastBooking?.guest?.phone}
-      request={creation}
-      onSubmit={(details) => creation.mutate(details, { onSuccess: confirmBooking })}
+      onSubmit={createBooking}
     />
   );
 }
@@ -56,18 +56,21 @@ export function EditBookingScreen(): ReactNode {
   const text = useText(formText);
   const router = useRouter();
   const update = useWrite(bookingRoutes.update);
-  const saveBooking = (id: string, body: BookingDetails): void =>
-    update.mutate(
+
+  async function saveBooking(id: string, body: BookingDetails): Promise<void> {
+    // Unlike code after `await`, `onSuccess` does not run once the agent has left the screen.
+    await update.mutateAsync(
       { params: { id }, body },
       { onSuccess: () => router.dismissTo(`/agent/bookings/${id}`) },
     );
+  }
+
   return (
     <BookingLoader>
       {(booking) => (
         <BookingForm
           title={text.changeTitle}
           existing={booking}
-          request={update}
           onSubmit={(details) => saveBooking(booking.id, details)}
         />
       )}

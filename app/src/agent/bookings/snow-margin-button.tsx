@@ -5,7 +5,6 @@ import {
   type SnowMargin,
 } from '@resort-taxi/domain/reservations/schedule.ts';
 import { addSeconds, DAY, MINUTE, townDate, townInstant } from '@resort-taxi/domain/time.ts';
-import { FormikProvider, useFormik } from 'formik';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -17,8 +16,10 @@ import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-field/date-field.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
+import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { marginText } from './text.ts';
 
 export function SnowMarginButton(): ReactNode {
@@ -57,24 +58,15 @@ function SnowMarginDialog({
   const showToast = useToast();
   const now = new Date(useNow(60_000));
   const update = useWrite(bookingRoutes.setSnowMargin);
-
-  function saveMargin(snowMargin: SnowMargin | null): void {
-    update.mutate(
-      { body: { snowMargin } },
-      {
-        onSuccess({ movedCount }) {
-          showToast(text.moved(movedCount));
-          onClose();
-        },
-      },
-    );
-  }
+  const removal = useWrite(bookingRoutes.setSnowMargin);
+  const showMovedCount = ({ movedCount }: { movedCount: number }): void =>
+    showToast(text.moved(movedCount));
 
   const formSchema = z.object({
     minutes: z.coerce.number().pipe(snowMarginSchema.shape.minutes),
     lastDate: snowMarginSchema.shape.lastDate.refine((date) => date >= townDate(now)),
   });
-  const form = useFormik({
+  const dialogForm = useDialogForm('snow-margin', {
     initialValues: {
       minutes: current ? String(current.minutes) : '',
       lastDate: current?.lastDate ?? townDate(addSeconds(now, DAY)),
@@ -83,30 +75,42 @@ function SnowMarginDialog({
       minutes: text.minutesRange(DEFAULT_MARGIN_MINUTES, MAX_MARGIN_MINUTES),
       lastDate: text.lastDateInvalid,
     }),
-    onSubmit: (values) => saveMargin(formSchema.parse(values)),
+    onSubmit: (values) =>
+      update.mutateAsync({ body: { snowMargin: formSchema.parse(values) } }).then(showMovedCount),
+    onClose,
   });
-  const submitForm = (): void => void form.submitForm();
+  const { form, submitForm, closeDialog } = dialogForm;
+
+  function removeMargin(): void {
+    removal.mutate(
+      { body: { snowMargin: null } },
+      {
+        onSuccess(result) {
+          showMovedCount(result);
+          closeDialog();
+        },
+      },
+    );
+  }
 
   return (
     <FormDialog
+      dialogForm={dialogForm}
       title={text.title}
       message={text.hint(DEFAULT_MARGIN_MINUTES)}
-      onClose={onClose}
       submitLabel={text.apply}
-      request={update}
-      onSubmit={submitForm}
     >
-      <FormikProvider value={form}>
-        <FormField
-          name="minutes"
-          label={text.minutes}
-          inputMode="numeric"
-          autoFocus
-          onSubmitEditing={submitForm}
-        />
-      </FormikProvider>
+      <FormField
+        name="minutes"
+        label={text.minutes}
+        size="desktop"
+        inputMode="numeric"
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
       <DateField
         label={text.lastDate}
+        size="desktop"
         min={townDate(now)}
         value={form.values.lastDate}
         error={form.errors.lastDate}
@@ -117,10 +121,12 @@ function SnowMarginDialog({
         <Button
           label={text.clear}
           variant="outline"
-          size="compact"
-          onPress={() => saveMargin(null)}
+          size="desktop"
+          busy={removal.isPending}
+          onPress={removeMargin}
         />
       )}
+      <FieldError message={removal.error?.message} />
     </FormDialog>
   );
 }

@@ -11,7 +11,7 @@ import type { TripNeeds } from '@resort-taxi/domain/contract/trip.ts';
 import type { Place } from '@resort-taxi/domain/geo.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
 import { hasSameStops } from '@resort-taxi/domain/reservations/same-stops.ts';
-import { useFormik } from 'formik';
+import { useState } from 'react';
 import { defaultNeeds, useFitError } from '../../ride-options/needs.ts';
 import {
   getBookingSchedule,
@@ -24,6 +24,7 @@ import {
 import { useRead } from '../../sync/use-read.ts';
 import { formatPhone } from '../../text/format-phone.ts';
 import { useText } from '../../text/language.tsx';
+import { useDraftForm } from '../../ui/use-draft-form.ts';
 import { formText } from './text.ts';
 
 /** No complete phone number has fewer digits, so a shorter input is not looked up. */
@@ -48,23 +49,27 @@ export interface BookingFormOptions {
   /** The booking that is being changed. */
   existing?: Booking;
   initialPhone?: string;
-  onSubmit: (details: BookingDetails) => void;
+  /** The draft is discarded when the promise resolves. */
+  onSubmit: (details: BookingDetails) => Promise<void>;
 }
 
 export interface BookingFormState {
   values: FormValues & { phone: string; name: string; pickup: Place | string };
   setValues: (changes: Partial<FormValues>) => void;
+  isDirty: boolean;
+  isSubmitting: boolean;
   hasGuest: boolean;
   isPrefilled: Record<'phone' | 'name', boolean>;
   caller: CallerProfile | undefined;
   estimate: TripEstimate | undefined;
   plan: PickupPlan;
-  /** Why this ride cannot be served. */
-  rideError: string | null;
+  /** Why this ride cannot be served, or why saving it failed. */
+  formError: string | null;
   /** Null until the first attempt to submit. */
   getError: (field: RequiredField) => string | null;
   firstInvalidField: RequiredField | undefined;
   submitForm: () => void;
+  resetForm: () => void;
 }
 
 function toPlace(value: Place | string): Place | null {
@@ -78,7 +83,8 @@ export function useBookingForm({
 }: BookingFormOptions): BookingFormState {
   const text = useText(formText);
   const invalidPhoneMessage = useText(bookingRefusals.invalid_guest_phone);
-  const form = useFormik<FormValues>({
+  const [submitError, setSubmitError] = useState<Error | null>(null);
+  const form = useDraftForm<FormValues>(`booking-${existing?.id ?? 'new'}`, {
     initialValues: {
       phone: null,
       name: existing?.passengerName ?? null,
@@ -88,8 +94,9 @@ export function useBookingForm({
       schedule: existing ? getBookingSchedule(existing) : immediateSchedule,
       needs: existing?.needs ?? defaultNeeds,
     },
-    onSubmit: () => {
-      if (details) onSubmit(details);
+    async onSubmit(): Promise<void> {
+      setSubmitError(null);
+      if (details) await onSubmit(details).then(resetForm, setSubmitError);
     },
   });
 
@@ -135,17 +142,35 @@ export function useBookingForm({
         }
       : null;
 
+  function setValues(changes: Partial<FormValues>): void {
+    // The first edit adopts `initialPhone`, which a restored draft would otherwise lack.
+    const prefilledPhone = initialPhone ? phone : null;
+    void form.setValues((current) => ({
+      ...current,
+      phone: current.phone ?? prefilledPhone,
+      ...changes,
+    }));
+  }
+
+  function resetForm(): void {
+    setSubmitError(null);
+    form.resetForm();
+  }
+
   return {
     values,
-    setValues: (changes) => void form.setValues((current) => ({ ...current, ...changes })),
+    setValues,
+    isDirty: form.dirty,
+    isSubmitting: form.isSubmitting,
     hasGuest,
     isPrefilled: { phone: form.values.phone === null, name: form.values.name === null },
     caller,
     estimate,
     plan,
-    rideError: fitError ?? quote.error?.message ?? null,
+    formError: fitError ?? quote.error?.message ?? submitError?.message ?? null,
     getError: (field) => (form.submitCount > 0 && errors[field]) || null,
     firstInvalidField,
     submitForm: () => void form.submitForm(),
+    resetForm,
   };
 }

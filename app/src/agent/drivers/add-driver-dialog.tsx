@@ -13,6 +13,7 @@ export function AddDriverDialog({ onClose }: { onClose: () => void }): ReactNode
   const add = useWrite(fleetRoutes.add);
   return (
     <ProfileDialog
+      draftKey="add-driver"
       title={text.add}
       submitLabel={text.add}
       schema={fleetRoutes.add.body}

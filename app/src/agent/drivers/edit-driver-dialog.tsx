@@ -19,6 +19,7 @@ export function EditDriverDialog({ driver, onClose }: EditDriverDialogProps): Re
   const update = useWrite(fleetRoutes.update);
   return (
     <ProfileDialog
+      draftKey={`edit-driver-${driver.userId}`}
       title={text.edit}
       submitLabel={text.save}
       schema={fleetRoutes.update.body}

@@ -1,6 +1,4 @@
 import { driverProfileSchema, type DriverProfile } from '@resort-taxi/domain/contract/fleet.ts';
-import { useMutation } from '@tanstack/react-query';
-import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useText } from '../../text/language.tsx';
@@ -8,6 +6,7 @@ import { Chip } from '../../ui/chip.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
+import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { profileText } from './profile-text.ts';
 
 const textFields = [
@@ -45,6 +44,7 @@ function parseNumbers(values: ProfileValues): unknown {
 }
 
 interface ProfileDialogProps<Body> {
+  draftKey: string;
   title: string;
   submitLabel: string;
   /** The request body's schema, which extends `driverProfileSchema`. */
@@ -58,6 +58,7 @@ interface ProfileDialogProps<Body> {
 }
 
 export function ProfileDialog<Body>({
+  draftKey,
   title,
   submitLabel,
   schema,
@@ -69,59 +70,50 @@ export function ProfileDialog<Body>({
 }: ProfileDialogProps<Body>): ReactNode {
   const text = useText(profileText);
   const formSchema = z.preprocess(parseNumbers, schema);
-  const save = useMutation({ mutationFn: onSubmit });
-  const form = useFormik({
+  const dialogForm = useDialogForm(draftKey, {
     initialValues: profile ? toFormValues(profile) : emptyValues,
     validate: validateWith(formSchema, text.errors),
-    onSubmit: (values) => save.mutate(formSchema.parse(values), { onSuccess: onClose }),
+    onSubmit: (values) => onSubmit(formSchema.parse(values)),
+    onClose,
   });
-  const submitForm = (): void => {
-    if (!save.isPending) void form.submitForm();
-  };
+  const { form, submitForm } = dialogForm;
 
   return (
-    <FormDialog
-      title={title}
-      onClose={onClose}
-      submitLabel={submitLabel}
-      request={save}
-      onSubmit={submitForm}
-    >
-      <FormikProvider value={form}>
-        {header}
-        <Row wrap gap="md" align="flex-start">
-          {textFields.map((name) => {
-            const fieldSchema = driverProfileSchema.shape[name];
-            const isText = fieldSchema instanceof z.ZodString;
-            return (
-              <Column key={name} style={{ flexGrow: 1, flexBasis: 140 }}>
-                <FormField
-                  name={name}
-                  label={text.labels[name]}
-                  size="desktop"
-                  inputMode={isText ? 'text' : 'numeric'}
-                  maxLength={isText ? (fieldSchema.maxLength ?? undefined) : undefined}
-                  autoCapitalize={name === 'plate' ? 'characters' : 'words'}
-                  autoComplete="off"
-                  autoCorrect={false}
-                  onSubmitEditing={submitForm}
-                />
-              </Column>
-            );
-          })}
-        </Row>
-        <Row wrap>
-          {equipmentFields.map((name) => (
-            <Chip
-              key={name}
-              label={text.labels[name]}
-              selected={form.values[name]}
-              onPress={() => void form.setFieldValue(name, !form.values[name])}
-            />
-          ))}
-        </Row>
-        {footer}
-      </FormikProvider>
+    <FormDialog dialogForm={dialogForm} title={title} submitLabel={submitLabel}>
+      {header}
+      <Row wrap gap="md" align="flex-start">
+        {textFields.map((name) => {
+          const fieldSchema = driverProfileSchema.shape[name];
+          const isText = fieldSchema instanceof z.ZodString;
+          return (
+            <Column key={name} style={{ flexGrow: 1, flexBasis: 140 }}>
+              <FormField
+                name={name}
+                label={text.labels[name]}
+                size="desktop"
+                inputMode={isText ? 'text' : 'numeric'}
+                maxLength={isText ? (fieldSchema.maxLength ?? undefined) : undefined}
+                autoCapitalize={name === 'plate' ? 'characters' : 'words'}
+                autoComplete="off"
+                autoCorrect={false}
+                onSubmitEditing={submitForm}
+              />
+            </Column>
+          );
+        })}
+      </Row>
+      <Row wrap>
+        {equipmentFields.map((name) => (
+          <Chip
+            key={name}
+            size="desktop"
+            label={text.labels[name]}
+            selected={form.values[name]}
+            onPress={() => void form.setFieldValue(name, !form.values[name])}
+          />
+        ))}
+      </Row>
+      {footer}
     </FormDialog>
   );
 }

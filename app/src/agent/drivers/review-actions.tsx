@@ -27,7 +27,8 @@ function AcceptDialog({ document, ...dialog }: AcceptDialogProps): ReactNode {
   const { expiryDate: dateLabel } = useText(documentsText);
   const dateMissingMessage = useText(documentRefusals.expiry_missing);
   const accept = useWrite(documentRoutes.accept);
-  const [expiresOn, setExpiresOn] = useState(document.expiresOn ?? undefined);
+  const initialExpiresOn = document.expiresOn ?? undefined;
+  const [expiresOn, setExpiresOn] = useState(initialExpiresOn);
 
   async function acceptDocument(reason: string): Promise<void> {
     if (expiresOn === '') throw new Error(dateMissingMessage);
@@ -36,13 +37,15 @@ function AcceptDialog({ document, ...dialog }: AcceptDialogProps): ReactNode {
 
   return (
     <ReasonDialog
+      draftKey={`accept-document-${document.id}`}
+      hasOtherEdits={expiresOn !== initialExpiresOn}
       {...dialog}
       message={expiresOn === undefined ? text.photoMessage : text.checkDate}
       isReasonOptional={document.reviewStatus !== 'accepted'}
       onConfirm={acceptDocument}
     >
       {expiresOn !== undefined && (
-        <DateField label={dateLabel} value={expiresOn} onChange={setExpiresOn} />
+        <DateField size="desktop" label={dateLabel} value={expiresOn} onChange={setExpiresOn} />
       )}
     </ReasonDialog>
   );
@@ -85,6 +88,7 @@ export function ReviewActions({ document }: { document: DriverDocument }): React
       )}
       {dialog === 'reject' && (
         <ReasonDialog
+          draftKey={`reject-document-${id}`}
           isDestructive
           title={rejectTitle}
           message={text.rejectMessage}

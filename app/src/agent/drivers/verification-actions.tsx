@@ -35,6 +35,7 @@ function VerifyDialog({ driver, ...dialog }: VerifyDialogProps): ReactNode {
   );
   return (
     <ReasonDialog
+      draftKey={`verify-driver-${userId}`}
       {...dialog}
       title={text.verifyTitle(getDisplayName(driver))}
       message={hasExpiredDocument ? text.expiredWarning : text.verifyMessage}
@@ -81,6 +82,7 @@ export function VerificationActions({ driver }: { driver: FleetDriver }): ReactN
       )}
       {dialog === 'suspend' && (
         <ReasonDialog
+          draftKey={`suspend-driver-${userId}`}
           isDestructive
           title={text.suspendTitle(getDisplayName(driver))}
           message={text.suspendMessage}

@@ -1,49 +1,67 @@
-import type { ReactNode } from 'react';
+import { FormikProvider, type FormikValues } from 'formik';
+import { useState, type ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
+import { DialogButtons } from './dialog-buttons.tsx';
+import { DiscardDialog } from './discard-dialog.tsx';
 import { partsText } from './text.ts';
+import type { DialogForm } from './use-dialog-form.ts';
 
-interface FormDialogProps {
+export interface FormDialogContent {
   title: string;
   message?: string;
-  submitLabel: string;
   isDestructive?: boolean;
-  /** The state of the request that submitting sends. */
-  request: { isPending: boolean; error: Error | null };
-  onSubmit: () => void;
-  onClose: () => void;
+  /** True when `children` hold an edit that is not among the form's values. */
+  hasOtherEdits?: boolean;
   children?: ReactNode;
 }
 
-export function FormDialog({
+interface FormDialogProps<Values extends FormikValues> extends FormDialogContent {
+  dialogForm: DialogForm<Values>;
+  submitLabel: string;
+}
+
+/** A form in a dialog. Closing it with unsaved edits asks for confirmation. */
+export function FormDialog<Values extends FormikValues>({
+  dialogForm: { form, submitError, submitForm, closeDialog },
+  title,
+  message,
   submitLabel,
   isDestructive,
-  request,
-  onSubmit,
+  hasOtherEdits,
   children,
-  ...dialog
-}: FormDialogProps): ReactNode {
+}: FormDialogProps<Values>): ReactNode {
   const text = useText(partsText);
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (form.dirty || hasOtherEdits) setConfirmingDiscard(true);
+    else closeDialog();
+  }
+
   return (
     <Dialog
-      {...dialog}
+      title={title}
+      message={message}
+      onClose={requestClose}
       actions={
-        <>
-          <Button
-            label={submitLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            size="compact"
-            busy={request.isPending}
-            onPress={onSubmit}
-          />
-          <Button label={text.goBack} variant="secondary" size="compact" onPress={dialog.onClose} />
-        </>
+        <DialogButtons
+          primary={{
+            label: submitLabel,
+            variant: isDestructive ? 'danger' : 'primary',
+            busy: form.isSubmitting,
+            onPress: submitForm,
+          }}
+          secondary={{ label: text.goBack, onPress: requestClose }}
+        />
       }
     >
-      {children}
-      <FieldError message={request.error?.message} />
+      <FormikProvider value={form}>{children}</FormikProvider>
+      <FieldError message={submitError?.message} />
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={closeDialog} onCancel={() => setConfirmingDiscard(false)} />
+      )}
     </Dialog>
   );
 }

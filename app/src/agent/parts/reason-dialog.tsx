@@ -1,73 +1,54 @@
 import { reason } from '@resort-taxi/domain/contract/fields.ts';
-import { FormikProvider, useFormik } from 'formik';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useText } from '../../text/language.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
-import { FormDialog } from './form-dialog.tsx';
+import { FormDialog, type FormDialogContent } from './form-dialog.tsx';
 import { partsText } from './text.ts';
+import { useDialogForm } from './use-dialog-form.ts';
 
-interface ReasonDialogProps {
-  title: string;
-  message?: string;
+interface ReasonDialogProps extends FormDialogContent {
+  /** Identifies the action and its subject. See `useDialogForm`. */
+  draftKey: string;
   confirmLabel: string;
-  isDestructive?: boolean;
   isReasonOptional?: boolean;
   /** The dialog closes when the promise resolves, and shows the error when it rejects. */
   onConfirm: (reason: string) => Promise<unknown>;
   onClose: () => void;
-  /** Extra content above the reason field. */
-  children?: ReactNode;
 }
 
-/** Confirms an agent's action and collects the reason for the audit log. */
+/** Confirms an agent's action and collects the reason for the audit log, below `children`. */
 export function ReasonDialog({
-  title,
-  message,
+  draftKey,
   confirmLabel,
-  isDestructive,
   isReasonOptional,
   onConfirm,
   onClose,
   children,
+  ...content
 }: ReasonDialogProps): ReactNode {
   const text = useText(partsText);
-  const [error, setError] = useState<Error | null>(null);
-  const form = useFormik({
+  const dialogForm = useDialogForm(draftKey, {
     initialValues: { reason: '' },
     validate: validateWith(z.object({ reason: isReasonOptional ? reason : reason.min(1) }), {
       reason: text.reasonMissing,
     }),
-    onSubmit: (values) => {
-      setError(null);
-      return onConfirm(values.reason.trim()).then(onClose, setError);
-    },
+    onSubmit: (values) => onConfirm(values.reason.trim()),
+    onClose,
   });
-  const submitForm = (): void => {
-    if (!form.isSubmitting) void form.submitForm();
-  };
   return (
-    <FormDialog
-      title={title}
-      message={message}
-      onClose={onClose}
-      submitLabel={confirmLabel}
-      isDestructive={isDestructive}
-      request={{ isPending: form.isSubmitting, error }}
-      onSubmit={submitForm}
-    >
+    <FormDialog {...content} dialogForm={dialogForm} submitLabel={confirmLabel}>
       {children}
-      <FormikProvider value={form}>
-        <FormField
-          name="reason"
-          label={isReasonOptional ? text.optionalReason : text.reason}
-          hint={text.reasonHint}
-          maxLength={reason.maxLength ?? undefined}
-          autoFocus={!children}
-          enterKeyHint="done"
-          onSubmitEditing={submitForm}
-        />
-      </FormikProvider>
+      <FormField
+        name="reason"
+        label={isReasonOptional ? text.optionalReason : text.reason}
+        hint={text.reasonHint}
+        size="desktop"
+        maxLength={reason.maxLength ?? undefined}
+        autoFocus={!children}
+        enterKeyHint="done"
+        onSubmitEditing={dialogForm.submitForm}
+      />
     </FormDialog>
   );
 }

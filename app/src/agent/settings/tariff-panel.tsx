@@ -76,6 +76,7 @@ export function TariffPanel({ tariff }: { tariff: Tariff }): ReactNode {
       <FarePreview tariff={tariff} newTariff={typedTariffSchema.safeParse(form.values).data} />
       {tariffToConfirm && (
         <ReasonDialog
+          draftKey="tariff-reason"
           title={text.confirmTitle}
           message={text.confirmMessage}
           confirmLabel={text.confirm}

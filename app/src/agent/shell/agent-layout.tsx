@@ -20,6 +20,7 @@ import { TopBar } from './top-bar.tsx';
 import { useChimeOnIncrease } from './use-chime-on-increase.ts';
 import { useIsSoundBlocked } from './use-is-sound-blocked.ts';
 import { useShortcuts } from './use-shortcuts.ts';
+import { useUnloadWarning } from './use-unload-warning.ts';
 
 const EXPANDED_SIDEBAR_MIN_WIDTH = 1240;
 /** Polling updates the cab positions in attention items, and recovers from a failed read. */
@@ -43,6 +44,7 @@ export function AgentLayout(): ReactNode {
   useAttentionSounds(attention?.items);
   useChimeOnIncrease(unanswered?.lastMessageNumber);
   useShortcuts();
+  useUnloadWarning();
   // For emergency alerts. Like sound, a browser's permission prompt needs user activation.
   useEffect(() => {
     if (!isSoundBlocked) void notifications.askPermission();

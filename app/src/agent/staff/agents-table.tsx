@@ -91,6 +91,7 @@ export function AgentsTable(): ReactNode {
       />
       {pendingChange && (
         <ReasonDialog
+          draftKey={`${pendingChange.action}-${pendingChange.agent.id}`}
           title={describeChange(pendingChange)}
           message={pendingChange.action === 'remove' ? text.removeHint : text.managerHint}
           confirmLabel={text[pendingChange.action]}

@@ -48,6 +48,8 @@ export function ChangeStopDialog({ trip, stop, onClose }: ChangeStopDialogProps)
 
   return (
     <ReasonDialog
+      draftKey={`change-${stop}-${trip.bookingId}`}
+      hasOtherEdits={place !== null}
       title={title[stop]}
       confirmLabel={confirm[stop]}
       onConfirm={confirmChange}

@@ -37,6 +37,7 @@ export function TripChangeActions({ trip }: { trip: Trip }): ReactNode {
       {dialog === 'share' && <ShareDialog tripId={trip.id} onClose={closeDialog} />}
       {dialog === 'waive' && (
         <ReasonDialog
+          draftKey={`waive-code-${trip.bookingId}`}
           title={text.waiveCode}
           message={text.waiveCodeMessage}
           confirmLabel={text.waiveCode}

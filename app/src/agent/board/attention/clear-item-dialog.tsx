@@ -17,6 +17,7 @@ export function ClearItemDialog({ item, onClose }: ClearItemDialogProps): ReactN
   const clear = useWrite(boardRoutes.clearAttention);
   return (
     <ReasonDialog
+      draftKey={`clear-attention-${item.id}`}
       title={title}
       message={text.clearHint}
       confirmLabel={text.clear}

@@ -44,6 +44,7 @@ export function AssignCabDialog({ trip, onNewTrip, onClose }: AssignCabDialogPro
 
   return (
     <ReasonDialog
+      draftKey={`assign-cab-${trip.bookingId}`}
       isReasonOptional
       title={text[mode]}
       message={text[`${mode}Hint`]}

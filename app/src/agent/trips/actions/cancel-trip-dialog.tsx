@@ -16,6 +16,7 @@ export function CancelTripDialog({ trip, onClose }: CancelTripDialogProps): Reac
   const cancel = useWrite(tripRoutes.cancel);
   return (
     <ReasonDialog
+      draftKey={`cancel-trip-${trip.bookingId}`}
       isDestructive
       title={text.cancelTitle(trip.number)}
       message={text.cancelHint}

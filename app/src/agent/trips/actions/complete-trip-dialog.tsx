@@ -18,7 +18,8 @@ export function CompleteTripDialog({ trip, onClose }: CompleteTripDialogProps): 
   const text = useText(tripActionText);
   const format = useFormat();
   const complete = useWrite(agentTripRoutes.complete);
-  const [minutesInput, setMinutesInput] = useState(String(trip.estimate?.minutes ?? ''));
+  const initialMinutes = String(trip.estimate?.minutes ?? '');
+  const [minutesInput, setMinutesInput] = useState(initialMinutes);
   const [reachedDestination, setReachedDestination] = useState(true);
   const minutes = tripCompletionSchema.shape.minutes.safeParse(Number(minutesInput)).data;
 
@@ -30,6 +31,8 @@ export function CompleteTripDialog({ trip, onClose }: CompleteTripDialogProps): 
 
   return (
     <ReasonDialog
+      draftKey={`complete-trip-${trip.id}`}
+      hasOtherEdits={minutesInput !== initialMinutes}
       title={text.complete}
       message={text.completeHint}
       confirmLabel={text.complete}
@@ -40,6 +43,7 @@ export function CompleteTripDialog({ trip, onClose }: CompleteTripDialogProps): 
         label={text.minutes}
         hint={text.minutesHint(format.time(trip.startedAt ?? trip.requestedAt))}
         error={minutesInput !== '' && minutes === undefined ? text.minutesInvalid : null}
+        size="desktop"
         inputMode="numeric"
         maxLength={4}
         value={minutesInput}

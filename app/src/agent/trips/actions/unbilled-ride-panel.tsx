@@ -40,6 +40,7 @@ export function UnbilledRidePanel({ detail }: { detail: TripDetail }): ReactNode
       <Text variant="secondary">{hint}</Text>
       {isDialogOpen && (
         <ReasonDialog
+          draftKey={`bill-ride-${trip.id}`}
           title={text.bill}
           message={trip.totalCents === null ? hint : `${hint} ${text.feeRemains}`}
           confirmLabel={text.bill}

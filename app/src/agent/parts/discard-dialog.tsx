@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useText } from '../../text/language.tsx';
+import { Dialog } from '../../ui/dialog.tsx';
+import { DialogButtons } from './dialog-buttons.tsx';
+import { partsText } from './text.ts';
+
+interface DiscardDialogProps {
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardDialog({ onDiscard, onCancel }: DiscardDialogProps): ReactNode {
+  const text = useText(partsText);
+  return (
+    <Dialog
+      title={text.discardQuestion}
+      onClose={onCancel}
+      actions={
+        <DialogButtons
+          primary={{ label: text.discard, variant: 'danger', onPress: onDiscard }}
+          secondary={{ label: text.keepEditing, onPress: onCancel }}
+        />
+      }
+    />
+  );
+}
