@@ -26,7 +26,7 @@ interface BoardPanelsProps {
 
 export function BoardPanels({ trips, cabs, isSideBySide }: BoardPanelsProps): ReactNode {
   const router = useRouter();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const nowMs = useNow(STATE_REFRESH_MS);
   const liveCabs = useLiveCabs(cabs, nowMs);
   const silentDriverIds = useShallow(listSilentDriverIds)(liveCabs);
@@ -75,7 +75,7 @@ export function BoardPanels({ trips, cabs, isSideBySide }: BoardPanelsProps): Re
           <DriversPanel
             cabs={liveCabs}
             nowMs={nowMs}
-            columnCount={Math.floor(fleetWidth / DRIVER_TILE_MIN_WIDTH)}
+            columnCount={Math.max(1, Math.floor(fleetWidth / (DRIVER_TILE_MIN_WIDTH * fontScale)))}
             onPressCab={toggleSelection}
           />
         </View>

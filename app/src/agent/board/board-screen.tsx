@@ -12,11 +12,12 @@ import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
+import { NewBookingButton } from '../bookings/new-booking-button.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { AttentionStrip } from './attention/attention-strip.tsx';
 import { BoardPanels } from './board-panels.tsx';
-import { HeaderActions } from './header-actions.tsx';
+import { BoardSearch } from './board-search.tsx';
 import { boardText } from './text.ts';
 
 const SIDE_BY_SIDE_MIN_SIZE = { width: 1000, height: 600 };
@@ -26,7 +27,7 @@ export function BoardScreen(): ReactNode {
   const format = useFormat();
   const now = new Date(useNow(10_000));
   const isConnected = useIsConnected();
-  const { isDesktop } = useBreakpoints();
+  const { isWide, isDesktop } = useBreakpoints();
   const { width, height } = useWindowDimensions();
   const isSideBySide =
     width >= SIDE_BY_SIDE_MIN_SIZE.width && height >= SIDE_BY_SIDE_MIN_SIZE.height;
@@ -44,7 +45,8 @@ export function BoardScreen(): ReactNode {
         )
       }
       subtitle={joinDetails(isDesktop && town.name, format.dateTime(now))}
-      actions={<HeaderActions />}
+      search={isWide && <BoardSearch />}
+      actions={<NewBookingButton />}
       scroll={!isSideBySide}
     >
       <AttentionStrip />

@@ -1,7 +1,8 @@
 import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import { openStatuses, type TripStatus } from '@resort-taxi/domain/trip.ts';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -50,29 +51,27 @@ export const OpenTripsPanel = memo(function OpenTripsPanel({
   const tripText = useText(agentTripText);
   const format = useFormat();
   const hasAllColumns = useWindowDimensions().width >= ALL_COLUMNS_MIN_WIDTH;
-  const [filterName, setFilterName] = useState<FilterName>('all');
+  const router = useRouter();
+  const params = useLocalSearchParams();
+  const filterName = filterNames.find((name) => name === params.filter) ?? 'all';
   const filterTrips = (name: FilterName): TripSummary[] =>
     trips.filter(({ status }) => filterStatuses[name].includes(status));
 
   const { number: numberColumn, status, rider, stops } = useTripColumns();
-  const mainColumns: TableColumn<TripSummary>[] = [
-    status,
-    rider,
-    stops,
-    {
-      title: tripText.driver,
-      width: 104,
-      render: (trip) => (
-        <DriverCell trip={trip} isSilent={silentDriverIds.some((id) => id === trip.driver?.id)} />
-      ),
-    },
-    {
-      title: text.waiting,
-      width: 62,
-      align: 'right',
-      render: (trip) => <WaitingCell trip={trip} />,
-    },
-  ];
+  const driver: TableColumn<TripSummary> = {
+    title: tripText.driver,
+    width: 104,
+    render: (trip) => (
+      <DriverCell trip={trip} isSilent={silentDriverIds.some((id) => id === trip.driver?.id)} />
+    ),
+  };
+  const waiting: TableColumn<TripSummary> = {
+    title: text.waiting,
+    width: 62,
+    align: 'right',
+    render: (trip) => <WaitingCell trip={trip} />,
+  };
+  const mainColumns = [status, rider, stops, driver, waiting];
   const fareColumn: TableColumn<TripSummary> = {
     title: tripText.estimate,
     width: 66,
@@ -94,7 +93,7 @@ export const OpenTripsPanel = memo(function OpenTripsPanel({
             count: filterTrips(name).length,
           }))}
           value={filterName}
-          onChange={setFilterName}
+          onChange={(filter) => router.setParams({ filter })}
         />
       }
       footer={
@@ -111,6 +110,10 @@ export const OpenTripsPanel = memo(function OpenTripsPanel({
       <DataTable
         label={text.openTrips}
         columns={hasAllColumns ? [numberColumn, ...mainColumns, fareColumn] : mainColumns}
+        compactLines={[
+          [stops, status],
+          [rider, { ...driver, width: undefined }, { ...waiting, width: undefined, flex: 0.6 }],
+        ]}
         items={filterTrips(filterName)}
         getKey={({ bookingId }) => bookingId}
         selectedKey={selectedTrip?.bookingId}

@@ -13,26 +13,28 @@ import { partsText } from '../parts/text.ts';
 import { needsPromise } from './needs-promise.ts';
 import { bookingsText } from './text.ts';
 
-export function useBookingColumns(): TableColumn<Booking>[] {
+type ColumnName = 'time' | 'status' | 'passenger' | 'route' | 'needs' | 'promisedTo' | 'fare';
+
+export function useBookingColumns(): Record<ColumnName, TableColumn<Booking>> {
   const text = useText(bookingsText);
   const { cabName, toPlace } = useText(partsText);
   const needLabels = useText(needsText);
   const format = useFormat();
   const { matchRadiusKm } = useConfig();
-  return [
-    {
+  return {
+    time: {
       title: text.time,
       width: 100,
       render: ({ pickupAt }) => (
         <CellText primary={format.time(pickupAt)} secondary={format.date(pickupAt)} />
       ),
     },
-    {
+    status: {
       title: text.status,
       width: 112,
       render: (booking) => <BookingStatusPill booking={booking} size="small" />,
     },
-    {
+    passenger: {
       title: text.passenger,
       flex: 1.3,
       render: ({ passengerName, passengerPhone }) => (
@@ -42,14 +44,14 @@ export function useBookingColumns(): TableColumn<Booking>[] {
         />
       ),
     },
-    {
+    route: {
       title: text.route,
       flex: 2.4,
       render: ({ pickup, dropoff }) => (
         <CellText primary={pickup.label} secondary={toPlace(dropoff.label)} />
       ),
     },
-    {
+    needs: {
       title: text.needs,
       flex: 1.3,
       render: ({ needs }) => (
@@ -59,7 +61,7 @@ export function useBookingColumns(): TableColumn<Booking>[] {
         />
       ),
     },
-    {
+    promisedTo: {
       title: text.promisedTo,
       flex: 1.2,
       render: (booking) => {
@@ -72,11 +74,11 @@ export function useBookingColumns(): TableColumn<Booking>[] {
         );
       },
     },
-    {
+    fare: {
       title: text.fare,
       width: 80,
       align: 'right',
       render: ({ estimate }) => format.money(estimate.totalCents),
     },
-  ];
+  };
 }

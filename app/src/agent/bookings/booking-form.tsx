@@ -1,6 +1,7 @@
 import { guestSchema } from '@resort-taxi/domain/contract/bookings.ts';
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
 import { town } from '@resort-taxi/domain/town.ts';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { PinPicker } from '../../places/pin-picker.tsx';
@@ -9,10 +10,11 @@ import { ScheduleFields } from '../../ride-options/schedule-fields.tsx';
 import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
-import { ActionButton } from '../parts/action-button.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { AgentPage } from '../parts/agent-page.tsx';
+import { HeaderButton } from '../parts/header-button.tsx';
 import { Panel } from '../parts/panel.tsx';
 import { CallerPanel, FareSummary } from './form-panels.tsx';
 import { PlaceCombobox } from './place-combobox.tsx';
@@ -27,6 +29,7 @@ interface BookingFormProps extends BookingFormOptions {
 /** Enter runs through phone, name, pick-up, destination and note, and then books. */
 export function BookingForm({ title, ...options }: BookingFormProps): ReactNode {
   const text = useText(formText);
+  const { isWide } = useBreakpoints();
   const form = useBookingForm(options);
   const { values, setValues } = form;
   const [pinnedStop, setPinnedStop] = useState<Stop | null>(null);
@@ -81,12 +84,16 @@ export function BookingForm({ title, ...options }: BookingFormProps): ReactNode 
   return (
     <AgentPage
       title={title}
-      subtitle={text.keyboardHint}
+      subtitle={isWide ? text.keyboardHint : undefined}
       back="/agent/bookings"
-      actions={form.isDirty && <ActionButton label={resetLabel} onPress={resetForm} />}
+      actions={
+        form.isDirty && (
+          <HeaderButton icon={Eraser} variant="outline" label={resetLabel} onPress={resetForm} />
+        )
+      }
       maxWidth={1200}
     >
-      <Row wrap gap="lg" align="flex-start" style={styles.raised}>
+      <Row wrap gap="lg" align="flex-start">
         <Panel style={[styles.column, styles.raised]}>
           {form.hasGuest && (
             <>
@@ -130,48 +137,50 @@ export function BookingForm({ title, ...options }: BookingFormProps): ReactNode 
           <NoteField
             ref={noteInput}
             size="desktop"
-            hint={text.submitHint}
+            hint={isWide ? text.submitHint : undefined}
             value={values.needs.note}
             onChangeText={(note) => setValues({ needs: { ...values.needs, note } })}
             onSubmitEditing={submitForm}
           />
         </Panel>
 
-        <Panel style={styles.column}>
-          <ScheduleFields
-            size="desktop"
-            value={values.schedule}
-            plan={form.plan}
-            allowsNow={!options.existing}
-            onChange={(schedule) => setValues({ schedule })}
-            onSubmit={submitForm}
-          />
-          <NeedsFields
-            size="desktop"
-            value={values.needs}
-            onChange={(needs) => setValues({ needs })}
-          />
-          {!options.existing && (
-            <Row>
-              <Chip
-                size="desktop"
-                label={text.textsInFrench}
-                selected={values.language === 'fr'}
-                onPress={() => setValues({ language: values.language === 'fr' ? 'en' : 'fr' })}
-              />
-            </Row>
-          )}
-          <FareSummary estimate={form.estimate} />
-          <FieldError message={form.formError} />
-          <Button
-            size="desktop"
-            label={options.existing ? text.save : createLabel}
-            busy={form.isSubmitting}
-            onPress={submitForm}
-          />
-        </Panel>
+        <Column gap="lg" style={styles.column}>
+          <Panel>
+            <ScheduleFields
+              size="desktop"
+              value={values.schedule}
+              plan={form.plan}
+              allowsNow={!options.existing}
+              onChange={(schedule) => setValues({ schedule })}
+              onSubmit={submitForm}
+            />
+            <NeedsFields
+              size="desktop"
+              value={values.needs}
+              onChange={(needs) => setValues({ needs })}
+            />
+            {!options.existing && (
+              <Row>
+                <Chip
+                  size="desktop"
+                  label={text.textsInFrench}
+                  selected={values.language === 'fr'}
+                  onPress={() => setValues({ language: values.language === 'fr' ? 'en' : 'fr' })}
+                />
+              </Row>
+            )}
+            <FareSummary estimate={form.estimate} quoteState={form.quoteState} />
+            <FieldError message={form.formError} />
+            <Button
+              size="desktop"
+              label={options.existing ? text.save : createLabel}
+              busy={form.isSubmitting}
+              onPress={submitForm}
+            />
+          </Panel>
+          {!options.existing && <CallerPanel caller={form.caller} />}
+        </Column>
       </Row>
-      {!options.existing && <CallerPanel caller={form.caller} />}
     </AgentPage>
   );
 }

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useNow } from '../../sync/use-now.ts';
 import { usePages } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
-import { Column } from '../../ui/layout.tsx';
 import { EmptyState } from '../../ui/states.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { DataTable } from '../parts/data-table.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
@@ -24,7 +24,8 @@ const days = ['all', 'today', 'tomorrow'] as const;
 export function BookingsScreen(): ReactNode {
   const text = useText(bookingsText);
   const router = useRouter();
-  const columns = useBookingColumns();
+  const { isWide } = useBreakpoints();
+  const { time, status, passenger, route, needs, promisedTo, fare } = useBookingColumns();
   const now = new Date(useNow(60_000));
   const params = useLocalSearchParams();
   const day = days.find((candidate) => candidate === params.day) ?? 'all';
@@ -43,12 +44,10 @@ export function BookingsScreen(): ReactNode {
       title={text.title}
       subtitle={text.subtitle}
       scroll={false}
+      search={<SearchField {...fieldProps} label={text.search} />}
       actions={
         <>
           <SnowMarginButton />
-          <Column style={{ width: 272, maxWidth: '100%' }}>
-            <SearchField {...fieldProps} label={text.search} />
-          </Column>
           <NewBookingButton />
         </>
       }
@@ -56,7 +55,7 @@ export function BookingsScreen(): ReactNode {
       <Panel
         fill
         flush
-        title={text.upcoming}
+        title={isWide ? text.upcoming : undefined}
         actions={
           <FilterChips
             label={text.day}
@@ -68,7 +67,11 @@ export function BookingsScreen(): ReactNode {
       >
         <DataTable
           label={text.upcoming}
-          columns={columns}
+          columns={[time, status, passenger, route, needs, promisedTo, fare]}
+          compactLines={[
+            [route, status],
+            [time, passenger, promisedTo],
+          ]}
           items={bookings.items}
           query={bookings}
           getKey={({ id }) => id}

@@ -1,5 +1,4 @@
 import type { CallerProfile } from '@resort-taxi/domain/contract/bookings.ts';
-import type { TripEstimate } from '@resort-taxi/domain/contract/quotes.ts';
 import { MINUTE } from '@resort-taxi/domain/time.ts';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,8 +12,11 @@ import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { partsText } from '../parts/text.ts';
 import { formText } from './text.ts';
+import type { BookingFormState } from './use-booking-form.ts';
 
-export function FareSummary({ estimate }: { estimate: TripEstimate | undefined }): ReactNode {
+type FareSummaryProps = Pick<BookingFormState, 'estimate' | 'quoteState'>;
+
+export function FareSummary({ estimate, quoteState }: FareSummaryProps): ReactNode {
   const text = useText(formText);
   const { money, km, duration } = useFormat();
   return (
@@ -28,7 +30,7 @@ export function FareSummary({ estimate }: { estimate: TripEstimate | undefined }
               duration(estimate.minutes * MINUTE),
               text.atMost(money(estimate.holdCents)),
             )
-          : text.quotePrompt}
+          : text.quoteStates[quoteState]}
       </Text>
     </Card>
   );

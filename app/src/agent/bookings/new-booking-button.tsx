@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
+import { HeaderButton } from '../parts/header-button.tsx';
 import { KeyCap } from '../parts/key-cap.tsx';
 import { bookingsText } from './text.ts';
 
@@ -10,8 +10,7 @@ export function NewBookingButton(): ReactNode {
   const text = useText(bookingsText);
   const router = useRouter();
   return (
-    <Button
-      size="desktop"
+    <HeaderButton
       icon={Plus}
       label={text.newBooking}
       trailing={<KeyCap label="N" color="onAccent" />}

@@ -29,6 +29,9 @@ export function PromisePanel({
   const params = { id: booking.id };
   const drivers = useRead(bookingRoutes.listFittingDrivers, { params });
   const promise = useWrite(bookingRoutes.promise);
+  const selectedDriverId = promise.isPending
+    ? promise.variables.body.driverId
+    : (booking.promisedDriver?.id ?? null);
 
   function renderOption(driverId: string | null, title: string, subtitle?: string): ReactNode {
     return (
@@ -36,7 +39,7 @@ export function PromisePanel({
         key={driverId}
         title={title}
         subtitle={subtitle}
-        isSelected={driverId === (booking.promisedDriver?.id ?? null)}
+        isSelected={driverId === selectedDriverId}
         onPress={() => promise.mutate({ params, body: { driverId } })}
       />
     );

@@ -19,6 +19,7 @@ import { FormField, validateWith } from '../../ui/form.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
+import { HeaderButton } from '../parts/header-button.tsx';
 import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { marginText } from './text.ts';
 
@@ -27,21 +28,26 @@ export function SnowMarginButton(): ReactNode {
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
   const current = useRead(bookingRoutes.getSnowMargin, {}).data?.snowMargin ?? null;
-  const label = current
-    ? text.active(
-        format.duration(current.minutes * MINUTE),
-        format.date(townInstant(current.lastDate)),
-      )
-    : text.title;
+  const buttonProps = {
+    icon: Snowflake,
+    variant: 'outline',
+    onPress: () => setOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        label={label}
-        icon={Snowflake}
-        variant="outline"
-        size="desktop"
-        onPress={() => setOpen(true)}
-      />
+      {current ? (
+        <Button
+          {...buttonProps}
+          size="desktop"
+          style={{ flexShrink: 1 }}
+          label={text.active(
+            format.duration(current.minutes * MINUTE),
+            format.date(townInstant(current.lastDate)),
+          )}
+        />
+      ) : (
+        <HeaderButton {...buttonProps} label={text.title} />
+      )}
       {isOpen && <SnowMarginDialog current={current} onClose={() => setOpen(false)} />}
     </>
   );

@@ -106,7 +106,11 @@ export const formText = catalogue({
     booked: (name: string) => `Booked for ${name}`,
     noTexts: 'Texting is not set up, so the caller gets no texts.',
     callerBookings: 'Open bookings for this number',
-    quotePrompt: 'Choose both places to see the fare.',
+    quoteStates: {
+      needsStops: 'Choose both places to see the fare.',
+      loading: 'Working out the fare…',
+      failed: 'No fare to show.',
+    },
     atMost: (amount: string) => `at most ${amount}`,
   },
   fr: {
@@ -129,7 +133,11 @@ export const formText = catalogue({
     booked: (name) => `Réservé pour ${name}`,
     noTexts: 'Les textos ne sont pas configurés : le client n’en recevra aucun.',
     callerBookings: 'Réservations actives de ce numéro',
-    quotePrompt: 'Choisissez les deux lieux pour voir le tarif.',
+    quoteStates: {
+      needsStops: 'Choisissez les deux lieux pour voir le tarif.',
+      loading: 'Calcul du tarif…',
+      failed: 'Aucun tarif à afficher.',
+    },
     atMost: (amount) => `au plus ${amount}`,
   },
 });

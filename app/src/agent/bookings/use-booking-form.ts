@@ -45,6 +45,9 @@ interface FormValues {
 const requiredFields = ['phone', 'name', 'pickup', 'dropoff'] as const;
 type RequiredField = (typeof requiredFields)[number];
 
+/** Why there is no estimate. */
+type QuoteState = 'needsStops' | 'loading' | 'failed';
+
 export interface BookingFormOptions {
   /** The booking that is being changed. */
   existing?: Booking;
@@ -62,6 +65,7 @@ export interface BookingFormState {
   isPrefilled: Record<'phone' | 'name', boolean>;
   caller: CallerProfile | undefined;
   estimate: TripEstimate | undefined;
+  quoteState: QuoteState;
   plan: PickupPlan;
   /** Why this ride cannot be served, or why saving it failed. */
   formError: string | null;
@@ -142,6 +146,11 @@ export function useBookingForm({
         }
       : null;
 
+  function getQuoteState(): QuoteState {
+    if (!stops) return 'needsStops';
+    return quote.isError ? 'failed' : 'loading';
+  }
+
   function setValues(changes: Partial<FormValues>): void {
     // The first edit adopts `initialPhone`, which a restored draft would otherwise lack.
     const prefilledPhone = initialPhone ? phone : null;
@@ -166,6 +175,7 @@ export function useBookingForm({
     isPrefilled: { phone: form.values.phone === null, name: form.values.name === null },
     caller,
     estimate,
+    quoteState: getQuoteState(),
     plan,
     formError: fitError ?? quote.error?.message ?? submitError?.message ?? null,
     getError: (field) => (form.submitCount > 0 && errors[field]) || null,

@@ -29,7 +29,7 @@ function useDeletionColumns(): TableColumn<PendingDeletion>[] {
       ),
     },
     { title: text.role, render: ({ role }) => roles[role] },
-    { title: text.requested, flex: 2, render: ({ requestedAt }) => fullDate(requestedAt) },
+    { title: text.requested, flex: 1.5, render: ({ requestedAt }) => fullDate(requestedAt) },
     {
       title: text.due,
       flex: 2,

@@ -1,6 +1,7 @@
 import type { Verification } from '@resort-taxi/domain/contract/driver.ts';
 import type { FleetDriver } from '@resort-taxi/domain/contract/fleet.ts';
 import { getDocumentStatus, listOutstandingKinds } from '@resort-taxi/domain/driver-documents.ts';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { documentStatusTones, useStatusTime } from '../../documents/document-status.tsx';
 import { formatPhone } from '../../text/format-phone.ts';
@@ -53,12 +54,14 @@ export function DocumentSummaryPill({ driver: { documents } }: { driver: FleetDr
     count: listOutstandingKinds(documents, now).length,
   } as const;
   const summary = [...counts, missing].find(({ count }) => count > 0);
-  if (!summary) return <Pill size="small" tone="ok" label={text.documentsComplete} />;
+  if (!summary)
+    return <Pill size="small" tone="ok" icon={FileText} label={text.documentsComplete} />;
   const { status, count } = summary;
   return (
     <Pill
       size="small"
       tone={documentStatusTones[status]}
+      icon={FileText}
       label={text.documentCounts[status](count)}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { ColorName } from '../../ui/tokens.ts';
+import { hasLargeText } from './large-text.ts';
 
 interface CellTextProps {
   primary: string;
@@ -11,7 +12,7 @@ interface CellTextProps {
   align?: 'right';
 }
 
-/** A table cell of one or two lines, each truncated to the column width. */
+/** A table cell of one or two lines, each truncated to the column width unless text is large. */
 export function CellText({
   primary,
   secondary,
@@ -19,6 +20,7 @@ export function CellText({
   secondaryColor = 'muted',
   align,
 }: CellTextProps): ReactNode {
+  const maxLineCount = hasLargeText() ? undefined : 1;
   return (
     <Column style={{ maxWidth: '100%' }}>
       <Text
@@ -27,12 +29,18 @@ export function CellText({
         color={color}
         align={align}
         tabular={align === 'right'}
-        numberOfLines={1}
+        numberOfLines={maxLineCount}
       >
         {primary}
       </Text>
       {secondary ? (
-        <Text variant="caption" weight={500} color={secondaryColor} align={align} numberOfLines={1}>
+        <Text
+          variant="caption"
+          weight={500}
+          color={secondaryColor}
+          align={align}
+          numberOfLines={maxLineCount}
+        >
           {secondary}
         </Text>
       ) : null}

@@ -1,13 +1,14 @@
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout.tsx';
+import type { RadioOption } from '../../ui/radio-group.tsx';
 import { Text } from '../../ui/text.tsx';
-import { FilterChips, type FilterOption } from './filter-chips.tsx';
+import { ChoiceChips } from './choice-chips.tsx';
 
 interface ChipsFieldProps {
   name: string;
   label: string;
-  options: readonly FilterOption<string>[];
+  options: readonly RadioOption<string>[];
 }
 
 /** A labelled single choice, bound to the surrounding Formik form. */
@@ -18,7 +19,7 @@ export function ChipsField({ name, label, options }: ChipsFieldProps): ReactNode
       <Text variant="secondary" weight={600} color="muted" aria-hidden>
         {label}
       </Text>
-      <FilterChips
+      <ChoiceChips
         label={label}
         options={options}
         value={value}

@@ -1,9 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { QueryFallback, type QueryStatus } from '../../sync/query-fallback.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Divider } from '../../ui/layout.tsx';
 import { VirtualList } from '../../ui/virtual-list';
-import { getMinTableWidth, HeaderRow, TableRow, type TableColumn } from './table-row.tsx';
+import { hasLargeText } from './large-text.ts';
+import {
+  renderColumnCells,
+  renderCompactCells,
+  renderLabelledCells,
+  type TableColumn,
+} from './table-cells.tsx';
+import { getMinTableWidth, HeaderRow, TableRow } from './table-row.tsx';
 
 export type { TableColumn };
 
@@ -18,6 +25,8 @@ interface DataTableProps<Item> {
   /** The accessible name of the table. */
   label: string;
   columns: readonly TableColumn<Item>[];
+  /** The main columns, line by line, for a table too narrow for all of them. */
+  compactLines?: readonly TableColumn<Item>[][];
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Supplies the loading and failed states, and the next page. */
@@ -31,10 +40,11 @@ interface DataTableProps<Item> {
   scroll?: boolean;
 }
 
-/** A virtualized table. When the columns do not fit, each row becomes a block of labelled cells. */
+/** A virtualized table. When the columns do not fit, a row shows `compactLines` or labelled cells. */
 export function DataTable<Item>({
   label,
   columns,
+  compactLines,
   items,
   getKey,
   query,
@@ -43,22 +53,28 @@ export function DataTable<Item>({
   selectedKey,
   scroll = true,
 }: DataTableProps<Item>): ReactNode {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
-  const isStacked = width < getMinTableWidth(columns) || fontScale > 1.3;
+  const isStacked = width < getMinTableWidth(columns) || hasLargeText();
 
   if (query && query.data === undefined) return <QueryFallback query={query} />;
   if (items.length === 0) return empty;
 
+  function renderCells(item: Item): ReactNode {
+    if (!isStacked) return renderColumnCells(item, columns);
+    if (compactLines && !hasLargeText()) return renderCompactCells(item, compactLines);
+    return renderLabelledCells(item, columns);
+  }
+
   const renderRow = (item: Item, key?: string): ReactElement => (
     <TableRow
       key={key}
-      item={item}
-      columns={columns}
       isStacked={isStacked}
       isSelected={getKey(item) === selectedKey}
-      onPress={onPressRow}
-    />
+      onPress={onPressRow && (() => onPressRow(item))}
+    >
+      {renderCells(item)}
+    </TableRow>
   );
   return (
     <>
@@ -68,7 +84,7 @@ export function DataTable<Item>({
         fill={scroll}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {!isStacked && <HeaderRow columns={columns} />}
+        {isStacked ? <Divider /> : <HeaderRow columns={columns} />}
         {scroll ? (
           <VirtualList
             role="rowgroup"

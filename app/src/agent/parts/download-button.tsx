@@ -2,10 +2,13 @@ import type { Route, RouteInput } from '@resort-taxi/domain/contract/route.ts';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useDownload } from '../../sync/use-file-transfer.ts';
-import { Button, type ButtonProps } from '../../ui/button.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { HeaderButton, type HeaderButtonProps } from './header-button.tsx';
 
-interface DownloadButtonProps<R extends Route> extends Pick<ButtonProps, 'label' | 'variant'> {
+interface DownloadButtonProps<R extends Route> extends Pick<
+  HeaderButtonProps,
+  'label' | 'variant'
+> {
   route: R;
   input: RouteInput<R>;
   filename: string;
@@ -21,9 +24,8 @@ export function DownloadButton<R extends Route>({
   const download = useDownload(route);
   const showError = (error: Error): void => showToast({ title: error.message, tone: 'danger' });
   return (
-    <Button
+    <HeaderButton
       {...button}
-      size="desktop"
       icon={Download}
       busy={download.isPending}
       onPress={() => download.mutate({ input, filename }, { onError: showError })}

@@ -1,48 +1,47 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { RadioGroup, type RadioOption, type SingleChoiceProps } from '../../ui/radio-group.tsx';
-import { Text } from '../../ui/text.tsx';
-import { useBreakpoints, useTheme } from '../../ui/theme.ts';
-import { radius, space } from '../../ui/tokens.ts';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { RadioOption, SingleChoiceProps } from '../../ui/radio-group.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
+import { space } from '../../ui/tokens.ts';
+import { ChoiceChips } from './choice-chips.tsx';
 
 export interface FilterOption<Value> extends RadioOption<Value> {
   count?: number;
 }
 
+/** The filter of a Panel. On a phone it is one row, which scrolls between the Panel's edges. */
 export function FilterChips<Value extends string>({
   options,
-  ...group
+  ...choice
 }: SingleChoiceProps<Value, FilterOption<Value>>): ReactNode {
-  const { colors } = useTheme();
-  const minHeight = useBreakpoints().isDesktop ? 32 : 44;
-  return (
-    <RadioGroup
-      {...group}
+  const { isWide } = useBreakpoints();
+  const chips = (
+    <ChoiceChips
+      {...choice}
       options={options.map(({ value, label, count }) => ({
         value,
         label: count === undefined ? label : `${label} ${count}`,
       }))}
-      style={styles.group}
-      getOptionStyle={(isSelected) => [
-        styles.chip,
-        { minHeight, backgroundColor: colors[isSelected ? 'ink' : 'bg'] },
-      ]}
-      renderLabel={(label, isSelected) => (
-        <Text variant="caption" color={isSelected ? 'surface' : 'muted'}>
-          {label}
-        </Text>
-      )}
     />
+  );
+  if (isWide) return chips;
+  return (
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {chips}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexShrink: 1, flexWrap: 'wrap' },
-  chip: {
-    minWidth: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    paddingHorizontal: space.md,
-  },
+  row: { width: '100%' },
+  scrollView: { marginHorizontal: -space.lg },
+  scrollContent: { paddingHorizontal: space.lg },
 });

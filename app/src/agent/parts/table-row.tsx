@@ -1,20 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-
-export interface TableColumn<Item> {
-  /** Unique within the table. */
-  title: string;
-  /** A fixed width in points. Without it the column shares the remaining width by `flex`. */
-  width?: number;
-  flex?: number;
-  align?: 'right';
-  /** A string or number is wrapped in text. */
-  render: (item: Item) => ReactNode;
-}
+import { getColumnStyle, type TableColumn } from './table-cells.tsx';
 
 const MIN_FLEX_WIDTH = 80;
 
@@ -26,13 +16,6 @@ export function getMinTableWidth<Item>(columns: readonly TableColumn<Item>[]): n
   );
 }
 
-function getCellStyle<Item>({ width, flex = 1, align }: TableColumn<Item>): ViewStyle {
-  return {
-    ...(width === undefined ? { flex, minWidth: 0 } : { width }),
-    alignItems: align === 'right' ? 'flex-end' : 'flex-start',
-  };
-}
-
 export function HeaderRow<Item>({ columns }: { columns: readonly TableColumn<Item>[] }): ReactNode {
   const { colors } = useTheme();
   return (
@@ -41,7 +24,7 @@ export function HeaderRow<Item>({ columns }: { columns: readonly TableColumn<Ite
       style={[styles.row, styles.header, { backgroundColor: colors.bg, borderColor: colors.line }]}
     >
       {columns.map((column) => (
-        <View key={column.title} role="columnheader" style={getCellStyle(column)}>
+        <View key={column.title} role="columnheader" style={getColumnStyle(column)}>
           <Text variant="caption" color="muted" align={column.align}>
             {column.title}
           </Text>
@@ -51,22 +34,15 @@ export function HeaderRow<Item>({ columns }: { columns: readonly TableColumn<Ite
   );
 }
 
-interface TableRowProps<Item> {
-  item: Item;
-  columns: readonly TableColumn<Item>[];
-  /** Wraps the cells and labels each one, for a narrow table. */
+interface TableRowProps {
+  /** Lets the cells wrap, for a narrow table. */
   isStacked: boolean;
   isSelected: boolean;
-  onPress?: (item: Item) => void;
+  onPress?: () => void;
+  children: ReactNode;
 }
 
-export function TableRow<Item>({
-  item,
-  columns,
-  isStacked,
-  isSelected,
-  onPress,
-}: TableRowProps<Item>): ReactNode {
+export function TableRow({ isStacked, isSelected, onPress, children }: TableRowProps): ReactNode {
   const { colors } = useTheme();
   const style = [
     styles.row,
@@ -74,39 +50,16 @@ export function TableRow<Item>({
     { borderColor: colors.line },
     isSelected && { backgroundColor: colors.bg, boxShadow: `inset 3px 0 0 ${colors.accent}` },
   ];
-  const cells = columns.map((column) => {
-    const content = column.render(item);
-    return (
-      <View
-        key={column.title}
-        role="cell"
-        style={isStacked ? styles.stackedCell : getCellStyle(column)}
-      >
-        {isStacked && (
-          <Text variant="caption" weight={500} color="muted">
-            {column.title}
-          </Text>
-        )}
-        {typeof content === 'string' || typeof content === 'number' ? (
-          <Text variant="secondary" tabular={column.align === 'right'} style={styles.text}>
-            {content}
-          </Text>
-        ) : (
-          content
-        )}
-      </View>
-    );
-  });
   if (!onPress) {
     return (
       <View role="row" style={style}>
-        {cells}
+        {children}
       </View>
     );
   }
   return (
-    <Touchable role="row" aria-selected={isSelected} onPress={() => onPress(item)} style={style}>
-      {cells}
+    <Touchable role="row" aria-selected={isSelected} onPress={onPress} style={style}>
+      {children}
     </Touchable>
   );
 }
@@ -124,6 +77,4 @@ const styles = StyleSheet.create({
   },
   header: { minHeight: 32 },
   stackedRow: { flexWrap: 'wrap', alignItems: 'flex-start', paddingVertical: space.md },
-  stackedCell: { flexGrow: 1, flexBasis: 130, alignItems: 'flex-start' },
-  text: { maxWidth: '100%' },
 });

@@ -8,7 +8,6 @@ import { usePlaceList } from '../../places/use-places.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useMe } from '../../sync/use-session.ts';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
@@ -16,6 +15,7 @@ import { AgentPage } from '../parts/agent-page.tsx';
 import { CellText } from '../parts/cell-text.tsx';
 import { DataTable, type TableColumn } from '../parts/data-table.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
+import { HeaderButton } from '../parts/header-button.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { SearchField } from '../parts/search-field.tsx';
@@ -99,18 +99,16 @@ function PageActions(): ReactNode {
     <>
       <ExportButton />
       {isManager && (
-        <Button
+        <HeaderButton
           label={text.importCsv}
           icon={Upload}
           variant="outline"
-          size="desktop"
           onPress={() => router.navigate('/agent/places/import')}
         />
       )}
-      <Button
+      <HeaderButton
         label={text.add}
         icon={Plus}
-        size="desktop"
         onPress={() => router.navigate('/agent/places/new')}
       />
     </>

@@ -1,7 +1,7 @@
 import { addDays, getMonthRange } from '@resort-taxi/domain/calendar.ts';
 import { dateRangeSchema, type DateRange } from '@resort-taxi/domain/contract/reports.ts';
 import { useFormik } from 'formik';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '../../text/language.tsx';
 import { DateField } from '../../ui/date-field/date-field.tsx';
@@ -39,6 +39,7 @@ interface DateRangeFormProps {
 export function DateRangeForm({ today, range, onChange }: DateRangeFormProps): ReactNode {
   const text = useText(reportText);
   const { isWide } = useBreakpoints();
+  const [isCustom, setCustom] = useState(false);
   const form = useFormik({
     initialValues: range,
     enableReinitialize: true,
@@ -55,28 +56,39 @@ export function DateRangeForm({ today, range, onChange }: DateRangeFormProps): R
     void form.setValues(values).then(form.submitForm);
   }
 
+  function selectOption(name: PresetName | 'custom'): void {
+    setCustom(name === 'custom');
+    if (name !== 'custom') submitRange(presetRanges[name]);
+  }
+
+  const selectedOption = isCustom ? 'custom' : (selectedPreset ?? 'custom');
+  // A phone hides the fields behind the "custom" option, to leave room for the report.
+  const showsFields = isWide || selectedOption === 'custom';
+  const optionNames = isWide ? presetNames : ([...presetNames, 'custom'] as const);
   return (
     <Row wrap gap="md" align="flex-end" justify="space-between">
-      <Row wrap gap="md" align="flex-start" style={!isWide && styles.fullWidth}>
-        {(['from', 'to'] as const).map((name) => (
-          <Column key={name} style={isWide ? styles.field : styles.fullWidth}>
-            <DateField
-              size="desktop"
-              label={text[name]}
-              min={MIN_DATE}
-              value={form.values[name]}
-              error={form.errors[name]}
-              onChange={(date) => submitRange({ ...form.values, [name]: date })}
-            />
-          </Column>
-        ))}
-      </Row>
-      <FilterChips<PresetName | 'custom'>
+      <FilterChips
         label={text.dates}
-        options={presetNames.map((name) => ({ value: name, label: text.presets[name] }))}
-        value={selectedPreset ?? 'custom'}
-        onChange={(name) => name !== 'custom' && submitRange(presetRanges[name])}
+        options={optionNames.map((name) => ({ value: name, label: text.presets[name] }))}
+        value={selectedOption}
+        onChange={selectOption}
       />
+      {showsFields && (
+        <Row wrap gap="md" align="flex-start" style={!isWide && styles.fullWidth}>
+          {(['from', 'to'] as const).map((name) => (
+            <Column key={name} style={isWide ? styles.field : styles.fullWidth}>
+              <DateField
+                size="desktop"
+                label={text[name]}
+                min={MIN_DATE}
+                value={form.values[name]}
+                error={form.errors[name]}
+                onChange={(date) => submitRange({ ...form.values, [name]: date })}
+              />
+            </Column>
+          ))}
+        </Row>
+      )}
     </Row>
   );
 }

@@ -55,7 +55,7 @@ function UnservedDetails({
         metrics={[
           {
             label: text.unserved,
-            value: `${unservedCount} · ${percent(unservedCount / requestCount)}`,
+            value: `${unservedCount} (${percent(unservedCount / requestCount)})`,
           },
           { label: text.requests, value: requestCount },
         ]}

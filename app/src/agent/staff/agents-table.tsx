@@ -48,42 +48,42 @@ export function AgentsTable(): ReactNode {
       onPress={() => setPendingChange(change)}
     />
   );
-  const columns: TableColumn<Agent>[] = [
-    {
-      title: text.name,
-      flex: 2,
-      render: (agent) => (
-        <CellText primary={agent.name || text.notSignedIn} secondary={formatContacts(agent)} />
-      ),
-    },
-    {
-      title: text.role,
-      render: ({ isManager }) => (
-        <Pill
-          size="small"
-          tone={isManager ? 'accent' : 'neutral'}
-          label={isManager ? text.manager : text.agent}
-        />
-      ),
-    },
-    {
-      title: text.actions,
-      width: 280,
-      align: 'right',
-      render: (agent) => (
-        <Row wrap style={{ maxWidth: '100%' }}>
-          {renderButton({ agent, action: agent.isManager ? 'revokeManager' : 'grantManager' })}
-          {renderButton({ agent, action: 'remove' })}
-        </Row>
-      ),
-    },
-  ];
+  const name: TableColumn<Agent> = {
+    title: text.name,
+    flex: 2,
+    render: (agent) => (
+      <CellText primary={agent.name || text.notSignedIn} secondary={formatContacts(agent)} />
+    ),
+  };
+  const role: TableColumn<Agent> = {
+    title: text.role,
+    width: 120,
+    render: ({ isManager }) => (
+      <Pill
+        size="small"
+        tone={isManager ? 'accent' : 'neutral'}
+        label={isManager ? text.manager : text.agent}
+      />
+    ),
+  };
+  const actions: TableColumn<Agent> = {
+    title: text.actions,
+    flex: 2,
+    align: 'right',
+    render: (agent) => (
+      <Row wrap style={{ maxWidth: '100%' }}>
+        {renderButton({ agent, action: agent.isManager ? 'revokeManager' : 'grantManager' })}
+        {renderButton({ agent, action: 'remove' })}
+      </Row>
+    ),
+  };
 
   return (
     <>
       <DataTable
         label={text.agents}
-        columns={columns}
+        columns={[name, role, actions]}
+        compactLines={[[name, role], [{ ...actions, align: undefined }]]}
         items={agents.data?.items ?? []}
         query={agents}
         getKey={({ id }) => id}

@@ -2,9 +2,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
-import { Button } from '../../ui/button.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { FilterChips } from '../parts/filter-chips.tsx';
+import { HeaderButton } from '../parts/header-button.tsx';
 import { ManagersOnly } from '../parts/managers-only.tsx';
 import { Panel } from '../parts/panel.tsx';
 import { AddAgentDialog } from './add-agent-dialog.tsx';
@@ -15,21 +15,14 @@ import { staffText } from './text.ts';
 export function TeamScreen(): ReactNode {
   const text = useText(staffText);
   const router = useRouter();
-  const { view = 'agents' } = useLocalSearchParams<{ view?: string }>();
+  const view = useLocalSearchParams().view === 'changes' ? 'changes' : 'agents';
   const [isAdding, setAdding] = useState(false);
   return (
     <ManagersOnly>
       <AgentPage
         title={text.team}
         scroll={false}
-        actions={
-          <Button
-            size="desktop"
-            icon={Plus}
-            label={text.addAgent}
-            onPress={() => setAdding(true)}
-          />
-        }
+        actions={<HeaderButton icon={Plus} label={text.addAgent} onPress={() => setAdding(true)} />}
       >
         <Panel
           fill

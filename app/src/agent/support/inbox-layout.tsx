@@ -1,10 +1,11 @@
-import { Slot, usePathname, useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { threadStatuses } from '@resort-taxi/domain/contract/support.ts';
+import { Slot, useGlobalSearchParams, usePathname, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useText } from '../../text/language.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { AgentPage } from '../parts/agent-page.tsx';
-import { InboxPanel, type InboxFilter } from './inbox-panel.tsx';
+import { InboxPanel } from './inbox-panel.tsx';
 import { inboxText } from './text.ts';
 
 /** The window width at which the inbox, the conversation and the trip fit side by side. */
@@ -14,9 +15,10 @@ const INBOX_WIDTH = 380;
 export function InboxLayout(): ReactNode {
   const text = useText(inboxText);
   const router = useRouter();
-  // Search params are unreliable here: a layout keeps the `id` of the link that first opened it.
+  // The `id` param is unreliable here: a layout keeps that of the link that first opened it.
   const threadId = /^\/agent\/support\/(.+)/.exec(usePathname())?.[1];
-  const [filter, setFilter] = useState<InboxFilter>('all');
+  const params = useGlobalSearchParams();
+  const filter = threadStatuses.find((status) => status === params.filter) ?? 'all';
   const isSplit = useWindowDimensions().width >= SPLIT_MIN_WIDTH;
   const showsInbox = isSplit || threadId === undefined;
   const showsThread = isSplit || threadId !== undefined;
@@ -25,13 +27,13 @@ export function InboxLayout(): ReactNode {
     <AgentPage
       title={text.title}
       subtitle={showsInbox ? text.subtitle : undefined}
-      back={showsInbox ? undefined : () => router.navigate('/agent/support')}
+      back={showsInbox ? undefined : () => router.navigate(`/agent/support?filter=${filter}`)}
       scroll={false}
     >
       <Row fill gap="lg" align="stretch">
         {showsInbox && (
           <Column fill={!isSplit} style={isSplit && { width: INBOX_WIDTH }}>
-            <InboxPanel selectedId={threadId} filter={filter} onFilterChange={setFilter} />
+            <InboxPanel selectedId={threadId} filter={filter} />
           </Column>
         )}
         <Column fill style={!showsThread && { display: 'none' }}>

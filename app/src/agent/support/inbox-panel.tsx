@@ -26,12 +26,11 @@ import { inboxText } from './text.ts';
 
 const WAIT_REFRESH_MS = 5000;
 
-export type InboxFilter = ThreadStatus | 'all';
+type InboxFilter = ThreadStatus | 'all';
 
 interface InboxPanelProps {
   selectedId?: string;
   filter: InboxFilter;
-  onFilterChange: (filter: InboxFilter) => void;
 }
 
 function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
@@ -68,7 +67,7 @@ function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
   }));
 }
 
-export function InboxPanel({ selectedId, filter, onFilterChange }: InboxPanelProps): ReactNode {
+export function InboxPanel({ selectedId, filter }: InboxPanelProps): ReactNode {
   const text = useText(inboxText);
   const router = useRouter();
   const unansweredCount = useRead(supportRoutes.unanswered, {}).data?.threadCount;
@@ -93,7 +92,7 @@ export function InboxPanel({ selectedId, filter, onFilterChange }: InboxPanelPro
           label={text.filter}
           options={options}
           value={filter}
-          onChange={onFilterChange}
+          onChange={(value) => router.setParams({ filter: value })}
         />
       }
     >
@@ -104,7 +103,7 @@ export function InboxPanel({ selectedId, filter, onFilterChange }: InboxPanelPro
         query={threads}
         selectedId={selectedId}
         empty={<EmptyState icon={Inbox} title={text.noThreads} message={text.noThreadsHint} />}
-        onOpen={(threadId) => router.navigate(`/agent/support/${threadId}`)}
+        onOpen={(threadId) => router.navigate(`/agent/support/${threadId}?filter=${filter}`)}
       />
     </Panel>
   );

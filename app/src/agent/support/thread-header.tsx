@@ -1,4 +1,5 @@
 import { supportRoutes, type Thread } from '@resort-taxi/domain/contract/support.ts';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { categoryStyles } from '../../support/categories.ts';
@@ -11,7 +12,7 @@ import { Pill } from '../../ui/pill.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
-import { ActionButton } from '../parts/action-button.tsx';
+import { HeaderButton } from '../parts/header-button.tsx';
 import { joinDetails } from '../parts/join-details.ts';
 import { partsText } from '../parts/text.ts';
 import { inboxText } from './text.ts';
@@ -31,20 +32,26 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
 
   return (
     <Column gap="xs" style={styles.header}>
-      <Row justify="space-between" style={styles.titleRow}>
-        <Text variant="row" weight={700} heading={2} numberOfLines={2}>
-          {customer.name}
-        </Text>
+      <Row>
+        <Column fill gap="xs" align="flex-start">
+          <Text variant="row" weight={700} heading={2} numberOfLines={2}>
+            {customer.name}
+          </Text>
+          <Pill size="small" label={categories[category]} {...categoryStyles[category]} />
+        </Column>
         {status !== 'closed' && (
-          <ActionButton label={text.closeThread} busy={close.isPending} onPress={closeThread} />
+          <HeaderButton
+            icon={Check}
+            variant="outline"
+            label={text.closeThread}
+            busy={close.isPending}
+            onPress={closeThread}
+          />
         )}
       </Row>
-      <Row wrap>
-        <Pill label={categories[category]} {...categoryStyles[category]} />
-        <Text selectable variant="secondary" color="muted">
-          {joinDetails(roles[customer.role], phone, customer.email)}
-        </Text>
-      </Row>
+      <Text selectable variant="caption" weight={500} color="muted">
+        {joinDetails(roles[customer.role], phone, customer.email)}
+      </Text>
       <FieldError message={close.error?.message} />
     </Column>
   );
@@ -52,5 +59,4 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.gutter, paddingVertical: space.md },
-  titleRow: { minHeight: 36 },
 });

@@ -21,41 +21,47 @@ export function TripResults(query: Pick<TripSearch, 'q' | 'field' | 'date'>): Re
   const format = useFormat();
   const router = useRouter();
   const trips = usePages(agentTripRoutes.search, { query });
-  const sharedColumns = useTripColumns();
-  const columns: TableColumn<TripSummary>[] = [
-    { ...sharedColumns.number, width: 64 },
-    {
-      title: text.requested,
-      width: 110,
-      render: ({ requestedAt }) => <TimestampCell instant={requestedAt} />,
-    },
-    { ...sharedColumns.status, width: 136 },
-    sharedColumns.rider,
-    sharedColumns.stops,
-    {
-      title: text.driver,
-      flex: 1.2,
-      render: ({ driver }) =>
-        driver ? (
-          <CellText
-            primary={driver.name}
-            secondary={joinDetails(cabName(driver.cabNumber), driver.plate)}
-          />
-        ) : (
-          '–'
-        ),
-    },
-    {
-      title: text.total,
-      width: 72,
-      align: 'right',
-      render: ({ totalCents }) => (totalCents === null ? '–' : format.money(totalCents)),
-    },
-  ];
+  const { number, status, rider, stops } = useTripColumns();
+  const requested: TableColumn<TripSummary> = {
+    title: text.requested,
+    width: 110,
+    render: ({ requestedAt }) => <TimestampCell instant={requestedAt} />,
+  };
+  const cab: TableColumn<TripSummary> = {
+    title: text.driver,
+    flex: 1.2,
+    render: ({ driver }) =>
+      driver ? (
+        <CellText
+          primary={driver.name}
+          secondary={joinDetails(cabName(driver.cabNumber), driver.plate)}
+        />
+      ) : (
+        '–'
+      ),
+  };
+  const total: TableColumn<TripSummary> = {
+    title: text.total,
+    width: 72,
+    align: 'right',
+    render: ({ totalCents }) => (totalCents === null ? '–' : format.money(totalCents)),
+  };
   return (
     <DataTable
       label={text.trips}
-      columns={columns}
+      columns={[
+        { ...number, width: 64 },
+        requested,
+        { ...status, width: 136 },
+        rider,
+        stops,
+        cab,
+        total,
+      ]}
+      compactLines={[
+        [stops, status],
+        [requested, rider, total],
+      ]}
       items={trips.items}
       query={trips}
       getKey={({ id }) => id}

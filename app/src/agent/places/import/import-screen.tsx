@@ -39,7 +39,7 @@ export function ImportScreen(): ReactNode {
 
   return (
     <ManagersOnly>
-      <AgentPage title={text.title} back="/agent/places" maxWidth={960}>
+      <AgentPage title={text.title} back="/agent/places" actions={<ExportButton />} maxWidth={960}>
         <Panel>
           <Text>{text.format(MAX_IMPORT_ROWS)}</Text>
           <Text variant="secondary" color="muted">
@@ -54,7 +54,6 @@ export function ImportScreen(): ReactNode {
               busy={preview.isPending}
               onPress={() => void previewFile()}
             />
-            <ExportButton />
           </Row>
         </Panel>
         {preview.isError && (
