@@ -1,9 +1,7 @@
 import type { Offer } from '@resort-taxi/domain/contract/dispatch.ts';
-import { quoteRoute } from '@resort-taxi/domain/contract/quotes.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import type { ReactNode } from 'react';
-import { useRead } from '../sync/use-read.ts';
 import { useText } from '../text/language.tsx';
 import type { MapCar, MapInsets, MapPin, MapProps } from '../ui/map/map-props.ts';
 import { TaxiMap } from '../ui/map/taxi-map';
@@ -44,9 +42,6 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
   const trip = 'trip' in stage ? stage.trip : null;
   const ahead = useWayAhead(trip, cab);
   const track = useTrack(trip);
-  const { pickup, dropoff } = stage.kind === 'request' ? stage.offer : {};
-  const offered =
-    useRead(quoteRoute, pickup && dropoff ? { body: { pickup, dropoff } } : null).data?.path ?? [];
 
   function buildScene(): Pick<MapProps, 'pins' | 'lines'> & { inView: LatLng[] } {
     if (stage.kind === 'home' && stand) {
@@ -63,8 +58,8 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
     if (stage.kind === 'request') {
       const { offer } = stage;
       const pins = stopPins(offer, pickupTag);
-      const inView = [...pins.map(({ at }) => at), ...offered];
-      return { pins, lines: [{ kind: 'route', points: offered }], inView };
+      const inView = [...pins.map(({ at }) => at), ...offer.path];
+      return { pins, lines: [{ kind: 'route', points: offer.path }], inView };
     }
     if (!trip || trip.status === 'cancelled') return { inView: [] };
     const lines = [...track, { kind: 'route', points: ahead } as const];
