@@ -5,7 +5,7 @@ import {
 } from '@resort-taxi/domain/contract/support.ts';
 import { useEffect } from 'react';
 import { useSync } from '../sync/context.ts';
-import { isWriteOf } from '../sync/outbox/batch.ts';
+import { isWriteOf } from '../sync/outbox/write-queue.ts';
 import { useRead } from '../sync/use-read.ts';
 import { useUnsentMessages, type UnsentMessage } from './use-unsent-messages.ts';
 

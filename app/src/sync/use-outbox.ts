@@ -2,8 +2,7 @@ import type { Route, RouteInput } from '@resort-taxi/domain/contract/route.ts';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSync } from './context.ts';
-import { isWriteOf } from './outbox/batch.ts';
-import type { Write } from './outbox/write-queue.ts';
+import { isWriteOf, type Write } from './outbox/write-queue.ts';
 
 /** The writes to one route that the server has not answered yet, oldest first. */
 export function usePending<R extends Route>(route: R): Write<RouteInput<R>>[] {

@@ -2,8 +2,8 @@ import { FIX_INTERVAL_SECONDS } from '@resort-taxi/domain/fix.ts';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import {
+  awaitReading,
   READ_TIMEOUT_MS,
-  readingWithin,
   type DeviceLocation,
   type LocationPermission,
   type Reading,
@@ -88,7 +88,7 @@ export function createDeviceLocation(): DeviceLocation {
       (location) => toReadings([location])[0] ?? null,
       () => null,
     );
-    return readingWithin(READ_TIMEOUT_MS, reading);
+    return awaitReading(READ_TIMEOUT_MS, reading);
   }
 
   /**

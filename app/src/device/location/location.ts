@@ -45,14 +45,14 @@ export function isGranted({ access }: LocationPermission): boolean {
 
 export const READ_TIMEOUT_MS = 10_000;
 
-/** A reading, or null if it takes longer than the caller can wait. */
-export async function readingWithin(
-  patienceMs: number,
+/** Resolves to `reading`, or to null after `timeoutMs`. */
+export async function awaitReading(
+  timeoutMs: number,
   reading: Promise<Reading | null>,
 ): Promise<Reading | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const givenUp = new Promise<null>((resolve) => {
-    timer = setTimeout(resolve, patienceMs, null);
+  const timeout = new Promise<null>((resolve) => {
+    timer = setTimeout(resolve, timeoutMs, null);
   });
-  return Promise.race([reading, givenUp]).finally(() => clearTimeout(timer));
+  return Promise.race([reading, timeout]).finally(() => clearTimeout(timer));
 }

@@ -1,22 +1,19 @@
 import { latLng } from '@resort-taxi/domain/contract/fields.ts';
-import { uploadResultSchema } from '@resort-taxi/domain/contract/tracking.ts';
+import { uploadPositionsRoute, type UploadResult } from '@resort-taxi/domain/contract/tracking.ts';
 import { FIX_INTERVAL_SECONDS, type Fix } from '@resort-taxi/domain/fix.ts';
 import { advanceMarker, emptyMarker, type Marker } from '@resort-taxi/domain/meter/marker.ts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  readingWithin,
-  type DeviceLocation,
-  type Reading,
-} from '../../device/location/location.ts';
+import { awaitReading, type DeviceLocation, type Reading } from '../../device/location/location.ts';
 import type { Sync } from '../../sync/create-sync.ts';
+import { isWriteOf } from '../../sync/outbox/write-queue.ts';
 import type { Job } from './job.ts';
 
 /** A tap waits no longer than this for a fix of its own. */
-const TAP_PATIENCE_MS = 1000;
+const TAP_READING_TIMEOUT_MS = 1000;
 const MAX_RECENT_FIXES = 10;
 
 export interface FixState {
-  /** Where the cab is, by the same judgement as the server's. */
+  /** Where the cab is, by the same filter as the server's. */
   marker: Marker;
   /** The latest fixes, plausible or not, oldest first. */
   recentFixes: Fix[];
@@ -31,7 +28,7 @@ export interface FixSender {
   state: StoreApi<FixState>;
   /** Resolves once they are on the device and one upload has been tried. */
   send(readings: Reading[]): Promise<void>;
-  /** Queues a fix of this very moment, if one can be had, and answers the moment. */
+  /** Queues a fix for a tap, if the phone has a current reading, and returns the tap's time. */
   markTap(): Promise<Date>;
 }
 
@@ -44,7 +41,7 @@ export function createFixSender(sync: Sync, location: DeviceLocation, job: Job):
     seenAt: 0,
   }));
 
-  async function queue(readings: Reading[], now: number): Promise<void> {
+  async function queueFixes(readings: Reading[], now: number): Promise<void> {
     const fixes = readings
       .filter((reading) => latLng.safeParse(reading).success)
       .map(({ ageMs, ...reading }): Fix => ({ ...reading, at: Math.round(now - ageMs) }));
@@ -59,24 +56,25 @@ export function createFixSender(sync: Sync, location: DeviceLocation, job: Job):
     ]);
   }
 
-  outbox.onSent((_, answer) => {
-    const seenAt = uploadResultSchema.safeParse(answer).data?.seenAt;
+  outbox.onSent((write, response) => {
+    if (!isWriteOf(uploadPositionsRoute, write)) return;
+    const { seenAt } = response as UploadResult;
     if (seenAt) state.setState({ seenAt: Date.parse(seenAt) });
   });
 
   return {
     state,
     async send(readings) {
-      await queue(readings, clock.now());
+      await queueFixes(readings, clock.now());
       // Between deliveries a phone may freeze the app, so the upload has to happen now.
       await outbox.flush();
     },
     async markTap() {
-      const reading = await readingWithin(TAP_PATIENCE_MS, location.read());
+      const reading = await awaitReading(TAP_READING_TIMEOUT_MS, location.read());
       const now = clock.now();
       // Stamped a moment before Start, it would fall outside the meter.
       if (reading && reading.ageMs < FIX_INTERVAL_SECONDS * 1000) {
-        await queue([{ ...reading, ageMs: 0 }], now);
+        await queueFixes([{ ...reading, ageMs: 0 }], now);
       }
       return new Date(now);
     },

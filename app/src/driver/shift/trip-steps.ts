@@ -2,7 +2,7 @@ import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { SEEN_SECONDS } from '@resort-taxi/domain/fix.ts';
 import { isApproaching, isAtPickup } from '@resort-taxi/domain/trip.ts';
 import type { Sync } from '../../sync/create-sync.ts';
-import { isWriteOf } from '../../sync/outbox/batch.ts';
+import { isWriteOf } from '../../sync/outbox/write-queue.ts';
 import type { Timers } from '../../sync/timers.ts';
 import type { FixSender } from './fix-sender.ts';
 import type { Job } from './job.ts';

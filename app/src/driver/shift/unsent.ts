@@ -4,8 +4,7 @@ import { uploadPositionsRoute, type Point } from '@resort-taxi/domain/contract/t
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
-import { isWriteOf } from '../../sync/outbox/batch.ts';
-import type { Write } from '../../sync/outbox/write-queue.ts';
+import { isWriteOf, type Write } from '../../sync/outbox/write-queue.ts';
 
 function getTripChanges(write: Write<unknown>, tripId: string): Partial<Trip> {
   if (isWriteOf(tripRoutes.cancel, write) && write.input.params.id === tripId) {

@@ -1,25 +1,17 @@
-import type { Route, RouteInput } from '@resort-taxi/domain/contract/route.ts';
 import {
   MOST_POINTS_PER_UPLOAD,
   uploadPositionsRoute,
 } from '@resort-taxi/domain/contract/tracking.ts';
-import type { Write } from './write-queue.ts';
-
-export function isWriteOf<R extends Route>(
-  route: R,
-  write: Write<unknown>,
-): write is Write<RouteInput<R>> {
-  return write.method === route.method && write.path === route.path;
-}
+import { isWriteOf, type Write } from './write-queue.ts';
 
 export interface Batch {
   write: Write;
-  /** The queued writes that it stands for. */
+  /** The ids of the queued writes that `write` combines. */
   ids: string[];
 }
 
-/** The write at the head of the queue, with the fixes that directly follow a fix folded in. */
-export function nextBatch(pending: Write[]): Batch | undefined {
+/** The write at the head of the queue, merged with the fix uploads that follow it if it is one. */
+export function getNextBatch(pending: Write[]): Batch | undefined {
   const [head] = pending;
   if (!head) return undefined;
   const ids: string[] = [];

@@ -9,16 +9,17 @@ import { callOf } from '../api.ts';
 import { isFinal, Refused, Unreachable } from '../errors.ts';
 import { createListeners } from '../listeners.ts';
 import { createAlarm, retryDelayMs, type Timers } from '../timers.ts';
-import { nextBatch, type Batch } from './batch.ts';
+import { getNextBatch, type Batch } from './batch.ts';
+import type { SendWrite } from './send-write.ts';
 import type { OutboxState, Write, WriteQueue } from './write-queue.ts';
 
-/** Nobody wants the cab that they asked for an hour ago. */
-const BRIEF_WAIT_MS = 10_000;
+/** A ride request or an Accept must not be sent long after its tap. */
+const ATTEMPT_TIMEOUT_MS = 10_000;
 
-export interface Queued<Answer> {
+export interface Queued<Result> {
   id: string;
-  /** The server's answer, or its `Refused`. It does not outlive the app. */
-  result: Promise<Answer>;
+  /** The server's response, or its `Refused`. It does not outlive the app. */
+  result: Promise<Result>;
 }
 
 /** Writes that are saved on the device first, then sent one at a time in the order they were made. */
@@ -27,80 +28,82 @@ export interface Outbox {
   /** Resolves once the write is on the device. */
   add<R extends Route>(route: R, input: RouteInput<R>): Promise<Queued<RouteOutput<R>>>;
   addFixes(points: Point[]): Promise<void>;
-  /** Waits its turn like any write, but is dropped, and fails, after ten seconds. */
+  /** Queues like any write, but is dropped, and fails, after ten seconds. */
   attempt<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>;
   /** Replaces the body that any further try of a pending write carries. */
   amend(id: string, input: { body: unknown }): Promise<void>;
-  /** Forgets a refused write. */
+  /** Removes a refused write. */
   dismiss(id: string): void;
   /** Sends now. Resolves once nothing is pending or a try has failed. */
   flush(): Promise<void>;
-  onSent(listener: (write: Write, answer: unknown) => void): () => void;
+  onSent(listener: (write: Write, response: unknown) => void): () => void;
   onRefused(listener: () => void): () => void;
   stop(): void;
 }
 
-interface Parts {
+interface Dependencies {
   queue: WriteQueue;
   /** Resolves once the session and the queue have been read from the device. */
   ready: Promise<void>;
-  send: (write: Write, signal: AbortSignal) => Promise<unknown>;
+  send: SendWrite;
   timers: Timers;
   language: () => Language;
 }
 
 interface Waiter {
-  resolve: (answer: unknown) => void;
+  resolve: (response: unknown) => void;
   reject: (error: Error) => void;
-  isBrief: boolean;
+  isAttempt: boolean;
 }
 
-export function createOutbox({ queue, ready, send, timers, language }: Parts): Outbox {
+export function createOutbox({ queue, ready, send, timers, language }: Dependencies): Outbox {
   const waiters = new Map<string, Waiter>();
   const sent = createListeners<[Write, unknown]>();
   const refused = createListeners<[]>();
   const retry = createAlarm(timers, () => void flush());
-  let failures = 0;
+  let failureCount = 0;
   let draining: Promise<void> | undefined;
   let inFlight: { id: string; request: AbortController } | undefined;
   let isStopped = false;
 
-  function resultOf<Answer>(id: string, isBrief: boolean): Promise<Answer> {
-    const result = new Promise((resolve, reject) => waiters.set(id, { resolve, reject, isBrief }));
-    const forget = (): boolean => waiters.delete(id);
-    result.then(forget, forget);
-    return result as Promise<Answer>;
+  function awaitResult<Result>(id: string, isAttempt: boolean): Promise<Result> {
+    const result = new Promise((resolve, reject) =>
+      waiters.set(id, { resolve, reject, isAttempt }),
+    );
+    const removeWaiter = (): boolean => waiters.delete(id);
+    result.then(removeWaiter, removeWaiter);
+    return result as Promise<Result>;
   }
 
-  function setAside({ write, ids }: Batch, error: Refused): void {
+  function markRefused({ write, ids }: Batch, error: Refused): void {
     const waiter = waiters.get(write.id);
-    queue.remove(waiter?.isBrief ? ids : ids.slice(1));
+    queue.remove(waiter?.isAttempt ? ids : ids.slice(1));
     const { code, message } = error;
     queue.change(write.id, { input: write.input, refusal: { code, message } });
     waiter?.reject(error);
     refused.tell();
   }
 
-  /** Answers whether the batch has left the queue. */
+  /** Returns whether the batch has left the queue. */
   async function deliver(batch: Batch): Promise<boolean> {
     const { write, ids } = batch;
     const request = new AbortController();
     inFlight = { id: write.id, request };
-    let answer: unknown;
+    let response: unknown;
     try {
-      answer = await send(write, request.signal);
+      response = await send(write, request.signal);
     } catch (error) {
       if (request.signal.aborted) return true;
-      // Someone is watching a brief write, and is better served by the server's reason at once.
-      const isWatched = waiters.get(write.id)?.isBrief;
-      if (!(error instanceof Refused && (isWatched || isFinal(error)))) return false;
-      setAside(batch, error);
+      // The user is waiting for an attempt, so even a temporary refusal is reported at once.
+      const isAttempt = waiters.get(write.id)?.isAttempt;
+      if (!(error instanceof Refused && (isAttempt || isFinal(error)))) return false;
+      markRefused(batch, error);
       return true;
     }
-    // Screens hear the answer before the pending write goes, so that they never step back.
-    sent.tell(write, answer);
+    // Screens hear the response before the pending write goes, so that they never step back.
+    sent.tell(write, response);
     queue.remove(ids);
-    for (const id of ids) waiters.get(id)?.resolve(answer);
+    for (const id of ids) waiters.get(id)?.resolve(response);
     return true;
   }
 
@@ -110,10 +113,10 @@ export function createOutbox({ queue, ready, send, timers, language }: Parts): O
       while (!isStopped && queue.state.getState().pending.length > 0) {
         const saved = queue.saved();
         await saved;
-        const batch = nextBatch(queue.state.getState().pending);
+        const batch = getNextBatch(queue.state.getState().pending);
         if (!batch || saved !== queue.saved()) continue;
-        if (!(await deliver(batch))) return retry.set(retryDelayMs(failures++));
-        failures = 0;
+        if (!(await deliver(batch))) return retry.set(retryDelayMs(failureCount++));
+        failureCount = 0;
       }
     } finally {
       draining = undefined;
@@ -131,7 +134,7 @@ export function createOutbox({ queue, ready, send, timers, language }: Parts): O
   ): Promise<Queued<RouteOutput<R>>> {
     await ready;
     const { id } = queue.append(callOf(route, input), { durable: true });
-    const result = resultOf<RouteOutput<R>>(id, false);
+    const result = awaitResult<RouteOutput<R>>(id, false);
     await queue.saved();
     void flush();
     return { id, result };
@@ -146,8 +149,8 @@ export function createOutbox({ queue, ready, send, timers, language }: Parts): O
     dismiss: (id) => queue.remove([id]),
     async addFixes(points) {
       const uploads = [];
-      for (let from = 0; from < points.length; from += MOST_POINTS_PER_UPLOAD) {
-        const body = { points: points.slice(from, from + MOST_POINTS_PER_UPLOAD) };
+      for (let offset = 0; offset < points.length; offset += MOST_POINTS_PER_UPLOAD) {
+        const body = { points: points.slice(offset, offset + MOST_POINTS_PER_UPLOAD) };
         uploads.push(add(uploadPositionsRoute, { body }));
       }
       await Promise.all(uploads);
@@ -155,14 +158,14 @@ export function createOutbox({ queue, ready, send, timers, language }: Parts): O
     async attempt<R extends Route>(route: R, input: RouteInput<R>) {
       await ready;
       const { id } = queue.append(callOf(route, input), { durable: false });
-      const cancelWait = timers.after(BRIEF_WAIT_MS, () => {
+      const cancelTimeout = timers.after(ATTEMPT_TIMEOUT_MS, () => {
         queue.remove([id]);
         if (inFlight?.id === id) inFlight.request.abort();
         waiters.get(id)?.reject(new Unreachable(language()));
       });
-      failures = 0;
+      failureCount = 0;
       void flush();
-      return resultOf<RouteOutput<R>>(id, true).finally(cancelWait);
+      return awaitResult<RouteOutput<R>>(id, true).finally(cancelTimeout);
     },
     amend(id, { body }) {
       const write = queue.state.getState().pending.find((other) => other.id === id);

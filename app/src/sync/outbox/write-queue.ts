@@ -1,3 +1,4 @@
+import type { Route, RouteInput } from '@resort-taxi/domain/contract/route.ts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DurableStorage } from '../../device/storage/storage.ts';
 import type { Call } from '../api.ts';
@@ -10,6 +11,13 @@ export interface Write<Input = Call['input']> extends Call<Input> {
   userId: string;
   /** Set once the server has refused it for good. */
   refusal?: { code: string; message: string };
+}
+
+export function isWriteOf<R extends Route>(
+  route: R,
+  write: Write<unknown>,
+): write is Write<RouteInput<R>> {
+  return write.method === route.method && write.path === route.path;
 }
 
 /** The signed-in user's writes, oldest first. */
@@ -25,14 +33,14 @@ export interface WriteQueue {
   saved(): Promise<void>;
 }
 
-/** Holds every user's writes, so that they outlast a sign-out and go when their author is back. */
+/** Holds every user's writes, so that they survive a sign-out and are sent at the next sign-in. */
 export function createWriteQueue(storage: DurableStorage, session: SessionState): WriteQueue {
   const state: OutboxState = createStore(() => ({ pending: [], refused: [] }));
   let writes: Write[] = [];
-  let count = 0;
+  let lastSequenceNumber = 0;
   let saving: Promise<void> = Promise.resolve();
 
-  function show(next: Write[]): void {
+  function setWrites(next: Write[]): void {
     writes = next;
     const own = writes.filter(({ userId }) => userId === session.getState().user?.id);
     state.setState({
@@ -45,24 +53,24 @@ export function createWriteQueue(storage: DurableStorage, session: SessionState)
     saving = saving.then(step).catch(carryOn);
   }
 
-  session.subscribe(() => show(writes));
+  session.subscribe(() => setWrites(writes));
 
   return {
     state,
     saved: () => saving,
     async restore() {
       const stored = (await storage.list<Write>('').catch(carryOn)) ?? [];
-      show(stored.map(([, write]) => write));
-      count = Number.parseInt(writes.at(-1)?.id ?? '0', 10);
+      setWrites(stored.map(([, write]) => write));
+      lastSequenceNumber = Number.parseInt(writes.at(-1)?.id ?? '0', 10);
     },
     append(call, { durable }) {
       const { user } = session.getState();
       if (!user) throw new Error('Nobody is signed in');
-      // The random part keeps two browser tabs from writing over each other.
-      const id = `${String(++count).padStart(12, '0')}-${Math.random().toString(36).slice(2)}`;
+      // The random part keeps two browser tabs from overwriting each other's writes.
+      const id = `${String(++lastSequenceNumber).padStart(12, '0')}-${Math.random().toString(36).slice(2)}`;
       const write = { ...call, id, userId: user.id };
       if (durable) save(() => storage.set(id, write));
-      show([...writes, write]);
+      setWrites([...writes, write]);
       return write;
     },
     change(id, changes) {
@@ -70,12 +78,12 @@ export function createWriteQueue(storage: DurableStorage, session: SessionState)
       if (!write) return;
       const changed = { ...write, ...changes };
       save(() => storage.set(id, changed));
-      show(writes.map((other) => (other === write ? changed : other)));
+      setWrites(writes.map((other) => (other === write ? changed : other)));
     },
     remove(ids) {
       const gone = new Set(ids);
       save(() => storage.remove(ids));
-      show(writes.filter(({ id }) => !gone.has(id)));
+      setWrites(writes.filter(({ id }) => !gone.has(id)));
     },
   };
 }
