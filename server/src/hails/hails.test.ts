@@ -129,6 +129,21 @@ test('a hail cannot start before the previous trip ended', async ({ world }) => 
   expect((await startHail(driver, { at: trip.startedAt })).startedAt).toBe(trip.endedAt);
 });
 
+test.for([
+  ['a cancel', async (world, driver) => (await rideUntil(world, 'arrived', { driver })).trip],
+  ['a void', (world, driver) => startHail(driver)],
+])('a hail queued behind %s starts at its tap time', async ([, openPreviousTrip], { world }) => {
+  const driver = await world.driver({ at: pickup });
+  const previousTrip = await openPreviousTrip(world, driver);
+  await world.advance(60);
+  const at = world.clock.now().toISOString();
+  await world.advance(600);
+
+  await driver.call(tripRoutes.cancel, about(previousTrip));
+
+  expect((await startHail(driver, { at })).startedAt).toBe(at);
+});
+
 test('a hail cannot start before the shift', async ({ world }) => {
   const shiftStart = world.clock.now().toISOString();
   const driver = await world.driver({ at: pickup });

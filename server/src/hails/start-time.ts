@@ -3,18 +3,21 @@ import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { Driver } from '../drivers/drivers.ts';
 import { assertMayDrive } from '../drivers/shifts.ts';
 import type { Tx } from '../platform/transaction.ts';
-import { clampTapTime } from '../trips/driver-steps/tap.ts';
+import { clampTapTime, getLastStepTime } from '../trips/driver-steps/tap.ts';
 
-/** Clamps `tappedAt` between the end of the driver's previous trip and now. */
-async function readTapTime(tx: Tx, driverId: string, tappedAt?: string): Promise<Date> {
-  const previousTrip = await tx.db
+/**
+ * A hail starts no earlier than the driver's last step on their previous trip. A cancel is not
+ * such a step: it is dated when it reaches the server, which can be after a queued hail's tap.
+ */
+async function readLastStepTime(tx: Tx, driverId: string): Promise<Date> {
+  const trip = await tx.db
     .selectFrom('trips')
-    .select('endedAt')
+    .select(['status', 'requestedAt', 'acceptedAt', 'arrivedAt', 'startedAt', 'endedAt'])
     .where('driverId', '=', driverId)
     .orderBy('number', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return clampTapTime(tappedAt, previousTrip?.endedAt ?? new Date(0), tx.clock.now());
+  return trip ? getLastStepTime(trip) : new Date(0);
 }
 
 /**
@@ -22,7 +25,7 @@ async function readTapTime(tx: Tx, driverId: string, tappedAt?: string): Promise
  * hail that was queued without a connection is still billed after a suspension or an expiry.
  */
 export async function resolveStartTime(tx: Tx, driver: Driver, tappedAt?: string): Promise<Date> {
-  const tapTime = await readTapTime(tx, driver.userId, tappedAt);
+  const tapTime = clampTapTime(tappedAt, await readLastStepTime(tx, driver.userId), tx.clock.now());
   const shift = await tx.db
     .selectFrom('shifts')
     .select('startedAt')

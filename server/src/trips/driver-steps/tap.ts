@@ -20,10 +20,20 @@ export function clampTapTime(tappedAt: string | undefined, earliest: Date, now: 
   return new Date(Math.max(tapMs, earliest.getTime()));
 }
 
+type StepTimes = Pick<
+  TripRecord,
+  'status' | 'requestedAt' | 'acceptedAt' | 'arrivedAt' | 'startedAt' | 'endedAt'
+>;
+
+/** The time of the latest of Accept, Arrived, Start and End. */
+export function getLastStepTime(trip: StepTimes): Date {
+  const completedAt = trip.status === 'completed' ? trip.endedAt : null;
+  return completedAt ?? trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
+}
+
 /** A step counts from its tap, but from no earlier than the step before it and no later than now. */
-export function getStepTime(trip: TripRecord, tap: Tap, now: Date): Date {
-  const previousStepAt = trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt ?? trip.requestedAt;
-  return clampTapTime(tap.at, previousStepAt, now);
+export function getStepTime(trip: StepTimes, tap: Tap, now: Date): Date {
+  return clampTapTime(tap.at, getLastStepTime(trip), now);
 }
 
 /** The ride may have happened anyway, so agents get its times and can bill it from the track. */
