@@ -17,6 +17,8 @@ test('an agent sends a distant cab to a waiting rider, then finds and cancels th
   await tripRow.click();
   await page.getByRole('button', { name: 'Choose cab' }).click();
   await page.getByRole('radio', { name: /Cab 7/ }).click();
+  // Rotating a tablet changes the board's layout, and must not close the dialog.
+  await page.setViewportSize({ width: 900, height: 1440 });
   await page.getByRole('button', { name: 'Send offer' }).click();
   await expect(tripRow).toContainText('Offered to Cab 7');
   await driver.call(dispatchRoutes.accept, about(trip));
@@ -26,6 +28,8 @@ test('an agent sends a distant cab to a waiting rider, then finds and cancels th
   await page.getByRole('table', { name: 'Trips', exact: true }).getByText('Alex Morgan').click();
   await page.getByRole('button', { name: 'Cancel trip' }).click();
   await expect(page.getByRole('textbox', { name: 'Reason' })).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Give a reason')).toBeVisible();
   await page.keyboard.type('Highway closed\n');
   await expect(page.getByRole('list', { name: 'Timeline' })).toContainText(
     'Noor Bakshi · Highway closed',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { LayoutRectangle, StyleProp, ViewStyle } from 'react-native';
 import { Row } from './layout.tsx';
 import { Touchable } from './touchable.tsx';
 
@@ -14,6 +14,7 @@ export interface SingleChoiceProps<Value, Option = RadioOption<Value>> {
   options: readonly Option[];
   value: Value;
   onChange: (value: Value) => void;
+  onOptionLayout?: (value: Value, layout: LayoutRectangle) => void;
 }
 
 interface RadioGroupProps<Value> extends SingleChoiceProps<Value> {
@@ -28,6 +29,7 @@ export function RadioGroup<Value extends string>({
   options,
   value,
   onChange,
+  onOptionLayout,
   style,
   getOptionStyle,
   renderLabel,
@@ -42,6 +44,10 @@ export function RadioGroup<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={
+              onOptionLayout &&
+              (({ nativeEvent }) => onOptionLayout(option.value, nativeEvent.layout))
+            }
             style={getOptionStyle(isSelected)}
           >
             {renderLabel(option.label, isSelected)}

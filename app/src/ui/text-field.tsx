@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from './announcement.ts';
 import { Icon, type Glyph } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
@@ -54,6 +54,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
+          // react-native-web blurs on Enter, which would leave a keyboard user unable to correct an error.
+          blurOnSubmit={Platform.OS === 'web' && size === 'desktop' ? false : undefined}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}

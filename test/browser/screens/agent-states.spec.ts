@@ -30,6 +30,23 @@ test('the console explains a missing page, a failed read and a lost connection',
   await auditWhenVisible(page, 'Try again', 'agent-failed');
 });
 
+test('a failed refresh is reported and retried', async ({ world, openApp, consoleMonitor }) => {
+  consoleMonitor.allowMessage(/ERR_FAILED/);
+  const agent = await world.agent();
+  const page = await openApp(agent, { path: '/agent/bookings' });
+  await expect(page.getByText('No bookings to show')).toBeVisible();
+  await page.clock.install();
+  await page.route('**/v1/bookings*', (route) => route.abort());
+  await createBooking(world, agent, { guest });
+  await expect(page.getByText('This page may be out of date')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.clock.runFor(5000);
+
+  await expect(page.getByRole('row', { name: guest.name })).toBeVisible();
+  await expect(page.getByText('This page may be out of date')).toBeHidden();
+});
+
 test('the board’s selection follows a renewed search', async ({ world, openApp }) => {
   const agent = await world.agent();
   await createBooking(world, agent, { guest, pickupAt: getTimeAfter(world, 0) });

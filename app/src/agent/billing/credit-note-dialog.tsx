@@ -3,17 +3,18 @@ import {
   creditNoteRequestSchema,
   type Bill,
 } from '@resort-taxi/domain/contract/billing.ts';
-import { formatDollars, parseDollars } from '@resort-taxi/domain/money.ts';
+import { parseDollars } from '@resort-taxi/domain/money.ts';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useWrite } from '../../sync/use-write.ts';
 import { useFormat } from '../../text/format.ts';
-import { useText } from '../../text/language.tsx';
+import { useLanguage, useText } from '../../text/language.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
+import { formatAmountInput } from '../parts/format-amount-input.ts';
 import { partsText } from '../parts/text.ts';
 import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { agentBillingText } from './text.ts';
@@ -57,6 +58,7 @@ export function CreditNoteDialog({
 }: CreditNoteDialogProps): ReactNode {
   const text = { ...useText(partsText), ...useText(agentBillingText) };
   const { money } = useFormat();
+  const language = useLanguage();
   const showToast = useToast();
   const issueCreditNote = useWrite(billingRoutes.issueCreditNote);
   // The id is part of the draft, so a retry after a lost response cannot refund twice.
@@ -64,7 +66,7 @@ export function CreditNoteDialog({
   const dialogForm = useDialogForm(`credit-note-${tripId}`, {
     initialValues: {
       id: initialId,
-      amount: formatDollars(bill.owingCents || bill.creditableCents),
+      amount: formatAmountInput(bill.owingCents || bill.creditableCents, language),
       reason: '',
     },
     validate: validateWith(createFormSchema(bill.creditableCents), {

@@ -38,7 +38,7 @@ export function BoardScreen(): ReactNode {
     <AgentPage
       title={text.title}
       badge={
-        isConnected ? (
+        isConnected && !error ? (
           <Pill size="small" tone="ok" icon={Radio} label={text.live} />
         ) : (
           <Pill size="small" tone="warn" icon={CloudOff} label={text.connecting} />

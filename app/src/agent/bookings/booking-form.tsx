@@ -1,7 +1,6 @@
 import { guestSchema } from '@resort-taxi/domain/contract/bookings.ts';
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
 import { town } from '@resort-taxi/domain/town.ts';
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { PinPicker } from '../../places/pin-picker.tsx';
@@ -14,11 +13,11 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
 import { AgentPage } from '../parts/agent-page.tsx';
-import { HeaderButton } from '../parts/header-button.tsx';
 import { Panel } from '../parts/panel.tsx';
 import { CallerPanel, FareSummary } from './form-panels.tsx';
 import { PlaceCombobox } from './place-combobox.tsx';
 import { ReplaceableField } from './replaceable-field.tsx';
+import { ResetButton } from './reset-button.tsx';
 import { formText } from './text.ts';
 import { useBookingForm, type BookingFormOptions } from './use-booking-form.ts';
 
@@ -86,11 +85,7 @@ export function BookingForm({ title, ...options }: BookingFormProps): ReactNode 
       title={title}
       subtitle={isWide ? text.keyboardHint : undefined}
       back="/agent/bookings"
-      actions={
-        form.isDirty && (
-          <HeaderButton icon={Eraser} variant="outline" label={resetLabel} onPress={resetForm} />
-        )
-      }
+      actions={form.isDirty && <ResetButton label={resetLabel} onReset={resetForm} />}
       maxWidth={1200}
     >
       <Row wrap gap="lg" align="flex-start">
@@ -140,7 +135,8 @@ export function BookingForm({ title, ...options }: BookingFormProps): ReactNode 
             hint={isWide ? text.submitHint : undefined}
             value={values.needs.note}
             onChangeText={(note) => setValues({ needs: { ...values.needs, note } })}
-            onSubmitEditing={submitForm}
+            // On a phone the time, passengers and fare are still out of view.
+            onSubmitEditing={isWide ? submitForm : undefined}
           />
         </Panel>
 

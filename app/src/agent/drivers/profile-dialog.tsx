@@ -6,6 +6,7 @@ import { Chip } from '../../ui/chip.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { FormDialog } from '../parts/form-dialog.tsx';
+import { hasLargeText } from '../parts/large-text.ts';
 import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { profileText } from './profile-text.ts';
 
@@ -86,7 +87,7 @@ export function ProfileDialog<Body>({
           const fieldSchema = driverProfileSchema.shape[name];
           const isText = fieldSchema instanceof z.ZodString;
           return (
-            <Column key={name} style={{ flexGrow: 1, flexBasis: 140 }}>
+            <Column key={name} style={{ flexGrow: 1, flexBasis: hasLargeText() ? '100%' : 140 }}>
               <FormField
                 name={name}
                 label={text.labels[name]}

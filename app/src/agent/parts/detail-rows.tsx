@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { Row } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { hasLargeText } from './large-text.ts';
 
 export type Detail = [label: string, value: string | null];
 
 /** One labelled row for each of `details` that has a value. */
 export function DetailRows({ details }: { details: Detail[] }): ReactNode {
+  const isStacked = hasLargeText();
+  const Pair = isStacked ? Column : Row;
   return details
     .filter(([, value]) => value)
     .map(([label, value]) => (
-      <Row key={label} accessible align="flex-start">
-        <Text variant="secondary" color="muted" style={{ flex: 2 }}>
+      <Pair key={label} accessible align="flex-start">
+        <Text variant="secondary" color="muted" style={!isStacked && { flex: 2 }}>
           {label}
         </Text>
-        <Text variant="secondary" weight={600} selectable style={{ flex: 5 }}>
+        <Text variant="secondary" weight={600} selectable style={!isStacked && { flex: 5 }}>
           {value}
         </Text>
-      </Row>
+      </Pair>
     ));
 }

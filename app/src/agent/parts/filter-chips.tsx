@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RadioOption, SingleChoiceProps } from '../../ui/radio-group.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
-import { space } from '../../ui/tokens.ts';
 import { ChoiceChips } from './choice-chips.tsx';
+import { ScrollingChips } from './scrolling-chips.tsx';
 
 export interface FilterOption<Value> extends RadioOption<Value> {
   count?: number;
 }
 
-/** The filter of a Panel. On a phone it is one row, which scrolls between the Panel's edges. */
+/** The filter of a Panel. On a phone it takes one row. */
 export function FilterChips<Value extends string>({
   options,
   ...choice
 }: SingleChoiceProps<Value, FilterOption<Value>>): ReactNode {
-  const { isWide } = useBreakpoints();
-  const chips = (
-    <ChoiceChips
+  const Chips = useBreakpoints().isWide ? ChoiceChips : ScrollingChips;
+  return (
+    <Chips
       {...choice}
       options={options.map(({ value, label, count }) => ({
         value,
@@ -24,24 +23,4 @@ export function FilterChips<Value extends string>({
       }))}
     />
   );
-  if (isWide) return chips;
-  return (
-    <View style={styles.row}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.scrollContent}
-      >
-        {chips}
-      </ScrollView>
-    </View>
-  );
 }
-
-const styles = StyleSheet.create({
-  row: { width: '100%' },
-  scrollView: { marginHorizontal: -space.lg },
-  scrollContent: { paddingHorizontal: space.lg },
-});

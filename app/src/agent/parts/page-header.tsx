@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton, type Back } from '../../ui/back-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
+import { FieldError } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
@@ -16,6 +17,8 @@ export interface PageHeaderProps {
   search?: ReactNode;
   /** Controls at the end of the header. They wrap below the title when they do not fit. */
   actions?: ReactNode;
+  /** Why one of `actions` failed. */
+  error?: string;
 }
 
 export function PageHeader({
@@ -25,6 +28,7 @@ export function PageHeader({
   back,
   search,
   actions,
+  error,
 }: PageHeaderProps): ReactNode {
   const { isWide, isDesktop } = useBreakpoints();
   return (
@@ -52,6 +56,7 @@ export function PageHeader({
         </Row>
       </Row>
       {isWide ? null : search}
+      <FieldError message={error} />
     </Column>
   );
 }

@@ -9,7 +9,7 @@ import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
-import { FieldError } from '../../ui/text-field.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { AgentPage } from '../parts/agent-page.tsx';
 import { Panel } from '../parts/panel.tsx';
 import { DetailFields } from './detail-fields.tsx';
@@ -39,9 +39,13 @@ export function PlaceScreen(): ReactNode {
 function PlaceEditor({ place }: { place: PlaceDetail | null }): ReactNode {
   const text = useText(agentPlacesText);
   const { form, errorMessage } = usePlaceForm(place);
+  const { isWide } = useBreakpoints();
+  // On a phone the invalid field can be out of view when Save is pressed.
+  const [firstFieldError] = form.submitCount > 0 ? Object.values(form.errors) : [];
   return (
     <AgentPage
       title={place?.label ?? text.newPlace}
+      error={errorMessage ?? (isWide ? undefined : firstFieldError)}
       badge={place?.isRetired && <Pill label={text.retired} tone="warn" />}
       back="/agent/places"
       actions={
@@ -64,7 +68,6 @@ function PlaceEditor({ place }: { place: PlaceDetail | null }): ReactNode {
         </>
       }
     >
-      <FieldError message={errorMessage} />
       <FormikProvider value={form}>
         <Row wrap gap="lg" align="stretch">
           <Panel style={styles.details}>

@@ -20,8 +20,8 @@ export function TariffHistory(): ReactNode {
       {history.items.map((change) => (
         <HistoryEntry key={change.id} change={change} />
       ))}
-      {!history.isSuccess && <QueryFallback query={history} />}
-      {history.isSuccess && history.items.length === 0 && (
+      {!history.data && <QueryFallback query={history} />}
+      {history.data && history.items.length === 0 && (
         <Text variant="secondary" color="muted">
           {text.noHistory}
         </Text>

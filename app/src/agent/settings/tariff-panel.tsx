@@ -10,6 +10,7 @@ import { FormField, validateWith } from '../../ui/form.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { useDraftForm } from '../../ui/use-draft-form.ts';
+import { hasLargeText } from '../parts/large-text.ts';
 import { ReasonDialog } from '../parts/reason-dialog.tsx';
 import { FarePreview } from './fare-preview.tsx';
 import { FormPanel } from './form-panel.tsx';
@@ -62,7 +63,7 @@ export function TariffPanel({ tariff }: { tariff: Tariff }): ReactNode {
     >
       <Row wrap gap="md" align="flex-start">
         {tariffFields.map((field) => (
-          <View key={field} style={styles.field}>
+          <View key={field} style={[styles.field, hasLargeText() && { flexBasis: '100%' }]}>
             <FormField
               name={field}
               label={`${fieldNames[field]} (${field === 'taxBasisPoints' ? '%' : '$'})`}

@@ -1,8 +1,9 @@
 import { newTariffSchema } from '@resort-taxi/domain/contract/settings.ts';
 import type { Tariff } from '@resort-taxi/domain/fare.ts';
 import type { Language } from '@resort-taxi/domain/language.ts';
-import { formatDollars, parseDollars } from '@resort-taxi/domain/money.ts';
+import { parseDollars } from '@resort-taxi/domain/money.ts';
 import { z } from 'zod';
+import { formatAmountInput } from '../parts/format-amount-input.ts';
 
 export type TypedTariff = Record<keyof Tariff, string>;
 
@@ -30,8 +31,7 @@ export const typedTariffSchema = z
   .pipe(newTariffSchema);
 
 export function toTypedTariff(tariff: Tariff, language: Language): TypedTariff {
-  const formatValue = (hundredths: number): string =>
-    formatDollars(hundredths).replace('.', language === 'fr' ? ',' : '.');
+  const formatValue = (hundredths: number): string => formatAmountInput(hundredths, language);
   return {
     baseCents: formatValue(tariff.baseCents),
     perKmCents: formatValue(tariff.perKmCents),

@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { useIsReconnecting } from '../../sync/use-connection.ts';
 import { useText } from '../../text/language.tsx';
 import { ReconnectingBanner } from '../../trip/reconnecting-banner.tsx';
+import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { useBreakpoints } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
 import { EmergencyBanner } from '../board/attention/emergency-banner.tsx';
 import { shellText } from './text.ts';
+import { useFailedRefresh } from './use-failed-refresh.ts';
 
 /** The banners above every console page. */
 export function ConsoleBanners({ emergency }: { emergency?: AttentionItem }): ReactNode {
   const text = useText(shellText);
   const { isWide } = useBreakpoints();
   const isReconnecting = useIsReconnecting();
-  if (!emergency && !isReconnecting) return null;
+  const hasFailedRefresh = useFailedRefresh();
+  if (!emergency && !isReconnecting && !hasFailedRefresh) return null;
   return (
     <Column
       gap="sm"
@@ -22,6 +25,9 @@ export function ConsoleBanners({ emergency }: { emergency?: AttentionItem }): Re
     >
       {emergency && <EmergencyBanner key={emergency.id} item={emergency} />}
       <ReconnectingBanner message={text.offlineHint} />
+      {hasFailedRefresh && !isReconnecting && (
+        <Banner title={text.refreshFailed} message={text.refreshFailedHint} />
+      )}
     </Column>
   );
 }

@@ -12,6 +12,8 @@ import { Card } from '../../../ui/card.tsx';
 import { IconTile } from '../../../ui/icon.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { uiText } from '../../../ui/ui-text.ts';
+import { ActionButton } from '../../parts/action-button.tsx';
 import { AssignCabDialog } from '../../trips/actions/assign-cab-dialog.tsx';
 import { AttentionCard } from './attention-card.tsx';
 import { AttentionList } from './attention-list.tsx';
@@ -21,10 +23,14 @@ import { attentionText } from './text.ts';
 /** Owns the dialogs, so that they stay open when a more urgent item displaces their card. */
 export function AttentionStrip(): ReactNode {
   const text = useText(attentionText);
-  const { data, error } = useRead(boardRoutes.listAttention, {});
+  const { tryAgain } = useText(uiText);
+  const { data, error, refetch } = useRead(boardRoutes.listAttention, {});
   const [itemToClear, setItemToClear] = useState<AttentionItem | null>(null);
   const [tripToAssign, setTripToAssign] = useState<TripSummary | null>(null);
-  if (!data) return error && <Banner title={text.title} message={error.message} />;
+  if (!data) {
+    const retryButton = <ActionButton label={tryAgain} onPress={() => void refetch()} />;
+    return error && <Banner title={text.loadFailed} action={retryButton} />;
+  }
   return (
     <>
       {data.totalCount === 0 ? (

@@ -4,6 +4,7 @@ export const attentionText = catalogue({
   en: {
     title: 'Needs attention',
     allClear: 'Nothing needs attention',
+    loadFailed: 'Alerts didn’t load',
     showAll: (count: number) => `Show all ${count}`,
     showFewer: 'Show fewer',
     silentFor: (cabNumber: number, duration: string) => `Cab ${cabNumber} silent for ${duration}`,
@@ -21,6 +22,7 @@ export const attentionText = catalogue({
   fr: {
     title: 'À traiter',
     allClear: 'Rien à traiter',
+    loadFailed: 'Alertes non chargées',
     showAll: (count) => `Voir les ${count}`,
     showFewer: 'Réduire',
     silentFor: (cabNumber, duration) => `Taxi ${cabNumber} sans signal depuis ${duration}`,

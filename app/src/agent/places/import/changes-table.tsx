@@ -38,28 +38,31 @@ export function ChangesTable({ changes }: { changes: PlaceChange[] }): ReactNode
     );
   }
 
-  const columns: TableColumn<PlaceChange>[] = [
-    { title: text.row, width: 56, render: ({ row }) => row },
-    {
-      title: placeText.place,
-      flex: 2,
-      render: ({ after }) => (
-        <CellText primary={after.label} secondary={`${after.lat}, ${after.lng}`} />
-      ),
-    },
-    {
-      title: text.change,
-      width: 100,
-      render: ({ action }) => (
-        <Pill size="small" tone={actionTones[action]} label={text.actions[action]} />
-      ),
-    },
-    { title: text.details, flex: 3, render: describeChange },
-  ];
+  const rowColumn: TableColumn<PlaceChange> = {
+    title: text.row,
+    width: 56,
+    render: ({ row }) => row,
+  };
+  const placeColumn: TableColumn<PlaceChange> = {
+    title: placeText.place,
+    flex: 2,
+    render: ({ after }) => (
+      <CellText primary={after.label} secondary={`${after.lat}, ${after.lng}`} />
+    ),
+  };
+  const actionColumn: TableColumn<PlaceChange> = {
+    title: text.change,
+    width: 100,
+    render: ({ action }) => (
+      <Pill size="small" tone={actionTones[action]} label={text.actions[action]} />
+    ),
+  };
+  const detailsColumn = { title: text.details, flex: 3, render: describeChange };
   return (
     <DataTable
       label={text.title}
-      columns={columns}
+      columns={[rowColumn, placeColumn, actionColumn, detailsColumn]}
+      compactLines={[[placeColumn, actionColumn], [detailsColumn]]}
       items={changes}
       getKey={({ row }) => String(row)}
       empty={

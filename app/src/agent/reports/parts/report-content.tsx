@@ -3,7 +3,6 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactNode } from 'react';
 import { QueryFallback } from '../../../sync/query-fallback.tsx';
 import { useText } from '../../../text/language.tsx';
-import { Banner } from '../../../ui/banner.tsx';
 import { EmptyState } from '../../../ui/states.tsx';
 import { reportText } from '../text.ts';
 
@@ -17,14 +16,7 @@ interface ReportContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a report's loading and failed states, and warns when cached figures may be stale. */
+/** Renders a report's loading and failed states. */
 export function ReportContent<Data>({ result, children }: ReportContentProps<Data>): ReactNode {
-  const { data, error } = result;
-  if (data === undefined) return <QueryFallback query={result} />;
-  return (
-    <>
-      {error && <Banner title={error.message} />}
-      {children(data)}
-    </>
-  );
+  return result.data === undefined ? <QueryFallback query={result} /> : children(result.data);
 }
