@@ -38,18 +38,20 @@ test('a French-speaking rider’s PDF is in French, also when an agent downloads
   expect(text).toContain('TPS 5 % 0,98 $ Total 20,48 $');
 });
 
-test('accented, Greek and Cyrillic names are printed as they are', async ({ world }) => {
-  const name = 'Łukasz Nguyễn Ελένη Дмитрий';
+test.for([
+  ['accented, Greek and Cyrillic', 'Łukasz Nguyễn Ελένη Дмитрий'],
+  ['Japanese, Korean and Chinese', '髙橋さくら Emi 김민준 陳大文 张伟'],
+])('%s names are printed as they are', async ([, name], { world }) => {
   const { text } = await downloadPdfAfterRide(world, { name });
 
   expect(text).toContain(name);
   expect(text).not.toContain('□');
 });
 
-test('characters outside the font become placeholders that a note explains', async ({ world }) => {
-  const { text } = await downloadPdfAfterRide(world, { name: '山田 Taro' });
+test('characters outside the fonts become placeholders that a note explains', async ({ world }) => {
+  const { text } = await downloadPdfAfterRide(world, { name: 'มด Mot' });
 
-  expect(text).toContain('Passenger □□ Taro');
+  expect(text).toContain('Passenger □□ Mot');
   expect(text).toContain('□ stands for a character that this PDF can’t print');
 });
 

@@ -3,7 +3,7 @@ import { createFormat } from '@resort-taxi/domain/format.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 import PdfDocument from 'pdfkit';
 import { toSingleLine, type BillingDocument } from './document.ts';
-import { PLACEHOLDER, registerFonts, replaceUnsupportedCharacters } from './pdf-fonts.ts';
+import { loadFont, PLACEHOLDER, splitIntoRuns, type TextRun } from './pdf-fonts.ts';
 import { documentText } from './text.ts';
 
 export interface PdfFile {
@@ -26,7 +26,7 @@ const textStyles = {
   body: { font: 'regular', size: 11, color: colors.ink },
   muted: { font: 'regular', size: 11, color: colors.muted },
   note: { font: 'regular', size: 9, color: colors.muted },
-};
+} as const;
 
 interface Cell {
   text: string;
@@ -72,28 +72,42 @@ function layOutBody(document: BillingDocument): Section[] {
   ];
 }
 
-function toPrintableText(text: string): string {
-  return replaceUnsupportedCharacters(toSingleLine(text));
+function listRuns({ text, style }: Cell): TextRun[] {
+  return splitIntoRuns(toSingleLine(text), textStyles[style].font);
 }
 
 function layOutNotes({ language, notes }: BillingDocument, body: Section[]): Section {
-  const texts = [...body.flat(2).map((cell) => cell.text), ...notes];
-  const hasPlaceholder = texts.some((text) => toPrintableText(text).includes(PLACEHOLDER));
+  const runs = body.flat(2).flatMap(listRuns);
+  const hasPlaceholder = runs.some(({ text }) => text.includes(PLACEHOLDER));
   const placeholderNote = documentText[language].placeholderNote(PLACEHOLDER);
   return (hasPlaceholder ? [...notes, placeholderNote] : notes).map((text) => [
     { text, style: 'note', width: CONTENT_WIDTH },
   ]);
 }
 
+function drawCell(pdf: PDFKit.PDFDocument, cell: Cell): void {
+  const { font, size, color } = textStyles[cell.style];
+  const { ascent, unitsPerEm } = loadFont(font);
+  // By default each font would get a baseline at its own ascent.
+  const options = { width: cell.width, align: cell.align, baseline: (-size * ascent) / unitsPerEm };
+  const runs = listRuns(cell);
+  pdf.fontSize(size).fillColor(color);
+  for (const [index, { fontName, text }] of runs.entries()) {
+    // @ts-expect-error PDFKit accepts a parsed fontkit font, but @types/pdfkit does not list it.
+    pdf.font(loadFont(fontName));
+    pdf.text(text, { ...options, continued: index < runs.length - 1 });
+  }
+}
+
 function drawRow(pdf: PDFKit.PDFDocument, cells: Cell[]): void {
   const top = pdf.y;
   let left = MARGIN;
   let bottom = top;
-  for (const { text, style, width, align } of cells) {
-    const { font, size, color } = textStyles[style];
-    pdf.font(font).fontSize(size).fillColor(color);
-    pdf.text(toPrintableText(text), left, top, { width, align });
-    left += width;
+  for (const cell of cells) {
+    pdf.x = left;
+    pdf.y = top;
+    drawCell(pdf, cell);
+    left += cell.width;
     bottom = Math.max(bottom, pdf.y);
   }
   pdf.y = bottom + ROW_GAP;
@@ -116,7 +130,6 @@ export async function renderPdf(document: BillingDocument): Promise<PdfFile> {
     displayTitle: true,
     info: { Title: document.title, Author: document.company.name },
   });
-  registerFonts(pdf);
 
   const body = layOutBody(document);
   for (const [index, section] of [...body, layOutNotes(document, body)].entries()) {
