@@ -2,9 +2,9 @@
  * Never runs `work` twice at once. Calls made during a run share the one run that follows it, so
  * each caller's promise stands for a run that began after the call.
  */
-export function coalesced(work: () => Promise<void>): () => Promise<void> {
+export function coalesced<Result>(work: () => Promise<Result>): () => Promise<Result> {
   let previous: Promise<unknown> = Promise.resolve();
-  let next: Promise<void> | null = null;
+  let next: Promise<Result> | null = null;
   return () => {
     if (!next) {
       next = previous.then(() => {

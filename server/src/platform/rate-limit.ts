@@ -15,14 +15,19 @@ export function createRateLimit(clock: Clock, { burst, refillPerSecond }: Rate):
   });
   return (key, cost = 1) => {
     const nowMs = clock.now().getTime();
-    const bucket = buckets.get(key) ?? { tokens: burst, updatedAtMs: nowMs };
+    let bucket = buckets.get(key);
+    if (!bucket) {
+      bucket = { tokens: burst, updatedAtMs: nowMs };
+      buckets.set(key, bucket);
+    }
     const elapsedSeconds = Math.max(0, nowMs - bucket.updatedAtMs) / 1000;
     const tokens = Math.min(burst, bucket.tokens + elapsedSeconds * refillPerSecond);
     if (tokens < cost) {
       const retryAfterSeconds = Math.ceil((cost - tokens) / refillPerSecond);
       throw new Refusal(generalRefusals.too_many_requests, { retryAfterSeconds });
     }
-    buckets.set(key, { tokens: tokens - cost, updatedAtMs: nowMs });
+    bucket.tokens = tokens - cost;
+    bucket.updatedAtMs = nowMs;
   };
 }
 

@@ -15,6 +15,13 @@ export interface Tx extends Scope {
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 3;
 
+/** One line per JSON payload, because an array parameter would need every quote escaped. */
+async function sendSignals(db: Transaction<Tables>, payloads: string[]): Promise<void> {
+  await sql`
+    select pg_notify(${SIGNAL_CHANNEL}, unnest(string_to_array(${payloads.join('\n')}, chr(10))))
+  `.execute(db);
+}
+
 export async function inTransaction<Result>(
   scope: Scope,
   work: (tx: Tx) => Promise<Result>,
@@ -28,11 +35,7 @@ export async function inTransaction<Result>(
           clock: scope.clock,
           signal: (kind, payload) => signals.add(JSON.stringify([kind.name, payload])),
         });
-        if (signals.size > 0) {
-          await sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${[...signals]}::text[]))`.execute(
-            db,
-          );
-        }
+        if (signals.size > 0) await sendSignals(db, [...signals]);
         return result;
       });
     } catch (error) {

@@ -22,11 +22,8 @@ export const tracking: Feature = {
     serve(uploadPositionsRoute, ({ caller, body }) => ingestPoints(caller.id, body.points));
     live.on('positions', async (peer, { points, ref }) => {
       requireRole(peer, 'driver');
-      send(peer, {
-        type: 'positions_stored',
-        ref,
-        ...(await ingestPoints(peer.caller.id, points)),
-      });
+      const { stored, rejected, seenAt, now } = await ingestPoints(peer.caller.id, points);
+      send(peer, { type: 'positions_stored', ref, stored, rejected, seenAt, now });
     });
 
     live.on('watch_fleet', (peer) => {

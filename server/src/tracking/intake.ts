@@ -5,57 +5,43 @@ import type { Context } from '../platform/context.ts';
 import { rates } from '../platform/limits.ts';
 import { createRateLimit } from '../platform/rate-limit.ts';
 import { inTransaction } from '../platform/transaction.ts';
-import { storeFixes, type StoredUpload, type Upload } from './store-fixes.ts';
+import type { Upload } from './batch-queries.ts';
+import { storeFixes, type StoredUpload } from './store-fixes.ts';
 
 // Every step that a fix passes:
-// 1. parseFixes drops points that are off the globe or from the future.
+// 1. parseFix drops a point that is off the globe or from the future.
 // 2. The upload is queued behind the commit in progress, and shares the next one with other uploads.
 // 3. storeFixes inserts it once, and moves the cab's marker if it is the newest plausible fix.
 // 4. After the commit the upload is acknowledged, and `cabsMoved` carries the position to watchers.
 
 /** Concurrent commits, so that PostgreSQL stores one batch while this process delivers another. */
-const SHARD_COUNT = 4;
-
-interface QueuedUpload extends Upload {
-  resolve(result: StoredUpload): void;
-  reject(error: unknown): void;
-}
+const SHARD_COUNT = 2;
 
 type CommitUpload = (upload: Upload) => Promise<StoredUpload>;
 
 export type IngestPoints = (driverId: string, points: unknown[]) => Promise<UploadResult>;
 
-function parseFixes(points: unknown[], now: Date): Fix[] {
-  const latestMs = now.getTime() + CLOCK_TOLERANCE_SECONDS * 1000;
-  const fixes: Fix[] = [];
-  for (const candidate of points) {
-    const point = pointSchema.safeParse(candidate).data;
-    if (!point) continue;
-    const { lat, lng, accuracyM, speedMps } = point;
-    const at = Date.parse(point.at);
-    if (at > 0 && at <= latestMs) fixes.push({ lat, lng, at, accuracyM, speedMps });
-  }
-  return fixes;
+function parseFix(candidate: unknown, maxTimeMs: number): Fix | null {
+  const point = pointSchema.safeParse(candidate).data;
+  if (!point) return null;
+  const { lat, lng, accuracyM, speedMps } = point;
+  const at = Date.parse(point.at);
+  return at > 0 && at <= maxTimeMs ? { lat, lng, at, accuracyM, speedMps } : null;
 }
 
 function createGroupCommit(context: Context): CommitUpload {
-  const queue: QueuedUpload[] = [];
-
-  const commitQueue = coalesced(async () => {
+  const queue: Upload[] = [];
+  const commitQueue = coalesced(() => {
     const uploads = queue.splice(0);
-    try {
-      const results = await inTransaction(context, (tx) => storeFixes(tx, uploads));
-      for (const [upload, result] of results) upload.resolve(result);
-    } catch (error) {
-      for (const upload of uploads) upload.reject(error);
-    }
+    return inTransaction(context, (tx) => storeFixes(tx, uploads));
   });
 
-  return ({ driverId, fixes }) =>
-    new Promise((resolve, reject) => {
-      queue.push({ driverId, fixes, resolve, reject });
-      void commitQueue();
-    });
+  return async (upload) => {
+    const uploadIndex = queue.length;
+    queue.push(upload);
+    const results = await commitQueue();
+    return results[uploadIndex] as StoredUpload;
+  };
 }
 
 export function createIntake(context: Context): IngestPoints {
@@ -66,13 +52,17 @@ export function createIntake(context: Context): IngestPoints {
     // A driver always maps to the same shard, which keeps its uploads in order.
     const shardIndex = Number.parseInt(driverId.slice(0, 2), 16) % SHARD_COUNT;
     const commitUpload = (shards[shardIndex] ??= createGroupCommit(context));
-    const fixes = parseFixes(points, context.clock.now());
+    const maxTimeMs = context.clock.now().getTime() + CLOCK_TOLERANCE_SECONDS * 1000;
+    const fixes = points
+      .map((point) => parseFix(point, maxTimeMs))
+      .filter((fix) => fix !== null)
+      .toSorted((a, b) => a.at - b.at);
     limitFixes(driverId, fixes.length);
-    const { stored, seenAt } = await commitUpload({ driverId, fixes });
+    const { storedCount, seenAtMs } = await commitUpload({ driverId, fixes });
     return {
-      stored,
+      stored: storedCount,
       rejected: points.length - fixes.length,
-      seenAt: seenAt?.toISOString() ?? null,
+      seenAt: seenAtMs === null ? null : new Date(seenAtMs).toISOString(),
       now: context.clock.now().toISOString(),
     };
   };

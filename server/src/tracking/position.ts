@@ -3,14 +3,19 @@ import { SEEN_SECONDS, type Fix } from '@resort-taxi/domain/fix.ts';
 import { headingBetween, metresBetween } from '@resort-taxi/domain/geo.ts';
 import { advanceMarker, type Marker } from '@resort-taxi/domain/meter/marker.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
-import type { Selectable } from 'kysely';
 import type { Kind } from '../platform/kind.ts';
-import type { Tables } from '../platform/tables.ts';
 
 /** Below this a change of position is GPS noise, and the car would spin where it stands. */
-const TURNS_AFTER_M = 8;
+const MIN_HEADING_DISTANCE_M = 8;
 
-export type CabPosition = Selectable<Tables['cabPositions']>;
+/** A row of `cabPositions`. */
+export interface CabState {
+  driverId: string;
+  marker: Marker;
+  heading: number | null;
+  seenAtMs: number | null;
+}
+
 export type MovedCab = Position & { driverId: string };
 
 export const cabsMoved: Kind<MovedCab[]> = { name: 'cabs_moved' };
@@ -32,16 +37,17 @@ export function positionOf({
   return { lat, lng, at: new Date(at).toISOString(), heading };
 }
 
-export function advanceCab(cab: CabPosition, fixes: Fix[], now: Date): CabPosition {
-  const marker = fixes.toSorted((a, b) => a.at - b.at).reduce(advanceMarker, cab.marker);
+/** `fixes` must be in time order. */
+export function advanceCab(cab: CabState, fixes: Fix[], now: Date): CabState {
+  const marker = fixes.reduce(advanceMarker, cab.marker);
   const [from, to] = [cab.marker.fix, marker.fix];
   if (!to || to === from) return { ...cab, marker };
-  const hasTurned = from && metresBetween(from, to) > TURNS_AFTER_M;
+  const hasTurned = from && metresBetween(from, to) > MIN_HEADING_DISTANCE_M;
   return {
     driverId: cab.driverId,
     marker,
     heading: hasTurned ? Math.round(headingBetween(from, to)) : cab.heading,
-    // The fix's own time, so that an uploaded backlog does not pass for a sign of life.
-    seenAt: new Date(Math.min(to.at, now.getTime())),
+    // The fix's own time, so that an uploaded backlog does not make the cab eligible for offers.
+    seenAtMs: Math.min(to.at, now.getTime()),
   };
 }

@@ -1,0 +1,61 @@
+import { addSeconds } from '@resort-taxi/domain/time.ts';
+import { test } from '@resort-taxi/test/support/api-test.ts';
+import { expect } from 'vitest';
+import { createIntake } from './intake.ts';
+
+// Uploads that start in the same tick share a commit.
+
+function createPoint(world, secondsAgo, fields = {}) {
+  const at = addSeconds(world.clock.now(), -secondsAgo).toISOString();
+  return { lat: 50.1133, lng: -122.9542, at, ...fields };
+}
+
+test('each driver in a shared commit gets the result of their own upload', async ({ world }) => {
+  const drivers = [await world.driver(), await world.driver(), await world.driver()];
+  const points = [30, 20, 10].map((secondsAgo) => createPoint(world, secondsAgo));
+  const ingestPoints = createIntake(world);
+
+  const results = await Promise.all(
+    drivers.map(({ id }, index) => ingestPoints(id, points.slice(0, index + 1))),
+  );
+
+  expect(results).toMatchObject([
+    { stored: 1, seenAt: points[0].at },
+    { stored: 2, seenAt: points[1].at },
+    { stored: 3, seenAt: points[2].at },
+  ]);
+});
+
+test('a fix repeated within a commit counts once, for its first upload', async ({ world }) => {
+  const { id } = await world.driver();
+  const [first, second] = [createPoint(world, 10), createPoint(world, 5)];
+  const ingestPoints = createIntake(world);
+
+  const results = await Promise.all([
+    ingestPoints(id, [first, first]),
+    ingestPoints(id, [first]),
+    ingestPoints(id, [first, second]),
+  ]);
+
+  expect(results.map(({ stored }) => stored)).toEqual([1, 0, 1]);
+});
+
+test('an upload without a valid point is acknowledged', async ({ world }) => {
+  const driver = await world.driver();
+  expect(await driver.upload([null])).toMatchObject({ stored: 0, rejected: 1, seenAt: null });
+});
+
+test.for([
+  { accuracyM: 4.25, speedMps: 0 },
+  { accuracyM: null, speedMps: -1 },
+  { accuracyM: Number.MAX_VALUE, speedMps: Number.MIN_VALUE },
+])('accuracy $accuracyM and speed $speedMps are stored exactly', async (fields, { world }) => {
+  const driver = await world.driver();
+  const point = createPoint(world, 1.001, fields);
+
+  await driver.upload([point]);
+
+  expect(await world.db.selectFrom('fixes').selectAll().execute()).toEqual([
+    { ...point, driverId: driver.id, at: new Date(point.at) },
+  ]);
+});
