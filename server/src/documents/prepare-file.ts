@@ -5,8 +5,8 @@ import {
 } from '@resort-taxi/domain/contract/documents.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { DocumentKind } from '@resort-taxi/domain/driver-documents.ts';
-import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
+
+// sharp and file-type are imported on first use: uploads are rare, and together they take 13 MB.
 
 const PHOTO_SIZE_PX = 512;
 
@@ -18,6 +18,7 @@ interface StoredFile {
 
 /** Riders download the photo, so it is made small and loses its EXIF data, such as a GPS position. */
 async function encodePhoto(content: Buffer): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
   try {
     // Some cameras write JPEGs that decode with warnings.
     return await sharp(content, { autoOrient: true, failOn: 'error' })
@@ -32,6 +33,7 @@ async function encodePhoto(content: Buffer): Promise<Buffer> {
 
 /** Detects the file type from `content`, and refuses a type that `kind` does not allow. */
 export async function prepareFile(kind: DocumentKind, content: Buffer): Promise<StoredFile> {
+  const { fileTypeFromBuffer } = await import('file-type');
   const { mime = '', ext } = (await fileTypeFromBuffer(content)) ?? {};
   if (kind === 'photo') {
     if (!imageMimeTypes.includes(mime)) throw new Refusal(documentRefusals.unreadable_photo);
