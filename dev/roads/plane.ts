@@ -1,22 +1,19 @@
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
+import { fromPlane, toPlane } from '@resort-taxi/domain/projection.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 
 /** Metres east and north of the town centre: flat enough for a sketch. */
 export type Point = [x: number, y: number];
 
-const METRES_PER_LAT = 111_200;
-const METRES_PER_LNG = METRES_PER_LAT * Math.cos((town.centre.lat * Math.PI) / 180);
-
-export function toPoint({ lat, lng }: LatLng): Point {
-  return [(lng - town.centre.lng) * METRES_PER_LNG, (lat - town.centre.lat) * METRES_PER_LAT];
+export function toPoint(position: LatLng): Point {
+  const { x, y } = toPlane(position, town.centre);
+  return [x, y];
 }
 
 export function toLatLng([x, y]: Point): LatLng {
-  const round = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
-  return {
-    lat: round(town.centre.lat + y / METRES_PER_LAT),
-    lng: round(town.centre.lng + x / METRES_PER_LNG),
-  };
+  const roundDegrees = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
+  const { lat, lng } = fromPlane({ x, y }, town.centre);
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 export function distance([ax, ay]: Point, [bx, by]: Point): number {

@@ -1,5 +1,6 @@
 import type { Point } from './plane.ts';
 import { mapPairs, mapTriples } from './series.ts';
+import { createStep, getVelocityChange, type Step } from './steps.ts';
 
 /** Braking or cornering can put a fix this far from where the adjacent steps predict. */
 const MIN_JUMP_M = 40;
@@ -7,41 +8,26 @@ const MIN_JUMP_MPS = 10;
 /** Removing a longer run would lose more distance than its two jumps add. */
 const MAX_RUN_SECONDS = 60;
 
-/** The movement between two consecutive points. */
-interface Step {
-  to: Point;
-  /** The index of `to` in the track. */
-  index: number;
-  seconds: number;
-  eastMps: number;
-  northMps: number;
-}
-
 interface Jump {
   step: Step;
+  /** The index of `step.to` in the track. */
+  index: number;
   eastM: number;
   northM: number;
   metres: number;
   isSpeedSpike: boolean;
 }
 
-function getSpeed(step: Step): number {
-  return Math.hypot(step.eastMps, step.northMps);
-}
-
 /** The displacement of `step` that `before` and `after` do not predict, or null if it is small. */
-function detectJump(before: Step, step: Step, after: Step): Jump | null {
+function detectJump(before: Step, step: Step, after: Step, beforeIndex: number): Jump | null {
   const eastM = (step.eastMps - (before.eastMps + after.eastMps) / 2) * step.seconds;
   const northM = (step.northMps - (before.northMps + after.northMps) / 2) * step.seconds;
   const minMps = Math.max(MIN_JUMP_MPS, MIN_JUMP_M / step.seconds);
-  const differsFromBoth = [before, after].every(
-    (other) => Math.hypot(step.eastMps - other.eastMps, step.northMps - other.northMps) > minMps,
-  );
+  const differsFromBoth = [before, after].every((other) => getVelocityChange(step, other) > minMps);
   const metres = Math.hypot(eastM, northM);
   if (!differsFromBoth || metres < minMps * step.seconds) return null;
-  const isSpeedSpike =
-    getSpeed(step) > Math.max(getSpeed(before), getSpeed(after)) + MIN_JUMP_MPS / 2;
-  return { step, eastM, northM, metres, isSpeedSpike };
+  const isSpeedSpike = step.speedMps > Math.max(before.speedMps, after.speedMps) + MIN_JUMP_MPS / 2;
+  return { step, index: beforeIndex + 2, eastM, northM, metres, isSpeedSpike };
 }
 
 function isReversedBy(away: Jump, back: Jump): boolean {
@@ -55,14 +41,10 @@ function isReversedBy(away: Jump, back: Jump): boolean {
 
 /** Removes the points between a jump off the road and the opposite jump back. */
 export function removeDisplacedRuns(points: readonly Point[]): Point[] {
-  const steps = mapPairs(points, (from, to, index): Step => {
-    const seconds = to.seconds - from.seconds;
-    const [eastMps, northMps] = [(to.x - from.x) / seconds, (to.y - from.y) / seconds];
-    return { to, index: index + 1, seconds, eastMps, northMps };
-  });
+  const steps = mapPairs(points, createStep);
   const jumps = mapTriples(steps, detectJump).filter((jump) => jump !== null);
   const runs = mapPairs(jumps, (away, back) =>
-    isReversedBy(away, back) ? points.slice(away.step.index, back.step.index) : [],
+    isReversedBy(away, back) ? points.slice(away.index, back.index) : [],
   );
   // The good run between two displaced runs also has a jump at each end, but it is the longer one.
   const displaced = new Set(

@@ -5,7 +5,7 @@ import {
   removeJitter,
 } from './jitter.ts';
 import { getCentroid, getDistance, type Point } from './plane.ts';
-import { PARKED_RADIUS_M, splitBySpeed } from './segments.ts';
+import { listDrivenLines, PARKED_RADIUS_M, type Segment } from './segments.ts';
 import { mapTriples, splitIntoRuns, sum } from './series.ts';
 import { simplifyLine } from './simplify.ts';
 
@@ -78,11 +78,8 @@ function simplifySlowSegment(slow: Point[], departure: readonly Point[]): Point[
 }
 
 /** Where the cab was parked or crawling, keeps only the vertices that drift cannot explain. */
-export function removeDrift(points: readonly Point[]): Point[] {
-  const segments = splitBySpeed(points);
-  const jitterM = estimateDrivingJitter(
-    segments.filter(({ isSlow }) => !isSlow).map((driven) => driven.points),
-  );
+export function removeDrift(segments: readonly Segment[]): Point[] {
+  const jitterM = estimateDrivingJitter(listDrivenLines(segments));
   return splitIntoRuns(segments, ({ isSlow }) => !isSlow).flatMap(([first, second]) => {
     if (!first.isSlow) return removeJitter(first.points, jitterM);
     const driven = second?.points ?? [];

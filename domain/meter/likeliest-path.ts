@@ -2,13 +2,13 @@ import { getDistance, type Point } from './plane.ts';
 import { MAX_SPEED_MPS } from './rejections.ts';
 import { computeRewards } from './rewards.ts';
 import { mapPairs, median, sum } from './series.ts';
+import {
+  createStep,
+  getAllowedVelocityChange,
+  getVelocityChange,
+  TIMESTAMP_ERROR_SECONDS,
+} from './steps.ts';
 
-/** Ordinary braking and cornering change the velocity by this much between consecutive steps. */
-const ALLOWED_VELOCITY_CHANGE_MPS = 6;
-/** The error of a good fix, which over a short step looks like a velocity change. */
-const FIX_ERROR_M = 5;
-/** Some phones round timestamps to the whole second. */
-const TIMESTAMP_ERROR_SECONDS = 1;
 /** Above a median of 144 km/h every bend exceeds the allowed change, so no penalty applies. */
 const MAX_PENALISED_SPEED_MPS = 40;
 /** Outliers come in runs, so the first fix after skipped ones gets only this much of its reward. */
@@ -32,17 +32,13 @@ type GetPenalty = (next: Point, path: Path) => number;
 /** The velocity change, above the allowed amount, that extending the path to `next` implies. */
 function getExcessVelocityChange(next: Point, { last, previous }: Path): number {
   if (!previous) return 0;
-  const secondsIn = Math.max(last.seconds - previous.last.seconds, TIMESTAMP_ERROR_SECONDS);
-  const secondsOut = Math.max(next.seconds - last.seconds, TIMESTAMP_ERROR_SECONDS);
-  const east = (next.x - last.x) / secondsOut - (last.x - previous.last.x) / secondsIn;
-  const north = (next.y - last.y) / secondsOut - (last.y - previous.last.y) / secondsIn;
-  const allowed = ALLOWED_VELOCITY_CHANGE_MPS + FIX_ERROR_M / secondsIn + FIX_ERROR_M / secondsOut;
-  const velocityChange = Math.sqrt(east ** 2 + north ** 2);
+  const before = createStep(previous.last, last);
+  const after = createStep(last, next);
+  const allowed = getAllowedVelocityChange(before, after);
+  const velocityChange = getVelocityChange(before, after);
   if (velocityChange <= allowed) return 0;
   // Cabs change direction more abruptly than speed, so a change of speed is counted again.
-  const speedChange = Math.abs(
-    getDistance(last, next) / secondsOut - getDistance(previous.last, last) / secondsIn,
-  );
+  const speedChange = Math.abs(after.speedMps - before.speedMps);
   return velocityChange - allowed + Math.max(speedChange - allowed, 0);
 }
 

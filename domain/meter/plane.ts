@@ -1,32 +1,33 @@
 import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
+import { toPlane, type PlanePosition } from '../projection.ts';
 import { mean } from './series.ts';
 
 /** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
-export interface Point extends LatLng {
-  /** Metres east and north of the projection's origin. */
-  x: number;
-  y: number;
+export interface Point extends LatLng, PlanePosition {
   seconds: number;
   /** 0 if the device reported no accuracy. */
   accuracyM: number;
+  /** 0 if the device reported no speed. */
+  reportedSpeedMps: number;
   /** The device's own speed reading is below `STATIONARY_MPS`. */
   isReportedStationary: boolean;
 }
 
-const METRES_PER_DEGREE = 111_200;
 /** A receiver at rest reads up to this speed. A negative speed means unknown. */
 const STATIONARY_MPS = 0.3;
 
 export function projectFix(fix: Fix, origin: LatLng): Point {
   const speedMps = fix.speedMps ?? -1;
+  const { x, y } = toPlane(fix, origin);
   return {
     lat: fix.lat,
     lng: fix.lng,
-    x: (fix.lng - origin.lng) * METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
-    y: (fix.lat - origin.lat) * METRES_PER_DEGREE,
+    x,
+    y,
     seconds: fix.at / 1000,
     accuracyM: Math.max(fix.accuracyM || 0, 0),
+    reportedSpeedMps: speedMps > 0 ? speedMps : 0,
     isReportedStationary: speedMps >= 0 && speedMps < STATIONARY_MPS,
   };
 }
@@ -55,6 +56,7 @@ export function getCentroid(points: readonly Point[]): Point {
     y: mean(points.map(({ y }) => y)),
     seconds: mean(points.map(({ seconds }) => seconds)),
     accuracyM: mean(points.map(({ accuracyM }) => accuracyM)),
+    reportedSpeedMps: mean(points.map(({ reportedSpeedMps }) => reportedSpeedMps)),
     isReportedStationary: points.every((point) => point.isReportedStationary),
   };
 }

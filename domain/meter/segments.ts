@@ -10,7 +10,7 @@ const MAX_SLOW_SPREAD_M = 35;
 /** Two fixes of a cab parked in the open lie within this distance of each other. */
 export const PARKED_RADIUS_M = 21;
 
-interface Segment {
+export interface Segment {
   /** Parked or crawling, where the noise is as large as the movement. */
   isSlow: boolean;
   points: Point[];
@@ -51,4 +51,8 @@ export function splitBySpeed(points: readonly Point[]): Segment[] {
     isSlow: isSlow(run[0]),
     points: run,
   }));
+}
+
+export function listDrivenLines(segments: readonly Segment[]): Point[][] {
+  return segments.filter(({ isSlow }) => !isSlow).map(({ points }) => points);
 }

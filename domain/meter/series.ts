@@ -24,11 +24,14 @@ export function mapPairs<T, R>(
 }
 
 /** Maps each triple of consecutive items. */
-export function mapTriples<T, R>(items: readonly T[], map: (a: T, b: T, c: T) => R): R[] {
-  return items.slice(2).map((c, index) => map(items[index] as T, items[index + 1] as T, c));
+export function mapTriples<T, R>(
+  items: readonly T[],
+  map: (a: T, b: T, c: T, index: number) => R,
+): R[] {
+  return items.slice(2).map((c, index) => map(items[index] as T, items[index + 1] as T, c, index));
 }
 
-type Run<T> = [T, ...T[]];
+export type Run<T> = [T, ...T[]];
 
 export function getLast<T>(run: Run<T>): T {
   return run.at(-1) ?? run[0];

@@ -30,6 +30,26 @@ export function createTrack(corners: Offset[], speedMps: number, intervalSeconds
   }));
 }
 
+/** A length of road that turns evenly through `turnRadians`, positive to the left. */
+type RoadSection = [metres: number, turnRadians: number];
+
+/** A drive at 10 m/s with a fix every 5 s. The sections must add up to a multiple of 50 m. */
+export function createCurvedTrack(sections: RoadSection[]): Fix[] {
+  const turnsPerMetre = sections.flatMap(([metres, turnRadians]) =>
+    Array.from({ length: metres }, () => turnRadians / metres),
+  );
+  const fixes = [start];
+  let [eastM, northM, heading] = [0, 0, 0];
+  turnsPerMetre.forEach((turnRadians, index) => {
+    heading += turnRadians;
+    eastM += Math.cos(heading);
+    northM += Math.sin(heading);
+    if ((index + 1) % 50 > 0) return;
+    fixes.push({ ...offsetFix(start, eastM, northM), at: start.at + 5000 * fixes.length });
+  });
+  return fixes;
+}
+
 /** Stops a trip at one of its fixes, for 5 s at each offset. */
 export function insertStop(
   trip: Fix[],

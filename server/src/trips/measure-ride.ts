@@ -1,4 +1,5 @@
-import { readMeter, type Gap } from '@resort-taxi/domain/meter/read-meter.ts';
+import type { Gap } from '@resort-taxi/domain/meter/gaps.ts';
+import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
 import type { Context } from '../platform/context.ts';
 import { fixesBetween } from '../tracking/tracks.ts';
 

@@ -1,0 +1,55 @@
+import type { Point } from './plane.ts';
+import { mapPairs, sum } from './series.ts';
+import {
+  createStep,
+  findStepFrom,
+  findStepTo,
+  getTurnAngle,
+  MIN_RELIABLE_SECONDS,
+  type Step,
+} from './steps.ts';
+
+/**
+ * A circular arc exceeds its chord by 1/6 of the sum of its squared end angles. This is lower
+ * because noise adds to the angles, and so that the remaining error is in the rider's favour.
+ */
+const EXCESS_PER_SQUARE_RADIAN = 0.13;
+/** At most this fraction of a chord's missing speed is due to a bend. The rest may be braking. */
+const MAX_BEND_FRACTION = 0.65;
+/** The speeds either side of a long step predict only this much of it. */
+const MAX_PREDICTED_SECONDS = 30;
+
+/** How much of the turn between `step` and `adjacent` lies in `step`. A longer step hides more. */
+function getTurnFraction(step: Step, adjacent: Step): number {
+  return step.seconds ** 2 / (step.seconds ** 2 + adjacent.seconds ** 2);
+}
+
+/** How much longer the road is than the chord `step`. 0 unless it turns and is slower than the cab. */
+function estimateExcessMetres(before: Step, step: Step, after: Step): number {
+  const entryAngle = getTurnAngle(before, step) * getTurnFraction(step, before);
+  const exitAngle = getTurnAngle(step, after) * getTurnFraction(step, after);
+  const seconds = Math.min(step.seconds, MAX_PREDICTED_SECONDS);
+
+  // A hairpin's chord says little about its length, and a stop's duration says little too.
+  const lengthBySpeedM = Math.min(before.speedMps, after.speedMps) * seconds;
+  const cosine = Math.cos((entryAngle + exitAngle) / 2);
+  const lengthByTangentsM = cosine > 0 ? step.metres / cosine : Infinity;
+  const lengthM = Math.min(lengthBySpeedM, lengthByTangentsM);
+
+  const excessM = EXCESS_PER_SQUARE_RADIAN * (entryAngle ** 2 + exitAngle ** 2) * lengthM;
+  const reportedMps = Math.min(step.from.reportedSpeedMps, step.to.reportedSpeedMps);
+  const cabMps = Math.max(before.speedMps, step.speedMps, after.speedMps, reportedMps);
+  return Math.min(excessM, MAX_BEND_FRACTION * (cabMps - step.speedMps) * seconds);
+}
+
+/** The distance that straight lines between the `driven` points cut off the road's bends. */
+export function estimateBendMetres(driven: readonly Point[]): number {
+  return sum(
+    mapPairs(driven, (from, to, index) => {
+      if (to.seconds - from.seconds < MIN_RELIABLE_SECONDS) return 0;
+      const before = findStepTo(driven, index);
+      const after = findStepFrom(driven, index + 1);
+      return before && after ? estimateExcessMetres(before, createStep(from, to), after) : 0;
+    }),
+  );
+}

@@ -1,0 +1,39 @@
+import { getDistance, type Point } from './plane.ts';
+import { mapPairs, splitIntoRuns } from './series.ts';
+import { createStep, getAllowedVelocityChange, getVelocityChange, type Step } from './steps.ts';
+
+/** Older fixes no longer confirm a position. */
+const MAX_CONFIRMING_SECONDS = 15;
+
+function isSmooth(before: Step, after: Step): boolean {
+  return getVelocityChange(before, after) <= getAllowedVelocityChange(before, after);
+}
+
+/** Whether the track leaves `points[index]` with a jump, and then continues smoothly. */
+function isLeftByJump(points: readonly Point[], index: number): boolean {
+  const [first, second, third] = mapPairs(points.slice(index, index + 4), createStep);
+  if (!first || !second || !third) return false;
+  return !isSmooth(first, second) && isSmooth(second, third);
+}
+
+/** Whether recent fixes lead to `points[index]` with no sudden gain of speed. */
+function isConfirmed(points: readonly Point[], index: number): boolean {
+  const [before, arrival] = mapPairs(points.slice(Math.max(index - 2, 0), index + 1), createStep);
+  if (!before || !arrival || arrival.seconds >= MAX_CONFIRMING_SECONDS) return false;
+  return arrival.speedMps - before.speedMps <= getAllowedVelocityChange(before, arrival);
+}
+
+/**
+ * Removes the positions that a frozen receiver repeated. A parked cab repeats its position too, but
+ * then drives off, whereas a frozen receiver jumps to where the cab now is.
+ */
+export function removeFrozenRuns(points: readonly Point[]): Point[] {
+  const runs = splitIntoRuns(points, (point, [first]) => getDistance(first, point) === 0);
+  let nextIndex = 0;
+  return runs.flatMap((run) => {
+    const firstIndex = nextIndex;
+    nextIndex += run.length;
+    if (run.length === 1 || !isLeftByJump(points, nextIndex - 1)) return run;
+    return isConfirmed(points, firstIndex) ? [run[0]] : [];
+  });
+}

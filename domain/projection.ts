@@ -1,0 +1,27 @@
+import type { LatLng } from './geo.ts';
+
+/** Metres east and north of an origin. Over a valley, a plane is close enough for geometry. */
+export interface PlanePosition {
+  x: number;
+  y: number;
+}
+
+const METRES_PER_DEGREE_LAT = 111_200;
+
+function getMetresPerDegreeLng({ lat }: LatLng): number {
+  return METRES_PER_DEGREE_LAT * Math.cos((lat * Math.PI) / 180);
+}
+
+export function toPlane({ lat, lng }: LatLng, origin: LatLng): PlanePosition {
+  return {
+    x: (lng - origin.lng) * getMetresPerDegreeLng(origin),
+    y: (lat - origin.lat) * METRES_PER_DEGREE_LAT,
+  };
+}
+
+export function fromPlane({ x, y }: PlanePosition, origin: LatLng): LatLng {
+  return {
+    lat: origin.lat + y / METRES_PER_DEGREE_LAT,
+    lng: origin.lng + x / getMetresPerDegreeLng(origin),
+  };
+}
