@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SEARCH_SECONDS } from '@resort-taxi/domain/trip.ts';
 import { createBooking, getTimeAfter, guest } from '../../support/bookings.ts';
+import { rideUntil } from '../../support/rides.ts';
 import { openThread, sendMessage } from '../../support/threads.ts';
 import { expect, test } from '../harness/test.ts';
 import { auditWhenVisible, clickButton } from './audit-steps.ts';
@@ -11,7 +12,7 @@ test('the console explains a missing page, a failed read and a lost connection',
   consoleMonitor,
 }) => {
   consoleMonitor.allowMessage(/ERR_INTERNET_DISCONNECTED|WebSocket/);
-  const page = await openApp(await world.agent());
+  const page = await openApp(await world.agent(), { hasOwnContext: true });
   await page.clock.install();
   await page.goto(`/agent/trips/${randomUUID()}`);
   await auditWhenVisible(page, 'Not found', 'agent-not-found');
@@ -33,7 +34,7 @@ test('the console explains a missing page, a failed read and a lost connection',
 test('a failed refresh is reported and retried', async ({ world, openApp, consoleMonitor }) => {
   consoleMonitor.allowMessage(/ERR_FAILED/);
   const agent = await world.agent();
-  const page = await openApp(agent, { path: '/agent/bookings' });
+  const page = await openApp(agent, { path: '/agent/bookings', hasOwnContext: true });
   await expect(page.getByText('No bookings to show')).toBeVisible();
   await page.clock.install();
   await page.route('**/v1/bookings*', (route) => route.abort());
@@ -58,6 +59,18 @@ test('the board’s selection follows a renewed search', async ({ world, openApp
   await world.advance(SEARCH_SECONDS);
 
   await expect(selectionLabel).toHaveText(`Trip ${firstTripNumber + 1}`);
+});
+
+test('Back returns from a trip to its conversation', async ({ world, openApp }) => {
+  const { rider, trip } = await rideUntil(world, 'completed');
+  await openThread(rider, { tripId: trip.id, text: 'I left my poles' });
+  const page = await openApp(await world.agent(), { path: '/agent/support' });
+  await page.getByText('I left my poles').click();
+  await clickButton(page, 'Open trip');
+
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('log')).toContainText('I left my poles');
 });
 
 test('a follow-up in an unanswered conversation chimes', async ({ world, openApp }) => {

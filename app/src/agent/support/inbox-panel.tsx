@@ -6,7 +6,6 @@ import {
   type ThreadSummary,
 } from '@resort-taxi/domain/contract/support.ts';
 import { MINUTE, secondsBetween } from '@resort-taxi/domain/time.ts';
-import { useRouter } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { supportText } from '../../support/text.ts';
@@ -31,6 +30,8 @@ type InboxFilter = ThreadStatus | 'all';
 interface InboxPanelProps {
   selectedId?: string;
   filter: InboxFilter;
+  onFilterChange: (filter: InboxFilter) => void;
+  onOpen: (threadId: string) => void;
 }
 
 function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
@@ -67,9 +68,13 @@ function useInboxRows(threads: ThreadSummary[]): ThreadRowContent[] {
   }));
 }
 
-export function InboxPanel({ selectedId, filter }: InboxPanelProps): ReactNode {
+export function InboxPanel({
+  selectedId,
+  filter,
+  onFilterChange,
+  onOpen,
+}: InboxPanelProps): ReactNode {
   const text = useText(inboxText);
-  const router = useRouter();
   const unansweredCount = useRead(supportRoutes.unanswered, {}).data?.threadCount;
   const status = filter === 'all' ? undefined : filter;
   const threads = usePages(supportRoutes.list, { query: { status } });
@@ -92,7 +97,7 @@ export function InboxPanel({ selectedId, filter }: InboxPanelProps): ReactNode {
           label={text.filter}
           options={options}
           value={filter}
-          onChange={(value) => router.setParams({ filter: value })}
+          onChange={onFilterChange}
         />
       }
     >
@@ -103,7 +108,7 @@ export function InboxPanel({ selectedId, filter }: InboxPanelProps): ReactNode {
         query={threads}
         selectedId={selectedId}
         empty={<EmptyState icon={Inbox} title={text.noThreads} message={text.noThreadsHint} />}
-        onOpen={(threadId) => router.navigate(`/agent/support/${threadId}?filter=${filter}`)}
+        onOpen={onOpen}
       />
     </Panel>
   );

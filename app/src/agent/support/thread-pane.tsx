@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Composer } from '../../support/composer.tsx';
 import { MessageList } from '../../support/message-list.tsx';
@@ -13,11 +13,10 @@ import { inboxText } from './text.ts';
 import { ThreadHeader } from './thread-header.tsx';
 import { TripPanel } from './trip-panel.tsx';
 
-export function ThreadPane(): ReactNode {
+export function ThreadPane({ id }: { id: string }): ReactNode {
   const text = useText(inboxText);
   const router = useRouter();
   const { isWide } = useBreakpoints();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { thread, unsentMessages, ...query } = useThread(id);
 
   if (!thread) {
@@ -31,7 +30,7 @@ export function ThreadPane(): ReactNode {
   const { tripId } = thread;
   const openTrip = (): void => router.push(`/agent/trips/${tripId}`);
   return (
-    <Row key={id} fill gap="lg" align="stretch">
+    <Row fill gap="lg" align="stretch">
       <Panel fill flush footer={<Composer threadId={id} label={text.reply} size="desktop" />}>
         <ThreadHeader thread={thread} />
         <Divider />

@@ -1,3 +1,3 @@
 import { createLazyScreen } from '../../../agent/lazy-screen.ts';
 
-export default createLazyScreen('ThreadPane');
+export default createLazyScreen('InboxScreen');

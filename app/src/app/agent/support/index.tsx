@@ -1,3 +1,3 @@
 import { createLazyScreen } from '../../../agent/lazy-screen.ts';
 
-export default createLazyScreen('NoThreadPane');
+export default createLazyScreen('InboxScreen');

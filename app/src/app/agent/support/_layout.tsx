@@ -1,3 +1,0 @@
-import { createLazyScreen } from '../../../agent/lazy-screen.ts';
-
-export default createLazyScreen('InboxLayout');
