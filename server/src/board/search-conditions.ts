@@ -27,12 +27,20 @@ function buildNameQuery(text: string): RawBuilder<unknown> | null {
   return sql`to_tsquery('simple', ${terms.join(' & ')})`;
 }
 
+/** An array rather than a join, so that one scan of the column's index finds all of `ids`. */
+function matchIds(column: string, ids: RawBuilder<unknown>): SearchCondition {
+  return { predicate: sql`${sql.ref(column)} = any(array(${ids}))`, sortsMatches: true };
+}
+
 function buildUserConditions(match: RawBuilder<unknown>): SearchCondition[] {
-  const driverIds = sql`select id from users where role = 'driver' and ${match}`;
   return [
-    { predicate: sql`rider_id in (select id from users where ${match})`, sortsMatches: true },
-    { predicate: sql`driver_id = any(array(${driverIds}))`, sortsMatches: true },
+    matchIds('riderId', sql`select id from users where ${match}`),
+    matchIds('driverId', sql`select id from users where role = 'driver' and ${match}`),
   ];
+}
+
+function buildGuestCondition(match: RawBuilder<unknown>): SearchCondition {
+  return matchIds('bookingId', sql`select id from bookings where ${match}`);
 }
 
 function buildPersonConditions(text: string): SearchCondition[] {
@@ -42,22 +50,15 @@ function buildPersonConditions(text: string): SearchCondition[] {
   if (phone) {
     return [
       ...buildUserConditions(sql`phone = ${phone}`),
-      {
-        predicate: sql`booking_id in (select id from bookings where guest_phone = ${phone})`,
-        sortsMatches: true,
-      },
+      buildGuestCondition(sql`guest_phone = ${phone}`),
     ];
   }
 
   const nameQuery = buildNameQuery(text);
   if (!nameQuery) return [];
-  const guestMatch = sql`guest_name is not null and to_name_vector(guest_name) @@ ${nameQuery}`;
   return [
     ...buildUserConditions(sql`to_name_vector(name) @@ ${nameQuery}`),
-    {
-      predicate: sql`booking_id in (select id from bookings where ${guestMatch})`,
-      sortsMatches: true,
-    },
+    buildGuestCondition(sql`guest_name is not null and to_name_vector(guest_name) @@ ${nameQuery}`),
   ];
 }
 

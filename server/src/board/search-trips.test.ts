@@ -76,3 +76,11 @@ test('a cursor continues the same search', async () => {
   const { next: cursor } = await searchTrips({ q: 'amel', limit: 1 });
   expect(await findNumbers({ q: 'amel', cursor })).toEqual([COMPLETED_TRIP]);
 });
+
+test('text finds nothing in a field that holds numbers', async () => {
+  expect(await findNumbers({ q: 'Tanaka', field: 'trip' })).toEqual([]);
+});
+
+test('a date narrows a search by name', async () => {
+  expect(await findNumbers({ q: 'amel', date: firstDate })).toEqual([COMPLETED_TRIP]);
+});

@@ -2,9 +2,10 @@ import type { Migrations } from '../platform/tables.ts';
 
 export const migrations: Migrations = {
   '001-95-trip-search': String.raw`
-    -- The words of a name, without case or accents.
+    -- The words of a name, without case or accents. It is not marked parallel safe, because
+    -- starting parallel workers takes longer than a search.
     create function to_name_vector(name text) returns tsvector
-      language sql immutable parallel safe as $$
+      language sql immutable as $$
         select to_tsvector('simple', regexp_replace(normalize(name, nfd), '[\u0300-\u036f]', '', 'g'))
       $$;
     create function normalize_plate(plate text) returns text
