@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { PlaceDetail, StoredPlace } from '@resort-taxi/domain/contract/places.ts';
+import {
+  placeRoutes,
+  type PlaceDetail,
+  type StoredPlace,
+} from '@resort-taxi/domain/contract/places.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { roles } from '@resort-taxi/domain/contract/route.ts';
 import type { Scope } from '../platform/context.ts';
+import { EncodedBody } from '../platform/http/encoded-body.ts';
 import { announce } from '../platform/live/messages.ts';
 import type { Tx } from '../platform/transaction.ts';
 
-interface PlaceList {
-  version: string;
-  items: StoredPlace[];
-}
+type PlaceListBody = EncodedBody<typeof placeRoutes.list.response>;
 
 export const placeFieldColumns = [
   'label',
@@ -51,16 +53,20 @@ export function readListVersion({ db }: Scope): Promise<{ version: string }> {
   return db.selectFrom('placeList').select('version').executeTakeFirstOrThrow();
 }
 
-/** Returns a reader that loads the active places once per version of the list. */
-export function createPlaceListReader(scope: Scope): () => Promise<PlaceList> {
-  let cachedList: PlaceList | undefined;
+/** Returns a reader that loads and encodes the active places once per version of the list. */
+export function createPlaceListReader(scope: Scope): () => Promise<PlaceListBody> {
+  let cachedList: { version: string; body: PlaceListBody } | undefined;
   return async () => {
     // Version first: a write between the two reads then causes a refetch, never a stale cache.
     const { version } = await readListVersion(scope);
     if (cachedList?.version !== version) {
-      cachedList = { version, items: await listPlaces(scope, 'active') };
+      const items = await listPlaces(scope, 'active');
+      cachedList = {
+        version,
+        body: new EncodedBody(placeRoutes.list.response, { version, items }),
+      };
     }
-    return cachedList;
+    return cachedList.body;
   };
 }
 

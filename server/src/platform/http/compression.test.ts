@@ -6,6 +6,7 @@ import { expect } from 'vitest';
 test.for([
   { accepted: 'br', expected: 'br' },
   { accepted: 'gzip', expected: 'gzip' },
+  { accepted: 'br, gzip;q=0', expected: 'br' },
   { accepted: 'identity', expected: null },
 ])('a read honours Accept-Encoding: $accepted', async ({ accepted, expected }, { world }) => {
   const rider = await world.rider();

@@ -8,11 +8,13 @@ import {
 import type { ParsedInput, Route, RouteOutput } from '@resort-taxi/domain/contract/route.ts';
 import { languageOf, type Language } from '@resort-taxi/domain/language.ts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ZodType } from 'zod';
 import type { Authenticate, Caller } from '../context.ts';
 import { exceedsDepth } from '../json-depth.ts';
 import { MAX_JSON_DEPTH } from '../limits.ts';
 import type { LimitRequest } from '../rate-limit.ts';
 import { getClientNetwork } from './client-network.ts';
+import { EncodedBody } from './encoded-body.ts';
 
 export interface FileAnswer {
   contentType: string;
@@ -30,10 +32,10 @@ type RouteRequest<R extends Route> = ParsedInput<R> & {
   ip: string;
 };
 
-type Answer<R extends Route> = R extends { response: object }
+type Answer<R extends Route> = R extends { response: ZodType }
   ? RouteOutput<R> extends Record<string, never>
     ? void
-    : RouteOutput<R>
+    : RouteOutput<R> | EncodedBody<R['response']>
   : FileAnswer;
 
 /** Serves a route of the contract. Access, rate and input are checked before the handler runs. */
@@ -111,6 +113,7 @@ export function createServe(
           language: languageOf(headers['accept-language']),
           ip: getClientNetwork(ip),
         } as unknown as RouteRequest<R>);
+        if (answer instanceof EncodedBody) return answer.send(reply);
         if (route.response) return answer ?? {};
 
         const { contentType, filename, content } = answer as FileAnswer;
