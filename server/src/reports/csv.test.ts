@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import { createCsvFile, EXPORT_BATCH_SIZE, readBatches } from './csv.ts';
+import { createCsvFile, EXPORT_BATCH_SIZE, formatTownTimestamp, readBatches } from './csv.ts';
 
 const range = { from: '2027-01-01', to: '2027-01-31' };
 const columns = [
@@ -23,6 +23,14 @@ function createPagedList(rowCount) {
   }
   return { cursors, batches: readBatches(null, listRows, range) };
 }
+
+test.each([
+  ['2027-01-15T17:04:05.999Z', '2027-01-15 10:04:05'],
+  ['2027-01-01T06:59:59.000Z', '2026-12-31 23:59:59'],
+  ['2027-01-01T07:00:00.000Z', '2027-01-01 00:00:00'],
+])('%s is %s in town time', (instant, expected) => {
+  expect(formatTownTimestamp(instant)).toBe(expected);
+});
 
 test('an empty export has a byte-order mark and a header', async () => {
   expect(await renderCsv([[]])).toBe('\ufefflabel,total\r\n');

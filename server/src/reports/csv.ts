@@ -7,14 +7,16 @@ import {
   type ListQuery,
 } from '@resort-taxi/domain/contract/reports.ts';
 import { formatDollars } from '@resort-taxi/domain/money.ts';
-import { addSeconds, HOUR } from '@resort-taxi/domain/time.ts';
-import { town } from '@resort-taxi/domain/town.ts';
+import { getTownTime, townDate } from '@resort-taxi/domain/time.ts';
 import { stringify, type Options } from 'csv-stringify/sync';
+import { LRUCache } from 'lru-cache';
 import type { Scope } from '../platform/context.ts';
 import type { FileAnswer } from '../platform/http/serve.ts';
 
-/** Bounds an export's memory, and how long it blocks the event loop at a time. */
+/** Rows per query, which bounds an export's memory. */
 export const EXPORT_BATCH_SIZE = 1000;
+/** Bounds how long formatting blocks the event loop at a time. */
+const ROWS_PER_CHUNK = 100;
 
 export interface CsvColumn<Row> {
   header: string;
@@ -27,11 +29,22 @@ export type ListRows<Row> = (scope: Scope, query: ListQuery) => Promise<Page<Row
 
 type Batches<Row> = Iterable<Row[]> | AsyncIterable<Row[]>;
 
-/** Formats an ISO instant as "YYYY-MM-DD HH:mm:ss" in town time, which Excel parses as a date. */
+/** From "YYYY-MM-DDTHH" in UTC to "YYYY-MM-DD HH". The town's UTC offset is in whole hours. */
+const townHourByUtcHour = new LRUCache<string, string>({
+  max: 100,
+  memoMethod(utcHour) {
+    const instant = new Date(`${utcHour}:00Z`);
+    return `${townDate(instant)} ${getTownTime(instant).slice(0, 2)}`;
+  },
+});
+
+/**
+ * Formats an ISO instant in UTC as "YYYY-MM-DD HH:mm:ss" in town time, which Excel parses as a date.
+ * Each hour is converted once, because a `Date` for every timestamp would dominate an export.
+ */
 export function formatTownTimestamp(instant: string | null): string | null {
   if (instant === null) return null;
-  const shifted = addSeconds(new Date(instant), town.utcOffsetHours * HOUR);
-  return shifted.toISOString().slice(0, 19).replace('T', ' ');
+  return townHourByUtcHour.memo(instant.slice(0, 13)) + instant.slice(13, 19);
 }
 
 /** Reads a list page by page, so a slow download holds no database connection. */
@@ -66,13 +79,17 @@ async function* generateCsv<Row>(
   };
   // Excel needs the byte-order mark to read the file as UTF-8.
   yield stringify([columns.map(({ header }) => header)], { ...options, bom: true });
-  // The stream reads one batch ahead. Yielding to the event loop sends that query, so PostgreSQL
-  // runs it while this batch is formatted.
+  // The stream reads one batch ahead. Yielding to the event loop sends that query and receives its
+  // rows, so PostgreSQL runs it while this batch is formatted.
   const prefetchedBatches: AsyncIterable<Row[]> = Readable.from(batches, { highWaterMark: 1 });
   for await (const rows of prefetchedBatches) {
-    await setImmediate();
-    const records = rows.map((row) => columns.map(({ getValue }) => getValue(row)));
-    yield stringify(records, options);
+    for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
+      await setImmediate();
+      const records = rows
+        .slice(start, start + ROWS_PER_CHUNK)
+        .map((row) => columns.map(({ getValue }) => getValue(row)));
+      yield stringify(records, options);
+    }
   }
 }
 

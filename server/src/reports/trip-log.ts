@@ -23,9 +23,9 @@ const isFixOfRide = sql`fixes.driver_id = trips.driver_id
   and fixes.at between trips.started_at and trips.ended_at`;
 
 /** The first (`asc`) or last (`desc`) fix between Start and End. */
-function selectTrackEndpoint(direction: 'asc' | 'desc'): RawBuilder<LatLng | null> {
+function selectTrackEndpoint(direction: 'asc' | 'desc'): RawBuilder<LatLng> {
   return sql`(
-    select jsonb_build_object('lat', fixes.lat, 'lng', fixes.lng) from fixes
+    select fixes.lat, fixes.lng from fixes
     where ${isFixOfRide}
     order by fixes.at ${sql.raw(direction)} limit 1
   )`;
@@ -37,11 +37,11 @@ function selectBookedStop(stop: 'pickup' | 'dropoff'): RawBuilder<LatLng | null>
 }
 
 const pickupPosition = sql<LatLng | null>`case when trips.started_at is not null
-  then coalesce(${selectTrackEndpoint('asc')}, ${selectBookedStop('pickup')})
+  then coalesce(to_json(first_fix), ${selectBookedStop('pickup')}::json)
 end`;
 
 const dropoffPosition = sql<LatLng | null>`case when trips.status = 'completed'
-  then coalesce(${selectTrackEndpoint('desc')}, ${selectBookedStop('dropoff')})
+  then coalesce(to_json(last_fix), ${selectBookedStop('dropoff')}::json)
 end`;
 
 /** About 30 m of latitude and 20 m of longitude: more than the GPS noise of a parked cab. */
@@ -53,10 +53,8 @@ const dropoffArrivedAt = sql<Date | null>`case when trips.status = 'completed' t
     select min(fixes.at) from fixes
     where ${isFixOfRide} and fixes.at > (
       select fixes.at from fixes
-      where ${isFixOfRide} and point(fixes.lng, fixes.lat) <-> (
-        select point(fixes.lng, fixes.lat) from fixes
-        where ${isFixOfRide} order by fixes.at desc limit 1
-      ) > ${STOP_RADIUS_DEGREES}
+      where ${isFixOfRide}
+        and point(fixes.lng, fixes.lat) <-> point(last_fix.lng, last_fix.lat) > ${STOP_RADIUS_DEGREES}
       order by fixes.at desc limit 1
     )
   ),
@@ -84,6 +82,8 @@ export async function listTripLog({ db }: Scope, query: ListQuery): Promise<Page
     .selectFrom(pageQuery.as('trips'))
     .innerJoin('bookings', 'bookings.id', 'trips.bookingId')
     .leftJoin('receipts', 'receipts.tripId', 'trips.id')
+    .leftJoinLateral(selectTrackEndpoint('asc').as('firstFix'), (join) => join.onTrue())
+    .leftJoinLateral(selectTrackEndpoint('desc').as('lastFix'), (join) => join.onTrue())
     .select(['trips.id', 'trips.number', 'trips.status', 'trips.cancelledBy', 'bookings.kind'])
     .select([
       selectBookedStop('pickup').as('requestedPosition'),

@@ -1,4 +1,5 @@
 import { privacyRoutes } from '@resort-taxi/domain/contract/privacy.ts';
+import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { expect } from 'vitest';
 import { test } from '../../support/api-test.ts';
 import { createBooking, guest } from '../../support/bookings.ts';
@@ -44,6 +45,17 @@ test('a driver’s export holds their work but nothing that names a passenger', 
   });
   expect(data.positions).toHaveLength(121);
   expect(JSON.stringify(data)).not.toMatch(new RegExp(`Quennell|${MARKER}`));
+});
+
+test('an export longer than one chunk has every position in order', async ({ world }) => {
+  const driver = await world.driver();
+  const points = Array.from({ length: 1000 }, (_, index) => ({
+    lat: 50.1133,
+    lng: -122.9542,
+    at: addSeconds(world.clock.now(), index - 1000).toISOString(),
+  }));
+  await driver.upload(points);
+  expect((await driver.call(privacyRoutes.exportData)).positions).toMatchObject(points);
 });
 
 test('the sixth export in an hour is refused', async ({ world }) => {

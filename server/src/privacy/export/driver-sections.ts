@@ -1,3 +1,4 @@
+import { selectInstant } from '../../reports/town-dates.ts';
 import type { ExportSections } from './section.ts';
 
 const POSITION_PAGE_SIZE = 5000;
@@ -19,8 +20,12 @@ export const driverSections: ExportSections = {
     db
       .selectFrom('trips')
       .leftJoin('receipts', 'receipts.tripId', 'trips.id')
-      .select(['trips.number', 'status', 'acceptedAt', 'acceptedFrom', 'startedAt', 'endedAt'])
-      .select(['distanceKm', 'totalCents'])
+      .select(['trips.number', 'status', 'acceptedFrom', 'distanceKm', 'totalCents'])
+      .select([
+        selectInstant('acceptedAt').as('acceptedAt'),
+        selectInstant<string | null>('startedAt').as('startedAt'),
+        selectInstant<string | null>('endedAt').as('endedAt'),
+      ])
       .select((row) =>
         row
           .case()
@@ -45,14 +50,14 @@ export const driverSections: ExportSections = {
   },
 
   async *positions({ db }, user) {
-    let cursor: Date | undefined = new Date(0);
+    let cursor: string | undefined = new Date(0).toISOString();
     while (cursor) {
-      const fixes: { at: Date }[] = await db
+      const fixes: { at: string }[] = await db
         .selectFrom('fixes')
-        .select(['at', 'lat', 'lng', 'accuracyM', 'speedMps'])
+        .select([selectInstant('at').as('at'), 'lat', 'lng', 'accuracyM', 'speedMps'])
         .where('driverId', '=', user.id)
-        .where('at', '>', cursor)
-        .orderBy('at')
+        .where('at', '>', new Date(cursor))
+        .orderBy('fixes.at')
         .limit(POSITION_PAGE_SIZE)
         .execute();
       yield* fixes;

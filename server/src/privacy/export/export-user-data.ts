@@ -13,6 +13,8 @@ import { driverSections } from './driver-sections.ts';
 import type { ExportSections } from './section.ts';
 
 const exportQuota = { limit: 5, windowSeconds: HOUR };
+/** Each chunk of the response costs a call to the compressor's thread. */
+const MIN_CHUNK_LENGTH = 64 * 1024;
 
 /** Yields one JSON object, an item per line. A driver's positions are too many to hold in memory. */
 async function* generateJson(context: Context, user: User): AsyncGenerator<string> {
@@ -23,13 +25,16 @@ async function* generateJson(context: Context, user: User): AsyncGenerator<strin
   };
   yield `{\n"exportedAt": ${JSON.stringify(context.clock.now())},\n"account": ${JSON.stringify(user)}`;
   for (const [name, readSection] of Object.entries(sections)) {
-    yield `,\n"${name}": [`;
+    let chunk = `,\n"${name}": [`;
     let separator = '';
     for await (const item of await readSection(context, user)) {
-      yield `${separator}\n  ${JSON.stringify(item)}`;
+      chunk += `${separator}\n  ${JSON.stringify(item)}`;
       separator = ',';
+      if (chunk.length < MIN_CHUNK_LENGTH) continue;
+      yield chunk;
+      chunk = '';
     }
-    yield '\n]';
+    yield `${chunk}\n]`;
   }
   yield '\n}\n';
 }
