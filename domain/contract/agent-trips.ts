@@ -20,7 +20,7 @@ export type TripSearch = z.infer<typeof tripSearchSchema>;
 
 const entryFields = { at: instant, userName: z.string().nullable() };
 
-export const timelineEntrySchema = z.discriminatedUnion('type', [
+const timelineEntrySchema = z.discriminatedUnion('type', [
   z.object({ ...entryFields, type: z.literal('event'), kind: z.enum(tripEventKinds) }),
   z.object({
     ...entryFields,
@@ -31,7 +31,7 @@ export const timelineEntrySchema = z.discriminatedUnion('type', [
 ]);
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
-export const tripDetailSchema = z.object({
+const tripDetailSchema = z.object({
   trip: tripSchema,
   summary: tripSummarySchema,
   /** Oldest first. */
@@ -55,7 +55,7 @@ export const tripCompletionSchema = requiredReason.extend({
 });
 export type TripCompletion = z.infer<typeof tripCompletionSchema>;
 
-export const redispatchSchema = z.object({
+const redispatchSchema = z.object({
   /** The id of the new trip. */
   id,
   /** Without it the nearest cab is offered the trip. */

@@ -38,7 +38,7 @@ export const ledgerTotalsSchema = z.object({
 });
 export type LedgerTotals = z.infer<typeof ledgerTotalsSchema>;
 
-export const creditNoteSchema = z.object({
+const creditNoteSchema = z.object({
   id,
   number: z.int(),
   issuedAt: instant,

@@ -35,7 +35,7 @@ export const tripSummarySchema = z.object({
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
-export const boardCabSchema = vehicleSchema
+const boardCabSchema = vehicleSchema
   .pick({ cabNumber: true, seats: true, hasSkiRack: true, hasRamp: true })
   .extend({
     driverId: id,
@@ -48,7 +48,7 @@ export const boardCabSchema = vehicleSchema
   });
 export type BoardCab = z.infer<typeof boardCabSchema>;
 
-export const attentionItemSchema = z.object({
+const attentionItemSchema = z.object({
   id,
   kind: z.enum(attentionKinds),
   subjectId: id,

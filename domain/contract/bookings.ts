@@ -11,7 +11,7 @@ import { tripRequestSchema, tripRoutes } from './trips.ts';
 
 export const MAX_OPEN_RESERVATIONS = 20;
 
-export const bookingOutcomes = ['completed', 'cancelled', 'missed'] as const;
+const bookingOutcomes = ['completed', 'cancelled', 'missed'] as const;
 export type BookingOutcome = (typeof bookingOutcomes)[number];
 
 /** Why a booking that is due has no cab yet. */
@@ -44,7 +44,7 @@ export type BookingDetails = z.infer<typeof bookingDetailsSchema>;
 
 const promisedDriverSchema = z.object({ id, name: z.string(), cabNumber: z.int() });
 
-export const bookingSchema = rideSchema.extend({
+const bookingSchema = rideSchema.extend({
   id,
   status: z.enum(['scheduled', 'dispatched', ...bookingOutcomes]),
   problem: z.enum(bookingProblems).nullable(),

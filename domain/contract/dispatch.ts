@@ -4,7 +4,7 @@ import { refusals } from './refusal.ts';
 import { route } from './route.ts';
 import { needsSchema, tripSchema } from './trip.ts';
 
-export const offerSchema = tripSchema
+const offerSchema = tripSchema
   .pick({
     pickup: true,
     dropoff: true,

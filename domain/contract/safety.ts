@@ -5,7 +5,7 @@ import { roles, route } from './route.ts';
 const reportedPositionSchema = latLng.extend({ accuracyM: z.number().nullish() });
 export type ReportedPosition = z.infer<typeof reportedPositionSchema>;
 
-export const emergencySchema = z.object({
+const emergencySchema = z.object({
   id,
   tripId: id.nullable(),
   /** Where the caller's phone was. Null when it had no fix. */

@@ -4,7 +4,7 @@ import { byId, instant, nothing, page, pageQuery, reason } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { route } from './route.ts';
 
-export const agentSchema = userSchema.pick({
+const agentSchema = userSchema.pick({
   id: true,
   name: true,
   email: true,
@@ -20,7 +20,7 @@ export const newAgentSchema = z.object({
 });
 export type NewAgent = z.infer<typeof newAgentSchema>;
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.int(),
   at: instant,
   agentName: z.string(),

@@ -18,7 +18,7 @@ export const uploadSchema = z.object({
     .max(MOST_POINTS_PER_UPLOAD),
 });
 
-export const uploadResultSchema = z.object({
+const uploadResultSchema = z.object({
   /** New fixes. One that the server already had counts neither here nor as rejected. */
   stored: z.int(),
   rejected: z.int(),

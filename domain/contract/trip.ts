@@ -9,13 +9,7 @@ import { roles } from './route.ts';
 export const bookingKinds = ['immediate', 'reservation', 'hail'] as const;
 export type BookingKind = (typeof bookingKinds)[number];
 
-export const paymentStatuses = [
-  'none',
-  'authorized',
-  'captured',
-  'failed',
-  'paid_to_driver',
-] as const;
+const paymentStatuses = ['none', 'authorized', 'captured', 'failed', 'paid_to_driver'] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];
 
 export const needsSchema = z.object({
