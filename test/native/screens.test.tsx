@@ -2,6 +2,7 @@ import { homes } from '@resort-taxi/app/navigation/access.ts';
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 import { createBooking } from '../support/bookings.ts';
 import { cards, pickup, rideUntil } from '../support/rides.ts';
 import { openThread } from '../support/threads.ts';
@@ -98,6 +99,25 @@ describe.each(Object.entries(pathsByRole))('%s', (role, paths) => {
 
     expect(screen.queryAllByText(FAILURE_TEXT).map(({ props }) => props.children)).toEqual([]);
     expect(listStringsOutsideText()).toEqual([]);
+  });
+});
+
+describe('the system’s Back', () => {
+  afterEach(() => phone.stopServices());
+
+  test('returns from the pin picker to the search, not to Home', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    phone = await createSignedInPhone(await world.rider());
+    phone.openApp();
+    await pressControl('Where to?');
+    await pressControl('Pin on map');
+    await screen.findByText('Pin your destination');
+
+    // BackHandler calls the newest listener first.
+    const [, handleBack] = addBackListener.mock.lastCall;
+    act(() => void handleBack());
+
+    expect(await screen.findByText('Plan your ride')).toBeOnTheScreen();
   });
 });
 

@@ -19,6 +19,7 @@ import {
 import { useRead } from '../../sync/use-read.ts';
 import { usePayment, type Payment } from '../payment/use-payment.ts';
 import { useMyLocation, type MyLocation } from '../use-my-location.ts';
+import { useBookingDraft } from './use-booking-draft.ts';
 import { useSubmitRide } from './use-submit-ride.ts';
 
 export interface Choices {
@@ -70,6 +71,7 @@ export function useBooking(preset: Partial<Choices>, existing?: Reservation): Bo
         submission.mutate({ pickup, dropoff, paymentMethod, ...options });
     },
   });
+  const saveDraft = useBookingDraft<Choices>(form.setValues);
 
   const pickup = form.values.pickup ?? here;
   const { dropoff, needs, schedule } = form.values;
@@ -104,8 +106,10 @@ export function useBooking(preset: Partial<Choices>, existing?: Reservation): Bo
     estimate,
     payment,
     choose(choices) {
+      const values = { ...form.values, ...choices };
       submission.reset();
-      void form.setValues({ ...form.values, ...choices });
+      void form.setValues(values);
+      saveDraft(values);
     },
     canRequest: estimate !== undefined && payment.method !== null && !fitError && !plan.error,
     request: () => void submitRide(),

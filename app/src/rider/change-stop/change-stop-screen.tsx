@@ -31,7 +31,7 @@ export function ChangeStopScreen(): ReactNode {
 
   if (trip) return <StopChangeSteps trip={trip} stop={stop} onExit={returnToTrip} />;
   return (
-    <Screen back={returnToTrip}>
+    <Screen back={`/trips/${tripId}`}>
       <LoadingState />
     </Screen>
   );
@@ -72,7 +72,7 @@ function StopChangeSteps({ trip, stop, onExit }: StopChangeStepsProps): ReactNod
   return (
     <Screen
       title={text.title[stop]}
-      back={onExit}
+      back={`/trips/${trip.id}`}
       footer={
         <Button
           label={text.pinOnMap}
