@@ -9,6 +9,7 @@ import {
 } from '@resort-taxi/domain/driver-documents.ts';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../sync/query-fallback.tsx';
 import { useRead } from '../sync/use-read.ts';
 import { useText } from '../text/language.tsx';
 import { Button } from '../ui/button.tsx';
@@ -26,8 +27,9 @@ import { useUploadForm } from './use-upload-form.ts';
 
 function StoredVersions({ kind }: { kind: DocumentKind }): ReactNode {
   const text = useText(documentsText);
-  const documents = useRead(documentRoutes.list, {}).data?.items ?? [];
-  const { accepted, submitted, latest } = findVersions(documents, kind);
+  const documents = useRead(documentRoutes.list, {});
+  if (!documents.data) return <QueryFallback query={documents} />;
+  const { accepted, submitted, latest } = findVersions(documents.data.items, kind);
   if (!latest) return null;
   return (
     <>

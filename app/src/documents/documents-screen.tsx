@@ -14,6 +14,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Fragment, type ReactNode } from 'react';
+import { QueryFallback } from '../sync/query-fallback.tsx';
 import { useRead } from '../sync/use-read.ts';
 import { useText } from '../text/language.tsx';
 import { Banner } from '../ui/banner.tsx';
@@ -21,7 +22,6 @@ import { IconTile, type Glyph } from '../ui/icon.tsx';
 import { Column } from '../ui/layout.tsx';
 import { ListDivider, ListRow } from '../ui/list-row.tsx';
 import { Screen } from '../ui/screen.tsx';
-import { FailedState, LoadingState } from '../ui/states.tsx';
 import { Text } from '../ui/text.tsx';
 import {
   documentStatusTones,
@@ -78,7 +78,7 @@ export function DocumentsScreen(): ReactNode {
   if (!data) {
     return (
       <Screen back="/drive" title={text.title}>
-        {error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={{ error, refetch }} />
       </Screen>
     );
   }

@@ -71,7 +71,6 @@ export function FilePicker({ kind, onPick }: FilePickerProps): ReactNode {
       <Button
         label={text.takePhoto}
         icon={Camera}
-        variant="secondary"
         onPress={() => handlePick(takePhoto(isPhoto ? 'front' : 'back'))}
       />
       {/* A browser's file picker already includes the photo library. */}

@@ -1,10 +1,8 @@
 import { bookingRoutes, type Booking } from '@resort-taxi/domain/contract/bookings.ts';
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { isFinal } from '../sync/errors.ts';
+import { QueryFallback } from '../sync/query-fallback.tsx';
 import { useRead } from '../sync/use-read.ts';
-import { EmptyState, FailedState, LoadingState } from '../ui/states.tsx';
 
 /** Reads the booking named by the route's `id`. Without a booking, `fallback` shows the reason. */
 export function useRoutedBooking(notFoundTitle: string): {
@@ -14,7 +12,5 @@ export function useRoutedBooking(notFoundTitle: string): {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: booking, error, refetch } = useRead(bookingRoutes.get, { params: { id } });
   if (booking) return { booking };
-  if (!error) return { fallback: <LoadingState /> };
-  if (isFinal(error)) return { fallback: <EmptyState icon={SearchX} title={notFoundTitle} /> };
-  return { fallback: <FailedState message={error.message} onRetry={refetch} /> };
+  return { fallback: <QueryFallback query={{ error, refetch }} refusedTitle={notFoundTitle} /> };
 }

@@ -15,10 +15,20 @@ export interface QueryStatus {
   refetch: () => unknown;
 }
 
+interface QueryFallbackProps {
+  query: QueryStatus;
+  /** Replaces the server's message for a permanent refusal. */
+  refusedTitle?: string;
+}
+
 /** Rendered while a query has no data: loading, permanently refused, or failed with a retry. */
-export function QueryFallback({ query: { error, refetch } }: { query: QueryStatus }): ReactNode {
+export function QueryFallback({
+  query: { error, refetch },
+  refusedTitle,
+}: QueryFallbackProps): ReactNode {
   const hint = useText(refusedHint);
   if (!error) return <LoadingState />;
-  if (isFinal(error)) return <EmptyState icon={SearchX} title={error.message} message={hint} />;
+  if (isFinal(error))
+    return <EmptyState icon={SearchX} title={refusedTitle ?? error.message} message={hint} />;
   return <FailedState message={error.message} onRetry={refetch} />;
 }

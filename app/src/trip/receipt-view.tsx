@@ -3,11 +3,11 @@ import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { getDisplayedPaymentStatus } from '@resort-taxi/domain/receipt-wording.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../sync/query-fallback.tsx';
 import { useRead } from '../sync/use-read.ts';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
 import { Column, Row } from '../ui/layout.tsx';
-import { FailedState, LoadingState } from '../ui/states.tsx';
 import { Text } from '../ui/text.tsx';
 import { FareLines } from './fare-lines.tsx';
 import { PaymentPill } from './status-pill.tsx';
@@ -32,8 +32,7 @@ export function ReceiptView({ trip }: { trip: Trip }): ReactNode {
       </Row>
     );
   }
-  if (!receipt)
-    return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
+  if (!receipt) return <QueryFallback query={{ error, refetch }} />;
 
   const issuer = [
     text.receiptNumber(receipt.number),

@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import { useDevice } from '../../device/context.ts';
 import { RenewalReminders } from '../../documents/documents-link.tsx';
 import { ActiveNotices } from '../../notices/active-notices.tsx';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { useShift } from '../shift/context.ts';
 import { StandAdviceCard } from '../stand-advice/stand-advice-card.tsx';
 import { BlockedNotice, isDriverBlocked } from './blocked-notice.tsx';
@@ -33,7 +33,7 @@ export function HomeSheet({ cab }: { cab: LatLng | null }): ReactNode {
   });
 
   if (!status) {
-    return error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />;
+    return <QueryFallback query={{ error, refetch }} />;
   }
 
   const isBlocked = isDriverBlocked(status);
@@ -58,8 +58,8 @@ export function HomeSheet({ cab }: { cab: LatLng | null }): ReactNode {
         isBlocked={isBlocked}
         onPress={() => (isOnline ? void duty.goOffline() : goOnline.mutate())}
       />
-      <StandAdviceCard cab={cab} />
       {isOnline && <ShiftActions isOnBreak={Boolean(status.breakStartedAt)} />}
+      <StandAdviceCard cab={cab} />
       {!isOnline && !isBlocked && renderOfflineReason()}
       {isBlocked ? <BlockedNotice status={status} /> : <RenewalReminders />}
       <ActiveNotices />

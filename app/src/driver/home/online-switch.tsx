@@ -2,6 +2,7 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSync } from '../../sync/context.ts';
+import { useIsReconnecting } from '../../sync/use-connection.ts';
 import { useNow } from '../../sync/use-now.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -35,11 +36,18 @@ export function OnlineSwitch({
   const { colors } = useTheme();
   const format = useFormat();
   const isUnseen = whyUnseen(useSync(), useShift(), useNow()) !== null;
-  const { color: onlineColor, ground } = tones[breakStartedAt || isUnseen ? 'warn' : 'ok'];
+  const isReconnecting = useIsReconnecting();
+  const canGetRequests = !breakStartedAt && !isUnseen && !isReconnecting;
+  const { color: onlineColor, ground } = tones[canGetRequests ? 'ok' : 'warn'];
   const onlineTitle = breakStartedAt ? text.onBreak : text.online;
-  const waitingHint = isUnseen ? text.noPosition : text.waiting;
-  const onlineHint = breakStartedAt ? text.breakHint(format.time(breakStartedAt)) : waitingHint;
   const offlineHint = isBlocked ? text.blocked : isBusy ? text.goingOnline : text.goOnlineHint;
+
+  function getOnlineHint(): string {
+    if (breakStartedAt) return text.breakHint(format.time(breakStartedAt));
+    if (isUnseen) return text.noPosition;
+    return isReconnecting ? text.noConnection : text.waiting;
+  }
+
   return (
     <Touchable
       role="switch"
@@ -55,7 +63,7 @@ export function OnlineSwitch({
           {isOnline ? onlineTitle : text.offline}
         </Text>
         <Text variant="secondary" color={isOnline ? 'ink' : 'muted'}>
-          {isOnline ? onlineHint : offlineHint}
+          {isOnline ? getOnlineHint() : offlineHint}
         </Text>
       </Column>
       <Column

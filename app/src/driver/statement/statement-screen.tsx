@@ -6,6 +6,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useMe } from '../../sync/use-session.ts';
 import { useTownDate } from '../../sync/use-town-date.ts';
@@ -14,7 +15,6 @@ import { useText } from '../../text/language.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { StatementDetails } from './statement-details.tsx';
 import { statementText } from './text.ts';
@@ -50,8 +50,7 @@ export function StatementScreen(): ReactNode {
         />
       </Row>
       {statement && <StatementDetails statement={statement} range={range} />}
-      {!statement &&
-        (error ? <FailedState message={error.message} onRetry={refetch} /> : <LoadingState />)}
+      {!statement && <QueryFallback query={{ error, refetch }} />}
     </Screen>
   );
 }

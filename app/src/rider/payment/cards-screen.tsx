@@ -1,9 +1,10 @@
 import { cardRoutes, type Card } from '@resort-taxi/domain/contract/cards.ts';
+import { configRoute } from '@resort-taxi/domain/contract/config.ts';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useConfig } from '../../sync/use-config.ts';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
@@ -11,7 +12,7 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ListDivider, ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { AddCardDialog } from './add-card-dialog.tsx';
 import { CardDialog } from './card-dialog.tsx';
 import { cardsText } from './cards-text.ts';
@@ -49,7 +50,8 @@ function CardList({ cards }: { cards: Card[] }): ReactNode {
 export function CardsScreen(): ReactNode {
   const text = useText(cardsText);
   const { addCard } = useText(paymentText);
-  const { paymentMethods } = useConfig();
+  // Not `useConfig`, whose bundled fallback offers no cards.
+  const config = useRead(configRoute, {}).data;
   const { data, error, refetch } = useRead(cardRoutes.list, {});
   const [isAdding, setAdding] = useState(false);
 
@@ -58,15 +60,14 @@ export function CardsScreen(): ReactNode {
     setAdding(false);
   }
 
-  const placeholder = error ? <FailedState onRetry={refetch} /> : <LoadingState />;
-  const footer = paymentMethods.includes('card') ? (
+  const footer = config?.paymentMethods.includes('card') ? (
     <Button label={addCard} icon={Plus} onPress={() => setAdding(true)} />
   ) : (
     <Banner tone="neutral" title={text.cardsOff} />
   );
   return (
-    <Screen title={text.title} back="/account" footer={footer}>
-      {data ? <CardList cards={data.items} /> : placeholder}
+    <Screen title={text.title} back="/account" footer={config && footer}>
+      {data ? <CardList cards={data.items} /> : <QueryFallback query={{ error, refetch }} />}
       {isAdding && <AddCardDialog onAdded={finishAdding} onClose={() => setAdding(false)} />}
     </Screen>
   );

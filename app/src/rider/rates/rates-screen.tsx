@@ -2,6 +2,7 @@ import { configRoute } from '@resort-taxi/domain/contract/config.ts';
 import { estimateFare, FREE_CANCEL_SECONDS, type Tariff } from '@resort-taxi/domain/fare.ts';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useLanguage, useText } from '../../text/language.tsx';
@@ -11,7 +12,6 @@ import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { FailedState, LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/tokens.ts';
 import { ratesText } from './text.ts';
@@ -20,7 +20,6 @@ export function RatesScreen(): ReactNode {
   const text = useText(ratesText);
   // Not `useConfig`, whose bundled fallback may differ from the company's tariff.
   const { data: config, error, refetch } = useRead(configRoute, {});
-  const placeholder = error ? <FailedState onRetry={refetch} /> : <LoadingState />;
   return (
     <Screen title={text.title} back="/account">
       {config ? (
@@ -30,7 +29,7 @@ export function RatesScreen(): ReactNode {
           <TypicalFares tariff={config.fareConfig} />
         </>
       ) : (
-        placeholder
+        <QueryFallback query={{ error, refetch }} />
       )}
     </Screen>
   );

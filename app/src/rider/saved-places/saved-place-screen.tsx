@@ -2,10 +2,11 @@ import { savedPlaceRoutes } from '@resort-taxi/domain/contract/saved-places.ts';
 import { useLocalSearchParams } from 'expo-router';
 import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { SavedPlaceForm } from './saved-place-form.tsx';
 import { savedPlacesText } from './text.ts';
 
@@ -21,9 +22,11 @@ export function SavedPlaceScreen(): ReactNode {
   if (savedPlace) return <SavedPlaceForm key={id} savedPlace={savedPlace} />;
   return (
     <Screen title={text.editTitle} back="/saved-places">
-      {list.isPending && <LoadingState />}
-      {list.isError && <FailedState onRetry={list.refetch} />}
-      {list.isSuccess && <EmptyState icon={StarOff} title={text.notFound} />}
+      {list.isSuccess ? (
+        <EmptyState icon={StarOff} title={text.notFound} />
+      ) : (
+        <QueryFallback query={list} />
+      )}
     </Screen>
   );
 }

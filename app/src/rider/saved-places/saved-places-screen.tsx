@@ -10,6 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
@@ -18,7 +19,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListDivider, ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { savedPlacesText } from './text.ts';
 
 export function SavedPlacesScreen(): ReactNode {
@@ -26,7 +27,6 @@ export function SavedPlacesScreen(): ReactNode {
   const limitMessage = useText(savedPlaceRefusals.too_many_saved_places);
   const router = useRouter();
   const { data, error, refetch } = useRead(savedPlaceRoutes.list, {});
-  const placeholder = error ? <FailedState onRetry={refetch} /> : <LoadingState />;
   const footer =
     data && data.items.length >= MAX_SAVED_PLACE_COUNT ? (
       <Banner tone="neutral" title={limitMessage} />
@@ -35,7 +35,11 @@ export function SavedPlacesScreen(): ReactNode {
     );
   return (
     <Screen title={text.title} back="/ride" footer={footer}>
-      {data ? <SavedPlaceList savedPlaces={data.items} /> : placeholder}
+      {data ? (
+        <SavedPlaceList savedPlaces={data.items} />
+      ) : (
+        <QueryFallback query={{ error, refetch }} />
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,12 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
 import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactNode } from 'react';
 import { EmergencyProvider } from '../../safety/emergency-button.tsx';
-import { isFinal } from '../../sync/errors.ts';
+import { QueryFallback } from '../../sync/query-fallback.tsx';
 import { useTrip } from '../../sync/use-trip.ts';
 import { useText } from '../../text/language.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { EmptyState, FailedState, LoadingState } from '../../ui/states.tsx';
 import { ReceiptScreen } from '../receipt/receipt-screen.tsx';
 import { LiveScreen } from './live-screen.tsx';
 import { liveText } from './text.ts';
@@ -59,13 +57,7 @@ export function TripScreen(): ReactNode {
   }
   return (
     <Screen back="/ride">
-      {!error && <LoadingState />}
-      {error &&
-        (isFinal(error) ? (
-          <EmptyState icon={SearchX} title={text.notFound} />
-        ) : (
-          <FailedState message={error.message} onRetry={refetch} />
-        ))}
+      <QueryFallback query={{ error, refetch }} refusedTitle={text.notFound} />
     </Screen>
   );
 }
