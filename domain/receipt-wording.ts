@@ -48,7 +48,7 @@ export const receiptWording = catalogue({
       waived: 'Frais annulés',
       refunded: 'Crédité en entier',
     },
-    cardEnding: (last4) => `Carte se terminant par ${last4}`,
+    cardEnding: (last4) => `Carte finissant par ${last4}`,
   },
 });
 

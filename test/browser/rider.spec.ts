@@ -55,3 +55,22 @@ test('a rider who denied location pins the pick-up on the map', async ({ world, 
 
   await expect(page.getByRole('button', { name: 'Request ride' })).toBeEnabled();
 });
+
+test('a booking in progress survives a rotation, and Back then Forward', async ({
+  world,
+  openApp,
+}) => {
+  const page = await openApp(await world.rider());
+  await chooseDestination(page);
+  await page.getByRole('button', { name: '1 rider' }).click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.getByRole('checkbox', { name: 'Wheelchair' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'Where to?' })).toBeVisible();
+  await page.goForward();
+
+  await expect(page.getByRole('button', { name: 'Destination Creekside Gondola' })).toBeVisible();
+  await expect(page.getByText('Wheelchair', { exact: true })).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { StepButton } from '@resort-taxi/app/driver/step-button.tsx';
 import { LanguageProvider } from '@resort-taxi/app/text/language.tsx';
 import { Dialog } from '@resort-taxi/app/ui/dialog.tsx';
 import { render, screen } from '@testing-library/react-native';
@@ -18,4 +19,21 @@ test('a dialog that replaces another waits for its dismissal on iOS only', async
 
   expect(screen.queryAllByText('Add a card')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
   expect(await screen.findByText('Add a card')).toBeOnTheScreen();
+});
+
+test('a double tap on a dialog’s button cannot reach the trip step under it', async () => {
+  jest.useFakeTimers();
+  const endButton = <StepButton label="End trip" />;
+  render(
+    <>
+      {endButton}
+      {createDialog('Void street hail')}
+    </>,
+  );
+  await screen.findByRole('button', { name: 'End trip', disabled: false });
+
+  screen.rerender(<>{endButton}</>);
+
+  expect(screen.getByRole('button', { name: 'End trip' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'End trip', disabled: false })).toBeEnabled();
 });

@@ -37,7 +37,7 @@ export function MountainRoad(): ReactNode {
           />
         </Svg>
       </View>
-      <Text variant="title" style={styles.tagline}>
+      <Text variant="title" maxFontSizeMultiplier={1.1} style={styles.tagline}>
         {text.tagline(town.name)}
       </Text>
     </View>
@@ -45,7 +45,7 @@ export function MountainRoad(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, maxHeight: 380, borderRadius: radius.sheet, overflow: 'hidden' },
+  frame: { flexGrow: 1, maxHeight: 500, borderRadius: radius.sheet, overflow: 'hidden' },
   picture: { position: 'absolute', bottom: 0, width: '100%', aspectRatio: 360 / 150 },
   tagline: { color: SNOW, padding: space.gutter, paddingBottom: 128 },
 });

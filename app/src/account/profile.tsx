@@ -11,12 +11,14 @@ import { Dialog } from '../ui/dialog.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
 import { Column, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
+import { useBreakpoints } from '../ui/theme.ts';
 import { NameForm } from './name-form.tsx';
 import { accountText } from './text.ts';
 
 export function Profile(): ReactNode {
   const text = useText(accountText);
   const me = useMe();
+  const { hasLargeText } = useBreakpoints();
   const isConnected = useIsConnected();
   const edits = usePending(accountRoutes.updateMe);
   const [isEditing, setEditing] = useState(false);
@@ -24,7 +26,7 @@ export function Profile(): ReactNode {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={me.name} />
+        {!hasLargeText && <Avatar name={me.name} />}
         <Column fill>
           <Text variant="heading">{me.name}</Text>
           <Text variant="secondary" color="muted">

@@ -30,7 +30,7 @@ export function CreditNoteRow({ creditNote }: { creditNote: CreditNote }): React
       )}
       <Button
         variant="link"
-        size="desktop"
+        size="compact"
         icon={Download}
         label={text.downloadCreditNote(number)}
         busy={download.isPending}

@@ -3,7 +3,8 @@ import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import type { ReactNode } from 'react';
 import { useText } from '../text/language.tsx';
-import type { MapCar, MapInsets, MapPin, MapProps } from '../ui/map/map-props.ts';
+import { createPickupTag } from '../trip/pickup-tag.ts';
+import type { MapCar, MapInsets, MapPin, MapProps, MapTag } from '../ui/map/map-props.ts';
 import { TaxiMap } from '../ui/map/taxi-map';
 import { uiText } from '../ui/ui-text.ts';
 import type { Stage } from './stage.ts';
@@ -18,25 +19,18 @@ interface DriveMapProps {
   insets: MapInsets;
 }
 
-function stopPins(
+function createStopPins(
   { pickup, dropoff }: Pick<Trip | Offer, 'pickup' | 'dropoff'>,
-  tag?: string,
+  tag?: MapTag,
 ): MapPin[] {
-  const pins: MapPin[] = [
-    {
-      id: 'pickup',
-      kind: 'pickup',
-      at: pickup,
-      tag: tag ? { text: tag, tone: 'accent' } : undefined,
-    },
-  ];
+  const pins: MapPin[] = [{ id: 'pickup', kind: 'pickup', at: pickup, tag }];
   if (dropoff) pins.push({ id: 'dropoff', kind: 'dropoff', at: dropoff });
   return pins;
 }
 
 export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
   const text = useText(driverText);
-  const { pickup: pickupTag } = useText(uiText);
+  const { pickup: pickupLabel } = useText(uiText);
   const { waitHere } = useText(standAdviceText);
   const stand = useStandAdvice()?.stand;
   const trip = 'trip' in stage ? stage.trip : null;
@@ -57,7 +51,7 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
     }
     if (stage.kind === 'request') {
       const { offer } = stage;
-      const pins = stopPins(offer, pickupTag);
+      const pins = createStopPins(offer, createPickupTag(pickupLabel, offer.pickup, cab));
       const inView = [...pins.map(({ at }) => at), ...offer.path];
       return { pins, lines: [{ kind: 'route', points: offer.path }], inView };
     }
@@ -65,10 +59,11 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
     const lines = [...track, { kind: 'route', points: ahead } as const];
     if (!trip.startedAt) {
       const firstName = trip.rider?.name.split(' ')[0];
-      const pins = stopPins({ pickup: trip.pickup, dropoff: null }, firstName || pickupTag);
+      const tag = createPickupTag(firstName || pickupLabel, trip.pickup, cab);
+      const pins = createStopPins({ pickup: trip.pickup, dropoff: null }, tag);
       return { pins, lines, inView: [trip.pickup, ...ahead] };
     }
-    const pins = stopPins(trip);
+    const pins = createStopPins(trip);
     return { pins, lines, inView: ahead.length > 0 ? ahead : pins.map(({ at }) => at) };
   }
 

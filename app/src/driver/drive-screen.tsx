@@ -10,6 +10,7 @@ import { useRead } from '../sync/use-read.ts';
 import { EmailReceiptDialog } from '../trip/email-receipt-dialog.tsx';
 import { Row } from '../ui/layout.tsx';
 import { MapScreen } from '../ui/map-screen.tsx';
+import { useBreakpoints } from '../ui/theme.ts';
 import { DriveMap } from './drive-map.tsx';
 import { HomeHeader } from './home/home-header.tsx';
 import { HomeSheet } from './home/home-sheet.tsx';
@@ -73,6 +74,7 @@ function KeepAwake(): ReactNode {
 export function DriveScreen(): ReactNode {
   const stage = useStage();
   const cab = useCab();
+  const { isShort } = useBreakpoints();
   const isOnShift = useStore(useShift().duty.state, ({ trackedSince }) => trackedSince !== null);
   const isHome = stage.kind === 'home';
   const isAtPickup = stage.kind === 'trip' && stage.trip.status === 'arrived';
@@ -91,6 +93,7 @@ export function DriveScreen(): ReactNode {
         banner={<ShiftBanner isOnTrip={stage.kind === 'trip'} />}
         aboveTabs={isHome}
         priority={stage.kind === 'request' || isAtPickup ? 'sheet' : 'map'}
+        frameBeside={isShort && !top ? 'right' : undefined}
         top={
           <>
             <Row fill justify="space-between" style={styles.topControls}>

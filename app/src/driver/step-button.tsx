@@ -1,19 +1,26 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '../ui/button.tsx';
+import { useClosedDialogCount } from '../ui/dialog.tsx';
 
-const SETTLE_MS = 700;
+const ENABLE_DELAY_MS = 700;
 
 /**
- * Each step appears where the last one was and cannot be undone, so it waits a moment before it
- * takes a press: a glove that bounces must not both start and end a trip.
+ * A step cannot be undone, and it appears where the previous step's button or a dialog's was. It
+ * starts disabled each time, so that a glove's double tap cannot end a trip.
  */
 export function StepButton({ label, disabled, ...rest }: ButtonProps): ReactNode {
-  const [settledLabel, setSettledLabel] = useState<string>();
+  const appearanceKey = `${label} ${useClosedDialogCount()}`;
+  const [enabledKey, setEnabledKey] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(setSettledLabel, SETTLE_MS, label);
+    const timer = setTimeout(setEnabledKey, ENABLE_DELAY_MS, appearanceKey);
     return () => clearTimeout(timer);
-  }, [label]);
+  }, [appearanceKey]);
   return (
-    <Button label={label} size="driver" disabled={disabled || label !== settledLabel} {...rest} />
+    <Button
+      label={label}
+      size="driver"
+      disabled={disabled || appearanceKey !== enabledKey}
+      {...rest}
+    />
   );
 }

@@ -29,25 +29,25 @@ export function NeedsFields({ value, onChange, size = 'compact' }: NeedsFieldsPr
 
   return (
     <Column gap="md">
-      <Row>
-        <Text variant="row" style={{ flex: 1 }}>
-          {text.passengers}
-        </Text>
-        <IconButton
-          icon={Minus}
-          label={text.fewerPassengers}
-          variant="soft"
-          {...getStepProps(value.passengers - 1)}
-        />
-        <Text role="status" variant="heading" align="center" tabular style={{ minWidth: 32 }}>
-          {value.passengers}
-        </Text>
-        <IconButton
-          icon={Plus}
-          label={text.morePassengers}
-          variant="soft"
-          {...getStepProps(value.passengers + 1)}
-        />
+      <Row wrap justify="space-between">
+        <Text variant="row">{text.passengers}</Text>
+        <Row>
+          <IconButton
+            icon={Minus}
+            label={text.fewerPassengers}
+            variant="soft"
+            {...getStepProps(value.passengers - 1)}
+          />
+          <Text role="status" variant="heading" align="center" tabular style={{ minWidth: 32 }}>
+            {value.passengers}
+          </Text>
+          <IconButton
+            icon={Plus}
+            label={text.morePassengers}
+            variant="soft"
+            {...getStepProps(value.passengers + 1)}
+          />
+        </Row>
       </Row>
       <Row wrap>
         {needFlags.map(({ name, icon }) => (

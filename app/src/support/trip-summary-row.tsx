@@ -11,11 +11,12 @@ import { supportText } from './text.ts';
 export function TripSummaryRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactNode {
   const text = useText(supportText);
   const format = useFormat();
+  const stops = [trip.pickup.label, trip.dropoff?.label].filter(Boolean).join(' → ');
   return (
     <ListRow
       icon={CarTaxiFront}
-      title={[trip.pickup.label, trip.dropoff?.label].filter(Boolean).join(' → ')}
-      subtitle={`${text.trip(trip.number)} · ${format.dateTime(trip.requestedAt)}`}
+      title={format.dateTime(trip.requestedAt)}
+      subtitle={`${text.trip(trip.number)} · ${stops}`}
       onPress={onPress}
     />
   );

@@ -1,9 +1,8 @@
-import { createFormat } from '@resort-taxi/domain/format.ts';
 import { languageOf, type Catalogue, type Language } from '@resort-taxi/domain/language.ts';
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { FormatContext } from './format.ts';
+import { createScreenFormat, FormatContext } from './format.ts';
 
 const LanguageContext = createContext<Language>('en');
 
@@ -18,7 +17,7 @@ export function LanguageProvider({ choice, children }: LanguageProviderProps): R
   const language = choice ?? languageOf(locale.languageTag);
   const [{ uses24hourClock }] = useCalendars();
   const format = useMemo(
-    () => createFormat(language, uses24hourClock ?? false),
+    () => createScreenFormat(language, uses24hourClock ?? false),
     [language, uses24hourClock],
   );
 

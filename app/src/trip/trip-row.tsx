@@ -25,8 +25,8 @@ export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }):
         </Text>
         <StatusPill status={trip.status} />
       </Row>
-      <Row gap="md" align="flex-end">
-        <Column fill>
+      <Row wrap gap="md" align="flex-end" justify="flex-end">
+        <Column style={{ flexGrow: 1, flexBasis: 190 }}>
           <TripStops trip={trip} />
         </Column>
         {trip.totalCents !== null && (

@@ -1,5 +1,6 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
 import { Column, Row } from '../ui/layout.tsx';
@@ -24,16 +25,26 @@ export function TripStops({ trip, withTimes }: { trip: Trip; withTimes?: boolean
       {stops.map(({ kind, label, at }) => (
         <Row key={kind} gap="md">
           <StopMark kind={kind} />
-          <Text weight={600} style={{ flex: 1 }}>
-            {label}
-          </Text>
           {withTimes && at ? (
-            <Text variant="secondary" color="muted" tabular>
-              {format.time(at)}
-            </Text>
-          ) : null}
+            <Row fill wrap style={styles.timedStop}>
+              <Text weight={600} style={styles.timedLabel}>
+                {label}
+              </Text>
+              <Text variant="secondary" color="muted" tabular>
+                {format.time(at)}
+              </Text>
+            </Row>
+          ) : (
+            <Text weight={600}>{label}</Text>
+          )}
         </Row>
       ))}
     </Column>
   );
 }
+
+// With large text, the time wraps under the label.
+const styles = StyleSheet.create({
+  timedStop: { rowGap: 0 },
+  timedLabel: { flexGrow: 1, flexBasis: 150 },
+});

@@ -29,7 +29,7 @@ export function ActionTile({ icon, label, iconColor, busy, ...rest }: ActionTile
       ) : (
         <Icon icon={icon} color={iconColor} />
       )}
-      <Text variant="secondary" weight={600} align="center">
+      <Text variant="secondary" weight={600} align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, type FlowProps } from './layout.tsx';
 import { useTheme } from './theme.ts';
 import { radius, space } from './tokens.ts';
@@ -15,11 +16,8 @@ export function Card({ variant = 'inset', style, ...rest }: CardProps): ReactNod
     outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.line },
     floating: { backgroundColor: colors.surface, ...raised },
   };
-  return (
-    <Column
-      gap="md"
-      style={[{ borderRadius: radius.card, padding: space.lg }, paints[variant], style]}
-      {...rest}
-    />
-  );
+  return <Column gap="md" style={[styles.card, paints[variant], style]} {...rest} />;
 }
+
+// On the web, an inline `padding` would override a caller's `paddingVertical` from a StyleSheet.
+const styles = StyleSheet.create({ card: { borderRadius: radius.card, padding: space.lg } });

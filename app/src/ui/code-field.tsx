@@ -18,6 +18,7 @@ export function CodeField({ digitCount, onChangeDigits, ...rest }: CodeFieldProp
     <TextField
       autoFocus
       inputMode="numeric"
+      placeholder={'–'.repeat(digitCount)}
       onChangeText={handleChange}
       style={[textStyle('title'), { minHeight: 64, letterSpacing: 10, textAlign: 'center' }]}
       {...rest}

@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { useText } from '../text/language.tsx';
 import { IconButton } from './icon-button.tsx';
 import { Column, Row } from './layout.tsx';
-import { Text } from './text.tsx';
+import { FontScaleLimit, Text } from './text.tsx';
 import { useBreakpoints, useTheme } from './theme.ts';
-import { radius, space } from './tokens.ts';
+import { maxFontScales, radius, space } from './tokens.ts';
 import { uiText } from './ui-text.ts';
 import { useIsModalVisible } from './use-is-modal-visible.ts';
 
@@ -20,6 +21,9 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+/** Changes each time a dialog closes and exposes the controls under it. */
+export const useClosedDialogCount = create(() => 0);
+
 /** Open while it is rendered. A tap outside does not close it, so nothing typed is lost. */
 export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactNode {
   const text = useText(uiText);
@@ -27,6 +31,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   const { isWide } = useBreakpoints();
   const insets = useSafeAreaInsets();
   const isVisible = useIsModalVisible();
+  useEffect(() => () => useClosedDialogCount.setState((count) => count + 1), []);
   const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
   return (
     <Modal
@@ -46,15 +51,23 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
       >
         <View style={[styles.dialog, raised, margins, { backgroundColor: colors.surface }]}>
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" heading={2} style={styles.title}>
+            <Text
+              variant="heading"
+              heading={2}
+              maxFontSizeMultiplier={maxFontScales.pinned}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={text.close} color="muted" onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {message ? <Text color="muted">{message}</Text> : null}
-            {children}
-            {actions ? <Column gap="sm">{actions}</Column> : null}
+            {/* A dialog opened from a footer must not inherit the footer's limit. */}
+            <FontScaleLimit value={maxFontScales.content}>
+              {message ? <Text color="muted">{message}</Text> : null}
+              {children}
+              {actions ? <Column gap="sm">{actions}</Column> : null}
+            </FontScaleLimit>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -37,7 +37,12 @@ export function Logo({ floating }: { floating?: boolean }): ReactNode {
   return (
     <Frame style={floating && { paddingLeft: space.sm }}>
       <LogoMark />
-      <Text variant={floating ? 'body' : 'heading'} weight={700} numberOfLines={2}>
+      <Text
+        variant={floating ? 'body' : 'heading'}
+        weight={700}
+        numberOfLines={2}
+        allowFontScaling={false}
+      >
         {companyName}
       </Text>
     </Frame>

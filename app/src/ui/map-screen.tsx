@@ -2,121 +2,90 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout.tsx';
+import { computeMapLayout, type MapLayoutOptions } from './map-layout.ts';
 import { Sheet } from './sheet';
-import { SheetFooter, SheetScroll } from './sheet-parts.tsx';
+import { FontScaleLimit } from './text.tsx';
 import { useBreakpoints, useTheme } from './theme.ts';
-import { MIN_TARGET, radius, SIDE_PANEL_WIDTH, space } from './tokens.ts';
+import { maxFontScales, MIN_TARGET } from './tokens.ts';
 
-/** The sheet always leaves this much map under the top controls. */
-const MIN_MAP_HEIGHTS = { map: 136, sheet: space.lg };
-
-interface MapScreenProps {
+interface MapScreenProps extends MapLayoutOptions {
   /** Draws the map, given how much of each edge the sheet and the controls cover. */
   map: (covered: EdgeInsets) => ReactNode;
   /** A row of floating controls along the top, spread to its ends. */
-  top?: ReactNode;
+  top: ReactNode;
   /** Floats under the top row. */
   banner?: ReactNode;
-  /** Floats in the corner above the sheet, such as a button that recentres the map. */
-  corner?: ReactNode;
   /** The main action, always in view at the foot of the sheet. */
   footer?: ReactNode;
   /** A tab bar below already keeps clear of the home bar. */
   aboveTabs?: boolean;
-  /** Which one keeps its height when the screen is too short for both. */
-  priority?: keyof typeof MIN_MAP_HEIGHTS;
   children: ReactNode;
 }
 
-/** A map with a sheet below it, or with a panel at its side in a wide window. */
+/** A map with a sheet below it or, in a wide window and on a phone in landscape, beside it. */
 export function MapScreen({
   map,
   top,
   banner,
-  corner,
   footer,
   aboveTabs,
-  priority = 'map',
   children,
+  ...layoutOptions
 }: MapScreenProps): ReactNode {
   const theme = useTheme();
-  const { isWide } = useBreakpoints();
-  const safe = useSafeAreaInsets();
-  const [height, setHeight] = useState(useWindowDimensions().height);
+  const { formFactor } = useBreakpoints();
+  const insets = useSafeAreaInsets();
+  const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [controlsHeight, setControlsHeight] = useState<number>(MIN_TARGET);
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const bottomInset = aboveTabs ? 0 : safe.bottom;
-  const edges = {
-    top: safe.top + space.md,
-    left: safe.left + space.lg,
-    right: safe.right + space.lg,
-  };
-  const coveredTop = isWide ? safe.top : edges.top + controlsHeight;
-  const coveredLeft = isWide ? edges.left + SIDE_PANEL_WIDTH : safe.left;
-  const coveredBottom = isWide ? bottomInset : sheetHeight;
-  const covered = useMemo(
-    () => ({ top: coveredTop, left: coveredLeft, bottom: coveredBottom, right: safe.right }),
-    [coveredTop, coveredLeft, coveredBottom, safe.right],
+  const safeArea = aboveTabs ? { ...insets, bottom: 0 } : insets;
+  const layout = computeMapLayout(
+    { formFactor, safeArea, screenHeight, controlsHeight, sheetHeight },
+    layoutOptions,
   );
-  const reach = isWide
-    ? { width: SIDE_PANEL_WIDTH, bottom: bottomInset + space.lg }
-    : { right: edges.right };
+  const covered = useStableInsets(layout.covered);
 
   return (
     <View
       role="main"
       style={[styles.screen, { backgroundColor: theme.map.land }]}
       // A screen hidden behind another measures zero in a browser.
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height || screenHeight)}
     >
       <View style={StyleSheet.absoluteFill}>{map(covered)}</View>
       <Column
-        gap="md"
-        style={[styles.floating, styles.seeThrough, { top: edges.top, left: edges.left }, reach]}
-      >
-        <Column
-          gap="sm"
-          style={styles.seeThrough}
-          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
-        >
-          {top ? (
-            <Row justify="space-between" style={styles.seeThrough}>
-              {top}
-            </Row>
-          ) : null}
-          {banner}
-        </Column>
-        {isWide && (
-          <View style={[styles.panel, theme.raised, { backgroundColor: theme.colors.surface }]}>
-            <SheetScroll>{children}</SheetScroll>
-            <SheetFooter footer={footer} bottomInset={footer ? space.gutter : space.sm} />
-          </View>
-        )}
-      </Column>
-      <Column
         gap="sm"
-        style={[styles.floating, { right: edges.right, bottom: coveredBottom + space.xl }]}
+        style={[styles.controls, layout.controls]}
+        onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height || MIN_TARGET)}
       >
-        {corner}
+        <FontScaleLimit value={maxFontScales.overMap}>
+          <Row align="flex-start" justify="space-between" style={styles.topRow}>
+            {top}
+          </Row>
+          {banner}
+        </FontScaleLimit>
       </Column>
-      {!isWide && (
-        <Sheet
-          footer={footer}
-          maxHeight={height - coveredTop - MIN_MAP_HEIGHTS[priority]}
-          bottomInset={bottomInset}
-          onRest={setSheetHeight}
-        >
-          {children}
-        </Sheet>
-      )}
+      {/* One Sheet for every form factor: a remount on rotation would close its children's dialogs. */}
+      <Sheet
+        footer={footer}
+        panel={layout.panel}
+        maxHeight={layout.maxSheetHeight}
+        bottomInset={safeArea.bottom}
+        onRest={setSheetHeight}
+      >
+        {children}
+      </Sheet>
     </View>
   );
 }
 
+function useStableInsets({ top, right, bottom, left }: EdgeInsets): EdgeInsets {
+  return useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  floating: { position: 'absolute' },
-  seeThrough: { pointerEvents: 'box-none' },
-  panel: { flexShrink: 1, borderRadius: radius.sheet, paddingTop: space.lg, overflow: 'hidden' },
+  controls: { position: 'absolute', pointerEvents: 'box-none' },
+  topRow: { pointerEvents: 'box-none' },
 });

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton, type Back } from './back-button.tsx';
 import { useDocumentTitle } from './document-title';
 import { Column, Row } from './layout.tsx';
-import { Text } from './text.tsx';
-import { useTheme } from './theme.ts';
-import { space } from './tokens.ts';
+import { ScrollArea } from './scroll-area.tsx';
+import { FontScaleLimit, Text } from './text.tsx';
+import { useBreakpoints, useTheme } from './theme.ts';
+import { maxFontScales, radius, space } from './tokens.ts';
 
-interface ScreenProps {
+interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
   back?: Back;
   /** Controls at the end of the title's row. */
   actions?: ReactNode;
+}
+
+interface ScreenProps extends ScreenHeaderProps {
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
   /** Turn off for content that scrolls by itself, which then runs from edge to edge. */
@@ -24,21 +28,19 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** One column under a title. In a large window the column is a card, as tall as its content. */
 export function Screen({
-  title,
-  subtitle,
-  back,
-  actions,
   footer,
   scroll = true,
   aboveTabs,
-  maxWidth = 560,
+  maxWidth = 600,
   children,
+  ...header
 }: ScreenProps): ReactNode {
-  useDocumentTitle(title);
+  useDocumentTitle(header.title);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;
+  const isCard = useBreakpoints().formFactor === 'large';
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -49,47 +51,66 @@ export function Screen({
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      style={{ flex: 1, backgroundColor: colors.surface }}
+      style={{ flex: 1, backgroundColor: isCard ? colors.bg : colors.surface }}
     >
-      <Column fill style={safeArea}>
-        {title || back ? (
-          <Row gap="md" style={[column, styles.header]}>
-            {back ? <BackButton back={back} /> : null}
-            <Column fill>
-              {title ? (
-                <Text variant={back ? 'heading' : 'title'} heading={1}>
-                  {title}
-                </Text>
-              ) : null}
-              {subtitle ? (
-                <Text variant="secondary" color="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
-            {actions}
-          </Row>
-        ) : null}
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <Column fill style={column}>
-            {children}
-          </Column>
-        )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      <Column fill align="center" style={safeArea}>
+        <Column
+          style={[
+            { width: '100%', maxWidth, backgroundColor: colors.surface, borderColor: colors.line },
+            isCard && styles.card,
+            isCard && scroll ? styles.contentHeight : styles.fullHeight,
+          ]}
+        >
+          {header.title || header.back ? <ScreenHeader {...header} /> : null}
+          {scroll ? (
+            <ScrollArea hasFooter={Boolean(footer)} contentContainerStyle={styles.content}>
+              {children}
+            </ScrollArea>
+          ) : (
+            <Column fill>{children}</Column>
+          )}
+          {footer ? (
+            <View style={styles.footer}>
+              <FontScaleLimit value={maxFontScales.pinned}>{footer}</FontScaleLimit>
+            </View>
+          ) : null}
+        </Column>
       </Column>
     </KeyboardAvoidingView>
   );
 }
 
+function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactNode {
+  return (
+    <FontScaleLimit value={maxFontScales.pinned}>
+      <Row gap="md" style={styles.header}>
+        {back ? <BackButton back={back} /> : null}
+        <Row fill wrap>
+          <Column style={styles.titles}>
+            {title ? (
+              <Text variant={back ? 'heading' : 'title'} heading={1}>
+                {title}
+              </Text>
+            ) : null}
+            {subtitle ? (
+              <Text variant="secondary" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {actions}
+        </Row>
+      </Row>
+    </FontScaleLimit>
+  );
+}
+
 const styles = StyleSheet.create({
+  card: { marginVertical: space.xl, padding: space.sm, borderWidth: 1, borderRadius: radius.sheet },
+  contentHeight: { flexShrink: 1, minHeight: 400 },
+  fullHeight: { flex: 1 },
+  // With large text, the actions wrap under the titles.
+  titles: { flexGrow: 1, flexBasis: 140 },
   header: { paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom: space.sm },
   content: {
     flexGrow: 1,

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '../text/language.tsx';
+import type { PanelFrame } from './map-layout.ts';
+import { FontScaleLimit } from './text.tsx';
 import { useTheme } from './theme.ts';
-import { radius, space } from './tokens.ts';
+import { maxFontScales, radius, space } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 import { uiText } from './ui-text.ts';
 
@@ -14,6 +16,8 @@ export interface SheetProps {
   children: ReactNode;
   /** Stays in view however the sheet is dragged or scrolled. */
   footer?: ReactNode;
+  /** Confines the sheet to a column beside the map. */
+  panel?: PanelFrame;
   maxHeight: number;
   /** The height of the home bar, where the sheet reaches it. */
   bottomInset: number;
@@ -48,23 +52,13 @@ export function SheetFooter({
   bottomInset,
 }: Pick<SheetProps, 'footer' | 'bottomInset'>): ReactNode {
   const { colors } = useTheme();
-  const paddingBottom = footer ? Math.max(bottomInset, space.lg) : bottomInset;
+  const padding = footer
+    ? { paddingTop: space.sm, paddingBottom: Math.max(bottomInset, space.lg) }
+    : { paddingBottom: bottomInset };
   return (
-    <View style={[sheetStyles.footer, { paddingBottom, backgroundColor: colors.surface }]}>
-      {footer}
+    <View style={[sheetStyles.footer, padding, { backgroundColor: colors.surface }]}>
+      <FontScaleLimit value={maxFontScales.pinned}>{footer}</FontScaleLimit>
     </View>
-  );
-}
-
-export function SheetScroll({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={sheetStyles.content}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -76,7 +70,7 @@ export const sheetStyles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
-    paddingBottom: space.xs,
+    paddingBottom: space.sm,
   },
-  footer: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter },
 });

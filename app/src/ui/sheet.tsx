@@ -18,13 +18,23 @@ const LOWERED_HEIGHT = GRIP_HEIGHT + PEEK_HEIGHT;
 // The library adds the content's own height as the second stop.
 const snapPoints = [LOWERED_HEIGHT];
 
-export function Sheet({ children, footer, maxHeight, bottomInset, onRest }: SheetProps): ReactNode {
+export function Sheet({
+  children,
+  footer,
+  panel,
+  maxHeight,
+  bottomInset,
+  onRest,
+}: SheetProps): ReactNode {
+  const { colors } = useTheme();
   const sheet = useRef<BottomSheet>(null);
   const [isLowered, setLowered] = useState(false);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  const room = maxHeight - footerHeight;
-  const height = isLowered ? LOWERED_HEIGHT : Math.min(GRIP_HEIGHT + contentHeight, room);
+  const availableHeight = maxHeight - footerHeight;
+  const fullHeight = GRIP_HEIGHT + contentHeight;
+  const height = isLowered ? LOWERED_HEIGHT : Math.min(fullHeight, availableHeight);
+  const dividerColor = height < fullHeight ? colors.line : colors.surface;
 
   useEffect(() => onRest(height + footerHeight), [onRest, height, footerHeight]);
 
@@ -39,13 +49,13 @@ export function Sheet({ children, footer, maxHeight, bottomInset, onRest }: Shee
   );
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overMap]}>
+    <View style={[styles.container, { left: panel?.left ?? 0, width: panel?.width ?? '100%' }]}>
       <View style={styles.overMap}>
         <BottomSheet
           ref={sheet}
           index={1}
           snapPoints={snapPoints}
-          maxDynamicContentSize={room}
+          maxDynamicContentSize={availableHeight}
           // By default the library makes the whole sheet one element, hiding its controls from VoiceOver.
           accessible={false}
           handleComponent={grip}
@@ -63,6 +73,7 @@ export function Sheet({ children, footer, maxHeight, bottomInset, onRest }: Shee
         </BottomSheet>
       </View>
       <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        {footer ? <View style={{ height: 1, backgroundColor: dividerColor }} /> : null}
         <SheetFooter footer={footer} bottomInset={bottomInset} />
       </View>
     </View>
@@ -75,6 +86,7 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   overMap: { flex: 1, pointerEvents: 'box-none' },
   // Keeps the raised stop above the lowered one, however little there is to show.
   content: { minHeight: PEEK_HEIGHT + 1 },

@@ -1,21 +1,29 @@
 import { useEffect, useRef, useState, type PointerEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from './reduced-motion.ts';
+import { ScrollArea } from './scroll-area.tsx';
 import {
   PEEK_HEIGHT,
   SheetFooter,
   SheetGrip,
-  SheetScroll,
   sheetStyles,
   type SheetProps,
 } from './sheet-parts.tsx';
 import { useTheme } from './theme.ts';
+import { radius, space } from './tokens.ts';
 
 /** A pointer that moves less than this is pressing the grip, not dragging it. */
 const DRAG_SLOP = 6;
 
 /** Pointer events and CSS do here what takes phones two libraries, too heavy for a first visit. */
-export function Sheet({ children, footer, maxHeight, bottomInset, onRest }: SheetProps): ReactNode {
+export function Sheet({
+  children,
+  footer,
+  panel,
+  maxHeight,
+  bottomInset,
+  onRest,
+}: SheetProps): ReactNode {
   const { colors, raised } = useTheme();
   const isMotionReduced = useReducedMotion();
   const body = useRef<HTMLDivElement>(null);
@@ -50,15 +58,14 @@ export function Sheet({ children, footer, maxHeight, bottomInset, onRest }: Shee
   return (
     <View
       style={[
-        styles.sheet,
-        sheetStyles.ground,
+        panel ? [styles.panel, panel] : [styles.sheet, sheetStyles.ground],
         raised,
         { maxHeight, backgroundColor: colors.surface },
       ]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <div
-        style={{ touchAction: 'none', display: 'grid' }}
+        style={{ touchAction: 'none', display: panel ? 'none' : 'grid' }}
         onPointerDown={hold}
         onPointerMove={drag}
         onPointerUp={release}
@@ -71,18 +78,27 @@ export function Sheet({ children, footer, maxHeight, bottomInset, onRest }: Shee
         style={{
           display: 'flex',
           flexDirection: 'column',
+          flexGrow: 1,
           minHeight: 0,
-          maxHeight: draggedHeight ?? (isLowered ? PEEK_HEIGHT : maxHeight),
+          maxHeight: draggedHeight ?? (isLowered && !panel ? PEEK_HEIGHT : maxHeight),
           transition: isDragging || isMotionReduced ? 'none' : 'max-height 200ms ease-out',
         }}
       >
-        <SheetScroll>{children}</SheetScroll>
+        <ScrollArea hasFooter={Boolean(footer)} contentContainerStyle={sheetStyles.content}>
+          {children}
+        </ScrollArea>
       </div>
-      <SheetFooter footer={footer} bottomInset={bottomInset} />
+      <SheetFooter footer={footer} bottomInset={panel ? space.md : bottomInset} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  panel: {
+    position: 'absolute',
+    borderRadius: radius.sheet,
+    paddingTop: space.lg,
+    overflow: 'hidden',
+  },
 });

@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useText } from '../text/language.tsx';
 import { Button } from './button.tsx';
 import { IconTile, type Glyph } from './icon.tsx';
@@ -27,7 +27,11 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.centred}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.centred}
+    >
       <IconTile icon={icon} tone={tone} size={64} />
       <Column gap="xs" style={styles.words}>
         <Text variant="heading" heading={2} align="center">
@@ -40,7 +44,7 @@ export function EmptyState({
         ) : null}
       </Column>
       {action}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -7,7 +7,7 @@ import { Card } from './card.tsx';
 import { Column, Divider, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
-import { space } from './tokens.ts';
+import { MIN_TARGET, space } from './tokens.ts';
 import { uiText } from './ui-text.ts';
 
 const MARK_SIZE = 18;
@@ -59,10 +59,21 @@ interface StopLabelProps {
   kind: Stop;
   label: string;
   note?: string;
+  /** Leaves out the caption and limits `label` to two lines. */
+  isCompact?: boolean;
 }
 
-export function StopLabel({ kind, label, note }: StopLabelProps): ReactNode {
+export function StopLabel({ kind, label, note, isCompact }: StopLabelProps): ReactNode {
   const text = useText(uiText);
+  if (isCompact) {
+    return (
+      <Column fill justify="center" style={styles.compactLabel}>
+        <Text variant="row" numberOfLines={2}>
+          {label}
+        </Text>
+      </Column>
+    );
+  }
   return (
     <Column fill style={styles.label}>
       <Text variant={note ? 'secondary' : 'caption'} color="muted">
@@ -102,4 +113,5 @@ const styles = StyleSheet.create({
     borderRadius: 1,
   },
   label: { paddingVertical: space.sm },
+  compactLabel: { minHeight: MIN_TARGET, paddingVertical: space.xs },
 });

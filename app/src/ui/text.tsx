@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -6,7 +6,13 @@ import {
 } from 'react-native';
 import { font } from './fonts';
 import { useTheme } from './theme.ts';
-import { typeScale, type ColorName, type FontWeight, type TextVariant } from './tokens.ts';
+import {
+  maxFontScales,
+  typeScale,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from './tokens.ts';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -18,6 +24,16 @@ interface TextProps extends NativeTextProps {
   /** Makes it a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
 }
+
+/** Large type grows less than body text, as in the system's own styles, so that words stay whole. */
+const variantFontScaleLimits: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.75,
+};
+
+/** Sets the largest font scale of every Text below it. */
+export const FontScaleLimit = createContext<number>(maxFontScales.content);
 
 export function textStyle(variant: TextVariant, weight?: FontWeight): TextStyle {
   const { weight: usualWeight, ...metrics } = typeScale[variant];
@@ -35,11 +51,11 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const fontScaleLimit = use(FontScaleLimit);
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      // A larger fare would wrap between its digits.
-      maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, variantFontScaleLimits[variant] ?? Infinity)}
       style={[
         textStyle(variant, weight),
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { Appearance, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
+import type { FormFactor } from './map-layout.ts';
 import { themes, type Theme } from './tokens.ts';
 
 // On the web, `useColorScheme` queries the browser on every render. A query between a scheme change
@@ -12,15 +13,31 @@ export function useTheme(): Theme {
 }
 
 interface Breakpoints {
-  /** Room for a side panel beside the map. */
+  formFactor: FormFactor;
+  /** Room for two columns. */
   isWide: boolean;
   /** Room for a side bar and two panes. */
   isDesktop: boolean;
   /** A small phone, or a large text size: the most important content has to come first. */
   isShort: boolean;
+  /** Text is too large to share its row. */
+  hasLargeText: boolean;
+}
+
+const WIDE_WIDTH = 768;
+
+function getFormFactor(width: number, height: number): FormFactor {
+  if (width >= 600 && height < 500) return 'landscapePhone';
+  return width >= WIDE_WIDTH ? 'large' : 'portraitPhone';
 }
 
 export function useBreakpoints(): Breakpoints {
   const { width, height, fontScale } = useWindowDimensions();
-  return { isWide: width >= 768, isDesktop: width >= 1100, isShort: height / fontScale < 760 };
+  return {
+    formFactor: getFormFactor(width, height),
+    isWide: width >= WIDE_WIDTH,
+    isDesktop: width >= 1100,
+    isShort: height / fontScale < 760,
+    hasLargeText: fontScale >= 1.5,
+  };
 }

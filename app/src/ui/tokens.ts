@@ -107,6 +107,9 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** The most that the device's text size enlarges text. Whatever cannot scroll away grows less. */
+export const maxFontScales = { content: 2, pinned: 1.5, overMap: 1.2 } as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
 export const radius = { plate: 8, tile: 12, card: 16, sheet: 28, full: 999 } as const;

@@ -3,8 +3,9 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { FontScaleLimit } from './text.tsx';
 import { useBreakpoints } from './theme.ts';
-import { SIDE_PANEL_WIDTH, space } from './tokens.ts';
+import { maxFontScales, SIDE_PANEL_WIDTH, space } from './tokens.ts';
 
 const useReservedCorner = create(() => ({ width: 0 }));
 
@@ -21,15 +22,18 @@ export function useReserveTopCorner(width: number): void {
 /** Floats a notice at the top of whatever screen is open. */
 export function TopNotice({ style, ...rest }: ViewProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  const { isWide } = useBreakpoints();
+  const { formFactor } = useBreakpoints();
   const { width: reservedWidth } = useReservedCorner();
-  // In a wide window, the top row is above the side panel.
-  const clearance = isWide
-    ? { marginLeft: space.lg + SIDE_PANEL_WIDTH }
-    : { marginRight: space.lg + reservedWidth };
+  // In a large window, the top row is above the side panel.
+  const clearance =
+    formFactor === 'large'
+      ? { marginLeft: space.lg + SIDE_PANEL_WIDTH }
+      : { marginRight: space.lg + reservedWidth };
   return (
     <View style={[styles.region, { top, left, right }, reservedWidth > 0 && clearance]}>
-      <View style={[styles.notice, style]} {...rest} />
+      <FontScaleLimit value={maxFontScales.pinned}>
+        <View style={[styles.notice, style]} {...rest} />
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,8 +1,11 @@
 import { dispatchRoutes, type Offer } from '@resort-taxi/domain/contract/dispatch.ts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSync } from '../../sync/context.ts';
 import { useBriefWrite } from '../../sync/use-write.ts';
 import { useText } from '../../text/language.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { useToast } from '../../ui/toast.tsx';
 import { StepButton } from '../step-button.tsx';
 import { requestText } from './text.ts';
@@ -10,6 +13,7 @@ import { requestText } from './text.ts';
 export function RequestActions({ offer }: { offer: Offer }): ReactNode {
   const text = useText(requestText);
   const toast = useToast();
+  const { isShort } = useBreakpoints();
   const { reads } = useSync();
   const accepting = useBriefWrite(dispatchRoutes.accept);
   const declining = useBriefWrite(dispatchRoutes.decline);
@@ -26,8 +30,13 @@ export function RequestActions({ offer }: { offer: Offer }): ReactNode {
   };
 
   return (
-    <>
-      <StepButton label={text.accept} busy={accepting.isPending} onPress={accept} />
+    <Column gap="sm" style={isShort && styles.sideBySide}>
+      <StepButton
+        label={text.accept}
+        busy={accepting.isPending}
+        style={styles.accept}
+        onPress={accept}
+      />
       <StepButton
         label={text.decline}
         variant="secondary"
@@ -35,6 +44,11 @@ export function RequestActions({ offer }: { offer: Offer }): ReactNode {
         disabled={accepting.isPending}
         onPress={decline}
       />
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row-reverse' },
+  accept: { flexGrow: 1 },
+});

@@ -12,6 +12,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressRing } from '../../ui/progress-ring.tsx';
 import { Stops } from '../../ui/stops.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
 import { useRideFacts } from '../use-ride-facts.ts';
 import { requestText } from './text.ts';
@@ -45,6 +46,7 @@ export function RequestCard({ offer }: { offer: Offer }): ReactNode {
   const text = useText(requestText);
   const { noDestination } = useText(tripText);
   const { money, km, distance, duration } = useFormat();
+  const { isShort } = useBreakpoints();
   const facts = useRideFacts(offer);
   const { estimate } = offer;
   const away = text.away(distance(offer.pickupDistanceKm * 1000));
@@ -75,11 +77,11 @@ export function RequestCard({ offer }: { offer: Offer }): ReactNode {
           estimate ? `${km(estimate.distanceKm)} · ${duration(estimate.minutes * MINUTE)}` : ''
         }
       />
-      <Row wrap gap="gutter" style={{ rowGap: space.sm }}>
+      <Row wrap gap={isShort ? 'md' : 'gutter'} style={{ rowGap: space.sm }}>
         {facts.map(({ icon, label }) => (
-          <Row key={label}>
+          <Row key={label} gap={isShort ? 'xs' : 'sm'}>
             <Icon icon={icon} color="muted" size={20} />
-            <Text>{label}</Text>
+            <Text variant={isShort ? 'secondary' : 'body'}>{label}</Text>
           </Row>
         ))}
       </Row>

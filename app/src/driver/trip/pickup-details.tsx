@@ -92,16 +92,18 @@ function Progress({ trip, cab }: PickupProps): ReactNode {
 
 export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
   const text = useText(driverTripText);
-  const { isShort } = useBreakpoints();
+  const { isShort, hasLargeText } = useBreakpoints();
   const facts = useRideFacts(trip);
   const name = trip.rider?.name || text.rider;
   return (
     <>
       <Progress trip={trip} cab={cab} />
       <ReservedTime ride={trip} />
-      <Row gap="md">
-        <Column fill accessible>
-          <Text variant={isShort ? 'row' : 'heading'}>{name}</Text>
+      <Row wrap>
+        <Column accessible style={hasLargeText ? { width: '100%' } : { flex: 1 }}>
+          <Text variant={isShort ? 'row' : 'heading'} numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="secondary" color="muted">
             {facts.map(({ label }) => label).join(' · ')}
           </Text>

@@ -3,7 +3,7 @@ import { tripRefusals } from '@resort-taxi/domain/contract/trips.ts';
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
 import { isApproaching, isAtPickup, nextStop } from '@resort-taxi/domain/trip.ts';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { useShift } from '../shift/context.ts';
@@ -12,6 +12,9 @@ import { BoardingCodeDialog } from './boarding-code-dialog.tsx';
 import { NavigateButton } from './navigate-button.tsx';
 import { driverTripText } from './text.ts';
 
+/** The driver is still on the way after a refused Arrived, and needs the map back. */
+const REFUSAL_DISPLAY_MS = 15_000;
+
 export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): ReactNode {
   const text = useText(driverTripText);
   const language = useLanguage();
@@ -19,6 +22,7 @@ export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
   const step = isApproaching(trip.status) ? 'arrive' : trip.status === 'arrived' ? 'start' : 'end';
   const {
     mutate,
+    reset,
     isPending,
     data: refusal,
   } = useMutation({ mutationFn: async () => steps[step]() });
@@ -26,6 +30,12 @@ export function TripActions({ trip, cab }: { trip: Trip; cab: LatLng | null }): 
   const stop = nextStop(trip);
   const boarding = step === 'start' ? trip.boarding : null;
   const [isAskingForCode, setAskingForCode] = useState(false);
+
+  useEffect(() => {
+    if (!refusal) return;
+    const timer = setTimeout(reset, REFUSAL_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [refusal, reset]);
 
   return (
     <>

@@ -15,8 +15,10 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { StopLabel, StopsFrame } from '../../ui/stops.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { uiText } from '../../ui/ui-text.ts';
 import { PaymentRow } from '../payment/payment-row.tsx';
 import { BookingMap } from './booking-map.tsx';
 import { OptionChips } from './option-chips.tsx';
@@ -37,6 +39,8 @@ export function BookingReview({
   ...stops
 }: BookingReviewProps): ReactNode {
   const text = useText(bookingText);
+  const stopNames = useText(uiText);
+  const { isShort } = useBreakpoints();
   const { failure, isRequesting } = booking;
   const optionError = booking.fitError ?? booking.plan.error;
   const createLabel = booking.schedule.mode === 'now' ? text.requestRide : text.reserveRide;
@@ -44,11 +48,12 @@ export function BookingReview({
   const stopRow = (stop: Stop, shortcut: ComponentProps<typeof IconButton>): ReactNode => (
     <Row fill style={{ marginRight: -space.md }}>
       <Touchable
+        aria-label={`${stopNames[stop]} ${stops[stop].label}`}
         disabled={isRequesting}
         style={{ flex: 1, flexDirection: 'row' }}
         onPress={() => onSearch(stop)}
       >
-        <StopLabel kind={stop} label={stops[stop].label} />
+        <StopLabel kind={stop} label={stops[stop].label} isCompact={isShort} />
       </Touchable>
       <IconButton color="muted" disabled={isRequesting} {...shortcut} />
     </Row>
@@ -57,6 +62,7 @@ export function BookingReview({
   return (
     <MapScreen
       priority="sheet"
+      frameBeside={isShort ? 'left' : undefined}
       map={(insets) => <BookingMap {...stops} booking={booking} insets={insets} />}
       top={<BackButton floating back="/ride" />}
       banner={<ReconnectingBanner />}

@@ -37,9 +37,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.gutter,
-    paddingRight: 64,
+    paddingRight: 52,
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  peaks: { position: 'absolute', right: 0, bottom: 0 },
+  peaks: { position: 'absolute', right: -space.md, bottom: 0 },
 });

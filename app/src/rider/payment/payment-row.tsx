@@ -3,8 +3,10 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
 import { tripText } from '../../trip/text.ts';
+import { Icon } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { PaymentDialog, type PaymentChoiceProps } from './payment-dialog.tsx';
 import { paymentText } from './text.ts';
 
@@ -15,6 +17,7 @@ export function PaymentRow({
 }: PaymentChoiceProps & { disabled: boolean }): ReactNode {
   const text = useText(paymentText);
   const { cardEnding, payDriver } = useText(tripText);
+  const { isShort } = useBreakpoints();
   const [isChoosing, setChoosing] = useState(false);
   // Without cards, paying the driver is the only method.
   const canChange = payment.offered.includes('card');
@@ -25,11 +28,13 @@ export function PaymentRow({
     return { title: payment.isLoading ? text.payment : text.addCard };
   }
 
+  const { title, subtitle } = getLabels();
+  const icon = payment.method === 'driver' ? Banknote : CreditCard;
   return (
     <>
       <ListRow
-        {...getLabels()}
-        icon={payment.method === 'driver' ? Banknote : CreditCard}
+        title={title}
+        {...(isShort ? { leading: <Icon icon={icon} /> } : { icon, subtitle })}
         trailing={
           canChange && payment.method ? (
             <Text weight={700} color="accent">

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../sync/use-read.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
+import { createPickupTag } from '../../trip/pickup-tag.ts';
 import { wayLeft } from '../../trip/way-left.ts';
 import type { MapCar, MapInsets, MapPin } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
@@ -31,7 +32,7 @@ export function LiveMap({ trip, insets }: { trip: Trip; insets: MapInsets }): Re
           kind: 'pickup',
           at: trip.pickup,
           pulse: trip.status === 'requested',
-          tag: { text: hasCab ? text.meetHere : pickup, tone: 'accent' },
+          tag: createPickupTag(hasCab ? text.meetHere : pickup, trip.pickup, position),
         };
   const cab: MapCar | null = position
     ? { id: 'cab', at: position, heading: position.heading, label: text.yourCab }
