@@ -15,8 +15,6 @@ export interface Gap {
 /** Above both thresholds, the road may be much longer than the straight line. */
 const GAP_SECONDS = 30;
 const GAP_METRES = 500;
-/** A slower cab may have been stopping or moving off. */
-const MIN_DRIVING_MPS = 4;
 /** Noise alone does not turn a driven track this far. */
 const MIN_TURN_RADIANS = 0.6;
 
@@ -28,7 +26,6 @@ export function getElapsedSeconds(from: Point, to: Point): number {
 function isLongBend(before: Step, step: Step, after: Step): boolean {
   return (
     step.metres > PARKED_RADIUS_M &&
-    Math.min(before.speedMps, after.speedMps) > MIN_DRIVING_MPS &&
     Math.max(before.speedMps, after.speedMps) * step.seconds > GAP_METRES &&
     Math.abs(getTurnAngle(before, step)) + Math.abs(getTurnAngle(step, after)) > MIN_TURN_RADIANS
   );

@@ -134,6 +134,17 @@ describe('five parked minutes wandering 7 m either side', () => {
     );
   });
 
+  it('bill 5.00 km with one stray fix among missing ones', () => {
+    const parked = insertStop(
+      baseTrip,
+      60,
+      createOffsets((n) => [n === 30 ? 90 : n % 2, 0]),
+      {},
+    );
+    const fixes = replaceFixes(87, 95, (fix, n) => (n === 91 ? fix : []), parked);
+    expect(computeFare(fixes, 900).distanceKm).toBe(5);
+  });
+
   it('are a usable track of 0 m when the cab never moves, however few of them there are', () => {
     const wander = fc.array(fc.tuple(side, side), { minLength: 1, maxLength: 60, size: 'max' });
     fc.assert(

@@ -10,6 +10,7 @@ import { findLikeliestPath } from './likeliest-path.ts';
 import type { Point } from './plane.ts';
 import { listDrivenLines, splitBySpeed } from './segments.ts';
 import { getLast, mapPairs, sum, type Run } from './series.ts';
+import { removeLoneSpikes } from './spikes.ts';
 import { toUsablePoints } from './usable-points.ts';
 
 export interface MeterReading {
@@ -44,7 +45,7 @@ function createGap(before: Leg, after: Leg): Gap {
 /** Measures the fixes taken from Start to End, in any order. Null where they make no usable track. */
 export function readMeter(fixes: readonly Fix[]): MeterReading | null {
   const candidates = removeFrozenRuns(removeDisplacedRuns(toUsablePoints(fixes)));
-  const inliers = findLikeliestPath(candidates);
+  const inliers = removeLoneSpikes(findLikeliestPath(candidates));
   if (inliers.length < 2) return null;
 
   const legs = splitAtGaps(inliers).map(measureLeg);
