@@ -3,13 +3,13 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 /** The slowest tests, which `npm run test:extended` runs. */
 const EXTENDED_TESTS = 'test/{fuzz,soak}/**/*.test.ts';
 
+/** Files share loaded modules, so a test must undo any change to a module or a global. */
+const commonOptions = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
+
 const serverTestOptions = {
+  ...commonOptions,
   globalSetup: 'test/support/template-database.ts',
-  testTimeout: 60_000,
-  hookTimeout: 60_000,
   expect: { poll: { timeout: 20_000 } },
-  // Each test has a server and a database of its own, so files can share loaded modules.
-  isolate: false,
 };
 
 export default defineConfig({
@@ -17,7 +17,7 @@ export default defineConfig({
     // Keeps two cores busy while tests wait, and stays below PostgreSQL's default 100 connections.
     maxWorkers: 3,
     projects: [
-      { test: { name: 'unit', include: ['{domain,app,bench}/**/*.test.ts'], testTimeout: 30_000 } },
+      { test: { ...commonOptions, name: 'unit', include: ['{domain,app,bench}/**/*.test.ts'] } },
       {
         test: {
           ...serverTestOptions,

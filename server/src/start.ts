@@ -1,5 +1,6 @@
 import { HOUR } from '@resort-taxi/domain/time.ts';
 import type { FastifyInstance } from 'fastify';
+import type { Kysely } from 'kysely';
 import type { DestinationStream } from 'pino';
 import { createAuthenticate } from './accounts/sessions.ts';
 import { features } from './features.ts';
@@ -17,12 +18,14 @@ import { createLog } from './platform/log.ts';
 import { pruneQuotas } from './platform/quota.ts';
 import { createRequestLimit } from './platform/rate-limit.ts';
 import { listenForSignals } from './platform/signals.ts';
-import { platformMigrations, type Migrations } from './platform/tables.ts';
+import { platformMigrations, type Migrations, type Tables } from './platform/tables.ts';
 import { createSweeps } from './platform/sweeps.ts';
 import type { Providers } from './providers.ts';
 
 export interface ServerOptions {
   databaseUrl: string;
+  /** The database at `databaseUrl`, if it is already open and migrated. `stop` closes it. */
+  migratedDb?: Kysely<Tables>;
   settings: Settings;
   providers: Providers;
   clock: Clock;
@@ -49,7 +52,7 @@ export const migrations: Migrations = features.reduce(
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, settings, providers, clock } = options;
   const log = createLog(settings.logLevel, options.logTo);
-  const db = openDatabase(databaseUrl, log);
+  const db = options.migratedDb ?? openDatabase(databaseUrl, log);
   const context: Context = { db, clock, settings, providers, log };
 
   const closers: (() => Promise<unknown>)[] = [() => db.destroy()];
@@ -58,7 +61,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   try {
-    await migrate(db, migrations);
+    if (!options.migratedDb) await migrate(db, migrations);
     const signals = await listenForSignals(databaseUrl, log);
     const jobs = createJobs(context);
     const sweeps = createSweeps(context, signals);

@@ -1,4 +1,5 @@
-import pg from 'pg';
+import { createPool, createQueryBuilder } from '@resort-taxi/server/platform/database.ts';
+import { createLog } from '@resort-taxi/server/platform/log.ts';
 import { createDatabase } from './database.ts';
 import { hasSameSchema, restoreSnapshot, takeSnapshot } from './database-snapshot.ts';
 
@@ -7,16 +8,20 @@ const idleEntries = [];
 async function createEntry() {
   const { url } = await createDatabase();
   // Reused between tests, because a new connection must load PostgreSQL's catalogs again.
-  const client = new pg.Pool({ connectionString: url, max: 1, allowExitOnIdle: true });
-  // The run's teardown terminates the idle connection.
-  client.on('error', () => {});
-  return { url, client, snapshot: await takeSnapshot(client) };
+  const pool = createPool({ connectionString: url, allowExitOnIdle: true }, createLog('silent'));
+  return { url, pool, snapshot: await takeSnapshot(pool) };
 }
 
 async function releaseEntry(entry) {
-  if (!(await hasSameSchema(entry.client, entry.snapshot))) return;
-  await restoreSnapshot(entry.client, entry.snapshot);
+  if (!(await hasSameSchema(entry.pool, entry.snapshot))) return entry.pool.end();
+  await restoreSnapshot(entry.pool, entry.snapshot);
   idleEntries.push(entry);
+}
+
+async function waitUntilIdle(pool) {
+  while (pool.idleCount < pool.totalCount) {
+    await new Promise((resolve) => pool.once('release', resolve));
+  }
 }
 
 /**
@@ -31,5 +36,13 @@ export async function acquireDatabase() {
   }
   const entry = idleEntries.pop() ?? (await createEntry());
   let released;
-  return { url: entry.url, release: () => (released ??= releaseEntry(entry)) };
+  return {
+    url: entry.url,
+    // Destroying it waits for its queries and refuses later ones, but leaves the connections open.
+    migratedDb: createQueryBuilder({
+      connect: () => entry.pool.connect(),
+      end: () => waitUntilIdle(entry.pool),
+    }),
+    release: () => (released ??= releaseEntry(entry)),
+  };
 }

@@ -15,37 +15,49 @@ async function listUsedTables(client) {
   return rows.map(({ name }) => name);
 }
 
-/** Records the rows and sequence values of a database, as statements that recreate them. */
+async function readRowsAsJson(client, table) {
+  const { rows } = await client.query(
+    `select coalesce(json_agg(entry), '[]')::text as json from ${table} entry`,
+  );
+  return rows[0].json;
+}
+
+/** Records the rows and sequence values of a database. */
 export async function takeSnapshot(client) {
-  const statements = [];
+  const jsonByTable = new Map();
   for (const table of await listUsedTables(client)) {
-    const { rows } = await client.query(
-      `select coalesce(json_agg(entry), '[]')::text as json from ${table} entry`,
-    );
-    const json = pg.escapeLiteral(rows[0].json);
-    statements.push(`
-      insert into ${table} overriding system value
-      select * from json_populate_recordset(null::${table}, ${json})
-    `);
+    jsonByTable.set(table, await readRowsAsJson(client, table));
   }
   const sequences = await client.query(`
     select format(
       'select setval(%L, %s, %L)', sequencename, coalesce(last_value, start_value), last_value is not null
     ) as statement from pg_sequences
   `);
-  statements.push(...sequences.rows.map(({ statement }) => statement));
-  return { statements, dependencyCount: await countSchemaDependencies(client) };
+  return {
+    jsonByTable,
+    sequenceResets: sequences.rows.map(({ statement }) => statement),
+    dependencyCount: await countSchemaDependencies(client),
+  };
 }
 
 export async function hasSameSchema(client, snapshot) {
   return (await countSchemaDependencies(client)) === snapshot.dependencyCount;
 }
 
+async function listChangedTables(client, { jsonByTable }) {
+  const tables = (await listUsedTables(client)).filter((table) => !jsonByTable.has(table));
+  for (const [table, json] of jsonByTable) {
+    if ((await readRowsAsJson(client, table)) !== json) tables.push(table);
+  }
+  return tables;
+}
+
 /** `truncate` would recreate and sync the file of every table and index, which is far slower. */
-async function deleteAllRows(client) {
-  const tables = await listUsedTables(client);
+async function deleteAllRows(client, tables) {
   const { rows: triggers } = await client.query(
-    'select tgrelid::regclass as table, tgname as name from pg_trigger where not tgisinternal',
+    `select tgrelid::regclass as table, tgname as name from pg_trigger
+     where not tgisinternal and tgrelid = any($1::regclass[])`,
+    [tables],
   );
   const alterTriggers = (action) =>
     triggers.map(({ table, name }) => `alter table ${table} ${action} trigger ${name};`).join('');
@@ -61,6 +73,16 @@ async function deleteAllRows(client) {
 }
 
 export async function restoreSnapshot(client, snapshot) {
-  await deleteAllRows(client);
-  await client.query(snapshot.statements.join(';'));
+  const { jsonByTable, sequenceResets } = snapshot;
+  const tables = await listChangedTables(client, snapshot);
+  if (tables.length > 0) await deleteAllRows(client, tables);
+  const insertions = [...jsonByTable]
+    .filter(([table]) => tables.includes(table))
+    .map(
+      ([table, json]) => `
+        insert into ${table} overriding system value
+        select * from json_populate_recordset(null::${table}, ${pg.escapeLiteral(json)})
+      `,
+    );
+  await client.query([...insertions, ...sequenceResets].join(';'));
 }

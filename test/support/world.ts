@@ -36,9 +36,10 @@ export async function startWorld({
   const servers = new Set();
   let people = 0;
 
-  async function addServer(port = 0) {
+  async function addServer(port = 0, migratedDb = undefined) {
     const added = await startServer({
       databaseUrl: database.url,
+      migratedDb,
       settings: { ...baseSettings, ...(clock.isStill && stillClockSettings), ...settings, port },
       providers,
       clock,
@@ -48,7 +49,7 @@ export async function startWorld({
     servers.add(added);
     return added;
   }
-  let server = await addServer(settings.port).catch(async (error) => {
+  let server = await addServer(settings.port, database.migratedDb).catch(async (error) => {
     await database.release();
     throw error;
   });

@@ -1,17 +1,25 @@
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  sql,
+  type Migration,
+  type PostgresPool,
+} from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import type { Migrations, Tables } from './tables.ts';
 
-export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
+export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   // A calendar date has no zone, and pg would give it this machine's.
   types.setTypeParser(pg.types.builtins.DATE, String);
 
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...config,
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
@@ -23,11 +31,18 @@ export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
   // Without these listeners a dropped connection would end the process. Its query fails by itself.
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
 
+export function createQueryBuilder(pool: PostgresPool): Kysely<Tables> {
   return new Kysely({
     dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
+  return createQueryBuilder(createPool({ connectionString: databaseUrl }, log));
 }
 
 /** Safe with several processes starting at once: Kysely migrates under a lock, in one transaction. */
