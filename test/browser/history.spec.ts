@@ -6,8 +6,19 @@ import { about, dropoff, requestRide } from '../support/rides.ts';
 import { expect, test } from './harness/test.ts';
 
 const PAGE_SIZE = 50;
+/** More rows than the list mounts at once. */
+const SCROLLING_TRIP_COUNT = 24;
 
 const getChalet = (index) => ({ ...dropoff, label: `Chalet ${index}.` });
+const getRow = (page, index) => page.getByRole('button', { name: getChalet(index).label });
+
+/** Turns the mouse wheel until `row` is in the viewport. */
+async function scrollDownTo(row) {
+  await expect(async () => {
+    await row.page().mouse.wheel(0, 10_000);
+    await expect(row).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+}
 
 /** Makes the first trip through the API, and the rest as copies of its rows, which is much faster. */
 async function createCancelledTrips({ db }, rider, tripCount) {
@@ -50,12 +61,36 @@ test('history loads its next page when scrolled to the end during a refetch', as
   );
   await inTransaction(world.context, async (tx) => announce(tx, 'trips', { userId: rider.id }));
   await expect.poll(() => pausedRequests.length).toBeGreaterThan(0);
-  await expect(async () => {
-    await page.mouse.wheel(0, 10_000);
-    await expect(page.getByText('Chalet 1.')).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [100] });
+  await scrollDownTo(getRow(page, 1));
   isPaused = false;
   await Promise.all(pausedRequests.map((route) => route.continue()));
 
   await expect(page.getByText('Chalet 0.')).toBeVisible();
+});
+
+test('Tab follows the order of the rides while the history scrolls', async ({ world, openApp }) => {
+  const rider = await world.rider();
+  await createCancelledTrips(world, rider, SCROLLING_TRIP_COUNT);
+  const page = await openApp(rider, { path: '/history' });
+  await getRow(page, SCROLLING_TRIP_COUNT - 1).focus();
+
+  for (let index = SCROLLING_TRIP_COUNT - 2; index >= 0; index--) {
+    await getRow(page, index).waitFor();
+    await page.keyboard.press('Tab');
+    await expect(getRow(page, index)).toBeFocused();
+  }
+});
+
+test('history keeps its scroll position while a ride is open', async ({ world, openApp }) => {
+  const rider = await world.rider();
+  await createCancelledTrips(world, rider, SCROLLING_TRIP_COUNT);
+  const page = await openApp(rider, { path: '/history' });
+  await getRow(page, SCROLLING_TRIP_COUNT - 1).hover();
+  await scrollDownTo(getRow(page, 0));
+
+  await getRow(page, 0).click();
+  await page.waitForURL('**/trips/*');
+  await page.goBack();
+
+  await expect(getRow(page, 0)).toBeInViewport();
 });

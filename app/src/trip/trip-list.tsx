@@ -1,12 +1,12 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import type { TripStatus } from '@resort-taxi/domain/trip.ts';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { usePages } from '../sync/use-read.ts';
 import { Divider } from '../ui/layout.tsx';
 import { FailedState, LoadingState } from '../ui/states.tsx';
 import { space } from '../ui/tokens.ts';
+import { VirtualList } from '../ui/virtual-list';
 import { TripRow } from './trip-row.tsx';
 
 interface TripListProps {
@@ -28,9 +28,8 @@ export function TripList({ status, empty, onOpen }: TripListProps): ReactNode {
 
   if (!trips.data) return failure ?? <LoadingState />;
   if (trips.items.length === 0) return empty;
-  // FlashList on the web too, because FlatList drops frames on a history of thousands of rows.
   return (
-    <FlashList
+    <VirtualList
       data={trips.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TripRow trip={item} onPress={() => onOpen(item)} />}
@@ -39,8 +38,6 @@ export function TripList({ status, empty, onOpen }: TripListProps): ReactNode {
         trips.isFetchingNextPage ? <LoadingState /> : trips.isFetchNextPageError ? failure : null
       }
       onEndReached={trips.loadMore}
-      // The default scroll anchoring would hide a trip inserted at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: space.gutter }}
     />
   );

@@ -1,29 +1,103 @@
-import { useMemo, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { useIsFocused } from 'expo-router';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
 import type { VirtualListProps } from './virtual-list-props.ts';
 
-const INITIAL_ROW_COUNT = 16;
-const RENDERED_SCREEN_COUNT = 3;
-const PREFETCH_SCREEN_COUNT = 2;
+/** Used for a row until it has been measured. */
+const ESTIMATED_ROW_HEIGHT = 80;
+/** Mounted beyond each edge of the viewport, so that Tab always finds the next row. */
+const OVERSCAN_ROW_COUNT = 4;
+/** `onEndReached` is called when no more rows than this remain below the mounted ones. */
+const PREFETCH_ROW_COUNT = 10;
+
+const scrollerStyle: CSSProperties = {
+  flex: '1 1 0',
+  overflow: 'hidden auto',
+  // The virtualizer compensates for rows whose height changes.
+  overflowAnchor: 'none',
+  // Scrolls on the compositor, without repainting the rows.
+  willChange: 'scroll-position',
+};
+
+const rowStyle: CSSProperties = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  width: '100%',
+  display: 'flex',
+  flexDirection: 'column',
+  contain: 'layout',
+};
 
 interface MemoizedRowProps<Item> extends Pick<VirtualListProps<Item>, 'renderItem'> {
   item: Item;
 }
 
-/** FlatList renders every mounted row again whenever scrolling mounts another. */
+/** Keeps the mounted rows from rendering again whenever scrolling mounts another. */
 function MemoizedRow<Item>({ item, renderItem }: MemoizedRowProps<Item>): ReactNode {
   return useMemo(() => renderItem({ item }), [item, renderItem]);
 }
 
 /** FlashList recycles DOM nodes out of order, which breaks the Tab and screen reader order. */
-export function VirtualList<Item>({ renderItem, ...listProps }: VirtualListProps<Item>): ReactNode {
+export function VirtualList<Item>({
+  data,
+  keyExtractor,
+  renderItem,
+  ItemSeparatorComponent,
+  ListFooterComponent,
+  onEndReached,
+  role,
+  tabIndex,
+  contentContainerStyle,
+}: VirtualListProps<Item>): ReactNode {
+  const scrollerRef = useRef<HTMLDivElement>(null);
+  // A new function makes the virtualizer recompute the offset of every row.
+  const getItemKey = useCallback(
+    (index: number) => keyExtractor(data[index] as Item),
+    [data, keyExtractor],
+  );
+  // eslint-disable-next-line react-hooks/incompatible-library -- memoized without React Compiler
+  const virtualizer = useVirtualizer({
+    count: data.length,
+    getItemKey,
+    getScrollElement: () => scrollerRef.current,
+    estimateSize: () => ESTIMATED_ROW_HEIGHT,
+    overscan: OVERSCAN_ROW_COUNT,
+    directDomUpdates: true,
+    // The rows of a screen that is hidden behind another measure zero.
+    useCachedMeasurements: !useIsFocused(),
+  });
+  const rows = virtualizer.getVirtualItems();
+
+  const isNearEnd = rows.some(({ index }) => index + PREFETCH_ROW_COUNT >= data.length - 1);
+  const notifyEndReached = useEffectEvent(() => onEndReached?.());
+  useEffect(() => {
+    if (isNearEnd) notifyEndReached();
+  }, [isNearEnd, data.length]);
+
+  // Not a ScrollView, which replaces its element's `scrollTo` with one that takes other arguments.
   return (
-    <FlatList
-      {...listProps}
-      renderItem={({ item }) => <MemoizedRow item={item} renderItem={renderItem} />}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDERED_SCREEN_COUNT}
-      onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-    />
+    <div ref={scrollerRef} role={role} tabIndex={tabIndex} style={scrollerStyle}>
+      <View style={contentContainerStyle}>
+        <div ref={virtualizer.containerRef} style={{ position: 'relative' }}>
+          {rows.map(({ key, index }) => (
+            <div key={key} ref={virtualizer.measureElement} data-index={index} style={rowStyle}>
+              <MemoizedRow item={data[index] as Item} renderItem={renderItem} />
+              {ItemSeparatorComponent && index < data.length - 1 && <ItemSeparatorComponent />}
+            </div>
+          ))}
+        </div>
+        {ListFooterComponent}
+      </View>
+    </div>
   );
 }

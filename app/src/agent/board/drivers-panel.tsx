@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -11,6 +10,7 @@ import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { radius, space, tones, type Tone } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { VirtualList } from '../../ui/virtual-list';
 import { ActionButton } from '../parts/action-button.tsx';
 import { getSecondsSince, type CabState } from '../parts/cab-state.ts';
 import { CellText } from '../parts/cell-text.tsx';
@@ -48,6 +48,20 @@ const DriverTile = memo(function DriverTile(props: DriverTileProps): ReactNode {
     </Touchable>
   );
 });
+
+interface TileRow {
+  index: number;
+  cabs: LiveCab[];
+}
+
+/** Sorts `cabs` by state, and splits them into rows of `columnCount`. */
+function createTileRows(cabs: LiveCab[], columnCount: number): TileRow[] {
+  const sortedCabs = stateOrder.flatMap((state) => cabs.filter((cab) => cab.state === state));
+  return Array.from({ length: Math.ceil(cabs.length / columnCount) }, (_, index) => ({
+    index,
+    cabs: sortedCabs.slice(index * columnCount, (index + 1) * columnCount),
+  }));
+}
 
 interface DriversPanelProps {
   cabs: LiveCab[];
@@ -89,6 +103,19 @@ export const DriversPanel = memo(function DriversPanel({
     return stateName;
   }
 
+  const renderTile = (cab: LiveCab): ReactNode => (
+    <View key={cab.driverId} style={{ width: `${100 / columnCount}%` }}>
+      <DriverTile
+        driverId={cab.driverId}
+        cabNumber={cab.cabNumber}
+        name={cab.name}
+        state={cab.state}
+        activity={describeActivity(cab)}
+        onPress={onPressCab}
+      />
+    </View>
+  );
+
   return (
     <Panel
       fill
@@ -104,35 +131,26 @@ export const DriversPanel = memo(function DriversPanel({
         />
       }
     >
-      <FlashList
-        data={stateOrder.flatMap((state) => cabs.filter((cab) => cab.state === state))}
-        keyExtractor={({ driverId }) => driverId}
-        numColumns={columnCount}
-        renderItem={({ item }) => (
-          <DriverTile
-            driverId={item.driverId}
-            cabNumber={item.cabNumber}
-            name={item.name}
-            state={item.state}
-            activity={describeActivity(item)}
-            onPress={onPressCab}
-          />
-        )}
-        ListEmptyComponent={
-          <Text variant="secondary" color="muted">
-            {text.noDrivers}
-          </Text>
-        }
-        nestedScrollEnabled
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-      />
+      {cabs.length === 0 ? (
+        <Text variant="secondary" color="muted" style={styles.list}>
+          {text.noDrivers}
+        </Text>
+      ) : (
+        <VirtualList
+          data={createTileRows(cabs, columnCount)}
+          keyExtractor={({ index }) => String(index)}
+          renderItem={({ item }) => <View style={styles.row}>{item.cabs.map(renderTile)}</View>}
+          nestedScrollEnabled
+          contentContainerStyle={styles.list}
+        />
+      )}
     </Panel>
   );
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
   list: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
+  row: { flexDirection: 'row' },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
