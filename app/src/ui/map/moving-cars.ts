@@ -1,5 +1,6 @@
 import { FIX_INTERVAL_SECONDS } from '@resort-taxi/domain/fix.ts';
 import { headingBetween, metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { MapCar } from './map-props.ts';
 
 export interface MovingCar extends MapCar {
@@ -19,8 +20,14 @@ export const TURN_MS = 600;
 const DRIFT_M = 4;
 const LONGEST_GLIDE_M = 1000;
 
-function isSameCar({ from, glides, rotation, ...previous }: MovingCar, car: MapCar): boolean {
-  return JSON.stringify(previous) === JSON.stringify(car);
+const CAR_FIELDS = ['label', 'heading', 'tone', 'halo', 'small'] as const;
+
+function isSameCar(previous: MapCar, car: MapCar): boolean {
+  return (
+    shallow(previous.at, car.at) &&
+    shallow(previous.tag, car.tag) &&
+    CAR_FIELDS.every((field) => previous[field] === car[field])
+  );
 }
 
 /** An unchanged car keeps its object identity, so that its memoized marker does not render. */

@@ -1,7 +1,7 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
-import { useMemo, type ReactNode } from 'react';
-import { Layer, Source } from 'react-map-gl/maplibre';
-import type { MapLine, MapPin } from '../map-props.ts';
+import type { ReactNode } from 'react';
+import { Layer } from 'react-map-gl/maplibre';
+import type { MapPin } from '../map-props.ts';
 import { reachOf } from '../marks/reach.ts';
 
 const IMAGE_ID_PATTERN = /^collision-(\d+)x(\d+)$/;
@@ -20,7 +20,7 @@ export function addCollisionImage(map: MapLibreMap, imageId: string): void {
   if (width) map.addImage(imageId, new ImageData(Number(width), Number(height)));
 }
 
-function createPinFeature(pin: MapPin): GeoJSON.Feature {
+export function createPinFeature(pin: MapPin): GeoJSON.Feature {
   const { top, right, bottom, left } = reachOf(pin);
   return {
     type: 'Feature',
@@ -32,33 +32,16 @@ function createPinFeature(pin: MapPin): GeoJSON.Feature {
   };
 }
 
-function createLineFeature({ points }: MapLine): GeoJSON.Feature {
-  const coordinates = points.map(({ lat, lng }) => [lng, lat]);
-  return { type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates } };
-}
-
-interface CollisionLayersProps {
-  pins: readonly MapPin[];
-  lines: readonly MapLine[];
-}
-
 /**
- * Hides the map labels that `pins` and `lines` would partly cover. MapLibre detects collisions only
- * between symbols, so this adds transparent symbols of the same size.
+ * Hides the map labels that the pins and lines of `source` would partly cover. MapLibre detects
+ * collisions only between symbols, so this adds transparent symbols of the same size.
  */
-export function CollisionLayers({ pins, lines }: CollisionLayersProps): ReactNode {
-  const data = useMemo(
-    (): GeoJSON.FeatureCollection => ({
-      type: 'FeatureCollection',
-      features: [...pins.map(createPinFeature), ...lines.map(createLineFeature)],
-    }),
-    [pins, lines],
-  );
-
+export function CollisionLayers({ source }: { source: string }): ReactNode {
   return (
-    <Source id="collision" type="geojson" data={data}>
+    <>
       <Layer
         id="collision-lines"
+        source={source}
         type="symbol"
         filter={['==', ['geometry-type'], 'LineString']}
         layout={{
@@ -70,6 +53,7 @@ export function CollisionLayers({ pins, lines }: CollisionLayersProps): ReactNod
       />
       <Layer
         id="collision-pins"
+        source={source}
         type="symbol"
         filter={['==', ['geometry-type'], 'Point']}
         layout={{
@@ -78,6 +62,6 @@ export function CollisionLayers({ pins, lines }: CollisionLayersProps): ReactNod
           'icon-allow-overlap': true,
         }}
       />
-    </Source>
+    </>
   );
 }

@@ -12,12 +12,12 @@ import type { CanvasProps } from '../canvas-props.ts';
 import { useMapSettings } from '../map-settings.ts';
 import { CROWD, LARGE_FLEET_SIZE, type MovingCar } from '../moving-cars.ts';
 import { mapText } from '../text.ts';
-import { addCarImage, CarLayer } from './car-layer.tsx';
 import { CarMarker } from './car-marker.tsx';
-import { addCollisionImage, CollisionLayers } from './collision-layers.tsx';
-import { LineLayers } from './line-layers.tsx';
+import { addCollisionImage } from './collision-layers.tsx';
+import { FleetCanvas } from './fleet-canvas.tsx';
 import { PinMarker } from './pin-marker.tsx';
 import { PlainBaseMap, PlainCanvas } from './plain-canvas.tsx';
+import { TripLayers } from './trip-layers.tsx';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
 /** Replaces a style that failed to load. `PlainBaseMap` shows through it. */
@@ -27,10 +27,7 @@ function configureMap(map: MapLibreMap): void {
   // North stays up, which is what the cars' headings are drawn against.
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  map.setMissingStyleImageResolver((imageId) => {
-    addCollisionImage(map, imageId);
-    addCarImage(map, imageId);
-  });
+  map.setMissingStyleImageResolver((imageId) => addCollisionImage(map, imageId));
 }
 
 export function MapLibreCanvas(props: CanvasProps): ReactNode {
@@ -88,8 +85,8 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
         maxPitch={0}
-        // Fading symbols would repaint the map for 300 ms after each update of `CarLayer`.
-        {...(isLargeFleet && { fadeDuration: 0 })}
+        // Fading symbols would repaint the map for 300 ms after each fix shortens a route.
+        fadeDuration={0}
         dragRotate={false}
         interactive={!still}
         attributionControl={false}
@@ -116,10 +113,9 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
           position="bottom-left"
           style={{ marginLeft: insets.left + space.sm, marginBottom: insets.bottom + space.sm }}
         />
-        <LineLayers lines={lines} />
-        <CollisionLayers pins={pins} lines={lines} />
+        <TripLayers pins={pins} lines={lines} />
         {isLargeFleet && (
-          <CarLayer cars={cars.filter((car) => !needsMarker(car))} onPress={onCarPress} />
+          <FleetCanvas cars={cars.filter((car) => !needsMarker(car))} onPress={onCarPress} />
         )}
         {pins.map((pin) => (
           <PinMarker key={pin.id} pin={pin} animates={animates} />
