@@ -1,13 +1,16 @@
 import { createContext, use, type ReactNode } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
 import { font } from './fonts';
+import { createStyleVariants } from './style-variants.ts';
 import { useTheme } from './theme.ts';
 import {
   maxFontScales,
+  themes,
   typeScale,
   type ColorName,
   type FontWeight,
@@ -50,19 +53,45 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   const fontScaleLimit = use(FontScaleLimit);
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={Math.min(fontScaleLimit, variantFontScaleLimits[variant] ?? Infinity)}
       style={[
-        textStyle(variant, weight),
-        { color: colors[color], textAlign: align, flexShrink: 1 },
-        tabular && { fontVariant: ['tabular-nums'] },
+        variantStyles[variant],
+        weight && weightStyles[weight],
+        colorStyles[scheme][color],
+        align && styles[align],
+        tabular && styles.tabular,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const variantStyles = createStyleVariants(typeScale, ({ weight, ...metrics }) => ({
+  ...metrics,
+  ...font(weight),
+  flexShrink: 1,
+}));
+
+const weightStyles = StyleSheet.create({
+  500: font(500),
+  600: font(600),
+  700: font(700),
+  800: font(800),
+});
+
+const colorStyles = {
+  light: createStyleVariants(themes.light.colors, (color) => ({ color })),
+  dark: createStyleVariants(themes.dark.colors, (color) => ({ color })),
+};
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
