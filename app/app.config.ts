@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/icons/splash.png' },
+  experiments: { reactCompiler: true },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],

@@ -17,8 +17,8 @@ interface PlaceFieldProps {
   /** The field that the results belong to. It takes the keyboard. */
   isActive: boolean;
   placeholder?: string;
-  onActivate: () => void;
-  onChangeText: (query: string) => void;
+  onActivate: (stop: Stop) => void;
+  onChangeText: (stop: Stop, query: string) => void;
   onSubmit: () => void;
 }
 
@@ -42,7 +42,7 @@ export function PlaceField({
   }, [isActive]);
 
   const clear = (): void => {
-    onChangeText('');
+    onChangeText(stop, '');
     input.current?.focus();
   };
 
@@ -70,8 +70,8 @@ export function PlaceField({
           enterKeyHint="search"
           submitBehavior="submit"
           maxFontSizeMultiplier={2}
-          onFocus={onActivate}
-          onChangeText={onChangeText}
+          onFocus={() => !isActive && onActivate(stop)}
+          onChangeText={(query) => onChangeText(stop, query)}
           onSubmitEditing={onSubmit}
           style={[textStyle('row', value ? 600 : 500), styles.input, { color: colors.ink }]}
         />

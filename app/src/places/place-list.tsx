@@ -48,23 +48,40 @@ export interface PlaceListProps {
   onChoose: (place: Place) => void;
 }
 
-export function PlaceList({ label, places, from, onChoose }: PlaceListProps): ReactNode {
+interface PlaceRowProps extends Pick<PlaceListProps, 'from' | 'onChoose'> {
+  place: ListedPlace;
+  hasDivider: boolean;
+}
+
+function PlaceRow({ place, from, hasDivider, onChoose }: PlaceRowProps): ReactNode {
   const format = useFormat();
+  const { label, lat, lng, kind = 'other', area } = place;
+  const distance = from && format.distance(metresBetween(from, place));
+  return (
+    <View role="listitem">
+      {hasDivider && <ListDivider />}
+      <ListRow
+        icon={placeIcons[kind]}
+        title={label}
+        subtitle={[area, distance].filter(Boolean).join(' · ')}
+        onPress={() => onChoose({ label, lat, lng })}
+      />
+    </View>
+  );
+}
+
+export function PlaceList({ label, places, from, onChoose }: PlaceListProps): ReactNode {
   return (
     <View role="list" aria-label={label}>
-      {places.map(({ kind = 'other', area, ...place }, index) => (
+      {places.map((place, index) => (
         // Keyed by index, so that a keystroke updates the rows instead of remounting them.
-        <View key={index} role="listitem">
-          {index > 0 && <ListDivider />}
-          <ListRow
-            icon={placeIcons[kind]}
-            title={place.label}
-            subtitle={[area, from && format.distance(metresBetween(from, place))]
-              .filter(Boolean)
-              .join(' · ')}
-            onPress={() => onChoose({ label: place.label, lat: place.lat, lng: place.lng })}
-          />
-        </View>
+        <PlaceRow
+          key={index}
+          place={place}
+          from={from}
+          hasDivider={index > 0}
+          onChoose={onChoose}
+        />
       ))}
     </View>
   );

@@ -49,6 +49,7 @@ export function StopSearch({
   const [typed, setTyped] = useState<{ stop: Stop; query: string } | null>(null);
   const query = typed?.stop === stop ? typed.query : null;
   const matches = useRiderPlaceSearch(query ?? '', stop);
+  const firstMatch = matches.places[0];
   const { fix, isDenied } = booking.location;
   const otherEnd = booking[stop === 'pickup' ? 'dropoff' : 'pickup'];
 
@@ -57,19 +58,25 @@ export function StopSearch({
     onChoose(stop, { label, lat, lng });
   }
 
+  function chooseFirstMatch(): void {
+    if (firstMatch) choose(firstMatch);
+  }
+
+  function changeQuery(typedStop: Stop, typedQuery: string): void {
+    // Typing activates the field, so that a late GPS fix does not close the search.
+    onSearch(typedStop);
+    setTyped({ stop: typedStop, query: typedQuery });
+  }
+
   const field = (end: Stop): ReactNode => (
     <PlaceField
       stop={end}
       isActive={end === stop}
       value={(end === stop ? query : null) ?? booking[end]?.label ?? ''}
       placeholder={end === 'pickup' && !fix && !isDenied ? text.locating : undefined}
-      onActivate={() => end !== stop && onSearch(end)}
-      onChangeText={(next) => {
-        // Typing claims the field, so a GPS fix that comes late doesn't close the search.
-        onSearch(end);
-        setTyped({ stop: end, query: next });
-      }}
-      onSubmit={() => matches.places[0] && choose(matches.places[0])}
+      onActivate={onSearch}
+      onChangeText={changeQuery}
+      onSubmit={chooseFirstMatch}
     />
   );
 
