@@ -45,13 +45,20 @@ export interface Format {
  */
 export function createFormat(language: Language, uses24HourClock: boolean): Format {
   const locale = `${language}-${town.country}`;
+  // Each formatter is created on first use, because creating them all would delay the first screen.
   const numbers = (options: Intl.NumberFormatOptions): ((value: number) => string) => {
-    const formatter = new Intl.NumberFormat(locale, options);
-    return (value) => formatter.format(value);
+    let formatter: Intl.NumberFormat | undefined;
+    return (value) => {
+      formatter ??= new Intl.NumberFormat(locale, options);
+      return formatter.format(value);
+    };
   };
   const instants = (options: Intl.DateTimeFormatOptions): ((instant: Instant) => string) => {
-    const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: town.timeZone });
-    return (instant) => formatter.format(new Date(instant));
+    let formatter: Intl.DateTimeFormat | undefined;
+    return (instant) => {
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: town.timeZone });
+      return formatter.format(new Date(instant));
+    };
   };
 
   const dollars = numbers({ style: 'currency', currency: town.currency });
