@@ -1,13 +1,16 @@
 const { join } = require('node:path');
 
-function project(platform) {
+/** React Native is written in Flow, and the `jest.mock` calls in the others need hoisting. */
+const FILES_THAT_NEED_BABEL =
+  '/(node_modules/(@?react-native|jest-expo)|test/native)/.+\\.[jt]sx?$';
+
+function createProject(platform) {
   const { watchPlugins, transform, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babel] = transform['\\.[jt]sx?$'];
   const babelOptions = {
-    ...babel,
+    // As Metro does for a phone. The default engine needs many more Babel plugins.
+    caller: { ...babel.caller, engine: 'hermes' },
     presets: ['babel-preset-expo'],
-    // Metro implements `import()` itself, so Expo's preset leaves it untransformed.
-    plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
   };
   return {
     ...preset,
@@ -16,7 +19,8 @@ function project(platform) {
     testEnvironment: '<rootDir>/test/native/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/test/native/native-views.tsx'],
     transform: {
-      '\\.[jt]sx?$|lucide.*\\.mjs$': ['babel-jest', babelOptions],
+      [FILES_THAT_NEED_BABEL]: ['babel-jest', babelOptions],
+      '\\.m?[jt]sx?$': [join(__dirname, 'esbuild-transformer.cjs'), { platform }],
       ...transform,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
@@ -26,7 +30,7 @@ function project(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(project),
+  projects: ['ios', 'android'].map(createProject),
   testTimeout: 180_000,
   globalSetup: join(__dirname, 'global-setup.mjs'),
   globalTeardown: join(__dirname, 'global-teardown.mjs'),
