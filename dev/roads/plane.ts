@@ -16,8 +16,8 @@ export function toLatLng([x, y]: Point): LatLng {
   return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
-export function distance([ax, ay]: Point, [bx, by]: Point): number {
-  return Math.hypot(bx - ax, by - ay);
+export function distance(a: Point, b: Point): number {
+  return Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
 }
 
 /** The point between `a` and `b` that is nearest to `point`. */
