@@ -17,6 +17,7 @@ import { useSearchParam } from '../parts/use-search-param.ts';
 import { useBookingColumns } from './booking-columns.tsx';
 import { NewBookingButton } from './new-booking-button.tsx';
 import { SnowMarginButton } from './snow-margin-button.tsx';
+import { SnowMarginPill } from './snow-margin-pill.tsx';
 import { bookingsText } from './text.ts';
 
 const days = ['all', 'today', 'tomorrow'] as const;
@@ -52,6 +53,7 @@ export function BookingsScreen(): ReactNode {
         </>
       }
     >
+      <SnowMarginPill />
       <Panel
         fill
         flush

@@ -4,14 +4,13 @@ import {
   MAX_MARGIN_MINUTES,
   type SnowMargin,
 } from '@resort-taxi/domain/reservations/schedule.ts';
-import { addSeconds, DAY, MINUTE, townDate, townInstant } from '@resort-taxi/domain/time.ts';
+import { addSeconds, DAY, townDate } from '@resort-taxi/domain/time.ts';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useNow } from '../../sync/use-now.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { useWrite } from '../../sync/use-write.ts';
-import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-field/date-field.tsx';
@@ -25,29 +24,16 @@ import { marginText } from './text.ts';
 
 export function SnowMarginButton(): ReactNode {
   const text = useText(marginText);
-  const format = useFormat();
   const [isOpen, setOpen] = useState(false);
   const current = useRead(bookingRoutes.getSnowMargin, {}).data?.snowMargin ?? null;
-  const buttonProps = {
-    icon: Snowflake,
-    variant: 'outline',
-    onPress: () => setOpen(true),
-  } as const;
   return (
     <>
-      {current ? (
-        <Button
-          {...buttonProps}
-          size="desktop"
-          style={{ flexShrink: 1 }}
-          label={text.active(
-            format.duration(current.minutes * MINUTE),
-            format.date(townInstant(current.lastDate)),
-          )}
-        />
-      ) : (
-        <HeaderButton {...buttonProps} label={text.title} />
-      )}
+      <HeaderButton
+        icon={Snowflake}
+        variant="outline"
+        label={text.title}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <SnowMarginDialog current={current} onClose={() => setOpen(false)} />}
     </>
   );

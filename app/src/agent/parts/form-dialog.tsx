@@ -40,6 +40,11 @@ export function FormDialog<Values extends FormikValues>({
     else closeDialog();
   }
 
+  // The question replaces the form, so that iOS never has two modals to dismiss at once.
+  if (isConfirmingDiscard) {
+    return <DiscardDialog onDiscard={closeDialog} onCancel={() => setConfirmingDiscard(false)} />;
+  }
+
   return (
     <Dialog
       title={title}
@@ -59,9 +64,6 @@ export function FormDialog<Values extends FormikValues>({
     >
       <FormikProvider value={form}>{children}</FormikProvider>
       <FieldError message={submitError?.message} />
-      {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={closeDialog} onCancel={() => setConfirmingDiscard(false)} />
-      )}
     </Dialog>
   );
 }
