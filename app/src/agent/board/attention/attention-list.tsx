@@ -55,7 +55,7 @@ export function AttentionList({ items, totalCount, renderItem }: AttentionListPr
           />
         )}
       </View>
-      <ScrollView nestedScrollEnabled style={[{ maxHeight }, isWide && { flex: 1 }]}>
+      <ScrollView nestedScrollEnabled style={isWide && { flex: 1, maxHeight }}>
         <View role="list" aria-label={text.title} style={styles.list}>
           {(isExpanded ? items : items.slice(0, columnCount)).map((item, index) => (
             <View
@@ -85,7 +85,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.lg,
   },
-  narrowHeader: { flexDirection: 'row', justifyContent: 'space-between' },
+  narrowHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
+    justifyContent: 'space-between',
+  },
   list: { flexDirection: 'row', flexWrap: 'wrap' },
   item: { minHeight: 72, justifyContent: 'center' },
 });

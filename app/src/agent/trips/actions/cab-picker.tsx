@@ -8,7 +8,7 @@ import { useNow } from '../../../sync/use-now.ts';
 import { useRead } from '../../../sync/use-read.ts';
 import { useFormat } from '../../../text/format.ts';
 import { useText } from '../../../text/language.tsx';
-import { Text } from '../../../ui/text.tsx';
+import { Banner } from '../../../ui/banner.tsx';
 import { getCabState } from '../../parts/cab-state.ts';
 import { joinDetails } from '../../parts/join-details.ts';
 import { RadioRow } from '../../parts/radio-row.tsx';
@@ -53,24 +53,26 @@ export function CabPicker({
 
   return (
     <>
-      <ScrollView
-        role="radiogroup"
-        aria-label={text.freeCabs}
-        nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: 260 }}
-      >
-        {options.map(({ value, title, subtitle }) => (
-          <RadioRow
-            key={value ?? 'nearest'}
-            title={title}
-            subtitle={subtitle}
-            isSelected={value === driverId}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </ScrollView>
-      {cabOptions.length === 0 && <Text color="muted">{text.noFreeCabs}</Text>}
+      {options.length > 0 && (
+        <ScrollView
+          role="radiogroup"
+          aria-label={text.freeCabs}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: 260 }}
+        >
+          {options.map(({ value, title, subtitle }) => (
+            <RadioRow
+              key={value ?? 'nearest'}
+              title={title}
+              subtitle={subtitle}
+              isSelected={value === driverId}
+              onPress={() => onChange(value)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {cabOptions.length === 0 && <Banner title={text.noFreeCabs} message={text.noFreeCabsHint} />}
     </>
   );
 }
