@@ -4,6 +4,8 @@ import { safetyRoutes } from '@resort-taxi/domain/contract/safety.ts';
 import { about, north, pickup, requestRide } from '../support/rides.ts';
 import { expect, test } from './harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 test('an agent sends a distant cab to a waiting rider, then finds and cancels the trip', async ({
   world,
   openApp,

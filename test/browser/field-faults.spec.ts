@@ -92,7 +92,7 @@ test('a socket that dies without closing shows "Reconnecting…" with the last p
   const position = north(pickup, 500);
   const driver = await world.driver({ at: position });
   const { rider } = await rideUntil(world, 'accepted', { driver });
-  const page = await openApp(rider);
+  const page = await openApp(rider, { hasOwnContext: true });
   let hasSignal = true;
   const deliveredTypes = [];
   await page.routeWebSocket(/\/v1\//, (socket) =>

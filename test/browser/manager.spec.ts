@@ -4,6 +4,8 @@ import { findPlace } from '../support/places.ts';
 import { cards, rideUntil } from '../support/rides.ts';
 import { expect, saveScreenshot, test } from './harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 async function dragBy(page, locator, { x, y }) {
   const box = await locator.boundingBox();
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };

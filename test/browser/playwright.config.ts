@@ -20,7 +20,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'export', testMatch: 'harness/export.setup.ts', timeout: 600_000 },
-    { name: 'app', testMatch: '*.spec.ts', testIgnore: EXTENDED_SPECS, dependencies: ['export'] },
+    {
+      name: 'app',
+      testMatch: '*.spec.ts',
+      testIgnore: EXTENDED_SPECS,
+      dependencies: ['export'],
+      // Without a GPU, starting MapLibre doubles the CPU time of a page. Specs opt in.
+      use: { hasMapLibre: false },
+    },
     { name: 'extended', testMatch: EXTENDED_SPECS, dependencies: ['export'] },
     { name: 'production', testDir: '../production', testMatch: '*.spec.ts' },
   ],

@@ -43,17 +43,21 @@ test('a recent destination is requested in two taps', async ({ world, openApp })
   await expect(page.getByRole('heading', { name: 'Finding your driver' })).toBeVisible();
 });
 
-test('a rider who denied location pins the pick-up on the map', async ({ world, openApp }) => {
-  const page = await openApp(await world.rider(), { locationMode: 'denied' });
-  await chooseDestination(page);
-  await expect(page.getByText('Type your pick-up or pin it on the map.')).toBeVisible();
-  await saveScreenshot(page, 'location-denied');
+test.describe(() => {
+  test.use({ hasMapLibre: true });
 
-  await page.getByRole('button', { name: 'Pin on map' }).click();
-  await saveScreenshot(page, 'pin');
-  await page.getByRole('button', { name: 'Confirm pick-up' }).click();
+  test('a rider who denied location pins the pick-up on the map', async ({ world, openApp }) => {
+    const page = await openApp(await world.rider(), { locationMode: 'denied' });
+    await chooseDestination(page);
+    await expect(page.getByText('Type your pick-up or pin it on the map.')).toBeVisible();
+    await saveScreenshot(page, 'location-denied');
 
-  await expect(page.getByRole('button', { name: 'Request ride' })).toBeEnabled();
+    await page.getByRole('button', { name: 'Pin on map' }).click();
+    await saveScreenshot(page, 'pin');
+    await page.getByRole('button', { name: 'Confirm pick-up' }).click();
+
+    await expect(page.getByRole('button', { name: 'Request ride' })).toBeEnabled();
+  });
 });
 
 test('a booking in progress survives a rotation, and Back then Forward', async ({

@@ -4,6 +4,8 @@ import { cards, pickup, rideUntil } from '../support/rides.ts';
 import { bookRide, goOnline } from './harness/actions.ts';
 import { expect, saveScreenshot, setDevicePosition, test } from './harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 const fairmont = bundledPlace('Fairmont Chateau Whistler');
 const creekside = bundledPlace('Creekside Gondola');
 

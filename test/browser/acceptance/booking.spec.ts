@@ -3,6 +3,8 @@ import { north, routerOf } from '../../support/rides.ts';
 import { chooseDestination } from '../harness/actions.ts';
 import { expect, saveScreenshot, test } from '../harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 test('Check 2: Fare estimate', async ({ world, openApp }) => {
   world.providers.routing = routerOf(5, 10);
   const page = await openApp(await world.rider());

@@ -2,6 +2,8 @@ import { north, pickup, requestRide } from '../../support/rides.ts';
 import { bookRide, goOnline } from '../harness/actions.ts';
 import { expect, saveScreenshot, test } from '../harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 test('Check 4: Match', async ({ world, openApp }) => {
   const driver = await world.driver();
   const driverPage = await openApp(driver, { position: north(pickup, 2000) });

@@ -1,6 +1,8 @@
 import { cards, dropoff, north, pickup, rideUntil } from '../../support/rides.ts';
 import { expect, saveScreenshot, test } from '../harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 function getReceiptLine(page, name) {
   return page.getByRole('listitem').filter({ has: page.getByText(name, { exact: true }) });
 }

@@ -47,7 +47,7 @@ test('a thread and a message written offline wait, then arrive in order', async 
   consoleMonitor,
 }) => {
   consoleMonitor.allowMessage(/ERR_INTERNET_DISCONNECTED/);
-  const page = await openApp(await world.rider(), { path: '/support' });
+  const page = await openApp(await world.rider(), { path: '/support', hasOwnContext: true });
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);

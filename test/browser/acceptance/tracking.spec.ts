@@ -1,6 +1,8 @@
 import { north, pickup, rideUntil } from '../../support/rides.ts';
 import { expect, saveScreenshot, setDevicePosition, test } from '../harness/test.ts';
 
+test.use({ hasMapLibre: true });
+
 /** Opens both apps on an accepted trip whose driver is `metres` north of the pick-up. */
 async function openAcceptedTrip(world, openApp, metres) {
   const position = north(pickup, metres);

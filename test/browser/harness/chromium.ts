@@ -26,6 +26,7 @@ const DISABLED_FEATURES = [
   'PaintHolding',
   // These connect to other hosts.
   'AimEnabled',
+  'AutofillServerCommunication',
   'MediaRouter',
   'NetworkTimeServiceQuerying',
   'OptimizationHints',

@@ -7,6 +7,7 @@ import { webApp } from '@resort-taxi/production/http/web-app.ts';
 import { runningClock } from '../../support/clocks.ts';
 import { startWorld } from '../../support/world.ts';
 import { createConsoleMonitor } from './console-monitor.ts';
+import { launchSharedContext } from './shared-context.ts';
 
 export { expect };
 
@@ -19,11 +20,26 @@ export const test = base.extend({
   /** Rendering the sketch map without a GPU is slow, so by default maps show only markers and routes. */
   hasSketchMap: [Boolean(process.env.SCREENSHOTS), { option: true }],
 
+  /** If false, the app shows the plain map that it uses until MapLibre has loaded. */
+  hasMapLibre: [true, { option: true }],
+
+  sharedContext: [
+    async ({ playwright, launchOptions }, use) => {
+      const sharedContext = await launchSharedContext(playwright.chromium, launchOptions);
+      await use(sharedContext);
+      await sharedContext.close();
+    },
+    { scope: 'worker' },
+  ],
+
   /** A server and database for this test alone. The server also serves the exported dev app. */
-  async world({ hasSketchMap }, use) {
+  async world({ sharedContext, hasSketchMap }, use) {
     const world = await startWorld({
       clock: runningClock(),
+      settings: { port: sharedContext.port },
       async extend(http, { providers, clock }) {
+        // The shared context outlives the test, and its unused connections would delay `stop`.
+        http.addHook('preClose', async () => http.server.closeAllConnections());
         serveDevRoutes(http, providers, (seconds) => world.advance(seconds).then(clock.now));
         serveMapFiles(http, hasSketchMap ? undefined : EMPTY_MAP_STYLE_PATH);
         http.get(EMPTY_MAP_STYLE_PATH, () => ({ version: 8, sources: {}, layers: [] }));
@@ -41,28 +57,33 @@ export const test = base.extend({
   },
 
   /**
-   * Opens the app in a new browser context, signed in as `user`, or signed out if `user` is null.
-   * `position` and `locationMode` configure the location stand-in. Other options go to
-   * `browser.newContext`, such as `colorScheme`, `viewport` or `locale`.
+   * Opens the app in a new page, signed in as `user`, or signed out if `user` is null. `position`
+   * and `locationMode` configure the location stand-in. Other options go to `openPage`, such as
+   * `colorScheme`, `viewport`, `locale` or `hasOwnContext`.
    */
-  async openApp({ browser, world, consoleMonitor }, use) {
-    const contexts = [];
-    await use(async (user, { position, locationMode, path = '/', ...contextOptions } = {}) => {
-      const context = await browser.newContext({
-        baseURL: world.url,
+  async openApp(
+    {
+      sharedContext,
+      world,
+      consoleMonitor,
+      hasMapLibre,
+      hasSketchMap,
+      actionTimeout,
+      navigationTimeout,
+    },
+    use,
+  ) {
+    await use(async (user, { position, locationMode, path = '/', ...pageOptions } = {}) => {
+      const page = await sharedContext.openPage({
         viewport: user?.role === 'agent' ? DESKTOP_VIEWPORT : PHONE_VIEWPORT,
-        locale: 'en-CA',
-        // Without a GPU, map animations saturate the CPU.
-        reducedMotion: 'reduce',
-        ...contextOptions,
+        ...pageOptions,
       });
-      contexts.push(context);
-      consoleMonitor.watchContext(context);
-      // A named window hides the demo tools.
-      await context.addInitScript(() => (globalThis.name ||= 'test'));
-      await context.addInitScript(shiftDeviceClock, world.clock.now() - Date.now());
+      page.setDefaultTimeout(actionTimeout);
+      page.setDefaultNavigationTimeout(navigationTimeout);
+      consoleMonitor.watchPage(page);
+      await page.addInitScript(shiftDeviceClock, world.clock.now() - Date.now());
+      if (!hasMapLibre && !hasSketchMap) await blockMapLibre(page);
 
-      const page = await context.newPage();
       await page.goto(user ? `/sign-in?next=${encodeURIComponent(path)}` : path);
       if (position) await setDevicePosition(page, position);
       if (locationMode) await setLocationMode(page, locationMode);
@@ -76,10 +97,17 @@ export const test = base.extend({
       return page;
     });
     const unexpectedMessages = consoleMonitor.getUnexpectedMessages();
-    await Promise.all(contexts.map((context) => context.close()));
+    await sharedContext.reset();
     expect(unexpectedMessages, 'unexpected browser console messages').toEqual([]);
   },
 });
+
+/** `page.route` would also turn off the cache of compiled scripts. */
+async function blockMapLibre(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable', { maxTotalBufferSize: 0 });
+  await devTools.send('Network.setBlockedURLs', { urls: ['*/maplibre-*.js'] });
+}
 
 /** Runs in the page. Playwright's own clock would also replace timers and animation frames. */
 function shiftDeviceClock(offsetMs) {

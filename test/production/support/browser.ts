@@ -10,7 +10,7 @@ export async function openPage(browser, deployment, consoleMonitor, options = {}
     ...options,
   });
   // Chromium reports each content policy violation as a console error.
-  consoleMonitor.watchContext(page.context());
+  consoleMonitor.watchPage(page);
   return page;
 }
 

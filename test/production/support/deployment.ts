@@ -1,7 +1,5 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -13,19 +11,11 @@ import { startSmtp } from '../../providers/loopback/smtp.ts';
 import { startStripe, stripeKeys } from '../../providers/loopback/stripe.ts';
 import { createClient } from '../../support/client.ts';
 import { createDatabase, EMPTY_TEMPLATE } from '../../support/database.ts';
+import { findFreePort } from '../../support/free-port.ts';
 import { requiredSettings } from '../required-settings.ts';
 import { writeCertificate } from './certificate.ts';
 import { startMapHost } from './map-host.ts';
 import { spawnServer } from './server-process.ts';
-
-/** `PUBLIC_URL` includes the port, so the server cannot be left to choose one. */
-async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** An empty database, a certificate and loopback services for the build in `buildDirectory`. */
 export async function createDeployment(buildDirectory) {
