@@ -5,14 +5,18 @@ import { parsePhone } from '../accounts/contact.ts';
 /** A shorter word must match a whole word of the name. */
 const MIN_PREFIX_LENGTH = 3;
 
-/** One interpretation of the search text, as a predicate on `trips`. */
-export interface SearchCondition {
-  predicate: RawBuilder<boolean>;
-  /**
-   * Sorts all matches instead of scanning trips by number. PostgreSQL would otherwise scan every
-   * trip for a rare name, or for a hotel that no longer books.
-   */
-  sortsMatches?: boolean;
+/** Matches a trip whose `column` refers to a row of `table` that satisfies `match`. */
+export interface PersonCondition {
+  column: 'trips.riderId' | 'trips.driverId' | 'trips.bookingId';
+  table: 'users' | 'bookings';
+  match: RawBuilder<unknown>;
+}
+
+/** The interpretations of a search text. A trip needs to match only one. */
+export interface SearchConditions {
+  personConditions: PersonCondition[];
+  /** Each has an index of `trips` that yields its matches by number. */
+  tripPredicates: RawBuilder<unknown>[];
 }
 
 /** Returns null when `text` is not a name. Mirrors `to_name_vector`. */
@@ -27,23 +31,18 @@ function buildNameQuery(text: string): RawBuilder<unknown> | null {
   return sql`to_tsquery('simple', ${terms.join(' & ')})`;
 }
 
-/** An array rather than a join, so that one scan of the column's index finds all of `ids`. */
-function matchIds(column: string, ids: RawBuilder<unknown>): SearchCondition {
-  return { predicate: sql`${sql.ref(column)} = any(array(${ids}))`, sortsMatches: true };
-}
-
-function buildUserConditions(match: RawBuilder<unknown>): SearchCondition[] {
+function buildUserConditions(match: RawBuilder<unknown>): PersonCondition[] {
   return [
-    matchIds('riderId', sql`select id from users where ${match}`),
-    matchIds('driverId', sql`select id from users where role = 'driver' and ${match}`),
+    { column: 'trips.riderId', table: 'users', match },
+    { column: 'trips.driverId', table: 'users', match: sql`role = 'driver' and ${match}` },
   ];
 }
 
-function buildGuestCondition(match: RawBuilder<unknown>): SearchCondition {
-  return matchIds('bookingId', sql`select id from bookings where ${match}`);
+function buildGuestCondition(match: RawBuilder<unknown>): PersonCondition {
+  return { column: 'trips.bookingId', table: 'bookings', match };
 }
 
-function buildPersonConditions(text: string): SearchCondition[] {
+function buildPersonConditions(text: string): PersonCondition[] {
   if (text.includes('@')) return buildUserConditions(sql`email = ${text.toLowerCase()}`);
 
   const phone = parsePhone(text);
@@ -62,21 +61,25 @@ function buildPersonConditions(text: string): SearchCondition[] {
   ];
 }
 
-/** Returns every interpretation of `text` within `field`. A trip needs to match only one. */
-export function buildSearchConditions(text: string, field: TripSearchField): SearchCondition[] {
-  const conditions: Record<Exclude<TripSearchField, 'all'>, SearchCondition[]> = {
-    person: buildPersonConditions(text),
-    cab: [{ predicate: sql`normalize_plate(vehicle ->> 'plate') = normalize_plate(${text})` }],
+function buildTripPredicates(text: string, field: TripSearchField): RawBuilder<unknown>[] {
+  const predicates: Record<Exclude<TripSearchField, 'all'>, RawBuilder<unknown>[]> = {
+    person: [],
+    cab: [sql`normalize_plate(vehicle ->> 'plate') = normalize_plate(${text})`],
     trip: [],
     receipt: [],
   };
   if (/^#?\d{1,12}$/.test(text)) {
     const number = Number(text.replace('#', ''));
-    conditions.cab.push({ predicate: sql`vehicle ->> 'cabNumber' = ${String(number)}` });
-    conditions.trip.push({ predicate: sql`number = ${number}` });
-    conditions.receipt.push({
-      predicate: sql`id = (select trip_id from receipts where number = ${number})`,
-    });
+    predicates.cab.push(sql`vehicle ->> 'cabNumber' = ${String(number)}`);
+    predicates.trip.push(sql`number = ${number}`);
+    predicates.receipt.push(sql`id = (select trip_id from receipts where number = ${number})`);
   }
-  return field === 'all' ? Object.values(conditions).flat() : conditions[field];
+  return field === 'all' ? Object.values(predicates).flat() : predicates[field];
+}
+
+export function buildSearchConditions(text: string, field: TripSearchField): SearchConditions {
+  return {
+    personConditions: field === 'all' || field === 'person' ? buildPersonConditions(text) : [],
+    tripPredicates: buildTripPredicates(text, field),
+  };
 }

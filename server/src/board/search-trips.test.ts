@@ -3,11 +3,14 @@ import { addSeconds, secondsBetween, townDate, townInstant } from '@resort-taxi/
 import { createBooking } from '@resort-taxi/test/support/bookings.ts';
 import { pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.ts';
 import { startWorld } from '@resort-taxi/test/support/world.ts';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { RECENT_TRIP_COUNT } from './search-trips.ts';
 
 const COMPLETED_TRIP = 1001;
 const GUEST_TRIP = 1002;
-const NEXT_DAY_TRIP = 1003;
+/** The only recent trip, so that a search must also look among the older ones. */
+const NEXT_DAY_TRIP = GUEST_TRIP + RECENT_TRIP_COUNT + 1;
 
 let world;
 let agent;
@@ -19,7 +22,7 @@ beforeAll(async () => {
   firstDate = townDate(world.clock.now());
   await rideUntil(world, 'completed', {
     rider: await world.rider({
-      name: 'Amélie O’Brien-Côté',
+      name: 'Amélie Yuki O’Brien-Côté',
       phone: '+16045550152',
       email: 'amelie@example.com',
     }),
@@ -34,6 +37,7 @@ beforeAll(async () => {
   });
 
   await world.advance(1);
+  await sql`select setval('trips_number_seq', ${NEXT_DAY_TRIP}, false)`.execute(world.db);
   await requestRide(await world.rider({ name: 'Amelia Li' }));
 });
 
@@ -83,4 +87,12 @@ test('text finds nothing in a field that holds numbers', async () => {
 
 test('a date narrows a search by name', async () => {
   expect(await findNumbers({ q: 'amel', date: firstDate })).toEqual([COMPLETED_TRIP]);
+});
+
+test('a page that recent trips fill leads to the next page', async () => {
+  // Both earlier trips have a person named Yuki.
+  const query = { q: 'yuki', limit: 1 };
+  const { items, next: cursor } = await searchTrips({ ...query, cursor: String(NEXT_DAY_TRIP) });
+  expect(items).toMatchObject([{ number: GUEST_TRIP }]);
+  expect(await findNumbers({ ...query, cursor })).toEqual([COMPLETED_TRIP]);
 });
