@@ -43,9 +43,9 @@ export async function lockCabs(tx: Tx, driverIds: string[]): Promise<CabState[]>
   return lockCabs(tx, driverIds);
 }
 
-export async function updateCabs(tx: Tx, cabs: CabState[]): Promise<void> {
+function buildCabUpdate(cabs: CabState[]): RawBuilder<unknown> {
   const markers = cabs.map((cab) => cab.marker);
-  await sql`
+  return sql`
     update cab_positions
     set marker = cab.marker, heading = cab.heading, seen_at = to_timestamp(cab.seen_at_ms / 1000)
     from rows from (
@@ -55,16 +55,20 @@ export async function updateCabs(tx: Tx, cabs: CabState[]): Promise<void> {
       unnest(${bindColumn(cabs, (cab) => cab.seenAtMs)}::float8[])
     ) as cab(driver_id, marker, heading, seen_at_ms)
     where cab_positions.driver_id = cab.driver_id
-  `.execute(tx.db);
+  `;
 }
 
-/** Returns each upload's number of new fixes. A repeated fix counts for the first upload with it. */
-export async function insertFixes(tx: Tx, uploads: Upload[]): Promise<number[]> {
+/**
+ * Inserts the fixes of `uploads` and updates `cabs`. Returns each upload's number of new fixes; a
+ * repeated fix counts for the first upload that has it.
+ */
+export async function writeBatch(tx: Tx, uploads: Upload[], cabs: CabState[]): Promise<number[]> {
   const rows = uploads.flatMap(({ driverId, fixes }, uploadIndex) =>
     fixes.map((fix) => ({ uploadIndex, driverId, fix })),
   );
   const result = await sql<{ uploadIndexes: number[] | null }>`
-    with uploaded as (
+    with updated as (${buildCabUpdate(cabs)}),
+    uploaded as (
       select *, to_timestamp(at_ms / 1000)::timestamptz(3) as at
       from unnest(
         ${bindColumn(rows, (row) => row.uploadIndex)}::integer[],
@@ -75,7 +79,8 @@ export async function insertFixes(tx: Tx, uploads: Upload[]): Promise<number[]> 
         ${bindColumn(rows, (row) => row.fix.accuracyM)}::float8[],
         ${bindColumn(rows, (row) => row.fix.speedMps)}::float8[]
       ) as fix(upload_index, driver_id, at_ms, lat, lng, accuracy_m, speed_mps)
-    ), inserted as (
+    ),
+    inserted as (
       insert into fixes (driver_id, at, lat, lng, accuracy_m, speed_mps)
       select driver_id, at, lat, lng, accuracy_m, speed_mps from uploaded
       on conflict do nothing

@@ -1,6 +1,6 @@
 import { cabsChanged } from '../drivers/drivers.ts';
 import type { Tx } from '../platform/transaction.ts';
-import { insertFixes, lockCabs, updateCabs, type Upload } from './batch-queries.ts';
+import { lockCabs, writeBatch, type Upload } from './batch-queries.ts';
 import { advanceCab, cabsMoved, seenSince, type CabState, type MovedCab } from './position.ts';
 
 /** At up to 160 bytes each, as many as fit in one signal. */
@@ -29,7 +29,6 @@ function signalMoves(tx: Tx, previousCabs: CabState[], cabByDriverId: Map<string
 /** Stores many drivers' uploads and moves their markers. Returns a result for each, in order. */
 export async function storeFixes(tx: Tx, uploads: Upload[]): Promise<StoredUpload[]> {
   const previousCabs = await lockCabs(tx, [...new Set(uploads.map(({ driverId }) => driverId))]);
-  const newFixCounts = await insertFixes(tx, uploads);
 
   const now = tx.clock.now();
   const cabByDriverId = new Map(previousCabs.map((cab) => [cab.driverId, cab]));
@@ -37,7 +36,7 @@ export async function storeFixes(tx: Tx, uploads: Upload[]): Promise<StoredUploa
     const cab = cabByDriverId.get(driverId);
     if (cab) cabByDriverId.set(driverId, advanceCab(cab, fixes, now));
   }
-  await updateCabs(tx, [...cabByDriverId.values()]);
+  const newFixCounts = await writeBatch(tx, uploads, [...cabByDriverId.values()]);
   signalMoves(tx, previousCabs, cabByDriverId);
 
   return uploads.map(({ driverId }, index) => ({
