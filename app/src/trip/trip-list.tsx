@@ -9,6 +9,8 @@ import { space } from '../ui/tokens.ts';
 import { VirtualList } from '../ui/virtual-list';
 import { TripRow } from './trip-row.tsx';
 
+const USUAL_ROW_HEIGHT = 123;
+
 interface TripListProps {
   /** Lists only the trips with this status. */
   status?: TripStatus;
@@ -33,6 +35,7 @@ export function TripList({ status, empty, onOpen }: TripListProps): ReactNode {
       data={trips.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TripRow trip={item} onPress={() => onOpen(item)} />}
+      estimatedRowHeight={USUAL_ROW_HEIGHT}
       ItemSeparatorComponent={Divider}
       ListFooterComponent={
         trips.isFetchingNextPage ? <LoadingState /> : trips.isFetchNextPageError ? failure : null

@@ -2,6 +2,7 @@ import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { getDisplayedPaymentStatus } from '@resort-taxi/domain/receipt-wording.ts';
 import { isOpen } from '@resort-taxi/domain/trip.ts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../text/format.ts';
 import { useText } from '../text/language.tsx';
 import { Column, Row } from '../ui/layout.tsx';
@@ -18,7 +19,7 @@ export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }):
   const paymentStatus = getDisplayedPaymentStatus(trip);
   const isRoutinePayment = ['authorized', 'captured', 'paid_to_driver'].includes(paymentStatus);
   return (
-    <Touchable style={{ gap: space.md, paddingVertical: space.lg }} onPress={onPress}>
+    <Touchable style={styles.row} onPress={onPress}>
       <Row wrap justify="space-between">
         <Text variant="secondary" weight={600} color="muted">
           {format.dateTime(trip.requestedAt)}
@@ -26,7 +27,7 @@ export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }):
         <StatusPill status={trip.status} />
       </Row>
       <Row wrap gap="md" align="flex-end" justify="flex-end">
-        <Column style={{ flexGrow: 1, flexBasis: 190 }}>
+        <Column style={styles.stops}>
           <TripStops trip={trip} />
         </Column>
         {trip.totalCents !== null && (
@@ -46,3 +47,8 @@ export function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }):
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: space.md, paddingVertical: space.lg },
+  stops: { flexGrow: 1, flexBasis: 190 },
+});

@@ -12,8 +12,7 @@ import {
 import { View } from 'react-native';
 import type { VirtualListProps } from './virtual-list-props.ts';
 
-/** Used for a row until it has been measured. */
-const ESTIMATED_ROW_HEIGHT = 80;
+const DEFAULT_ROW_HEIGHT = 80;
 /** Mounted beyond each edge of the viewport, so that Tab always finds the next row. */
 const OVERSCAN_ROW_COUNT = 4;
 /** `onEndReached` is called when no more rows than this remain below the mounted ones. */
@@ -52,6 +51,7 @@ export function VirtualList<Item>({
   data,
   keyExtractor,
   renderItem,
+  estimatedRowHeight = DEFAULT_ROW_HEIGHT,
   ItemSeparatorComponent,
   ListFooterComponent,
   onEndReached,
@@ -70,7 +70,7 @@ export function VirtualList<Item>({
     count: data.length,
     getItemKey,
     getScrollElement: () => scrollerRef.current,
-    estimateSize: () => ESTIMATED_ROW_HEIGHT,
+    estimateSize: () => estimatedRowHeight,
     overscan: OVERSCAN_ROW_COUNT,
     directDomUpdates: true,
     // The rows of a screen that is hidden behind another measure zero.
