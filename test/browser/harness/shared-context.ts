@@ -30,7 +30,14 @@ export async function launchSharedContext(browserType, launchOptions) {
   const openedPages = [];
 
   async function openSharedPage({ viewport, colorScheme }) {
-    const page = await context.newPage();
+    // `newPage` always opens a tab, and the tab behind it would draw only one frame a second.
+    const [page] = await Promise.all([
+      context.waitForEvent('page'),
+      devTools.send('Target.createTarget', {
+        url: 'about:blank',
+        newWindow: openedPages.length > 0,
+      }),
+    ]);
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     return page;
