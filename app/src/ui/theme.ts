@@ -1,4 +1,4 @@
-import { Appearance, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import type { FormFactor } from './map-layout.ts';
 import { themes, type Theme } from './tokens.ts';
@@ -10,6 +10,18 @@ Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ color
 
 export function useTheme(): Theme {
   return themes[useAppearance().colorScheme === 'dark' ? 'dark' : 'light'];
+}
+
+const LARGE_TEXT_MIN_SCALE = 1.5;
+
+const useFontScale = create(() => ({ fontScale: Dimensions.get('window').fontScale }));
+Dimensions.addEventListener('change', ({ window }) =>
+  useFontScale.setState({ fontScale: window.fontScale }),
+);
+
+/** Unlike `useBreakpoints`, it does not render on a resize, so it is cheap enough for table cells. */
+export function useHasLargeText(): boolean {
+  return useFontScale(({ fontScale }) => fontScale >= LARGE_TEXT_MIN_SCALE);
 }
 
 interface Breakpoints {
@@ -38,6 +50,6 @@ export function useBreakpoints(): Breakpoints {
     isWide: width >= WIDE_WIDTH,
     isDesktop: width >= 1100,
     isShort: height / fontScale < 760,
-    hasLargeText: fontScale >= 1.5,
+    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };
 }

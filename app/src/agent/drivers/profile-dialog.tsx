@@ -5,8 +5,8 @@ import { useText } from '../../text/language.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import { FormDialog } from '../parts/form-dialog.tsx';
-import { hasLargeText } from '../parts/large-text.ts';
 import { useDialogForm } from '../parts/use-dialog-form.ts';
 import { profileText } from './profile-text.ts';
 
@@ -70,6 +70,7 @@ export function ProfileDialog<Body>({
   onClose,
 }: ProfileDialogProps<Body>): ReactNode {
   const text = useText(profileText);
+  const hasLargeText = useHasLargeText();
   const formSchema = z.preprocess(parseNumbers, schema);
   const dialogForm = useDialogForm(draftKey, {
     initialValues: profile ? toFormValues(profile) : emptyValues,
@@ -87,7 +88,7 @@ export function ProfileDialog<Body>({
           const fieldSchema = driverProfileSchema.shape[name];
           const isText = fieldSchema instanceof z.ZodString;
           return (
-            <Column key={name} style={{ flexGrow: 1, flexBasis: hasLargeText() ? '100%' : 140 }}>
+            <Column key={name} style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : 140 }}>
               <FormField
                 name={name}
                 label={text.labels[name]}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import type { ColorName } from '../../ui/tokens.ts';
-import { hasLargeText } from './large-text.ts';
 
 interface CellTextProps {
   primary: string;
@@ -20,7 +20,7 @@ export function CellText({
   secondaryColor = 'muted',
   align,
 }: CellTextProps): ReactNode {
-  const maxLineCount = hasLargeText() ? undefined : 1;
+  const maxLineCount = useHasLargeText() ? undefined : 1;
   return (
     <Column style={{ maxWidth: '100%' }}>
       <Text

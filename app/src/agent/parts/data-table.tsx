@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { QueryFallback, type QueryStatus } from '../../sync/query-fallback.tsx';
 import { Column, Divider } from '../../ui/layout.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import { VirtualList } from '../../ui/virtual-list';
-import { hasLargeText } from './large-text.ts';
 import {
   renderColumnCells,
   renderCompactCells,
@@ -13,6 +13,9 @@ import {
 import { getMinTableWidth, HeaderRow, TableRow } from './table-row.tsx';
 
 export type { TableColumn };
+
+/** Larger text overflows the fixed-width columns. */
+const MAX_COLUMNS_FONT_SCALE = 1.3;
 
 /** The part of a `useRead` or `usePages` result that the table needs. */
 interface TableQuery extends QueryStatus {
@@ -53,17 +56,18 @@ export function DataTable<Item>({
   selectedKey,
   scroll = true,
 }: DataTableProps<Item>): ReactNode {
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [width, setWidth] = useState(windowWidth);
-  const isStacked = width < getMinTableWidth(columns) || hasLargeText();
+  const isStacked = width < getMinTableWidth(columns) || fontScale > MAX_COLUMNS_FONT_SCALE;
 
   if (query && query.data === undefined) return <QueryFallback query={query} />;
   if (items.length === 0) return empty;
 
   function renderCells(item: Item): ReactNode {
     if (!isStacked) return renderColumnCells(item, columns);
-    if (compactLines && !hasLargeText()) return renderCompactCells(item, compactLines);
-    return renderLabelledCells(item, columns);
+    if (compactLines && !hasLargeText) return renderCompactCells(item, compactLines);
+    return renderLabelledCells(item, columns, hasLargeText);
   }
 
   const renderRow = (item: Item, key?: string): ReactElement => (

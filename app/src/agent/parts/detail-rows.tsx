@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { hasLargeText } from './large-text.ts';
+import { useHasLargeText } from '../../ui/theme.ts';
 
 export type Detail = [label: string, value: string | null];
 
 /** One labelled row for each of `details` that has a value. */
 export function DetailRows({ details }: { details: Detail[] }): ReactNode {
-  const isStacked = hasLargeText();
+  const isStacked = useHasLargeText();
   const Pair = isStacked ? Column : Row;
   return details
     .filter(([, value]) => value)

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { hasLargeText } from './large-text.ts';
 
 export interface TableColumn<Item> {
   /** Unique within the table. */
@@ -71,9 +70,10 @@ export function renderCompactCells<Item>(
 export function renderLabelledCells<Item>(
   item: Item,
   columns: readonly TableColumn<Item>[],
+  hasLargeText: boolean,
 ): ReactNode {
   return columns.map((column) => {
-    const isFullLine = hasLargeText() || (column.flex ?? 1) >= FULL_LINE_MIN_FLEX;
+    const isFullLine = hasLargeText || (column.flex ?? 1) >= FULL_LINE_MIN_FLEX;
     return (
       <View
         key={column.title}

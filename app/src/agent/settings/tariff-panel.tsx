@@ -8,9 +8,9 @@ import { useLanguage, useText } from '../../text/language.tsx';
 import { formatRate, tariffFields, tariffText, type TariffField } from '../../trip/tariff-text.ts';
 import { FormField, validateWith } from '../../ui/form.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import { useToast } from '../../ui/toast.tsx';
 import { useDraftForm } from '../../ui/use-draft-form.ts';
-import { hasLargeText } from '../parts/large-text.ts';
 import { ReasonDialog } from '../parts/reason-dialog.tsx';
 import { FarePreview } from './fare-preview.tsx';
 import { FormPanel } from './form-panel.tsx';
@@ -22,6 +22,7 @@ export function TariffPanel({ tariff }: { tariff: Tariff }): ReactNode {
   const text = useText(settingsText);
   const fieldNames = useText(tariffText);
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const showToast = useToast();
   const update = useWrite(settingsRoutes.update);
   const [tariffToConfirm, setTariffToConfirm] = useState<Tariff | null>(null);
@@ -63,7 +64,7 @@ export function TariffPanel({ tariff }: { tariff: Tariff }): ReactNode {
     >
       <Row wrap gap="md" align="flex-start">
         {tariffFields.map((field) => (
-          <View key={field} style={[styles.field, hasLargeText() && { flexBasis: '100%' }]}>
+          <View key={field} style={[styles.field, hasLargeText && { flexBasis: '100%' }]}>
             <FormField
               name={field}
               label={`${fieldNames[field]} (${field === 'taxBasisPoints' ? '%' : '$'})`}
