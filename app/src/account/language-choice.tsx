@@ -7,6 +7,7 @@ import { useText } from '../text/language.tsx';
 import { Chip } from '../ui/chip.tsx';
 import { Column, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
+import { space } from '../ui/tokens.ts';
 import { accountText } from './text.ts';
 
 /** Each in its own words, so that anyone can find theirs. */
@@ -28,6 +29,7 @@ export function LanguageChoice(): ReactNode {
             role="radio"
             label={language ? names[language] : text.deviceLanguage}
             selected={me.language === language}
+            style={{ flexGrow: 1, paddingHorizontal: space.sm, gap: space.xs }}
             onPress={() => update.mutate({ body: { language } })}
           />
         ))}

@@ -64,7 +64,8 @@ export function DriveMap({ stage, cab, insets }: DriveMapProps): ReactNode {
       return { pins, lines, inView: [trip.pickup, ...ahead] };
     }
     const pins = createStopPins(trip);
-    return { pins, lines, inView: ahead.length > 0 ? ahead : pins.map(({ at }) => at) };
+    if (trip.dropoff && ahead.length > 0) return { pins, lines, inView: [...ahead, trip.dropoff] };
+    return { pins, lines, inView: pins.map(({ at }) => at) };
   }
 
   const { inView, ...marks } = buildScene();

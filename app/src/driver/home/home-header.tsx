@@ -16,7 +16,7 @@ export function HomeHeader(): ReactNode {
     <>
       <Logo floating />
       {status && (
-        <FloatingPill>
+        <FloatingPill style={{ flexShrink: 0 }}>
           {status.verification === 'verified' && <Icon icon={BadgeCheck} color="ok" size={20} />}
           <Text variant="secondary" weight={700}>
             {text.cab(status.vehicle.cabNumber)}
