@@ -1,13 +1,16 @@
 import { createNotifications } from '@resort-taxi/app/device/notifications/device-notifications.tsx';
 import { createTokenStore } from '@resort-taxi/app/device/token-store/device-token-store.ts';
 import { Root } from '@resort-taxi/app/root.tsx';
+import { routes } from '@resort-taxi/app/routes.ts';
 import { createServices } from '@resort-taxi/app/services.ts';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { usePathname } from 'expo-router';
 import { createStandInLocation } from '../../dev/app/location.ts';
 import { memoryStorage } from '../phone/device.ts';
 
-// The first render transforms and loads every screen, which is slow with a cold cache.
+// Compiling a screen blocks the thread, so in mid-test it would let requests and offers time out.
+for (const file of routes.keys()) routes(file);
+
 configure({ asyncUtilTimeout: 60_000 });
 
 // A real server updates the screens at any time, so their updates cannot all be wrapped in `act`.
