@@ -55,6 +55,16 @@ export function HailScreen(): ReactNode {
   const clearButton = (
     <IconButton icon={X} label={text.clearDestination} size={56} onPress={() => setDropoff(null)} />
   );
+  const summary = (
+    <>
+      <Card>
+        <StopRow stop="pickup" label={pickup?.label ?? locating} />
+        {dropoff && <StopRow stop="dropoff" label={dropoff.label} action={clearButton} />}
+      </Card>
+      {refusal && <Banner title={refusal[language]} />}
+      {quoteInput && <HailEstimate quote={quote} isLoading={isFetching} />}
+    </>
+  );
   return (
     <Screen
       back="/drive"
@@ -69,19 +79,17 @@ export function HailScreen(): ReactNode {
         />
       }
     >
-      <Card>
-        <StopRow stop="pickup" label={pickup?.label ?? locating} />
-        {dropoff && <StopRow stop="dropoff" label={dropoff.label} action={clearButton} />}
-      </Card>
-      {refusal && <Banner title={refusal[language]} />}
-      {quoteInput && <HailEstimate quote={quote} isLoading={isFetching} />}
-      {!dropoff && (
+      {/* The search box comes first, so that its results are visible above the keyboard. */}
+      {dropoff ? (
+        summary
+      ) : (
         <PlaceSearchBox
           stop="dropoff"
           label={text.destination}
           autoFocus={false}
           onChoose={setDropoff}
         >
+          {summary}
           <RecentPlaceList stop="dropoff" otherEnd={pickup} onChoose={setDropoff} />
         </PlaceSearchBox>
       )}

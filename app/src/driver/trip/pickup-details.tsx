@@ -101,9 +101,7 @@ export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
       <ReservedTime ride={trip} />
       <Row wrap>
         <Column accessible style={hasLargeText ? { width: '100%' } : { flex: 1 }}>
-          <Text variant={isShort ? 'row' : 'heading'} numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant={isShort ? 'row' : 'heading'}>{name}</Text>
           <Text variant="secondary" color="muted">
             {facts.map(({ label }) => label).join(' · ')}
           </Text>

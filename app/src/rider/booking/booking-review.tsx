@@ -46,7 +46,7 @@ export function BookingReview({
   const createLabel = booking.schedule.mode === 'now' ? text.requestRide : text.reserveRide;
 
   const stopRow = (stop: Stop, shortcut: ComponentProps<typeof IconButton>): ReactNode => (
-    <Row fill style={{ marginRight: -space.md }}>
+    <Row fill style={{ gap: 0, marginRight: -space.md }}>
       <Touchable
         aria-label={`${stopNames[stop]} ${stops[stop].label}`}
         disabled={isRequesting}
