@@ -80,3 +80,19 @@ test('an unverified driver’s home screen is accessible', async ({ world, openA
 
   await auditWhenVisible(page, 'Waiting for verification', 'driver-unverified');
 });
+
+test('a disconnected driver’s home screen says so, and is accessible', async ({
+  world,
+  openApp,
+}) => {
+  const page = await openApp(await createDriver(world), { position: pickup, hasOwnContext: true });
+  await page.getByText('Waiting for requests').waitFor();
+  await page.routeWebSocket(/\/v1\//, (socket) => socket.close());
+  await page.clock.install({ time: world.clock.now() });
+  await page.reload();
+  await page.getByText('Waiting for requests').waitFor();
+
+  await page.clock.fastForward(30_000);
+
+  await auditWhenVisible(page, 'Waiting for a connection', 'driver-disconnected');
+});

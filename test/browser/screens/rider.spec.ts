@@ -9,7 +9,7 @@ import {
 } from '../../support/bookings.ts';
 import { about, cards, north, pickup, requestRide, rideUntil } from '../../support/rides.ts';
 import { openThread, sendMessage } from '../../support/threads.ts';
-import { test } from '../harness/test.ts';
+import { expect, test } from '../harness/test.ts';
 import { createDriver, createRider, longJourney, postNotice } from './audit-data.ts';
 import { auditDialog, auditWhenVisible, clickButton, openTab } from './audit-steps.ts';
 
@@ -200,4 +200,20 @@ test('the history, support and account screens are accessible', async ({ world, 
   await auditWhenVisible(page, 'No saved places yet', 'rider-saved-places');
   await clickButton(page, 'Save a place');
   await auditWhenVisible(page, 'Pin on map', 'rider-saved-place');
+});
+
+test('Cards does not say that cards are off while the settings load', async ({
+  world,
+  openApp,
+}) => {
+  const rider = await createRider(world);
+  const page = await openApp(null, { path: '/cards', hasOwnContext: true });
+  await page.route('**/v1/config', () => {});
+  await page.reload();
+
+  await page.evaluate((contact) => globalThis.remote.signIn(contact), rider.email);
+
+  await expect(page.getByText('Card ending 4242')).toBeVisible();
+  await expect(page.getByText('Card payments are not offered')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Add a card' })).toBeHidden();
 });
