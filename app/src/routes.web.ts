@@ -7,16 +7,16 @@ function combineRoutes(entryRoutes: RouteContext, lazyRoutes: RouteContext): Rou
   return Object.assign(loadRoute, lazyRoutes);
 }
 
-// An export fetches most screens on first use. The routes up to Home are in its entry script, since
-// each lazy level would cost a first visit a round trip, and so are the agent's route files, which
-// are lazy by themselves. `expo start` disables the router's `asyncRoutes` for single-page apps.
+// An export fetches most screens on first use. The routes up to booking are in its entry script,
+// since each lazy level would cost a first ride a round trip, and so are the agent's route files,
+// which are lazy by themselves. `expo start` disables `asyncRoutes` for single-page apps.
 export const routes =
   process.env.NODE_ENV === 'production'
     ? combineRoutes(
         require.context(
           './app',
           true,
-          /^\.\/(_layout|index|sign-in|\(tabs\)\/(_layout|ride)|agent\/.+)\.tsx$/,
+          /^\.\/(_layout|index|sign-in|book|\(tabs\)\/(_layout|ride)|agent\/.+)\.tsx$/,
           'sync',
         ),
         require.context('./app', true, /\.tsx$/, 'lazy'),

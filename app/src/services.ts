@@ -1,10 +1,10 @@
 import { languageOf } from '@resort-taxi/domain/language.ts';
-import { getLocales } from 'expo-localization';
 import type { ComponentType } from 'react';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device/context.ts';
 import { deleteCachedFiles } from './device/files/device-files';
+import { getLanguageTag } from './device/locale/device-locale';
 import { createShift, type Shift } from './driver/shift/create-shift.ts';
 import { createSync, type Sync } from './sync/create-sync.ts';
 import { carryOn } from './sync/errors.ts';
@@ -43,7 +43,7 @@ export function createServices({
     fetch: parts.fetch ?? ((input, init) => fetch(input, init)),
     WebSocket: parts.WebSocket ?? WebSocket,
     timers: deviceTimers,
-    deviceLanguage: () => languageOf(getLocales()[0].languageTag),
+    deviceLanguage: () => languageOf(getLanguageTag()),
     foreground,
   });
   // A file system error must not interrupt the sign-out.

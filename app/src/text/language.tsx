@@ -1,7 +1,7 @@
 import { languageOf, type Catalogue, type Language } from '@resort-taxi/domain/language.ts';
-import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useHas24HourClock, useLanguageTag } from '../device/locale/device-locale';
 import { createScreenFormat, FormatContext } from './format.ts';
 
 const LanguageContext = createContext<Language>('en');
@@ -13,12 +13,12 @@ interface LanguageProviderProps {
 }
 
 export function LanguageProvider({ choice, children }: LanguageProviderProps): ReactNode {
-  const [locale] = useLocales();
-  const language = choice ?? languageOf(locale.languageTag);
-  const [{ uses24hourClock }] = useCalendars();
+  const languageTag = useLanguageTag();
+  const language = choice ?? languageOf(languageTag);
+  const has24HourClock = useHas24HourClock();
   const format = useMemo(
-    () => createScreenFormat(language, uses24hourClock ?? false),
-    [language, uses24hourClock],
+    () => createScreenFormat(language, has24HourClock),
+    [language, has24HourClock],
   );
 
   useEffect(() => {
