@@ -1,4 +1,4 @@
-import { useVirtualizer } from '@tanstack/react-virtual';
+import { observeElementOffset, useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
 import {
   useCallback,
@@ -37,6 +37,17 @@ const rowStyle: CSSProperties = {
   contain: 'layout',
 };
 
+/** Keeps the last offset while the list is hidden, when a browser reports zero. */
+function observeScrollOffset(
+  virtualizer: Virtualizer<HTMLDivElement, Element>,
+  onChange: (offset: number, isScrolling: boolean) => void,
+): (() => void) | undefined {
+  return observeElementOffset(virtualizer, (offset, isScrolling) => {
+    const isHidden = virtualizer.scrollElement?.clientHeight === 0;
+    onChange(isHidden ? (virtualizer.scrollOffset ?? 0) : offset, isScrolling);
+  });
+}
+
 interface MemoizedRowProps<Item> extends Pick<VirtualListProps<Item>, 'renderItem'> {
   item: Item;
 }
@@ -70,6 +81,7 @@ export function VirtualList<Item>({
     count: data.length,
     getItemKey,
     getScrollElement: () => scrollerRef.current,
+    observeElementOffset: observeScrollOffset,
     estimateSize: () => estimatedRowHeight,
     overscan: OVERSCAN_ROW_COUNT,
     directDomUpdates: true,
