@@ -1,29 +1,21 @@
-import { accountRoutes, nameField } from '@resort-taxi/domain/contract/accounts.ts';
-import { FormikProvider, useFormik } from 'formik';
+import { nameField } from '@resort-taxi/domain/contract/accounts.ts';
+import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
-import { useQueuedWrite } from '../sync/use-write.ts';
 import { useText } from '../text/language.tsx';
 import { Button } from '../ui/button.tsx';
-import { FormField, validateWith } from '../ui/form.tsx';
+import { FormField } from '../ui/form.tsx';
 import { accountText } from './text.ts';
+import type { NameFormState } from './use-name-form.ts';
 
 interface NameFormProps {
-  name: string;
+  form: NameFormState;
   hint?: string;
   submitLabel: string;
-  onSaved?: () => void;
 }
 
-export function NameForm({ name, hint, submitLabel, onSaved }: NameFormProps): ReactNode {
+export function NameForm({ form, hint, submitLabel }: NameFormProps): ReactNode {
   const text = useText(accountText);
-  const update = useQueuedWrite(accountRoutes.updateMe);
-  const form = useFormik({
-    initialValues: { name },
-    validate: validateWith(accountRoutes.updateMe.body, { name: text.nameMissing }),
-    onSubmit: (typed) =>
-      update.mutate({ body: { name: nameField.parse(typed.name) } }, { onSuccess: onSaved }),
-  });
-  const submit = (): void => void form.submitForm();
+  const submitForm = (): void => void form.submitForm();
   return (
     <FormikProvider value={form}>
       <FormField
@@ -34,9 +26,9 @@ export function NameForm({ name, hint, submitLabel, onSaved }: NameFormProps): R
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={submitLabel} onPress={submit} />
+      <Button label={submitLabel} onPress={submitForm} />
     </FormikProvider>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../ui/button.tsx';
 import { CodeField } from '../ui/code-field.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { FormField, validateWith } from '../ui/form.tsx';
+import { useDiscardConfirmation } from '../ui/use-discard-confirmation.tsx';
 import { phoneText } from './phone-text.ts';
 import { accountText } from './text.ts';
 
@@ -20,78 +21,26 @@ interface PhoneDialogProps {
 /** Adds or replaces the user's phone number: first the number, then the code texted to it. */
 export function PhoneDialog({ onConfirmed, onClose }: PhoneDialogProps): ReactNode {
   const text = useText(phoneText);
-  const { codeSentTo } = useText(accountText);
-  const me = useMe();
-  const [{ phone, isCodeSent }, setProgress] = useState({ phone: '', isCodeSent: false });
-  return (
-    <Dialog
-      title={me.phone ? text.change : text.add}
-      message={isCodeSent ? codeSentTo(phone) : text.privacy}
-      onClose={onClose}
-    >
-      {isCodeSent ? (
-        <CodeForm
-          phone={phone}
-          onConfirmed={onConfirmed}
-          onRestart={() => setProgress({ phone, isCodeSent: false })}
-        />
-      ) : (
-        <NumberForm
-          initialPhone={phone}
-          onSent={(sentTo) => setProgress({ phone: sentTo, isCodeSent: true })}
-        />
-      )}
-    </Dialog>
-  );
-}
-
-interface NumberFormProps {
-  initialPhone: string;
-  onSent: (phone: string) => void;
-}
-
-function NumberForm({ initialPhone, onSent }: NumberFormProps): ReactNode {
-  const text = useText(phoneText);
-  const { sendCode: submitLabel } = useText(accountText);
+  const { code: codeLabel, codeSentTo, sendCode: sendCodeLabel } = useText(accountText);
+  const title = useMe().phone ? text.change : text.add;
   const sendCode = useWrite(phoneRoutes.sendCode);
-  const form = useFormik({
-    initialValues: { phone: initialPhone },
-    validate: validateWith(phoneRoutes.sendCode.body, { phone: text.numberMissing }),
-    onSubmit: (body) => sendCode.mutate({ body }, { onSuccess: () => onSent(body.phone.trim()) }),
-  });
-  const submitForm = (): void => void (sendCode.isPending || form.submitForm());
-  return (
-    <FormikProvider value={form}>
-      <FormField
-        name="phone"
-        label={text.number}
-        error={sendCode.error?.message}
-        autoFocus
-        inputMode="tel"
-        autoComplete="tel"
-        onChange={() => sendCode.isError && sendCode.reset()}
-        onSubmitEditing={submitForm}
-      />
-      <Button label={submitLabel} busy={sendCode.isPending} onPress={submitForm} />
-    </FormikProvider>
-  );
-}
-
-interface CodeFormProps {
-  phone: string;
-  onConfirmed: () => void;
-  onRestart: () => void;
-}
-
-function CodeForm({ phone, onConfirmed, onRestart }: CodeFormProps): ReactNode {
-  const text = useText(phoneText);
-  const { code: codeLabel } = useText(accountText);
   const confirmPhone = useWrite(phoneRoutes.confirm);
   const [code, setCode] = useState('');
+  const form = useFormik({
+    initialValues: { phone: '' },
+    validate: validateWith(phoneRoutes.sendCode.body, { phone: text.numberMissing }),
+    onSubmit: (body) => sendCode.mutate({ body }),
+  });
+  const { requestClose, discardDialog } = useDiscardConfirmation(form.dirty, onClose);
+  const textedPhone = sendCode.isSuccess ? sendCode.variables.body.phone.trim() : null;
+
+  function submitNumber(): void {
+    if (!sendCode.isPending) void form.submitForm();
+  }
 
   function submitCode(digits: string): void {
-    if (digits.length < CODE_DIGITS || confirmPhone.isPending) return;
-    confirmPhone.mutate({ body: { phone, code: digits } }, { onSuccess: onConfirmed });
+    if (!textedPhone || digits.length < CODE_DIGITS || confirmPhone.isPending) return;
+    confirmPhone.mutate({ body: { phone: textedPhone, code: digits } }, { onSuccess: onConfirmed });
   }
 
   function changeCode(digits: string): void {
@@ -100,8 +49,33 @@ function CodeForm({ phone, onConfirmed, onRestart }: CodeFormProps): ReactNode {
     submitCode(digits);
   }
 
+  function returnToNumber(): void {
+    changeCode('');
+    sendCode.reset();
+  }
+
+  if (discardDialog) return discardDialog;
+  if (!textedPhone) {
+    return (
+      <Dialog title={title} message={text.privacy} onClose={requestClose}>
+        <FormikProvider value={form}>
+          <FormField
+            name="phone"
+            label={text.number}
+            error={sendCode.error?.message}
+            autoFocus
+            inputMode="tel"
+            autoComplete="tel"
+            onChange={() => sendCode.isError && sendCode.reset()}
+            onSubmitEditing={submitNumber}
+          />
+          <Button label={sendCodeLabel} busy={sendCode.isPending} onPress={submitNumber} />
+        </FormikProvider>
+      </Dialog>
+    );
+  }
   return (
-    <>
+    <Dialog title={title} message={codeSentTo(textedPhone)} onClose={requestClose}>
       <CodeField
         label={codeLabel}
         digitCount={CODE_DIGITS}
@@ -116,7 +90,7 @@ function CodeForm({ phone, onConfirmed, onRestart }: CodeFormProps): ReactNode {
         busy={confirmPhone.isPending}
         onPress={() => submitCode(code)}
       />
-      <Button label={text.restart} variant="link" size="compact" onPress={onRestart} />
-    </>
+      <Button label={text.restart} variant="link" size="compact" onPress={returnToNumber} />
+    </Dialog>
   );
 }

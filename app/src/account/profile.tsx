@@ -7,12 +7,11 @@ import { useMe } from '../sync/use-session.ts';
 import { useText } from '../text/language.tsx';
 import { Avatar } from '../ui/avatar.tsx';
 import { Card } from '../ui/card.tsx';
-import { Dialog } from '../ui/dialog.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
 import { Column, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
 import { useBreakpoints } from '../ui/theme.ts';
-import { NameForm } from './name-form.tsx';
+import { NameDialog } from './name-dialog.tsx';
 import { accountText } from './text.ts';
 
 export function Profile(): ReactNode {
@@ -22,7 +21,6 @@ export function Profile(): ReactNode {
   const isConnected = useIsConnected();
   const edits = usePending(accountRoutes.updateMe);
   const [isEditing, setEditing] = useState(false);
-  const close = (): void => setEditing(false);
   return (
     <Card>
       <Row gap="md">
@@ -45,11 +43,7 @@ export function Profile(): ReactNode {
           {text.waitingToSend}
         </Text>
       )}
-      {isEditing && (
-        <Dialog title={text.editName} onClose={close}>
-          <NameForm name={me.name} submitLabel={text.save} onSaved={close} />
-        </Dialog>
-      )}
+      {isEditing && <NameDialog onClose={() => setEditing(false)} />}
     </Card>
   );
 }

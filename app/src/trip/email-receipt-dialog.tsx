@@ -11,6 +11,7 @@ import { Button } from '../ui/button.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { FormField, validateWith } from '../ui/form.tsx';
 import { useToast } from '../ui/toast.tsx';
+import { useDiscardConfirmation } from '../ui/use-discard-confirmation.tsx';
 import { receiptActionsText } from './receipt-actions-text.ts';
 
 interface EmailReceiptDialogProps {
@@ -43,11 +44,13 @@ export function EmailReceiptDialog({
     },
   });
   const submitForm = (): void => void form.submitForm();
+  const { requestClose, discardDialog } = useDiscardConfirmation(form.dirty, onClose);
 
+  if (discardDialog) return discardDialog;
   return (
     <Dialog
       title={text.email}
-      onClose={onClose}
+      onClose={requestClose}
       actions={<Button label={text.send} busy={email.isPending} onPress={submitForm} />}
     >
       <FormikProvider value={form}>

@@ -4,6 +4,9 @@ export const uiText = catalogue({
   en: {
     back: 'Back',
     close: 'Close',
+    discardQuestion: 'Discard what you entered?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
     loading: 'Loading…',
     failed: 'That didn’t load',
     failedHint: 'Check your connection, then try again.',
@@ -16,6 +19,9 @@ export const uiText = catalogue({
   fr: {
     back: 'Retour',
     close: 'Fermer',
+    discardQuestion: 'Abandonner votre saisie?',
+    discard: 'Abandonner',
+    keepEditing: 'Continuer la saisie',
     loading: 'Chargement…',
     failed: 'Le chargement a échoué',
     failedHint: 'Vérifiez votre connexion, puis réessayez.',

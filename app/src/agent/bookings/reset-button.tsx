@@ -1,7 +1,7 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { useBreakpoints } from '../../ui/theme.ts';
-import { DiscardDialog } from '../parts/discard-dialog.tsx';
+import { DiscardDialog } from '../../ui/discard-dialog.tsx';
 import { HeaderButton } from '../parts/header-button.tsx';
 
 /** Asks for confirmation on a phone, where the button does not show `label`. */

@@ -1,10 +1,10 @@
 import { FormikProvider, type FormikValues } from 'formik';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useText } from '../../text/language.tsx';
+import { DialogButtons } from '../../ui/dialog-buttons.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
-import { DialogButtons } from './dialog-buttons.tsx';
-import { DiscardDialog } from './discard-dialog.tsx';
+import { useDiscardConfirmation } from '../../ui/use-discard-confirmation.tsx';
 import { partsText } from './text.ts';
 import type { DialogForm } from './use-dialog-form.ts';
 
@@ -29,22 +29,16 @@ export function FormDialog<Values extends FormikValues>({
   message,
   submitLabel,
   isDestructive,
-  hasOtherEdits,
+  hasOtherEdits = false,
   children,
 }: FormDialogProps<Values>): ReactNode {
   const text = useText(partsText);
-  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+  const { requestClose, discardDialog } = useDiscardConfirmation(
+    form.dirty || hasOtherEdits,
+    closeDialog,
+  );
 
-  function requestClose(): void {
-    if (form.dirty || hasOtherEdits) setConfirmingDiscard(true);
-    else closeDialog();
-  }
-
-  // The question replaces the form, so that iOS never has two modals to dismiss at once.
-  if (isConfirmingDiscard) {
-    return <DiscardDialog onDiscard={closeDialog} onCancel={() => setConfirmingDiscard(false)} />;
-  }
-
+  if (discardDialog) return discardDialog;
   return (
     <Dialog
       title={title}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, type ButtonProps } from '../../ui/button.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { useBreakpoints } from '../../ui/theme.ts';
+import { Button, type ButtonProps } from './button.tsx';
+import { Column } from './layout.tsx';
+import { useBreakpoints } from './theme.ts';
 
 interface DialogButtonsProps {
   primary: ButtonProps;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useText } from '../../text/language.tsx';
-import { Dialog } from '../../ui/dialog.tsx';
+import { useText } from '../text/language.tsx';
 import { DialogButtons } from './dialog-buttons.tsx';
-import { partsText } from './text.ts';
+import { Dialog } from './dialog.tsx';
+import { uiText } from './ui-text.ts';
 
 interface DiscardDialogProps {
   onDiscard: () => void;
@@ -10,7 +10,7 @@ interface DiscardDialogProps {
 }
 
 export function DiscardDialog({ onDiscard, onCancel }: DiscardDialogProps): ReactNode {
-  const text = useText(partsText);
+  const text = useText(uiText);
   return (
     <Dialog
       title={text.discardQuestion}
