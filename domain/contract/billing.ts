@@ -215,6 +215,11 @@ export const billingRefusals = refusals({
     en: 'The amount owing has changed. Close this and check it again',
     fr: 'Le montant à payer a changé. Fermez cette fenêtre et vérifiez-le',
   },
+  credit_already_issued: {
+    status: 409,
+    en: 'Your earlier attempt went through with another amount. Close this and check the bill',
+    fr: 'Votre tentative précédente a abouti avec un autre montant. Fermez cette fenêtre et vérifiez la facture',
+  },
   no_tip_to_refund: {
     status: 409,
     en: 'This ride has no tip to refund',

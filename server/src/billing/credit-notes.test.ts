@@ -81,6 +81,17 @@ test('repeated requests with one id refund once', async ({ world }) => {
   expect(world.providers.payments.holds()).toMatchObject([{ refundedCents: 500 }]);
 });
 
+test('a repeated id with another amount is refused', async ({ world }) => {
+  const { trip } = await completeCardRide(world);
+  const manager = await world.agent();
+  const id = randomUUID();
+  await issueCreditNote(manager, trip, 500, { id });
+
+  await expect(issueCreditNote(manager, trip, 800, { id })).rejects.toMatchObject({
+    code: 'credit_already_issued',
+  });
+});
+
 test('concurrent refunds never exceed the receipt', async ({ world }) => {
   const { trip } = await completeCardRide(world);
   const manager = await world.agent();

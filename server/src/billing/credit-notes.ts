@@ -89,11 +89,15 @@ export function issueCreditNote(
     await lockBalance(tx, tripId);
     const existing = await tx.db
       .selectFrom('creditNotes')
-      .select('tripId')
+      .select(['tripId', 'totalCents'])
       .where('id', '=', id)
       .executeTakeFirst();
-    if (existing?.tripId === tripId) return;
-    if (existing) throw new Refusal(generalRefusals.id_taken);
+    if (existing) {
+      if (existing.tripId !== tripId) throw new Refusal(generalRefusals.id_taken);
+      if (existing.totalCents !== amountCents)
+        throw new Refusal(billingRefusals.credit_already_issued);
+      return;
+    }
 
     const { owingAfterCents, ...amounts } = await calculateCredit(tx, trip, amountCents);
     const agentActionId = await recordAction(tx, manager, {
