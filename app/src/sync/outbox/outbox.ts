@@ -100,7 +100,7 @@ export function createOutbox({ queue, ready, send, timers, language }: Dependenc
       markRefused(batch, error);
       return true;
     }
-    // Screens hear the response before the pending write goes, so that they never step back.
+    // Listeners get the response before the write is removed, so no screen renders an older state.
     sent.tell(write, response);
     queue.remove(ids);
     for (const id of ids) waiters.get(id)?.resolve(response);
