@@ -2,7 +2,7 @@ import { StepButton } from '@resort-taxi/app/driver/step-button.tsx';
 import { LanguageProvider } from '@resort-taxi/app/text/language.tsx';
 import { Dialog } from '@resort-taxi/app/ui/dialog.tsx';
 import { render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 const createDialog = (title) => (
   <LanguageProvider choice="en">
@@ -36,4 +36,11 @@ test('a double tap on a dialog’s button cannot reach the trip step under it', 
 
   expect(screen.getByRole('button', { name: 'End trip' })).toBeDisabled();
   expect(await screen.findByRole('button', { name: 'End trip', disabled: false })).toBeEnabled();
+});
+
+test('a dialog does not force a phone in landscape into portrait', () => {
+  jest.useFakeTimers();
+  render(createDialog('Payment'));
+
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
 });

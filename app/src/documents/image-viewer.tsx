@@ -1,9 +1,9 @@
 import { Image, type ImageSource } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { useText } from '../text/language.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
+import { Modal } from '../ui/modal.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { uiText } from '../ui/ui-text.ts';
 
@@ -19,12 +19,7 @@ interface ImageViewerProps {
 export function ImageViewer({ title, source, footer, onClose }: ImageViewerProps): ReactNode {
   const text = useText(uiText);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={title} onRequestClose={onClose}>
       <Screen
         title={title}
         scroll={false}

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useText } from '../text/language.tsx';
 import { IconButton } from './icon-button.tsx';
 import { Column, Row } from './layout.tsx';
+import { Modal } from './modal.tsx';
 import { FontScaleLimit, Text } from './text.tsx';
 import { useBreakpoints, useTheme } from './theme.ts';
 import { maxFontScales, radius, space } from './tokens.ts';
@@ -34,14 +35,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   useEffect(() => () => useClosedDialogCount.setState((count) => count + 1), []);
   const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal visible={isVisible} transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
