@@ -10,7 +10,7 @@ import { Column } from '../ui/layout.tsx';
 import { Logo } from '../ui/logo.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { Text } from '../ui/text.tsx';
-import { useBreakpoints } from '../ui/theme.ts';
+import { useBreakpoints, useHasLargeText } from '../ui/theme.ts';
 import { space } from '../ui/tokens.ts';
 import { MountainRoad } from './mountain-road.tsx';
 import { useSignInFailure } from './sign-in-failure.ts';
@@ -26,7 +26,8 @@ interface ContactStepProps {
 export function ContactStep({ contact, onSent }: ContactStepProps): ReactNode {
   const text = useText(accountText);
   const { canText } = useConfig();
-  const { formFactor, hasLargeText } = useBreakpoints();
+  const { formFactor } = useBreakpoints();
+  const hasLargeText = useHasLargeText();
   const hasRoomForPicture = formFactor !== 'landscapePhone' && !hasLargeText;
   const sendCode = useWrite(accountRoutes.sendCode);
   const failure = useSignInFailure(sendCode.error);

@@ -10,14 +10,14 @@ import { Card } from '../ui/card.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
 import { Column, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
-import { useBreakpoints } from '../ui/theme.ts';
+import { useHasLargeText } from '../ui/theme.ts';
 import { NameDialog } from './name-dialog.tsx';
 import { accountText } from './text.ts';
 
 export function Profile(): ReactNode {
   const text = useText(accountText);
   const me = useMe();
-  const { hasLargeText } = useBreakpoints();
+  const hasLargeText = useHasLargeText();
   const isConnected = useIsConnected();
   const edits = usePending(accountRoutes.updateMe);
   const [isEditing, setEditing] = useState(false);

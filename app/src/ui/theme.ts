@@ -19,7 +19,7 @@ Dimensions.addEventListener('change', ({ window }) =>
   useFontScale.setState({ fontScale: window.fontScale }),
 );
 
-/** Unlike `useBreakpoints`, it does not render on a resize, so it is cheap enough for table cells. */
+/** Whether text is too large to share its row. Unlike `useBreakpoints`, it ignores resizes. */
 export function useHasLargeText(): boolean {
   return useFontScale(({ fontScale }) => fontScale >= LARGE_TEXT_MIN_SCALE);
 }
@@ -32,8 +32,6 @@ interface Breakpoints {
   isDesktop: boolean;
   /** A small phone, or a large text size: the most important content has to come first. */
   isShort: boolean;
-  /** Text is too large to share its row. */
-  hasLargeText: boolean;
 }
 
 const WIDE_WIDTH = 768;
@@ -50,6 +48,5 @@ export function useBreakpoints(): Breakpoints {
     isWide: width >= WIDE_WIDTH,
     isDesktop: width >= 1100,
     isShort: height / fontScale < 760,
-    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
   };
 }

@@ -16,7 +16,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { StopMark } from '../../ui/stops.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useBreakpoints } from '../../ui/theme.ts';
+import { useBreakpoints, useHasLargeText } from '../../ui/theme.ts';
 import { space } from '../../ui/tokens.ts';
 import { uiText } from '../../ui/ui-text.ts';
 import { useRideFacts } from '../use-ride-facts.ts';
@@ -92,7 +92,8 @@ function Progress({ trip, cab }: PickupProps): ReactNode {
 
 export function PickupDetails({ trip, cab }: PickupProps): ReactNode {
   const text = useText(driverTripText);
-  const { isShort, hasLargeText } = useBreakpoints();
+  const { isShort } = useBreakpoints();
+  const hasLargeText = useHasLargeText();
   const facts = useRideFacts(trip);
   const name = trip.rider?.name || text.rider;
   return (
