@@ -21,6 +21,20 @@ test('a rider adds a card, changes the default and removes a card', async ({ wor
   await expect(page.getByRole('listitem')).toHaveText([/4242/]);
 });
 
+test('a rider confirms a phone number with the texted code', async ({ world, openApp }) => {
+  const page = await openApp(await world.rider(), { path: '/account' });
+  await page.getByRole('button', { name: 'Add your phone number' }).click();
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill('6049380122');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const codeField = page.getByRole('textbox', { name: 'Code' });
+  await expect(codeField).toBeFocused();
+
+  const [sms] = world.providers.mailbox.to('+16049380122');
+  await codeField.fill(sms.text.match(/\d{6}/)[0]);
+
+  await expect(page.getByRole('button', { name: '604-938-0122' })).toBeVisible();
+});
+
 test('a rider downloads their data, then has it deleted', async ({ world, openApp }) => {
   const { rider, trip } = await rideUntil(world, 'completed', { card: cards.good });
   const page = await openApp(rider, { path: '/account' });

@@ -96,8 +96,17 @@ test('a new user is made a driver, uploads documents, is verified, drives and is
     await clickButton(dialog, 'Suspend');
     await expect(driverPage.getByText('Your account is suspended')).toBeVisible();
     await expect(onlineSwitch).not.toBeChecked();
+    await expect(driverPage.getByRole('button', { name: 'Call dispatch' })).toBeVisible();
     await expect(agentPage.getByText('Complaint under review')).toBeVisible();
   });
+});
+
+test('a long file name leaves its remove button on screen', async ({ world, openApp }) => {
+  const page = await openApp(await world.driver(), { path: '/documents/insurance' });
+
+  await chooseFile(page, { ...pngFile, name: 'IMG_20270109_insurance_renewal_scan.png' });
+
+  await expect(page.getByRole('button', { name: 'Remove' })).toBeInViewport({ ratio: 1 });
 });
 
 test('expired insurance keeps a driver offline until an agent accepts the renewal', async ({

@@ -38,10 +38,12 @@ export function SelectedFile({
           style={{ height: 180 }}
         />
       )}
-      <Row justify="space-between">
-        <Text weight={600} numberOfLines={2}>
-          {file.name}
-        </Text>
+      <Row>
+        <Column fill>
+          <Text weight={600} numberOfLines={2}>
+            {file.name}
+          </Text>
+        </Column>
         <IconButton icon={X} label={text.removeFile} variant="soft" onPress={onRemove} />
       </Row>
     </Card>

@@ -20,7 +20,7 @@ export function BookingRow({
       tone="accent"
       title={format.dateTime(booking.pickupAt)}
       subtitle={`${booking.pickup.label} → ${booking.dropoff.label}`}
-      trailing={isOnSchedule ? undefined : <BookingStatusPill booking={booking} size="small" />}
+      badge={isOnSchedule ? null : <BookingStatusPill booking={booking} size="small" />}
       onPress={onPress}
     />
   );

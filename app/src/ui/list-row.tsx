@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './touchable.tsx';
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
+  /** Rendered above the title, such as a status pill. */
+  badge?: ReactNode;
   icon?: Glyph;
   tone?: Tone;
   /** Stands where the icon would, such as an avatar. */
@@ -23,6 +25,7 @@ type RowContentProps = Omit<ListRowProps, keyof TouchableProps> & { isPressable:
 const RowContent = memo(function RowContent({
   title,
   subtitle,
+  badge,
   icon,
   tone,
   leading,
@@ -33,6 +36,7 @@ const RowContent = memo(function RowContent({
     <Row gap="md" style={{ minHeight: MIN_TARGET, paddingVertical: space.sm }}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fill>
+        {badge ? <Row style={{ paddingBottom: space.xs }}>{badge}</Row> : null}
         <Text variant="row" color={tone === 'danger' ? 'danger' : 'ink'}>
           {title}
         </Text>
@@ -54,6 +58,7 @@ const RowContent = memo(function RowContent({
 export function ListRow({
   title,
   subtitle,
+  badge,
   icon,
   tone,
   leading,
@@ -62,7 +67,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isPressable = Boolean(press.onPress);
   const content = (
-    <RowContent {...{ title, subtitle, icon, tone, leading, trailing, isPressable }} />
+    <RowContent {...{ title, subtitle, badge, icon, tone, leading, trailing, isPressable }} />
   );
   return isPressable ? <Touchable {...press}>{content}</Touchable> : content;
 }

@@ -31,6 +31,15 @@ test('the console explains a missing page, a failed read and a lost connection',
   await auditWhenVisible(page, 'Try again', 'agent-failed');
 });
 
+test('a missing booking’s page leads back to the list', async ({ world, openApp }) => {
+  const page = await openApp(await world.agent(), { path: `/agent/bookings/${randomUUID()}` });
+  await expect(page.getByText('go back and choose from the list')).toBeVisible();
+
+  await clickButton(page, 'Back');
+
+  await expect(page.getByText('No bookings to show')).toBeVisible();
+});
+
 test('a failed refresh is reported and retried', async ({ world, openApp, consoleMonitor }) => {
   consoleMonitor.allowMessage(/ERR_FAILED/);
   const agent = await world.agent();

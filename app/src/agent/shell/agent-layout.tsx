@@ -12,6 +12,7 @@ import { Announcer } from '../../ui/announcer.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { useBreakpoints, useTheme } from '../../ui/theme.ts';
+import { space } from '../../ui/tokens.ts';
 import { isUntakenEmergency, useAttentionSounds } from '../board/attention/use-attention-sounds.ts';
 import { ConsoleBanners } from './console-banners.tsx';
 import { Sidebar } from './sidebar.tsx';
@@ -63,7 +64,7 @@ export function AgentLayout(): ReactNode {
           <ConsoleBanners emergency={attention?.items.findLast(isUntakenEmergency)} />
           <Slot />
           {isSoundBlocked && (
-            <View role="status" style={styles.soundHint}>
+            <View role="status" style={isWide ? styles.wideSoundHint : styles.phoneSoundHint}>
               <Pill size="small" tone="warn" icon={VolumeX} label={text.soundBlocked} />
             </View>
           )}
@@ -75,5 +76,7 @@ export function AgentLayout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  soundHint: { position: 'absolute', top: -2, alignSelf: 'center', pointerEvents: 'none' },
+  wideSoundHint: { position: 'absolute', top: -2, alignSelf: 'center', pointerEvents: 'none' },
+  // A phone's page header has no top margin for the hint to float in.
+  phoneSoundHint: { alignSelf: 'center', padding: space.xs },
 });

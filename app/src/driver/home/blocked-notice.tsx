@@ -5,6 +5,7 @@ import {
 } from '@resort-taxi/domain/contract/driver.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { CallDispatchButton } from '../../calls/call-dispatch-dialog.tsx';
 import { DocumentsLink } from '../../documents/documents-link.tsx';
 import { useLanguage, useText } from '../../text/language.tsx';
 import { Banner } from '../../ui/banner.tsx';
@@ -20,11 +21,14 @@ export function BlockedNotice({ status }: { status: DriverStatus }): ReactNode {
   const language = useLanguage();
   if (status.verification === 'suspended') {
     return (
-      <Banner
-        tone="danger"
-        title={standing.suspended}
-        message={driverRefusals.suspended[language]}
-      />
+      <>
+        <Banner
+          tone="danger"
+          title={standing.suspended}
+          message={driverRefusals.suspended[language]}
+        />
+        <CallDispatchButton variant="secondary" />
+      </>
     );
   }
   return (

@@ -14,7 +14,7 @@ export const homeText = catalogue({
     breakHint: (time: string) => `Paused since ${time}`,
     goOnlineHint: 'Go online to get requests',
     goingOnline: 'Going online…',
-    blocked: 'You can’t go online yet',
+    blocked: 'You can’t go online now',
     failed: 'You’re still offline',
     standing: {
       pending: 'Waiting for verification',
@@ -47,7 +47,7 @@ export const homeText = catalogue({
     breakHint: (time) => `Depuis ${time}`,
     goOnlineHint: 'Passez en ligne pour recevoir des demandes',
     goingOnline: 'Mise en ligne…',
-    blocked: 'Vous ne pouvez pas encore passer en ligne',
+    blocked: 'Mise en ligne impossible pour l’instant',
     failed: 'Vous êtes toujours hors ligne',
     standing: {
       pending: 'Vérification en attente',

@@ -3,15 +3,13 @@ import type { PaymentMethod } from '@resort-taxi/domain/contract/config.ts';
 import { isActive } from '@resort-taxi/domain/trip.ts';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { openDialer } from '../../device/dialer.ts';
+import { CallDispatchButton } from '../../calls/call-dispatch-dialog.tsx';
 import { useSync } from '../../sync/context.ts';
-import { useConfig } from '../../sync/use-config.ts';
 import { useWrite } from '../../sync/use-write.ts';
 import { useText } from '../../text/language.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { FieldError } from '../../ui/text-field.tsx';
-import { useToast } from '../../ui/toast.tsx';
 import { PaymentDialog } from '../payment/payment-dialog.tsx';
 import { usePayment } from '../payment/use-payment.ts';
 import { useOpenTrip } from '../use-open-trip.ts';
@@ -20,17 +18,9 @@ import { reservationText } from './text.ts';
 export function ReservationActions({ reservation }: { reservation: Booking }): ReactNode {
   const text = useText(reservationText);
   const router = useRouter();
-  const showToast = useToast();
-  const { phone } = useConfig().company;
   const { id, status, problem, tripId, tripStatus } = reservation;
 
-  if (status === 'missed') {
-    const callDispatch = (): void =>
-      void openDialer(phone).then((isOpened) => {
-        if (!isOpened) showToast(phone);
-      });
-    return <Button label={text.callDispatch} onPress={callDispatch} />;
-  }
+  if (status === 'missed') return <CallDispatchButton />;
   if (status === 'cancelled')
     return <Button label={text.reserveRide} onPress={() => router.replace('/reservations/new')} />;
   if (status === 'completed')

@@ -22,7 +22,6 @@ export const reservationText = catalogue({
     cancelTerms: 'Free to cancel until your cab has to set off',
     cancelTermsHint: 'We’ll tell you when a driver is on the way.',
     choosePayment: 'Choose how to pay',
-    callDispatch: 'Call dispatch',
     alerts: {
       no_driver: 'We’re still looking for your cab, and dispatch has been told.',
       card_declined: 'We can’t send your cab until you choose a way to pay.',
@@ -51,7 +50,6 @@ export const reservationText = catalogue({
     cancelTerms: 'Annulation gratuite tant que le taxi n’a pas à partir',
     cancelTermsHint: 'Nous vous avertirons quand un chauffeur sera en route.',
     choosePayment: 'Choisir le mode de paiement',
-    callDispatch: 'Appeler la centrale',
     alerts: {
       no_driver: 'Nous cherchons toujours votre taxi, et la centrale est avisée.',
       card_declined: 'Choisissez un mode de paiement pour que nous puissions envoyer votre taxi.',
