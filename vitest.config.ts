@@ -1,7 +1,7 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 /** The slowest tests, which `npm run test:extended` runs. */
-const EXTENDED_TESTS = 'test/{fuzz,soak}/**/*.test.ts';
+const EXTENDED_TESTS = ['test/{fuzz,soak}/**/*.test.ts', 'test/production/server-process.test.ts'];
 
 /** Files share loaded modules, so a test must undo any change to a module or a global. */
 const commonOptions = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
@@ -23,10 +23,10 @@ export default defineConfig({
           ...serverTestOptions,
           name: 'api',
           include: ['{server,production,dev,test}/**/*.test.ts'],
-          exclude: [...defaultExclude, EXTENDED_TESTS],
+          exclude: [...defaultExclude, ...EXTENDED_TESTS],
         },
       },
-      { test: { ...serverTestOptions, name: 'extended', include: [EXTENDED_TESTS] } },
+      { test: { ...serverTestOptions, name: 'extended', include: EXTENDED_TESTS } },
     ],
   },
 });

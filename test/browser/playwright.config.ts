@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './harness/chromium.ts';
 
 /** The slowest specs, which `npm run test:extended` runs. */
-const EXTENDED_SPECS = ['screens/{agent,driver,rider}.spec.ts', 'dev-command.spec.ts'];
+const EXTENDED_SPECS = ['screens/*.spec.ts', 'dev-command.spec.ts'];
 
 export default defineConfig({
   globalSetup: '../support/template-database.ts',
