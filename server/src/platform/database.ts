@@ -1,15 +1,8 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  Migrator,
-  PostgresDialect,
-  sql,
-  type Migration,
-  type PostgresPool,
-} from 'kysely';
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
+import { prepareStatements, type ConnectionSource } from './prepared-statements.ts';
 import type { Migrations, Tables } from './tables.ts';
 
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
@@ -34,15 +27,17 @@ export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   return pool;
 }
 
-export function createQueryBuilder(pool: PostgresPool): Kysely<Tables> {
+export function createQueryBuilder(pool: ConnectionSource): Kysely<Tables> {
   return new Kysely({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: prepareStatements(pool), cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
 
 export function openDatabase(databaseUrl: string, log: Logger): Kysely<Tables> {
-  return createQueryBuilder(createPool({ connectionString: databaseUrl }, log));
+  // Idle connections stay open, because a new one has to load catalogs and prepare statements again.
+  const config = { connectionString: databaseUrl, idleTimeoutMillis: 0 };
+  return createQueryBuilder(createPool(config, log));
 }
 
 /** Safe with several processes starting at once: Kysely migrates under a lock, in one transaction. */

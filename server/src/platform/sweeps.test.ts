@@ -11,7 +11,7 @@ test('an idle server sends only its combined check for work', async ({ onTestFin
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   onTestFinished(() => querySpy.mockRestore());
   const listStatements = () =>
-    querySpy.mock.calls.map(([text]) => text).filter((text) => text !== CONNECTION_CHECK);
+    querySpy.mock.calls.filter(([query]) => query !== CONNECTION_CHECK).map(([{ text }]) => text);
 
   await expect.poll(() => listStatements().length, { timeout: 20_000 }).toBeGreaterThan(2);
 
