@@ -1,10 +1,11 @@
 import { EventEmitter } from 'node:events';
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { coalesced } from './coalesced.ts';
 import type { Kind } from './kind.ts';
 
-export const SIGNAL_CHANNEL = 'resort_taxi';
+const SIGNAL_CHANNEL = 'resort_taxi';
 const CHECK_EVERY_MS = 1000;
 
 /** Raised in this process after its connection was down: whatever relies on signals must reread. */
@@ -13,6 +14,23 @@ export const signalsMissed: Kind<object> = { name: 'signals_missed' };
 export interface Signals {
   on<Payload extends object>(kind: Kind<Payload>, listener: (payload: Payload) => unknown): void;
   stop(): Promise<void>;
+}
+
+export function encodeSignal<Payload extends object>(
+  kind: Kind<Payload>,
+  payload: NoInfer<Payload>,
+): string {
+  return JSON.stringify([kind.name, payload]);
+}
+
+/** An SQL expression that sends `encodedSignals` when its transaction commits. */
+export function buildNotify(encodedSignals: Iterable<string>): RawBuilder<unknown> {
+  // One line each, because an array parameter would need every quote escaped.
+  const lines = [...encodedSignals].join('\n');
+  return sql`(
+    select count(pg_notify(${SIGNAL_CHANNEL}, payload))
+    from unnest(string_to_array(${lines}, chr(10))) as payload
+  )`;
 }
 
 /** Hears what any process sends with `tx.signal`. */

@@ -2,7 +2,7 @@ import { sql, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Scope } from './context.ts';
 import type { Kind } from './kind.ts';
-import { SIGNAL_CHANNEL } from './signals.ts';
+import { buildNotify, encodeSignal } from './signals.ts';
 import type { Tables } from './tables.ts';
 
 /** It holds no providers, because none may be called under a lock. */
@@ -15,13 +15,6 @@ export interface Tx extends Scope {
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 3;
 
-/** One line per JSON payload, because an array parameter would need every quote escaped. */
-async function sendSignals(db: Transaction<Tables>, payloads: string[]): Promise<void> {
-  await sql`
-    select pg_notify(${SIGNAL_CHANNEL}, unnest(string_to_array(${payloads.join('\n')}, chr(10))))
-  `.execute(db);
-}
-
 export async function inTransaction<Result>(
   scope: Scope,
   work: (tx: Tx) => Promise<Result>,
@@ -33,9 +26,9 @@ export async function inTransaction<Result>(
         const result = await work({
           db,
           clock: scope.clock,
-          signal: (kind, payload) => signals.add(JSON.stringify([kind.name, payload])),
+          signal: (kind, payload) => signals.add(encodeSignal(kind, payload)),
         });
-        if (signals.size > 0) await sendSignals(db, [...signals]);
+        if (signals.size > 0) await sql`select ${buildNotify(signals)}`.execute(db);
         return result;
       });
     } catch (error) {

@@ -1,7 +1,8 @@
 import type { Fix } from '@resort-taxi/domain/fix.ts';
 import { emptyMarker } from '@resort-taxi/domain/meter/marker.ts';
 import { sql, type RawBuilder } from 'kysely';
-import type { Tx } from '../platform/transaction.ts';
+import type { Scope } from '../platform/context.ts';
+import { buildNotify } from '../platform/signals.ts';
 import type { CabState } from './position.ts';
 
 // Every fix passes through these statements. Input is an array per column and output is one JSON
@@ -13,6 +14,27 @@ export interface Upload {
   fixes: Fix[];
 }
 
+export interface VersionedCab {
+  cab: CabState;
+  /** The row's `xmin`, which every write to it changes. */
+  version: string;
+}
+
+interface Batch {
+  uploads: Upload[];
+  /** Each cab's new state, with the version that it was computed from. */
+  cabs: VersionedCab[];
+  /** From `encodeSignal`. */
+  signals: string[];
+}
+
+interface CommittedBatch {
+  /** The new version of all the cabs. */
+  version: string;
+  /** For each new fix, the index of the first upload that has it. */
+  uploadIndexes: number[];
+}
+
 /** Binds one array of numbers or UUIDs. pg would escape each element, which these do not need. */
 function bindColumn<Row>(
   rows: Row[],
@@ -21,80 +43,96 @@ function bindColumn<Row>(
   return sql.val(`{${rows.map((row) => getValue(row) ?? 'null').join()}}`);
 }
 
-/** Locks and reads the cabs of `driverIds`, which must be distinct. Creates any that is missing. */
-export async function lockCabs(tx: Tx, driverIds: string[]): Promise<CabState[]> {
+/** Reads the cabs of `driverIds`, which must be distinct. Creates any that is missing. */
+export async function readCabs(scope: Scope, driverIds: string[]): Promise<VersionedCab[]> {
   const ids = sql`${bindColumn(driverIds, (id) => id)}::uuid[]`;
-  const { rows } = await sql<{ cabs: CabState[] | null }>`
-    select json_agg(cab) as cabs from (
-      select driver_id as "driverId", marker, heading,
-        (date_part('epoch', seen_at) * 1000)::bigint as "seenAtMs"
-      from cab_positions where driver_id = any(${ids})
-      order by driver_id for no key update
-    ) cab
-  `.execute(tx.db);
-  const cabs = rows[0]?.cabs ?? [];
-  if (cabs.length === driverIds.length) return cabs;
+  const { rows } = await sql<CabState & { version: string }>`
+    select driver_id, marker, heading, xmin::text as version,
+      (date_part('epoch', seen_at) * 1000)::bigint as seen_at_ms
+    from cab_positions where driver_id = any(${ids})
+  `.execute(scope.db);
+  if (rows.length === driverIds.length)
+    return rows.map(({ version, ...cab }) => ({ cab, version }));
 
   await sql`
     insert into cab_positions (driver_id, marker)
-    select unnest(${ids}), ${JSON.stringify(emptyMarker)}::json
+    select unnest(${ids}) as driver_id, ${JSON.stringify(emptyMarker)}::json order by driver_id
     on conflict do nothing
-  `.execute(tx.db);
-  return lockCabs(tx, driverIds);
+  `.execute(scope.db);
+  return readCabs(scope, driverIds);
 }
 
-function buildCabUpdate(cabs: CabState[]): RawBuilder<unknown> {
-  const markers = cabs.map((cab) => cab.marker);
+function selectCabRows(cabs: VersionedCab[]): RawBuilder<unknown> {
   return sql`
-    update cab_positions
-    set marker = cab.marker, heading = cab.heading, seen_at = to_timestamp(cab.seen_at_ms / 1000)
-    from rows from (
-      unnest(${bindColumn(cabs, (cab) => cab.driverId)}::uuid[]),
-      json_array_elements(${JSON.stringify(markers)}),
-      unnest(${bindColumn(cabs, (cab) => cab.heading)}::smallint[]),
-      unnest(${bindColumn(cabs, (cab) => cab.seenAtMs)}::float8[])
-    ) as cab(driver_id, marker, heading, seen_at_ms)
-    where cab_positions.driver_id = cab.driver_id
+    select * from rows from (
+      unnest(${bindColumn(cabs, ({ cab }) => cab.driverId)}::uuid[]),
+      unnest(${bindColumn(cabs, ({ version }) => version)}::xid[]),
+      json_array_elements(${JSON.stringify(cabs.map(({ cab }) => cab.marker))}),
+      unnest(${bindColumn(cabs, ({ cab }) => cab.heading)}::smallint[]),
+      unnest(${bindColumn(cabs, ({ cab }) => cab.seenAtMs)}::float8[])
+    ) as cab(driver_id, version, marker, heading, seen_at_ms)
+  `;
+}
+
+function selectFixRows(uploads: Upload[]): RawBuilder<unknown> {
+  const rows = uploads.flatMap(({ driverId, fixes }, uploadIndex) =>
+    fixes.map((fix) => ({ uploadIndex, driverId, fix })),
+  );
+  return sql`
+    select *, to_timestamp(at_ms / 1000)::timestamptz(3) as at
+    from unnest(
+      ${bindColumn(rows, (row) => row.uploadIndex)}::integer[],
+      ${bindColumn(rows, (row) => row.driverId)}::uuid[],
+      ${bindColumn(rows, (row) => row.fix.at)}::float8[],
+      ${bindColumn(rows, (row) => row.fix.lat)}::float8[],
+      ${bindColumn(rows, (row) => row.fix.lng)}::float8[],
+      ${bindColumn(rows, (row) => row.fix.accuracyM)}::float8[],
+      ${bindColumn(rows, (row) => row.fix.speedMps)}::float8[]
+    ) as fix(upload_index, driver_id, at_ms, lat, lng, accuracy_m, speed_mps)
   `;
 }
 
 /**
- * Inserts the fixes of `uploads` and updates `cabs`. Returns each upload's number of new fixes; a
- * repeated fix counts for the first upload that has it.
+ * Stores all of a batch in one round trip. If any cab's row has another version by now, it stores
+ * nothing and returns null.
  */
-export async function writeBatch(tx: Tx, uploads: Upload[], cabs: CabState[]): Promise<number[]> {
-  const rows = uploads.flatMap(({ driverId, fixes }, uploadIndex) =>
-    fixes.map((fix) => ({ uploadIndex, driverId, fix })),
-  );
-  const result = await sql<{ uploadIndexes: number[] | null }>`
-    with updated as (${buildCabUpdate(cabs)}),
-    uploaded as (
-      select *, to_timestamp(at_ms / 1000)::timestamptz(3) as at
-      from unnest(
-        ${bindColumn(rows, (row) => row.uploadIndex)}::integer[],
-        ${bindColumn(rows, (row) => row.driverId)}::uuid[],
-        ${bindColumn(rows, (row) => row.fix.at)}::float8[],
-        ${bindColumn(rows, (row) => row.fix.lat)}::float8[],
-        ${bindColumn(rows, (row) => row.fix.lng)}::float8[],
-        ${bindColumn(rows, (row) => row.fix.accuracyM)}::float8[],
-        ${bindColumn(rows, (row) => row.fix.speedMps)}::float8[]
-      ) as fix(upload_index, driver_id, at_ms, lat, lng, accuracy_m, speed_mps)
+export async function commitBatch(
+  { db }: Scope,
+  { uploads, cabs, signals }: Batch,
+): Promise<CommittedBatch | null> {
+  const { rows } = await sql<CommittedBatch>`
+    with cabs as (${selectCabRows(cabs)}),
+    uploaded as (${selectFixRows(uploads)}),
+    version_check as (
+      select count(*) = ${cabs.length} as has_passed from (
+        select from cab_positions join cabs using (driver_id)
+        where cab_positions.xmin = cabs.version
+        order by driver_id for no key update of cab_positions
+      ) unchanged_cabs
+    ),
+    updated as (
+      update cab_positions
+      set marker = cabs.marker, heading = cabs.heading, seen_at = to_timestamp(seen_at_ms / 1000)
+      from cabs
+      where cab_positions.driver_id = cabs.driver_id and (select has_passed from version_check)
+      returning cab_positions.xmin
     ),
     inserted as (
       insert into fixes (driver_id, at, lat, lng, accuracy_m, speed_mps)
       select driver_id, at, lat, lng, accuracy_m, speed_mps from uploaded
+      where (select has_passed from version_check)
       on conflict do nothing
       returning driver_id, at
-    )
-    select json_agg(upload_index) as upload_indexes from (
+    ),
+    new_fixes as (
       select min(upload_index) as upload_index
       from uploaded join inserted using (driver_id, at) group by driver_id, at
-    ) new_fixes
-  `.execute(tx.db);
-
-  const newFixCounts = uploads.map(() => 0);
-  for (const uploadIndex of result.rows[0]?.uploadIndexes ?? []) {
-    newFixCounts[uploadIndex] = (newFixCounts[uploadIndex] ?? 0) + 1;
-  }
-  return newFixCounts;
+    )
+    select
+      (select xmin::text from updated limit 1) as version,
+      (select coalesce(json_agg(upload_index), '[]') from new_fixes) as upload_indexes,
+      ${buildNotify(signals)}
+    from version_check where has_passed
+  `.execute(db);
+  return rows[0] ?? null;
 }

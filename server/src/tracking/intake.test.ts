@@ -40,6 +40,36 @@ test('a fix repeated within a commit counts once, for its first upload', async (
   expect(results.map(({ stored }) => stored)).toEqual([1, 0, 1]);
 });
 
+test('an older fix does not move a cab that another process has moved since', async ({ world }) => {
+  const { id } = await world.driver();
+  const [oldest, older, newest] = [30, 20, 10].map((secondsAgo) => createPoint(world, secondsAgo));
+  const [ingestHere, ingestElsewhere] = [createIntake(world), createIntake(world)];
+  await ingestHere(id, [oldest]);
+  await ingestElsewhere(id, [newest]);
+
+  expect(await ingestHere(id, [older])).toMatchObject({ stored: 1, seenAt: newest.at });
+});
+
+test('concurrent commits of several processes leave a cab at its newest fix', async ({ world }) => {
+  const { id } = await world.driver();
+  const points = [10, 20, 30, 40, 50].map((secondsAgo) => createPoint(world, secondsAgo));
+
+  const results = await Promise.all(points.map((point) => createIntake(world)(id, [point])));
+
+  expect(results.map(({ stored }) => stored)).toEqual([1, 1, 1, 1, 1]);
+  expect(await world.db.selectFrom('cabPositions').select('seenAt').execute()).toEqual([
+    { seenAt: new Date(points[0].at) },
+  ]);
+});
+
+test('an erased position is not restored from the cache', async ({ world }) => {
+  const driver = await world.driver();
+  await driver.upload([createPoint(world, 10)]);
+  await world.db.deleteFrom('cabPositions').execute();
+
+  expect(await driver.upload([])).toMatchObject({ seenAt: null });
+});
+
 test('an upload without a valid point is acknowledged', async ({ world }) => {
   const driver = await world.driver();
   expect(await driver.upload([null])).toMatchObject({ stored: 0, rejected: 1, seenAt: null });

@@ -1,12 +1,12 @@
 import { pointSchema, type UploadResult } from '@resort-taxi/domain/contract/tracking.ts';
 import { CLOCK_TOLERANCE_SECONDS, type Fix } from '@resort-taxi/domain/fix.ts';
+import { z } from 'zod';
 import { coalesced } from '../platform/coalesced.ts';
 import type { Context } from '../platform/context.ts';
 import { rates } from '../platform/limits.ts';
 import { createRateLimit } from '../platform/rate-limit.ts';
-import { inTransaction } from '../platform/transaction.ts';
 import type { Upload } from './batch-queries.ts';
-import { storeFixes, type StoredUpload } from './store-fixes.ts';
+import { createFixStore, type StoredUpload } from './store-fixes.ts';
 
 // Every step that a fix passes:
 // 1. parseFix drops a point that is off the globe or from the future.
@@ -17,12 +17,14 @@ import { storeFixes, type StoredUpload } from './store-fixes.ts';
 /** Concurrent commits, so that PostgreSQL stores one batch while this process delivers another. */
 const SHARD_COUNT = 2;
 
-type CommitUpload = (upload: Upload) => Promise<StoredUpload>;
+type CommitUpload = (upload: Upload, rejectedCount: number) => Promise<UploadResult>;
 
 export type IngestPoints = (driverId: string, points: unknown[]) => Promise<UploadResult>;
 
+const compiledPointSchema = z.compile(pointSchema);
+
 function parseFix(candidate: unknown, maxTimeMs: number): Fix | null {
-  const point = pointSchema.safeParse(candidate).data;
+  const point = compiledPointSchema.safeParse(candidate).data;
   if (!point) return null;
   const { lat, lng, accuracyM, speedMps } = point;
   const at = Date.parse(point.at);
@@ -31,16 +33,19 @@ function parseFix(candidate: unknown, maxTimeMs: number): Fix | null {
 
 function createGroupCommit(context: Context): CommitUpload {
   const queue: Upload[] = [];
-  const commitQueue = coalesced(() => {
-    const uploads = queue.splice(0);
-    return inTransaction(context, (tx) => storeFixes(tx, uploads));
-  });
+  const storeFixes = createFixStore(context);
+  const commitQueue = coalesced(async () => ({
+    results: await storeFixes(queue.splice(0)),
+    now: context.clock.now().toISOString(),
+  }));
 
-  return async (upload) => {
+  return async (upload, rejectedCount) => {
     const uploadIndex = queue.length;
     queue.push(upload);
-    const results = await commitQueue();
-    return results[uploadIndex] as StoredUpload;
+    const { results, now } = await commitQueue();
+    const { storedCount, seenAtMs } = results[uploadIndex] as StoredUpload;
+    const seenAt = seenAtMs === null ? null : new Date(seenAtMs).toISOString();
+    return { stored: storedCount, rejected: rejectedCount, seenAt, now };
   };
 }
 
@@ -48,7 +53,7 @@ export function createIntake(context: Context): IngestPoints {
   const shards: CommitUpload[] = [];
   const limitFixes = createRateLimit(context.clock, rates.fixes);
 
-  return async (driverId, points) => {
+  return (driverId, points) => {
     // A driver always maps to the same shard, which keeps its uploads in order.
     const shardIndex = Number.parseInt(driverId.slice(0, 2), 16) % SHARD_COUNT;
     const commitUpload = (shards[shardIndex] ??= createGroupCommit(context));
@@ -56,14 +61,8 @@ export function createIntake(context: Context): IngestPoints {
     const fixes = points
       .map((point) => parseFix(point, maxTimeMs))
       .filter((fix) => fix !== null)
-      .toSorted((a, b) => a.at - b.at);
+      .sort((a, b) => a.at - b.at);
     limitFixes(driverId, fixes.length);
-    const { storedCount, seenAtMs } = await commitUpload({ driverId, fixes });
-    return {
-      stored: storedCount,
-      rejected: points.length - fixes.length,
-      seenAt: seenAtMs === null ? null : new Date(seenAtMs).toISOString(),
-      now: context.clock.now().toISOString(),
-    };
+    return commitUpload({ driverId, fixes }, points.length - fixes.length);
   };
 }
