@@ -32,7 +32,7 @@ export function streamSharedTrips({ context, live, signals }: Wiring): void {
     if (!state) return viewer.socket.close(closeCodes.signedOut, 'Invalid share token');
     const { lastState } = viewer;
     viewer.lastState = state;
-    if (!lastState) live.viewers.admitSocket(viewer.socket, state.trip.now);
+    if (!lastState) live.viewers.admitSocket(viewer.socket, context.clock);
     if (lastState && isSameTrip(lastState.trip, state.trip)) return;
     send(viewer, { type: 'shared_trip', trip: state.trip });
   }

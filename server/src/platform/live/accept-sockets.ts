@@ -1,29 +1,31 @@
 import {
   clientMessageSchema,
   closeCodes,
-  HEARTBEAT_SECONDS,
   LIVE_PATH,
   type ClientMessage,
 } from '@resort-taxi/domain/contract/live.ts';
 import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
+import { z } from 'zod';
 import { getClientNetwork } from '../http/client-network.ts';
 import { exceedsDepth } from '../json-depth.ts';
 import { MAX_JSON_DEPTH, socketLimits } from '../limits.ts';
 import type { LimitRequest } from '../rate-limit.ts';
+import { startPings } from './keep-alive.ts';
 import type { Live } from './live.ts';
 import { send, type Peer } from './rooms.ts';
 
-const PING_EVERY_MS = 30_000;
 const TRY_AGAIN_LATER = 1013;
 
 type Hello = Extract<ClientMessage, { type: 'hello' | 'viewer_hello' }>;
 
+const compiledMessageSchema = z.compile(clientMessageSchema);
+
 function parseMessage(data: Buffer): ClientMessage | null {
   try {
     const json: unknown = JSON.parse(data.toString());
-    return exceedsDepth(json, MAX_JSON_DEPTH) ? null : clientMessageSchema.parse(json);
+    return exceedsDepth(json, MAX_JSON_DEPTH) ? null : compiledMessageSchema.parse(json);
   } catch {
     return null;
   }
@@ -32,7 +34,6 @@ function parseMessage(data: Buffer): ClientMessage | null {
 /** Applies limits, parsing and liveness checks, then passes each valid message to `live`. */
 export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: LimitRequest): void {
   const pendingByNetwork = new Map<string, Set<WebSocket>>();
-  const pinged = new WeakSet<WebSocket>();
 
   /** Counts a socket against its network until the returned function is called. */
   function awaitHello(socket: WebSocket, network: string): () => void {
@@ -102,7 +103,7 @@ export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: L
       const stopWaiting = awaitHello(socket, network);
       let greeted: Promise<Peer | null> | undefined;
       socket.on('close', stopWaiting);
-      socket.on('pong', () => pinged.delete(socket));
+      startPings(socket);
       socket.on('message', (data: Buffer) => {
         if (socket.readyState !== socket.OPEN) return;
         const message = parseMessage(data);
@@ -122,16 +123,4 @@ export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: L
       });
     },
   );
-
-  const timers = [
-    setInterval(() => live.sendHeartbeat(), HEARTBEAT_SECONDS * 1000),
-    setInterval(() => {
-      for (const socket of http.websocketServer.clients) {
-        if (pinged.has(socket)) socket.terminate();
-        else socket.ping();
-        pinged.add(socket);
-      }
-    }, PING_EVERY_MS),
-  ];
-  http.addHook('onClose', () => timers.forEach(clearInterval));
 }

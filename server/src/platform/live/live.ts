@@ -6,6 +6,7 @@ import { socketLimits } from '../limits.ts';
 import type { LimitRequest } from '../rate-limit.ts';
 import { signalsMissed, type Signals } from '../signals.ts';
 import { createInbox, type Inbox } from './inbox.ts';
+import { createHeartbeat, startHeartbeats } from './keep-alive.ts';
 import { accessChanged, messageQueued, topicChanged, type Audience } from './messages.ts';
 import { Rooms, send, type Peer } from './rooms.ts';
 import { Viewers } from './viewers.ts';
@@ -90,6 +91,7 @@ export class Live {
     socket.on('close', () => peer.rooms.forEach((room) => this.rooms.leave(peer, room)));
     for (const room of [ownRoom, roomOf({ role: caller.role }), EVERYONE])
       this.rooms.join(peer, room);
+    startHeartbeats(socket, this.context.clock);
 
     // Checked again now that it would hear of a sign-out, in case one fell in between.
     if (!(await this.stillAdmits(peer))) return null;
@@ -98,8 +100,9 @@ export class Live {
     return peer;
   }
 
+  /** Tells every socket the time at once, after the clock has jumped. */
   sendHeartbeat(): void {
-    const heartbeat = { type: 'heartbeat', now: this.context.clock.now().toISOString() } as const;
+    const heartbeat = createHeartbeat(this.context.clock);
     this.rooms.send(EVERYONE, heartbeat);
     this.viewers.sendToAll(heartbeat);
   }

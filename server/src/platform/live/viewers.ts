@@ -1,5 +1,7 @@
 import type { ServerMessage } from '@resort-taxi/domain/contract/live.ts';
 import type { WebSocket } from 'ws';
+import type { Clock } from '../context.ts';
+import { startHeartbeats } from './keep-alive.ts';
 import { send } from './rooms.ts';
 
 /** Checks `token`, then either admits `socket` or closes it. */
@@ -18,11 +20,12 @@ export class Viewers {
     await this.helloHandler?.(socket, token);
   }
 
-  admitSocket(socket: WebSocket, now: string): void {
+  admitSocket(socket: WebSocket, clock: Clock): void {
     if (socket.readyState !== socket.OPEN) return;
     this.sockets.add(socket);
     socket.on('close', () => this.sockets.delete(socket));
-    send({ socket }, { type: 'ready', now, seq: 0 });
+    startHeartbeats(socket, clock);
+    send({ socket }, { type: 'ready', now: clock.now().toISOString(), seq: 0 });
   }
 
   sendToAll(message: ServerMessage): void {
