@@ -4,6 +4,9 @@ import { Platform } from 'react-native';
 import { useHas24HourClock, useLanguageTag } from '../device/locale/device-locale';
 import { createScreenFormat, FormatContext } from './format.ts';
 
+/** Long enough for the first screen to be painted. */
+const FORMAT_WARM_UP_DELAY_MS = 1500;
+
 const LanguageContext = createContext<Language>('en');
 
 interface LanguageProviderProps {
@@ -20,6 +23,12 @@ export function LanguageProvider({ choice, children }: LanguageProviderProps): R
     () => createScreenFormat(language, has24HourClock),
     [language, has24HourClock],
   );
+
+  // The first formatted number loads the locale's data, which would delay a keystroke or an update.
+  useEffect(() => {
+    const timer = setTimeout(() => format.money(0), FORMAT_WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [format]);
 
   useEffect(() => {
     // Screen readers pick their voice from the page's language.

@@ -85,6 +85,8 @@ export function VirtualList<Item>({
     estimateSize: () => estimatedRowHeight,
     overscan: OVERSCAN_ROW_COUNT,
     directDomUpdates: true,
+    // A transform would give each row a compositor layer of its own.
+    directDomUpdatesMode: 'position',
     // The rows of a screen that is hidden behind another measure zero.
     useCachedMeasurements: !useIsFocused(),
   });

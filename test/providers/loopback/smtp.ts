@@ -24,10 +24,13 @@ export async function startSmtp() {
       const [responseCode, message] = refusals[address] ?? [];
       done(responseCode && Object.assign(new Error(message), { responseCode }));
     },
-    async onData(stream, { envelope }, done) {
+    onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      received.push({ ...(await simpleParser(stream)), recipients });
-      done();
+      // Parsing fails if the sender's process is stopped in mid-message.
+      simpleParser(stream).then((mail) => {
+        received.push({ ...mail, recipients });
+        done();
+      }, done);
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

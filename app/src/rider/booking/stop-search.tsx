@@ -3,7 +3,7 @@ import { isInServiceArea, type Stop } from '@resort-taxi/domain/service-area.ts'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { OutsideAreaBanner } from '../../places/outside-area-banner.tsx';
 import { PlaceField } from '../../places/place-field.tsx';
@@ -36,15 +36,35 @@ interface StopSearchProps extends StopActions {
   onChoose: (stop: Stop, place: Place) => void;
 }
 
-export function StopSearch({
+export function StopSearch({ back, ...search }: StopSearchProps): ReactNode {
+  const text = useText(bookingText);
+  const [isOutsideArea, setOutsideArea] = useState(false);
+  return (
+    <Screen
+      title={text.title}
+      back={back}
+      footer={isOutsideArea && <Button label={text.requestRide} disabled />}
+    >
+      <SearchForm {...search} onOutsideAreaChange={setOutsideArea} />
+    </Screen>
+  );
+}
+
+interface SearchFormProps extends Omit<StopSearchProps, 'back'> {
+  /** Reports whether the query matches only places outside the service area. */
+  onOutsideAreaChange: (isOutsideArea: boolean) => void;
+}
+
+/** Holds the query, so that a keystroke does not render the screen around it. */
+function SearchForm({
   booking,
   stop,
-  back,
   onSearch,
   onPin,
   onMyLocation,
   onChoose,
-}: StopSearchProps): ReactNode {
+  onOutsideAreaChange,
+}: SearchFormProps): ReactNode {
   const text = useText(bookingText);
   const [typed, setTyped] = useState<{ stop: Stop; query: string } | null>(null);
   const query = typed?.stop === stop ? typed.query : null;
@@ -52,6 +72,9 @@ export function StopSearch({
   const firstMatch = matches.places[0];
   const { fix, isDenied } = booking.location;
   const otherEnd = booking[stop === 'pickup' ? 'dropoff' : 'pickup'];
+
+  const { onlyOutsideArea } = matches;
+  useEffect(() => onOutsideAreaChange(onlyOutsideArea), [onOutsideAreaChange, onlyOutsideArea]);
 
   function choose({ label, lat, lng }: Place): void {
     setTyped(null);
@@ -81,11 +104,7 @@ export function StopSearch({
   );
 
   return (
-    <Screen
-      title={text.title}
-      back={back}
-      footer={matches.onlyOutsideArea && <Button label={text.requestRide} disabled />}
-    >
+    <>
       <StopsFrame pickup={field('pickup')} dropoff={field('dropoff')} />
       {query?.trim() ? (
         <PlaceResults
@@ -113,7 +132,7 @@ export function StopSearch({
         {!query?.trim() && <SavedPlaceChips stop={stop} onChoose={choose} />}
       </Row>
       {!query?.trim() && <RecentPlaceList stop={stop} otherEnd={otherEnd} onChoose={choose} />}
-    </Screen>
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { EmergencyButton } from '../../safety/emergency-button.tsx';
 import { useText } from '../../text/language.tsx';
 import { ReconnectingBanner } from '../../trip/reconnecting-banner.tsx';
 import { TrackingPill } from '../../trip/tracking-pill.tsx';
+import { useDeferredStatus } from '../../trip/use-deferred-status.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Stops } from '../../ui/stops.tsx';
@@ -30,13 +31,14 @@ export function LiveScreen({ trip }: { trip: Trip }): ReactNode {
   const text = useText(liveText);
   const router = useRouter();
   const { isShort } = useBreakpoints();
+  const mapTrip = useDeferredStatus(trip);
   const driver = isActive(trip.status) ? trip.driver : null;
   const SearchActions = isOpen(trip.status) ? CancelAction : SearchAgainActions;
   const Actions = driver ? ActiveTripActions : SearchActions;
 
   return (
     <MapScreen
-      map={(insets) => <LiveMap trip={trip} insets={insets} />}
+      map={(insets) => <LiveMap trip={mapTrip} insets={insets} />}
       top={
         <>
           <IconButton
