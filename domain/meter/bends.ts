@@ -1,4 +1,5 @@
 import type { Point } from './plane.ts';
+import { PARKED_RADIUS_M } from './segments.ts';
 import { mapPairs, sum } from './series.ts';
 import {
   createStep,
@@ -18,14 +19,23 @@ const EXCESS_PER_SQUARE_RADIAN = 0.13;
 const MAX_BEND_FRACTION = 0.65;
 /** The speeds either side of a long step predict only this much of it. */
 const MAX_PREDICTED_SECONDS = 30;
+/** A cab that keeps moving turns round within this time. */
+const MAX_TURN_SECONDS = 15;
 
 /** How much of the turn between `step` and `adjacent` lies in `step`. A longer step hides more. */
 function getTurnFraction(step: Step, adjacent: Step): number {
   return step.seconds ** 2 / (step.seconds ** 2 + adjacent.seconds ** 2);
 }
 
+/** Some phones send no new fix while they stand still, so a stop can be one long, short step. */
+function isStop({ from, to, seconds, metres }: Step): boolean {
+  if (from.isReportedStationary || to.isReportedStationary) return true;
+  return seconds > MAX_TURN_SECONDS && metres < PARKED_RADIUS_M;
+}
+
 /** How much longer the road is than the chord `step`. 0 unless it turns and is slower than the cab. */
 function estimateExcessMetres(before: Step, step: Step, after: Step): number {
+  if (isStop(step)) return 0;
   const entryAngle = getTurnAngle(before, step) * getTurnFraction(step, before);
   const exitAngle = getTurnAngle(step, after) * getTurnFraction(step, after);
   const seconds = Math.min(step.seconds, MAX_PREDICTED_SECONDS);

@@ -1,4 +1,4 @@
-import type { Point } from './plane.ts';
+import { getDistance, type Point } from './plane.ts';
 import { mapPairs, mapTriples } from './series.ts';
 import { createStep, getVelocityChange, type Step } from './steps.ts';
 
@@ -7,6 +7,12 @@ const MIN_JUMP_M = 40;
 const MIN_JUMP_MPS = 10;
 /** Removing a longer run would lose more distance than its two jumps add. */
 const MAX_RUN_SECONDS = 60;
+/** Reflections pull a receiver no further off the road before it corrects itself. */
+const MAX_CORRECTION_M = 150;
+/** Before a correction, the points within this many times its length may have drifted. */
+const DRIFT_RADIUS_RATIO = 1.6;
+/** Unless this many points stay away from where it began, a jump may be the outlier itself. */
+const CONFIRMING_POINT_COUNT = 5;
 
 interface Jump {
   step: Step;
@@ -39,21 +45,53 @@ function isReversedBy(away: Jump, back: Jump): boolean {
   );
 }
 
-/** Removes the points between a jump off the road and the opposite jump back. */
-export function removeDisplacedRuns(points: readonly Point[]): Point[] {
-  const steps = mapPairs(points, createStep);
-  const jumps = mapTriples(steps, detectJump).filter((jump) => jump !== null);
+/** The points between a jump off the road and the opposite jump back. */
+function findPointsBetweenJumps(points: readonly Point[], jumps: readonly Jump[]): Point[] {
   const runs = mapPairs(jumps, (away, back) =>
     isReversedBy(away, back) ? points.slice(away.index, back.index) : [],
   );
   // The good run between two displaced runs also has a jump at each end, but it is the longer one.
-  const displaced = new Set(
-    runs.flatMap((run, index) => {
-      const adjacentLengths = [runs[index - 1], runs[index + 1]].map(
-        (adjacent) => adjacent?.length || Infinity,
-      );
-      return run.length < Math.min(...adjacentLengths) ? run : [];
-    }),
+  return runs.flatMap((run, index) => {
+    const adjacentLengths = [runs[index - 1], runs[index + 1]].map(
+      (adjacent) => adjacent?.length || Infinity,
+    );
+    return run.length < Math.min(...adjacentLengths) ? run : [];
+  });
+}
+
+/** Whether `jump` is a short one with no other near it, as when a gradual drift ends. */
+function isCorrection(jump: Jump, index: number, jumps: readonly Jump[]): boolean {
+  const hasNeighbour = [jumps[index - 1], jumps[index + 1]].some(
+    (other) => other && Math.abs(other.step.to.seconds - jump.step.to.seconds) < MAX_RUN_SECONDS,
   );
+  return jump.isSpeedSpike && jump.metres <= MAX_CORRECTION_M && !hasNeighbour;
+}
+
+function findDriftedPoints(points: readonly Point[], { step, index, metres }: Jump): Point[] {
+  // The jump from a repeated position is left to `removeFrozenRuns`.
+  if (getDistance(points[index - 2] as Point, step.from) === 0) return [];
+  const laterPoints = points.slice(index + 1, index + 1 + CONFIRMING_POINT_COUNT);
+  const confirmingPoints = laterPoints.filter(
+    (point) => getDistance(point, step.from) > metres / 2,
+  );
+  if (confirmingPoints.length < CONFIRMING_POINT_COUNT) return [];
+
+  const isNearby = (point: Point | undefined): boolean =>
+    point !== undefined &&
+    step.to.seconds - point.seconds <= MAX_RUN_SECONDS &&
+    getDistance(point, step.to) <= DRIFT_RADIUS_RATIO * metres;
+  let firstIndex = index;
+  while (isNearby(points[firstIndex - 1])) firstIndex--;
+  return points.slice(firstIndex + 1, index);
+}
+
+/** Removes the points that left the road, by a jump or gradually, before a jump back onto it. */
+export function removeDisplacedRuns(points: readonly Point[]): Point[] {
+  const steps = mapPairs(points, createStep);
+  const jumps = mapTriples(steps, detectJump).filter((jump) => jump !== null);
+  const displaced = new Set([
+    ...findPointsBetweenJumps(points, jumps),
+    ...jumps.filter(isCorrection).flatMap((jump) => findDriftedPoints(points, jump)),
+  ]);
   return points.filter((point) => !displaced.has(point));
 }

@@ -35,8 +35,11 @@ function computeBacktrack(before: Point, point: Point, after: Point): number {
   return Math.max(-dotProduct, isStationary ? getDistance(before, point) ** 2 / 4 : 0);
 }
 
+/** One large reversal is a U-turn, so the largest counts for no more than a stop does. */
 function sumBacktrack(points: readonly SlowPoint[]): number {
-  return sum(points.map(({ backtrack }) => backtrack));
+  const backtracks = points.map(({ backtrack }) => backtrack);
+  const largest = backtracks.reduce((max, backtrack) => Math.max(max, backtrack), 0);
+  return sum(backtracks) - Math.max(largest - MAX_PARKED_BACKTRACK, 0);
 }
 
 /** Drift reverses direction often and cabs seldom do, so backtrack measures the drift's extent. */

@@ -1,4 +1,5 @@
 import type { Fix } from '../fix.ts';
+import { toPlane } from '../projection.ts';
 import type { Point } from './plane.ts';
 import { PARKED_RADIUS_M } from './segments.ts';
 import { quantile } from './series.ts';
@@ -13,6 +14,15 @@ function getRampMetres(step: Step, seconds: number): number {
   return (step.speedMps / 2) * Math.min(seconds, step.speedMps / MAX_ACCELERATION_MPS2);
 }
 
+/** Each fix's time relative to `end`, or 0 for a fix at `end`, which shows no further driving. */
+function listSecondsAway(fixes: readonly Fix[], end: Point): number[] {
+  return fixes.map((fix) => {
+    const { x, y } = toPlane(fix, end);
+    const isAtEnd = Math.hypot(x, y) <= PARKED_RADIUS_M;
+    return isAtEnd || !Number.isFinite(fix.at) ? 0 : fix.at / 1000 - end.seconds;
+  });
+}
+
 /**
  * The distance driven during the first and last of `fixes`, where these are not among `inliers`.
  * A trip starts and ends at rest, so a cab that is moving at its first inlier has accelerated.
@@ -21,9 +31,8 @@ export function estimateEndMetres(fixes: readonly Fix[], inliers: readonly Point
   const first = findStepFrom(inliers, 0);
   const last = findStepTo(inliers, inliers.length - 1);
   if (!first || !last) return 0;
-  const fixSeconds = fixes.map(({ at }) => at / 1000).filter(Number.isFinite);
   return (
-    getRampMetres(first, first.from.seconds - quantile(fixSeconds, 0)) +
-    getRampMetres(last, quantile(fixSeconds, 1) - last.to.seconds)
+    getRampMetres(first, -quantile(listSecondsAway(fixes, first.from), 0)) +
+    getRampMetres(last, quantile(listSecondsAway(fixes, last.to), 1))
   );
 }

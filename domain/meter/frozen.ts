@@ -34,6 +34,7 @@ export function removeFrozenRuns(points: readonly Point[]): Point[] {
     const firstIndex = nextIndex;
     nextIndex += run.length;
     if (run.length === 1 || !isLeftByJump(points, nextIndex - 1)) return run;
-    return isConfirmed(points, firstIndex) ? [run[0]] : [];
+    // A working phone sometimes reports a position twice.
+    return run.length === 2 || isConfirmed(points, firstIndex) ? [run[0]] : [];
   });
 }

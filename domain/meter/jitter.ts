@@ -25,13 +25,19 @@ function getLateralDifference([ax, ay]: Step, [bx, by]: Step, [cx, cy]: Step): n
   return Math.abs(crossProduct) / (Math.hypot(east, north) || 1);
 }
 
-function listLateralDifferences(points: readonly Point[]): number[] {
+/** Leaves out repeated positions, which would make a noisy receiver look exact. */
+function listSteps(points: readonly Point[]): Step[] {
   const steps = mapPairs(points, (from, to): Step => [to.x - from.x, to.y - from.y]);
-  return mapTriples(steps, getLateralDifference);
+  return steps.filter(([east, north]) => east !== 0 || north !== 0);
+}
+
+function listLateralDifferences(points: readonly Point[]): number[] {
+  return mapTriples(listSteps(points), getLateralDifference);
 }
 
 function listLongitudinalDifferences(points: readonly Point[]): number[] {
-  return mapTriples(mapPairs(points, getDistance), (a, b, c) => Math.abs(a - 2 * b + c));
+  const lengths = listSteps(points).map(([east, north]) => Math.hypot(east, north));
+  return mapTriples(lengths, (a, b, c) => Math.abs(a - 2 * b + c));
 }
 
 /**

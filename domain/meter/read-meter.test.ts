@@ -200,6 +200,71 @@ describe('real driving is not taken for a fault', () => {
   });
 });
 
+describe('a stop of 40 s at a door, and a U-turn out of it', () => {
+  function createDoorTrip(stopOffsets) {
+    const approach = createTrack(
+      [
+        [0, 0],
+        [0, 1000],
+      ],
+      8,
+      5,
+    );
+    const wayBack = Array.from({ length: 25 }, (_, index) => [0, -40 * (index + 1)]);
+    return insertStop(approach, 25, [...stopOffsets, [0, 10], ...wayBack], {});
+  }
+  const wandering = Array.from({ length: 8 }, (_, index) => [index % 2, 0]);
+  const repeated = Array.from({ length: 8 }, () => [0, 0]);
+
+  it.each([
+    ['wanders', createDoorTrip(wandering)],
+    ['repeats its position', createDoorTrip(repeated)],
+    ['sends nothing', createDoorTrip(repeated).toSpliced(26, 8)],
+  ])('measures 2 km on a phone that %s meanwhile', (_, fixes) => {
+    expect(Math.abs(measureMetres(fixes) - 2010)).toBeLessThan(25);
+  });
+});
+
+describe('five kilometres stay five', () => {
+  it('when a stopped receiver drifts 96 m and jumps back', () => {
+    const drift = Array.from({ length: 12 }, (_, index) => [8 * (index + 1), 0]);
+    const standing = Array.from({ length: 6 }, (_, index) => [index % 2, 0]);
+    const fixes = insertStop(baseTrip, 60, [...drift, ...standing], {});
+    expect(measureMetres(fixes) / 5000).toBeCloseTo(1, 2);
+  });
+
+  it('when a noisy phone reports each position three times, a second apart', () => {
+    const noise = fc.sample(fc.noBias(fc.integer({ min: -5, max: 5 })), { seed: 4, numRuns: 400 });
+    const track = createTrack(
+      [
+        [0, 0],
+        [0, 5000],
+      ],
+      5,
+      1,
+    );
+    const fixes = track.map(({ at }, index) => {
+      const positionIndex = Math.floor(index / 3);
+      return {
+        ...offsetFix(track[3 * positionIndex], noise[positionIndex], noise[positionIndex + 50]),
+        at,
+      };
+    });
+    expect(Math.abs(measureMetres(fixes) / 5000 - 1)).toBeLessThan(0.02);
+  });
+
+  it('when End repeats the last position 15 s later', () => {
+    const lastFix = baseTrip.at(-1);
+    const fixes = [...baseTrip, { ...lastFix, at: lastFix.at + 15_000 }];
+    expect(measureMetres(fixes)).toBe(measureMetres(baseTrip));
+  });
+
+  it('when the first position is reported twice', () => {
+    const fixes = baseTrip.with(1, { ...baseTrip[0], at: baseTrip[1].at });
+    expect(measureMetres(fixes)).toBeCloseTo(measureMetres(baseTrip), 0);
+  });
+});
+
 /** Two straights of 2,000 m, joined by a hairpin between fixes 40 and 41. */
 const hairpinTrip = createCurvedTrack([
   [2000, 0],
