@@ -5,7 +5,7 @@ import { pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.
 import { startWorld } from '@resort-taxi/test/support/world.ts';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { RECENT_TRIP_COUNT } from './search-trips.ts';
+import { MAX_FEW_PEOPLE, RECENT_TRIP_COUNT } from './search-trips.ts';
 
 const COMPLETED_TRIP = 1001;
 const GUEST_TRIP = 1002;
@@ -39,6 +39,14 @@ beforeAll(async () => {
   await world.advance(1);
   await sql`select setval('trips_number_seq', ${NEXT_DAY_TRIP}, false)`.execute(world.db);
   await requestRide(await world.rider({ name: 'Amelia Li' }));
+
+  // A name that many people have is searched by another query.
+  const namesake = { role: 'rider', name: 'Yuki Sato', createdAt: world.clock.now() };
+  const namesakes = Array.from({ length: MAX_FEW_PEOPLE }, (_, index) => ({
+    ...namesake,
+    email: `yuki${index}@example.com`,
+  }));
+  await world.db.insertInto('users').values(namesakes).execute();
 });
 
 afterAll(() => world.stop());
@@ -54,6 +62,7 @@ test.for([
   ['Li', [NEXT_DAY_TRIP]],
   ['(604) 555-0152', [COMPLETED_TRIP]],
   ['Amelie@Example.com', [COMPLETED_TRIP]],
+  ['yuki', [GUEST_TRIP, COMPLETED_TRIP]],
   ['tanaka', [GUEST_TRIP]],
   ['604.555.0199', [GUEST_TRIP]],
   ['Kaur', [COMPLETED_TRIP]],

@@ -14,6 +14,8 @@ import { listTripSummaries } from './trip-summaries.ts';
 
 /** A common name or a hotel's phone fills a page within this many trips. */
 export const RECENT_TRIP_COUNT = 10_000;
+/** Up to this many users and guest bookings are searched one by one. */
+export const MAX_FEW_PEOPLE = 200;
 
 type Sql = RawBuilder<unknown>;
 
@@ -52,34 +54,78 @@ function buildIndexPredicate({ column, table, match }: PersonCondition): Sql {
   return sql`${sql.ref(column)} = any(array(select id from ${sql.table(table)} where ${match}))`;
 }
 
+/** Counts the people that `conditions` match, but stops soon after `MAX_FEW_PEOPLE`. */
+async function countPeople({ db }: Scope, conditions: PersonCondition[]): Promise<number> {
+  if (conditions.length === 0) return 0;
+  const queries = conditions.map(
+    ({ table, match }) => sql`select from ${sql.table(table)} where ${match}`,
+  );
+  // Materialized, or the limit could make PostgreSQL scan the tables instead of their indexes.
+  const { rows } = await sql`
+    with people as materialized (${sql.join(queries, sql` union all `)})
+    select from people limit ${MAX_FEW_PEOPLE + 1}
+  `.execute(db);
+  return rows.length;
+}
+
+function selectInIndexOrder(predicate: Sql, search: TripSearch): Sql {
+  return sql`select number from trips where ${predicate} and ${buildFilter(search)} order by number desc`;
+}
+
+/** Without `+ 0`, PostgreSQL could scan every trip by number and never find a match. */
+function selectAndSort(predicate: Sql, search: TripSearch): Sql {
+  return sql`select number from trips where ${predicate} and ${buildFilter(search)} order by number + 0 desc`;
+}
+
+/** Reads one page for each matching person, so its cost does not grow with their history. */
+function selectByPerson({ column, table, match }: PersonCondition, search: TripSearch): Sql {
+  const personTrips = selectInIndexOrder(sql`${sql.ref(column)} = person.id`, search);
+  return sql`
+    select number from (select id from ${sql.table(table)} where ${match}) person,
+      lateral (${personTrips} limit ${search.limit + 1}) person_trips
+    order by number desc
+  `;
+}
+
+async function findPersonTripNumbers(
+  scope: Scope,
+  conditions: PersonCondition[],
+  search: TripSearch,
+): Promise<number[]> {
+  if ((await countPeople(scope, conditions)) <= MAX_FEW_PEOPLE) {
+    const queries = conditions.map((condition) => selectByPerson(condition, search));
+    return readNumbers(scope, queries, search.limit);
+  }
+
+  const newestNumber = sql`(select max(number) from trips where ${buildFilter(search)})`;
+  const isRecentMatch = sql`number > ${newestNumber} - ${RECENT_TRIP_COUNT}
+    and ${matchAny(conditions.map(buildRowPredicate))}`;
+  const recentQuery = selectInIndexOrder(isRecentMatch, search);
+  const recentNumbers = await readNumbers(scope, [recentQuery], search.limit);
+  // Older trips can be on the page only if the recent ones do not fill it.
+  if (recentNumbers.length > search.limit) return recentNumbers;
+  const queries = conditions.map((condition) =>
+    selectAndSort(buildIndexPredicate(condition), search),
+  );
+  return readNumbers(scope, queries, search.limit);
+}
+
 async function findTripNumbers(
   scope: Scope,
   { personConditions, tripPredicates }: SearchConditions,
   search: TripSearch,
 ): Promise<number[]> {
-  const filter = buildFilter(search);
-  const selectInIndexOrder = (predicate: Sql): Sql =>
-    sql`select number from trips where ${predicate} and ${filter} order by number desc`;
-  // Without `+ 0`, PostgreSQL could scan every trip by number and never find a match.
-  const selectAndSort = (predicate: Sql): Sql =>
-    sql`select number from trips where ${predicate} and ${filter} order by number + 0 desc`;
-  const rowPredicates = personConditions.map(buildRowPredicate);
-
   if (search.date) {
-    const dayQuery = selectAndSort(matchAny([...rowPredicates, ...tripPredicates]));
-    return readNumbers(scope, [dayQuery], search.limit);
+    const isMatch = matchAny([...personConditions.map(buildRowPredicate), ...tripPredicates]);
+    return readNumbers(scope, [selectAndSort(isMatch, search)], search.limit);
   }
 
-  const isRecent = sql`number > (select max(number) from trips where ${filter}) - ${RECENT_TRIP_COUNT}`;
-  const recentQuery = selectInIndexOrder(sql`${isRecent} and ${matchAny(rowPredicates)}`);
-  let personNumbers = await readNumbers(scope, [recentQuery], search.limit);
-  // Older trips can be on the page only if the recent ones do not fill it.
-  if (personNumbers.length <= search.limit) {
-    const personQueries = personConditions.map(buildIndexPredicate).map(selectAndSort);
-    personNumbers = await readNumbers(scope, personQueries, search.limit);
-  }
-  const tripQueries = tripPredicates.map(selectInIndexOrder);
-  return [...personNumbers, ...(await readNumbers(scope, tripQueries, search.limit))];
+  const tripQueries = tripPredicates.map((predicate) => selectInIndexOrder(predicate, search));
+  const numbers = await Promise.all([
+    findPersonTripNumbers(scope, personConditions, search),
+    readNumbers(scope, tripQueries, search.limit),
+  ]);
+  return numbers.flat();
 }
 
 /** Finds the trips that match any interpretation of `search.q`, newest first. */

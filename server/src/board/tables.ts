@@ -11,8 +11,10 @@ export const migrations: Migrations = {
     create function normalize_plate(plate text) returns text
       language sql immutable parallel safe as $$ select upper(translate(plate, ' -', '')) $$;
 
-    create index on users using gin (to_name_vector(name));
-    create index on bookings using gin (to_name_vector(guest_name)) where guest_name is not null;
+    -- With fastupdate, each search would also scan a list of all the recent entries.
+    create index on users using gin (to_name_vector(name)) with (fastupdate = off);
+    create index on bookings using gin (to_name_vector(guest_name)) with (fastupdate = off)
+      where guest_name is not null;
     create index on trips (normalize_plate(vehicle ->> 'plate'), number);
     create index on trips ((vehicle ->> 'cabNumber'), number);
   `,
