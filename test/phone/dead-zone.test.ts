@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startHail } from '@resort-taxi/app/driver/shift/start-hail.ts';
 import { Unreachable } from '@resort-taxi/app/sync/errors.ts';
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
+import { agentTripRoutes } from '@resort-taxi/domain/contract/agent-trips.ts';
 import { configRoute } from '@resort-taxi/domain/contract/config.ts';
 import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
@@ -102,12 +103,54 @@ test('the phone refuses to queue Arrived more than 150 m from the pick-up', asyn
   expect(cab.getOutbox().pending.map(({ path }) => path)).not.toContain(tripRoutes.arrive.path);
 });
 
-test('agents are alerted to a ride whose queued Arrived the server refuses', async ({ world }) => {
-  const { cab, rider, trip } = await acceptBaseTrip(world);
-  cab.cutSignal();
+/** The rider moves the pick-up while the cab is offline, so the server will refuse every step. */
+async function driveRefusedRide(world) {
+  const ride = await acceptBaseTrip(world);
+  ride.cab.cutSignal();
   const place = { label: 'Side door', ...north(pickup, 200) };
-  await rider.call(stopRoutes.change, about(trip, { stop: 'pickup', place }));
-  await driveWholeRide(cab);
+  await ride.rider.call(stopRoutes.change, about(ride.trip, { stop: 'pickup', place }));
+  await driveWholeRide(ride.cab);
+  return ride;
+}
+
+/** Starts a hail where the base trip ends, and drives as far again. */
+async function driveNextHail(cab) {
+  const hail = { id: randomUUID(), pickup: dropoff, dropoff: null, quote: null };
+  await startHail(cab.sync, cab.shift, hail);
+  await cab.driveBaseTrip(121, 240);
+  return hail;
+}
+
+test('a hail queued behind a refused ride keeps its meter and gets its receipt', async ({
+  world,
+}) => {
+  const { cab, driver } = await driveRefusedRide(world);
+  const hail = await driveNextHail(cab);
+
+  await cab.restoreSignal();
+  await cab.shift.steps.end();
+  await cab.sync.outbox.flush();
+
+  expect(await driver.call(tripRoutes.receipt, about(hail))).toMatchObject({
+    distanceKm: 5,
+    totalCents: cab.getMeterTotalCents(),
+  });
+});
+
+test('an agent can bill a refused ride after a hail has followed it', async ({ world }) => {
+  const { cab, rider, trip } = await driveRefusedRide(world);
+  await driveNextHail(cab);
+  await cab.restoreSignal();
+
+  const agent = await world.agent();
+  await agent.call(agentTripRoutes.bill, about(trip, { reason: 'The ride happened' }));
+
+  const { items } = await rider.call(tripRoutes.list);
+  expect(items).toMatchObject([{ status: 'completed', totalCents: 2048 }]);
+});
+
+test('agents are alerted to a ride whose queued Arrived the server refuses', async ({ world }) => {
+  const { cab } = await driveRefusedRide(world);
 
   await cab.restoreSignal();
 

@@ -3,7 +3,7 @@ import { agentTripRefusals } from '@resort-taxi/domain/contract/agent-trips.ts';
 import { Refusal } from '@resort-taxi/domain/contract/refusal.ts';
 import { resolveAttention } from '../attention/attention.ts';
 import { recordAction } from '../audit/record-action.ts';
-import type { Caller, Context, Scope } from '../platform/context.ts';
+import type { Caller, Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import {
   amendTrip,
@@ -13,21 +13,8 @@ import {
   takeStep,
 } from '../trips/change-trip.ts';
 import { billRide, completeTrip, prepareBill, type MeasuredRide } from '../trips/complete-trip.ts';
-import type { Ride } from '../trips/measure-ride.ts';
+import { findRefusedRide } from '../trips/refused-ride.ts';
 import { findTripFor, lockTripFor, type TripRecord } from '../trips/trip-record.ts';
-
-/** Returns the ride between the driver's refused Start and End, or null unless both arrived. */
-export async function findRefusedRide({ db }: Scope, tripId: string): Promise<Ride | null> {
-  const events = await db
-    .selectFrom('tripEvents')
-    .select(['kind', 'at', 'userId'])
-    .where('tripId', '=', tripId)
-    .execute();
-  const start = events.find(({ kind }) => kind === 'start_refused');
-  const end = events.find(({ kind }) => kind === 'end_refused');
-  if (!start?.userId || !end || end.at < start.at) return null;
-  return { driverId: start.userId, startedAt: start.at, endedAt: end.at };
-}
 
 /** Completes a trip that stayed open because the server refused its Arrived. */
 async function completeOpenTrip(

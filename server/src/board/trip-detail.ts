@@ -5,8 +5,8 @@ import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
 import type { Caller, Scope } from '../platform/context.ts';
 import { fixesBetween } from '../tracking/tracks.ts';
 import { thinLine } from '../trips/thin-line.ts';
+import { findRefusedRide } from '../trips/refused-ride.ts';
 import { viewTrip } from '../trips/trip-view.ts';
-import { findRefusedRide } from './bill-from-track.ts';
 import { listTripSummaries } from './trip-summaries.ts';
 
 async function readTimeline({ db }: Scope, trip: Trip): Promise<TimelineEntry[]> {

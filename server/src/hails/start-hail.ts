@@ -11,7 +11,9 @@ import type { Context } from '../platform/context.ts';
 import { inTransaction, type Tx } from '../platform/transaction.ts';
 import { recordArrival, recordEvent, takeStep } from '../trips/change-trip.ts';
 import { priceColumns } from '../trips/quote.ts';
+import { findRefusedRide } from '../trips/refused-ride.ts';
 import { findTrip, lockOpenTrip, type TripRecord } from '../trips/trip-record.ts';
+import { scheduleHoldRelease } from '../trips/unused-hold.ts';
 import { resolveQuote } from './resolve-quote.ts';
 import { resolveTariff } from './resolve-tariff.ts';
 import { resolveStartTime } from './start-time.ts';
@@ -67,6 +69,20 @@ async function advanceToInProgress(tx: Tx, requested: TripRecord, driver: Driver
   await takeStep(tx, arrived, 'start', { ...event, changes: { startedAt: at } });
 }
 
+/**
+ * Refuses a driver who is on a trip, unless it is open only because the server refused the steps
+ * of its offline ride. That trip is cancelled, and agents can still bill the ride from its track.
+ */
+async function releaseCab(tx: Tx, driverId: string): Promise<void> {
+  const openTrip = await lockOpenTrip(tx, 'driverId', driverId);
+  if (!openTrip) return;
+  if (openTrip.startedAt || !(await findRefusedRide(tx, openTrip.id)))
+    throw new Refusal(hailRefusals.driver_on_trip);
+  // A driver's cancel would send a replacement cab to a rider who has already been driven.
+  await takeStep(tx, openTrip, 'cancel', { changes: { cancelledBy: 'agent' } });
+  await scheduleHoldRelease(tx, openTrip);
+}
+
 export async function startHail(
   context: Context,
   driverId: string,
@@ -81,8 +97,7 @@ export async function startHail(
     const driver = await lockDriver(tx, driverId);
     const existingTrip = await findTrip(tx, request.id);
     if (existingTrip?.kind === 'hail' && existingTrip.driverId === driverId) return;
-    if (await lockOpenTrip(tx, 'driverId', driverId))
-      throw new Refusal(hailRefusals.driver_on_trip);
+    await releaseCab(tx, driverId);
 
     const at = await resolveStartTime(tx, driver, request.at);
     const trip = await insertTrip(tx, request, { tariff, quote, at });

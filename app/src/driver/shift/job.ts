@@ -69,6 +69,8 @@ export function createJob({ reads, outbox, userStorage }: Sync): Job {
   }
 
   function takeUpCurrentTrip(): void {
+    // A hail that is being metered stays until the server has accepted or refused it.
+    if (draft) return;
     const current = reads.peek(tripRoutes.current, {})?.trip;
     if (!current || current.id === tripId || !isActive(asKnownHere(current).status)) return;
     dismiss();
