@@ -117,3 +117,29 @@ test('an agent books two guests of one hotel by keyboard', async ({ world, openA
       expect.stringMatching(/Mr Olsen.*\/share\//s),
     ]);
 });
+
+test('a phone booking whose reply was lost is not made twice after a visit to another page', async ({
+  world,
+  openApp,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowMessage(/ERR_FAILED/);
+  const page = await openApp(await world.agent(), { path: '/agent/bookings/new' });
+  await page.route('**/v1/bookings', async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await expect(page.getByLabel('Phone number')).toBeFocused();
+  await page.keyboard.type('6049380111\nMs Tanaka\nfairmont chateau\nyvr\n\n');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await saveScreenshot(page, 'phone-booking-lost-reply');
+  await page.unrouteAll();
+
+  await page.getByRole('link', { name: 'Team' }).click();
+  await page.goBack();
+  await pressButton(page, 'Book now');
+
+  await expect(page.getByText('Booked for Ms Tanaka')).toBeVisible();
+  expect(await world.db.selectFrom('bookings').select('id').execute()).toHaveLength(1);
+});

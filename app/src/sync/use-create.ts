@@ -1,25 +1,39 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useId } from 'react';
 import { isFinal } from './errors.ts';
+
+const PENDING_KEY_PREFIX = 'pending-create';
+
+interface PendingRequest {
+  json: string;
+  id: string;
+}
 
 /**
  * Creates something under a client-made id. The same input keeps its id until the server accepts
- * or refuses it, so neither repeated taps nor a lost response creates a duplicate.
+ * or refuses it, so neither repeated taps nor a lost response creates a duplicate. With `draftKey`,
+ * the id outlasts the screen, as the values of a `useDraftForm` do.
  */
 export function useCreate<Input, Result>(
   sendRequest: (id: string, input: Input) => Promise<Result>,
+  draftKey?: string,
 ): UseMutationResult<Result, Error, Input> {
-  const pendingRequest = useRef<{ json: string; id: string }>(null);
+  // Kept in the query client because signing out clears it.
+  const client = useQueryClient();
+  const instanceId = useId();
+  const queryKey = [PENDING_KEY_PREFIX, draftKey ?? instanceId];
   return useMutation({
     mutationFn(input) {
       const json = JSON.stringify(input);
-      if (pendingRequest.current?.json !== json)
-        pendingRequest.current = { json, id: randomUUID() };
-      return sendRequest(pendingRequest.current.id, input);
+      const pendingRequest = client.getQueryData<PendingRequest>(queryKey);
+      const id = pendingRequest?.json === json ? pendingRequest.id : randomUUID();
+      client.setQueryDefaults([PENDING_KEY_PREFIX], { gcTime: Infinity });
+      client.setQueryData<PendingRequest>(queryKey, { json, id });
+      return sendRequest(id, input);
     },
     onSettled(_result, error) {
-      if (!error || isFinal(error)) pendingRequest.current = null;
+      if (!error || isFinal(error)) client.removeQueries({ queryKey });
     },
   });
 }

@@ -25,8 +25,9 @@ export function NewBookingScreen(): ReactNode {
   const { canText } = useConfig();
   const [lastBooking, setLastBooking] = useState<Booking>();
   const write = useWrite(bookingRoutes.create);
-  const creation = useCreate((id, details: BookingDetails) =>
-    write.mutateAsync({ body: { id, ...details } }),
+  const creation = useCreate(
+    (id, details: BookingDetails) => write.mutateAsync({ body: { id, ...details } }),
+    'booking-new',
   );
 
   async function createBooking(details: BookingDetails): Promise<void> {
