@@ -17,6 +17,7 @@ export function memoryStorage() {
 export function memoryTokenStore() {
   const store = {
     token: null,
+    unrevokedTokens: [],
     isLocked: false,
     async read() {
       if (store.isLocked) throw new Error('The keychain is locked');
@@ -24,6 +25,8 @@ export function memoryTokenStore() {
     },
     write: async (token) => void (store.token = token),
     clear: async () => void (store.token = null),
+    readUnrevoked: async () => store.unrevokedTokens,
+    writeUnrevoked: async (tokens) => void (store.unrevokedTokens = tokens),
   };
   return store;
 }

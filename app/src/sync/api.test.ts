@@ -53,3 +53,19 @@ test('a sign-out without signal ends the session on the server once it is back',
     { line: 'DELETE /v1/auth/session', token: 'rider1' },
   ]);
 });
+
+test('a sign-out without signal still ends the session after a restart', async () => {
+  const phone = await signedInPhone('rider1');
+  phone.server.signal = 'down';
+  await phone.sync.session.signOut();
+  await phone.restart();
+
+  phone.server.signal = 'up';
+  await phone.timers.pass(60_000);
+
+  expect(phone.server.requests.at(-1)).toMatchObject({
+    line: 'DELETE /v1/auth/session',
+    token: 'rider1',
+  });
+  expect(phone.tokens.unrevokedTokens).toEqual([]);
+});

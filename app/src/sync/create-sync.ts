@@ -65,7 +65,7 @@ export function createSync(parts: SyncParts): Sync {
   const readStorage = within(userStorage, () => 'reads/');
 
   const api = createApi({ ...server, token: credentials.token, onSignedOut: credentials.expire });
-  const session = createSession(credentials, server);
+  const session = createSession(credentials, parts.tokens, server);
   const reads = createReads(api, (me) => credentials.update(me));
   let wasInForeground = foreground.getState();
   const clock = createServerClock({ timers, storage, getMaxSleepMs });

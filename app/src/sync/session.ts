@@ -1,4 +1,5 @@
 import { accountRoutes, type User } from '@resort-taxi/domain/contract/accounts.ts';
+import type { TokenStore } from '../device/token-store/token-store.ts';
 import { createApi, type ApiParts } from './api.ts';
 import type { Credentials, SessionState } from './credentials.ts';
 import { carryOn, Refused } from './errors.ts';
@@ -13,14 +14,24 @@ export interface Session {
 
 export function createSession(
   credentials: Credentials,
+  tokens: TokenStore,
   server: Omit<ApiParts, 'token'>,
 ): Session & { stop(): void } {
   const apiAs = (token: string | null): ReturnType<typeof createApi> =>
     createApi({ ...server, token: () => Promise.resolve(token) });
   const unrevoked = new Set<string>();
   const retry = createAlarm(server.timers, () => void revoke());
+  const restored = tokens
+    .readUnrevoked()
+    .then((storedTokens) => storedTokens.forEach((token) => unrevoked.add(token)), carryOn);
+  void revoke();
+
+  function saveUnrevoked(): Promise<void> {
+    return tokens.writeUnrevoked([...unrevoked]).catch(carryOn);
+  }
 
   async function revoke(): Promise<void> {
+    await restored;
     for (const token of unrevoked) {
       const isGone = await apiAs(token)
         .call(accountRoutes.signOut, {})
@@ -28,8 +39,12 @@ export function createSession(
           () => true,
           (error) => error instanceof Refused && error.status === 401,
         );
-      if (isGone) unrevoked.delete(token);
-      else retry.set(retryDelayMs(Infinity));
+      if (isGone) {
+        unrevoked.delete(token);
+        await saveUnrevoked();
+      } else {
+        retry.set(retryDelayMs(Infinity));
+      }
     }
   }
 
@@ -44,7 +59,7 @@ export function createSession(
       const token = await credentials.token().catch(carryOn);
       if (token) unrevoked.add(token);
       void revoke();
-      await credentials.end();
+      await Promise.all([restored.then(saveUnrevoked), credentials.end()]);
     },
     stop: () => retry.clear(),
   };

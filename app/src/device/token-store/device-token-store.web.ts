@@ -10,5 +10,8 @@ export function createTokenStore(namespace?: string): TokenStore {
     read: async () => (await storage.get<string>(KEY)) ?? null,
     write: (token) => storage.set(KEY, token),
     clear: () => storage.remove([KEY]),
+    // The next person at this browser could read a stored token, and a browser gets no pushes.
+    readUnrevoked: () => Promise.resolve([]),
+    writeUnrevoked: () => Promise.resolve(),
   };
 }

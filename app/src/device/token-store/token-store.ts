@@ -3,4 +3,7 @@ export interface TokenStore {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;
   clear(): Promise<void>;
+  /** The tokens of sign-outs that have not reached the server yet. */
+  readUnrevoked(): Promise<string[]>;
+  writeUnrevoked(tokens: string[]): Promise<void>;
 }
