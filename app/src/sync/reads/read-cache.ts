@@ -1,5 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from '@resort-taxi/domain/contract/route.ts';
-import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { callOf, type Call } from '../api.ts';
 import { isFinal } from '../errors.ts';
 
@@ -25,8 +25,6 @@ export interface ReadCache {
 }
 
 export function createReadCache(): ReadCache {
-  // The default timer would let a frame be painted between a live message and its render.
-  notifyManager.setScheduler((notify) => queueMicrotask(notify));
   const client = new QueryClient({
     defaultOptions: {
       queries: {
