@@ -27,7 +27,7 @@ function getTurnFraction(step: Step, adjacent: Step): number {
   return step.seconds ** 2 / (step.seconds ** 2 + adjacent.seconds ** 2);
 }
 
-/** Some phones send no new fix while they stand still, so a stop can be one long, short step. */
+/** Some phones send no new fix while they stand still, so a whole stop can be a single step. */
 function isStop({ from, to, seconds, metres }: Step): boolean {
   if (from.isReportedStationary || to.isReportedStationary) return true;
   return seconds > MAX_TURN_SECONDS && metres < PARKED_RADIUS_M;

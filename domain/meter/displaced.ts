@@ -11,7 +11,7 @@ const MAX_RUN_SECONDS = 60;
 const MAX_CORRECTION_M = 150;
 /** Before a correction, the points within this many times its length may have drifted. */
 const DRIFT_RADIUS_RATIO = 1.6;
-/** Unless this many points stay away from where it began, a jump may be the outlier itself. */
+/** A jump may be an outlier itself, unless this many later points are also far from its start. */
 const CONFIRMING_POINT_COUNT = 5;
 
 interface Jump {

@@ -8,6 +8,7 @@ import { getCentroid, getDistance, type Point } from './plane.ts';
 import { listDrivenLines, PARKED_RADIUS_M, type Segment } from './segments.ts';
 import { mapTriples, splitIntoRuns, sum } from './series.ts';
 import { simplifyLine } from './simplify.ts';
+import { findStepFrom, findStepTo, getTurnAngle } from './steps.ts';
 
 /** Averaging leaves about this many standard deviations of the noise. */
 const RESIDUAL_DEVIATIONS = 2.5;
@@ -21,6 +22,8 @@ const MAX_PARKED_BACKTRACK = 18;
 const MAX_DRIFT_M = 80;
 /** A receiver takes this long to converge on the road again once the cab moves off. */
 const RECOVERY_SECONDS = 5;
+/** Sharper than any street corner. */
+const MIN_U_TURN_RADIANS = (2 / 3) * Math.PI;
 
 interface SlowPoint extends Point {
   /** How much of the step to this point the next step reverses, in square metres. */
@@ -35,11 +38,8 @@ function computeBacktrack(before: Point, point: Point, after: Point): number {
   return Math.max(-dotProduct, isStationary ? getDistance(before, point) ** 2 / 4 : 0);
 }
 
-/** One large reversal is a U-turn, so the largest counts for no more than a stop does. */
 function sumBacktrack(points: readonly SlowPoint[]): number {
-  const backtracks = points.map(({ backtrack }) => backtrack);
-  const largest = backtracks.reduce((max, backtrack) => Math.max(max, backtrack), 0);
-  return sum(backtracks) - Math.max(largest - MAX_PARKED_BACKTRACK, 0);
+  return sum(points.map(({ backtrack }) => backtrack));
 }
 
 /** Drift reverses direction often and cabs seldom do, so backtrack measures the drift's extent. */
@@ -65,10 +65,31 @@ function collapseStops(averaged: readonly Point[]): SlowPoint[] {
   });
 }
 
+/** Whether the cab leaves the slow `segments[index]` in the direction that it came from. */
+function isUTurn(segments: readonly Segment[], index: number): boolean {
+  const [before, after] = [segments[index - 1]?.points ?? [], segments[index + 1]?.points ?? []];
+  const [arrival, exit] = [findStepTo(before, before.length - 1), findStepFrom(after, 0)];
+  return (
+    arrival !== null && exit !== null && Math.abs(getTurnAngle(arrival, exit)) > MIN_U_TURN_RADIANS
+  );
+}
+
+/** The largest reversal is the U-turn itself, so it counts as no more drift than a stop does. */
+function discountUTurn(points: SlowPoint[]): SlowPoint[] {
+  const apex = points.reduce((one, other) => (other.backtrack > one.backtrack ? other : one));
+  const backtrack = Math.min(apex.backtrack, MAX_PARKED_BACKTRACK);
+  return points.map((point) => (point === apex ? { ...point, backtrack } : point));
+}
+
 /** `departure` holds the first driven points after `slow`, and is empty at the end of the track. */
-function simplifySlowSegment(slow: Point[], departure: readonly Point[]): Point[] {
+function simplifySlowSegment(
+  slow: Point[],
+  departure: readonly Point[],
+  hasUTurn: boolean,
+): Point[] {
   const jitterM = estimateJitter([slow]);
-  const points = collapseStops(averageNeighbours(slow, jitterM)).concat(
+  const collapsed = collapseStops(averageNeighbours(slow, jitterM));
+  const points = (hasUTurn ? discountUTurn(collapsed) : collapsed).concat(
     departure.map((point) => ({ ...point, backtrack: 0 })),
   );
   const line = simplifyLine(points, (between) =>
@@ -83,13 +104,17 @@ function simplifySlowSegment(slow: Point[], departure: readonly Point[]): Point[
 /** Where the cab was parked or crawling, keeps only the vertices that drift cannot explain. */
 export function removeDrift(segments: readonly Segment[]): Point[] {
   const jitterM = estimateDrivingJitter(listDrivenLines(segments));
+  const uTurns = new Set(
+    segments.filter(({ isSlow }, index) => isSlow && isUTurn(segments, index)),
+  );
   return splitIntoRuns(segments, ({ isSlow }) => !isSlow).flatMap(([first, second]) => {
     if (!first.isSlow) return removeJitter(first.points, jitterM);
     const driven = second?.points ?? [];
     const recoveredAt = (driven[0]?.seconds ?? 0) + RECOVERY_SECONDS;
     const departure = driven.filter(({ seconds }) => seconds < recoveredAt);
     const rest = removeJitter(driven.slice(departure.length), jitterM);
-    return simplifySlowSegment(first.points, averageNeighbours(departure, jitterM)).concat(rest);
+    const averagedDeparture = averageNeighbours(departure, jitterM);
+    return simplifySlowSegment(first.points, averagedDeparture, uTurns.has(first)).concat(rest);
   });
 }
 

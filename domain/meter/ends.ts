@@ -15,7 +15,7 @@ function getRampMetres(step: Step, seconds: number): number {
 }
 
 /** Each fix's time relative to `end`, or 0 for a fix at `end`, which shows no further driving. */
-function listSecondsAway(fixes: readonly Fix[], end: Point): number[] {
+function listTimeOffsets(fixes: readonly Fix[], end: Point): number[] {
   return fixes.map((fix) => {
     const { x, y } = toPlane(fix, end);
     const isAtEnd = Math.hypot(x, y) <= PARKED_RADIUS_M;
@@ -32,7 +32,7 @@ export function estimateEndMetres(fixes: readonly Fix[], inliers: readonly Point
   const last = findStepTo(inliers, inliers.length - 1);
   if (!first || !last) return 0;
   return (
-    getRampMetres(first, -quantile(listSecondsAway(fixes, first.from), 0)) +
-    getRampMetres(last, quantile(listSecondsAway(fixes, last.to), 1))
+    getRampMetres(first, -quantile(listTimeOffsets(fixes, first.from), 0)) +
+    getRampMetres(last, quantile(listTimeOffsets(fixes, last.to), 1))
   );
 }

@@ -225,9 +225,9 @@ describe('a stop of 40 s at a door, and a U-turn out of it', () => {
   });
 });
 
-describe('five kilometres stay five', () => {
-  it('when a stopped receiver drifts 96 m and jumps back', () => {
-    const drift = Array.from({ length: 12 }, (_, index) => [8 * (index + 1), 0]);
+describe('the base trip still measures 5 km', () => {
+  it.each([40, 96])('when a stopped receiver drifts %i m and jumps back', (driftM) => {
+    const drift = Array.from({ length: 12 }, (_, index) => [(driftM * (index + 1)) / 12, 0]);
     const standing = Array.from({ length: 6 }, (_, index) => [index % 2, 0]);
     const fixes = insertStop(baseTrip, 60, [...drift, ...standing], {});
     expect(measureMetres(fixes) / 5000).toBeCloseTo(1, 2);
@@ -257,6 +257,13 @@ describe('five kilometres stay five', () => {
     const lastFix = baseTrip.at(-1);
     const fixes = [...baseTrip, { ...lastFix, at: lastFix.at + 15_000 }];
     expect(measureMetres(fixes)).toBe(measureMetres(baseTrip));
+  });
+
+  it('when a stale first position is reported twice', () => {
+    const staleFix = offsetFix(baseTrip[0], 0, -150);
+    const fixes = baseTrip.map((fix, index) => (index < 2 ? { ...staleFix, at: fix.at } : fix));
+    expect(measureMetres(fixes)).toBeLessThanOrEqual(5000);
+    expect(measureMetres(fixes)).toBeGreaterThan(4900);
   });
 
   it('when the first position is reported twice', () => {

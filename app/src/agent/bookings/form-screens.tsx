@@ -25,9 +25,8 @@ export function NewBookingScreen(): ReactNode {
   const { canText } = useConfig();
   const [lastBooking, setLastBooking] = useState<Booking>();
   const write = useWrite(bookingRoutes.create);
-  const creation = useCreate(
-    (id, details: BookingDetails) => write.mutateAsync({ body: { id, ...details } }),
-    'booking-new',
+  const creation = useCreate((id, details: BookingDetails) =>
+    write.mutateAsync({ body: { id, ...details } }),
   );
 
   async function createBooking(details: BookingDetails): Promise<void> {
