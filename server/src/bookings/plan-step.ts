@@ -6,6 +6,7 @@ import { isActive } from '@resort-taxi/domain/trip.ts';
 import { listCards } from '../billing/cards.ts';
 import { findLatestPayment, hasAuthorizedHold } from '../billing/payments.ts';
 import type { Scope } from '../platform/context.ts';
+import { findRefusedRide } from '../trips/refused-ride.ts';
 import type { Reservation } from './reservation-record.ts';
 
 /** How long after its pick-up time a reservation's first search may still start. */
@@ -16,6 +17,11 @@ const AUTHORIZATION_TIMEOUT_SECONDS = 45;
 export type Step =
   | { action: 'wait' | 'dispatch'; problem: BookingProblem | null }
   | { action: 'close'; outcome: BookingOutcome };
+
+/** True if the passenger was driven, although the trip did not complete. */
+async function hasRefusedRide(scope: Scope, { tripId }: Reservation): Promise<boolean> {
+  return tripId !== null && (await findRefusedRide(scope, tripId)) !== null;
+}
 
 /** True if the cab withdrew or was suspended. False after a no-show or a cancel of the ride itself. */
 async function needsReplacementCab(
@@ -106,7 +112,8 @@ export async function planStep(
     return { action: 'wait', problem: hasSearchFailed ? 'no_driver' : null };
   }
   if (isActive(tripStatus)) return { action: 'wait', problem: null };
-  if (tripStatus === 'completed') return { action: 'close', outcome: 'completed' };
+  if (tripStatus === 'completed' || (await hasRefusedRide(scope, reservation)))
+    return { action: 'close', outcome: 'completed' };
   if (tripStatus === 'cancelled' && !(await needsReplacementCab(scope, reservation)))
     return { action: 'close', outcome: 'cancelled' };
   return isInRetryWindow(dueAt, now)

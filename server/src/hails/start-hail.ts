@@ -4,6 +4,7 @@ import { generalRefusals, Refusal } from '@resort-taxi/domain/contract/refusal.t
 import { needsSchema } from '@resort-taxi/domain/contract/trip.ts';
 import type { Tariff } from '@resort-taxi/domain/fare.ts';
 import { validateHailStops } from '@resort-taxi/domain/hail.ts';
+import { DAY } from '@resort-taxi/domain/time.ts';
 import { raiseAttention } from '../attention/attention.ts';
 import { lockDriver, vehicleOf, type Driver } from '../drivers/drivers.ts';
 import { setBreak } from '../drivers/shifts.ts';
@@ -17,6 +18,9 @@ import { scheduleHoldRelease } from '../trips/unused-hold.ts';
 import { resolveQuote } from './resolve-quote.ts';
 import { resolveTariff } from './resolve-tariff.ts';
 import { resolveStartTime } from './start-time.ts';
+
+/** How long an agent has to bill a refused ride from its card hold. */
+const UNBILLED_HOLD_SECONDS = DAY;
 
 async function insertTrip(
   tx: Tx,
@@ -70,17 +74,15 @@ async function advanceToInProgress(tx: Tx, requested: TripRecord, driver: Driver
 }
 
 /**
- * Refuses a driver who is on a trip, unless it is open only because the server refused the steps
- * of its offline ride. That trip is cancelled, and agents can still bill the ride from its track.
+ * Cancels a trip that is open only because the server refused the steps of its offline ride, which
+ * agents can still bill from the track. Throws for any other open trip.
  */
-async function releaseCab(tx: Tx, driverId: string): Promise<void> {
-  const openTrip = await lockOpenTrip(tx, 'driverId', driverId);
-  if (!openTrip) return;
-  if (openTrip.startedAt || !(await findRefusedRide(tx, openTrip.id)))
+async function cancelRefusedTrip(tx: Tx, trip: TripRecord): Promise<void> {
+  if (trip.startedAt || !(await findRefusedRide(tx, trip.id)))
     throw new Refusal(hailRefusals.driver_on_trip);
-  // A driver's cancel would send a replacement cab to a rider who has already been driven.
-  await takeStep(tx, openTrip, 'cancel', { changes: { cancelledBy: 'agent' } });
-  await scheduleHoldRelease(tx, openTrip);
+  // Without `cancelledBy`, nobody is alerted and no replacement cab is sent.
+  await takeStep(tx, trip, 'cancel');
+  await scheduleHoldRelease(tx, trip, UNBILLED_HOLD_SECONDS);
 }
 
 export async function startHail(
@@ -97,7 +99,8 @@ export async function startHail(
     const driver = await lockDriver(tx, driverId);
     const existingTrip = await findTrip(tx, request.id);
     if (existingTrip?.kind === 'hail' && existingTrip.driverId === driverId) return;
-    await releaseCab(tx, driverId);
+    const openTrip = await lockOpenTrip(tx, 'driverId', driverId);
+    if (openTrip) await cancelRefusedTrip(tx, openTrip);
 
     const at = await resolveStartTime(tx, driver, request.at);
     const trip = await insertTrip(tx, request, { tariff, quote, at });

@@ -20,12 +20,12 @@ export const driverNearMessage: Kind<{ tripId: string }> = { name: 'driver_near'
 
 type Headline = 'accepted' | 'near' | 'arrived' | 'cancelled' | 'no_driver';
 
-/** Nobody is alerted to what they did themselves. */
+/** Nobody is alerted to what they did themselves, or to the system closing a ride that took place. */
 function getHeadline(
   role: Role,
   { status, cancelledBy }: Pick<Trip, 'status' | 'cancelledBy'>,
 ): Headline | null {
-  if (status === 'cancelled') return cancelledBy === role ? null : status;
+  if (status === 'cancelled') return cancelledBy === role || !cancelledBy ? null : status;
   const isForRiders = status === 'accepted' || status === 'arrived' || status === 'no_driver';
   return isForRiders && role === 'rider' ? status : null;
 }

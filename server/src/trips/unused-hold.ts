@@ -9,14 +9,13 @@ import { lockTrip, type TripRecord } from './trip-record.ts';
 export const releaseUnusedHoldJob: Kind<{ tripId: string }> = { name: 'release_unused_hold' };
 
 /** For a trip that ended with no charge. The delay lets another search reuse the hold. */
-export async function scheduleHoldRelease(tx: Tx, trip: TripRecord): Promise<void> {
+export async function scheduleHoldRelease(
+  tx: Tx,
+  trip: TripRecord,
+  afterSeconds: number = RETRY_GRACE_SECONDS,
+): Promise<void> {
   if (trip.paymentMethod !== 'card') return;
-  await enqueue(
-    tx,
-    releaseUnusedHoldJob,
-    { tripId: trip.id },
-    { afterSeconds: RETRY_GRACE_SECONDS },
-  );
+  await enqueue(tx, releaseUnusedHoldJob, { tripId: trip.id }, { afterSeconds });
 }
 
 export function releaseUnusedHold(context: Context, { tripId }: { tripId: string }): Promise<void> {
