@@ -6,7 +6,6 @@ import {
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useConfig } from '../../sync/use-config.ts';
-import { useCreate } from '../../sync/use-create.ts';
 import { useWrite } from '../../sync/use-write.ts';
 import { useFormat } from '../../text/format.ts';
 import { useText } from '../../text/language.tsx';
@@ -24,13 +23,10 @@ export function NewBookingScreen(): ReactNode {
   const showToast = useToast();
   const { canText } = useConfig();
   const [lastBooking, setLastBooking] = useState<Booking>();
-  const write = useWrite(bookingRoutes.create);
-  const creation = useCreate((id, details: BookingDetails) =>
-    write.mutateAsync({ body: { id, ...details } }),
-  );
+  const create = useWrite(bookingRoutes.create);
 
-  async function createBooking(details: BookingDetails): Promise<void> {
-    const booking = await creation.mutateAsync(details);
+  async function createBooking(details: BookingDetails, id: string): Promise<void> {
+    const booking = await create.mutateAsync({ body: { id, ...details } });
     setLastBooking(booking);
     showToast({
       title: text.booked(booking.passengerName),

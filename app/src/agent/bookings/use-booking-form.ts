@@ -21,6 +21,7 @@ import {
   type PickupPlan,
   type Schedule,
 } from '../../ride-options/schedule.ts';
+import { identifyRequest, type CreateRequest } from '../../sync/use-create.ts';
 import { useRead } from '../../sync/use-read.ts';
 import { formatPhone } from '../../text/format-phone.ts';
 import { useText } from '../../text/language.tsx';
@@ -40,6 +41,8 @@ interface FormValues {
   language: Language;
   schedule: Schedule;
   needs: TripNeeds;
+  /** Part of the draft, so that a retry after a visit to another page repeats the same id. */
+  lastRequest: CreateRequest | null;
 }
 
 const requiredFields = ['phone', 'name', 'pickup', 'dropoff'] as const;
@@ -53,7 +56,7 @@ export interface BookingFormOptions {
   existing?: Booking;
   initialPhone?: string;
   /** The draft is discarded when the promise resolves. */
-  onSubmit: (details: BookingDetails) => Promise<void>;
+  onSubmit: (details: BookingDetails, requestId: string) => Promise<void>;
 }
 
 export interface BookingFormState {
@@ -97,10 +100,14 @@ export function useBookingForm({
       language: existing?.guest?.language ?? 'en',
       schedule: existing ? getBookingSchedule(existing) : immediateSchedule,
       needs: existing?.needs ?? defaultNeeds,
+      lastRequest: null,
     },
     async onSubmit(): Promise<void> {
       setSubmitError(null);
-      if (details) await onSubmit(details).then(resetForm, setSubmitError);
+      if (!details) return;
+      const lastRequest = identifyRequest(details, form.values.lastRequest);
+      setValues({ lastRequest });
+      await onSubmit(details, lastRequest.id).then(resetForm, setSubmitError);
     },
   });
 
