@@ -21,17 +21,17 @@ export function createSession(
     createApi({ ...server, token: () => Promise.resolve(token) });
   const unrevoked = new Set<string>();
   const retry = createAlarm(server.timers, () => void revoke());
-  const restored = tokens
-    .readUnrevoked()
-    .then((storedTokens) => storedTokens.forEach((token) => unrevoked.add(token)), carryOn);
-  void revoke();
+  void restoreUnrevoked().then(revoke);
+
+  async function restoreUnrevoked(): Promise<void> {
+    for (const token of (await tokens.readUnrevoked().catch(carryOn)) ?? []) unrevoked.add(token);
+  }
 
   function saveUnrevoked(): Promise<void> {
     return tokens.writeUnrevoked([...unrevoked]).catch(carryOn);
   }
 
   async function revoke(): Promise<void> {
-    await restored;
     for (const token of unrevoked) {
       const isGone = await apiAs(token)
         .call(accountRoutes.signOut, {})
@@ -59,7 +59,7 @@ export function createSession(
       const token = await credentials.token().catch(carryOn);
       if (token) unrevoked.add(token);
       void revoke();
-      await Promise.all([restored.then(saveUnrevoked), credentials.end()]);
+      await Promise.all([restoreUnrevoked().then(saveUnrevoked), credentials.end()]);
     },
     stop: () => retry.clear(),
   };

@@ -21,7 +21,7 @@ addFontFace(
   require('@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2') as string,
   LATIN_EXTENDED_RANGE,
 );
-// Starts the download before the first render. On failure, text keeps the fallback font.
+// Starts the download before any text needs it. On failure, text keeps the fallback font.
 latinFace.load().catch(() => undefined);
 
 /** Always true, because a browser draws text in the fallback font until Inter has loaded. */

@@ -5,7 +5,7 @@ import { pickup, requestRide, rideUntil } from '@resort-taxi/test/support/rides.
 import { startWorld } from '@resort-taxi/test/support/world.ts';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { MAX_FEW_PEOPLE, RECENT_TRIP_COUNT } from './search-trips.ts';
+import { MAX_PERSON_LOOKUPS, RECENT_TRIP_COUNT } from './search-trips.ts';
 
 const COMPLETED_TRIP = 1001;
 const GUEST_TRIP = 1002;
@@ -41,12 +41,12 @@ beforeAll(async () => {
   await requestRide(await world.rider({ name: 'Amelia Li' }));
 
   // A name that many people have is searched by another query.
-  const namesake = { role: 'rider', name: 'Yuki Sato', createdAt: world.clock.now() };
-  const namesakes = Array.from({ length: MAX_FEW_PEOPLE }, (_, index) => ({
-    ...namesake,
+  const user = { role: 'rider', name: 'Yuki Sato', createdAt: world.clock.now() };
+  const users = Array.from({ length: MAX_PERSON_LOOKUPS }, (_, index) => ({
+    ...user,
     email: `yuki${index}@example.com`,
   }));
-  await world.db.insertInto('users').values(namesakes).execute();
+  await world.db.insertInto('users').values(users).execute();
 });
 
 afterAll(() => world.stop());

@@ -15,7 +15,7 @@ import { listTripSummaries } from './trip-summaries.ts';
 /** A common name or a hotel's phone fills a page within this many trips. */
 export const RECENT_TRIP_COUNT = 10_000;
 /** Up to this many users and guest bookings are searched one by one. */
-export const MAX_FEW_PEOPLE = 200;
+export const MAX_PERSON_LOOKUPS = 200;
 
 type Sql = RawBuilder<unknown>;
 
@@ -33,7 +33,7 @@ function matchAny(predicates: Sql[]): Sql {
   return sql`(${sql.join([sql`false`, ...predicates], sql` or `)})`;
 }
 
-/** Returns the highest `limit + 1` trip numbers that any of `queries` selects. */
+/** Returns the highest `limit + 1` numbers of `queries`. Each must end in a descending `order by`. */
 async function readNumbers({ db }: Scope, queries: Sql[], limit: number): Promise<number[]> {
   if (queries.length === 0) return [];
   const limitedQueries = queries.map((query) => sql`(${query} limit ${limit + 1})`);
@@ -54,7 +54,7 @@ function buildIndexPredicate({ column, table, match }: PersonCondition): Sql {
   return sql`${sql.ref(column)} = any(array(select id from ${sql.table(table)} where ${match}))`;
 }
 
-/** Counts the people that `conditions` match, but stops soon after `MAX_FEW_PEOPLE`. */
+/** Counts the people that `conditions` match, but stops soon after `MAX_PERSON_LOOKUPS`. */
 async function countPeople({ db }: Scope, conditions: PersonCondition[]): Promise<number> {
   if (conditions.length === 0) return 0;
   const queries = conditions.map(
@@ -63,7 +63,7 @@ async function countPeople({ db }: Scope, conditions: PersonCondition[]): Promis
   // Materialized, or the limit could make PostgreSQL scan the tables instead of their indexes.
   const { rows } = await sql`
     with people as materialized (${sql.join(queries, sql` union all `)})
-    select from people limit ${MAX_FEW_PEOPLE + 1}
+    select from people limit ${MAX_PERSON_LOOKUPS + 1}
   `.execute(db);
   return rows.length;
 }
@@ -79,10 +79,13 @@ function selectAndSort(predicate: Sql, search: TripSearch): Sql {
 
 /** Reads one page for each matching person, so its cost does not grow with their history. */
 function selectByPerson({ column, table, match }: PersonCondition, search: TripSearch): Sql {
-  const personTrips = selectInIndexOrder(sql`${sql.ref(column)} = person.id`, search);
+  // With `=`, PostgreSQL could scan every trip by number instead of using the column's index.
   return sql`
-    select number from (select id from ${sql.table(table)} where ${match}) person,
-      lateral (${personTrips} limit ${search.limit + 1}) person_trips
+    select number from (select id from ${sql.table(table)} where ${match}) person, lateral (
+      select number from trips
+      where ${sql.ref(column)} between person.id and person.id and ${buildFilter(search)}
+      order by ${sql.ref(column)} desc, number desc limit ${search.limit + 1}
+    ) person_trips
     order by number desc
   `;
 }
@@ -92,7 +95,7 @@ async function findPersonTripNumbers(
   conditions: PersonCondition[],
   search: TripSearch,
 ): Promise<number[]> {
-  if ((await countPeople(scope, conditions)) <= MAX_FEW_PEOPLE) {
+  if ((await countPeople(scope, conditions)) <= MAX_PERSON_LOOKUPS) {
     const queries = conditions.map((condition) => selectByPerson(condition, search));
     return readNumbers(scope, queries, search.limit);
   }

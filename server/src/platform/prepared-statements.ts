@@ -13,7 +13,7 @@ export interface ConnectionSource {
 }
 
 /** Each connection's statement names, by SQL. */
-let namesByClient = new WeakMap<pg.PoolClient, Map<string, string>>();
+const namesByClient = new WeakMap<pg.PoolClient, Map<string, string>>();
 
 function getStatementName(client: pg.PoolClient, sql: string): string {
   const names = namesByClient.get(client) ?? new Map<string, string>();
@@ -22,33 +22,29 @@ function getStatementName(client: pg.PoolClient, sql: string): string {
   return name;
 }
 
-async function runStatement(
-  client: pg.PoolClient,
-  sql: string,
-  values: unknown[],
-): Promise<pg.QueryResult> {
-  // Without parameters it can be a migration's several statements, which cannot be prepared.
-  const name = values.length > 0 ? getStatementName(client, sql) : undefined;
-  try {
-    return await client.query({ name, text: sql, values });
-  } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === RESULT_TYPE_CHANGED) {
-      namesByClient = new WeakMap();
-    }
-    throw error;
-  }
+/** After an error of its own, pg closes the statement but still records it as prepared. */
+function invalidatesStatement(error: unknown): boolean {
+  return !(error instanceof pg.DatabaseError) || error.code === RESULT_TYPE_CHANGED;
 }
 
 function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+  let hasInvalidStatement = false;
+
   function query(statement: string | pg.Submittable, values: unknown[]): unknown {
-    return typeof statement === 'string'
-      ? runStatement(client, statement, values)
-      : client.query(statement);
+    if (typeof statement !== 'string') return client.query(statement);
+    // Without parameters it can be a migration's several statements, which cannot be prepared.
+    const name = values.length > 0 ? getStatementName(client, statement) : undefined;
+    return client.query({ name, text: statement, values }).catch((error: unknown) => {
+      hasInvalidStatement ||= invalidatesStatement(error);
+      throw error;
+    });
   }
+
   function release(isBroken?: boolean): void {
-    const statementCount = namesByClient.get(client)?.size ?? 0;
-    client.release(isBroken || statementCount >= MAX_PREPARED_STATEMENTS);
+    const isFull = (namesByClient.get(client)?.size ?? 0) >= MAX_PREPARED_STATEMENTS;
+    client.release(isBroken || hasInvalidStatement || isFull);
   }
+
   return { query, release } as PostgresPoolClient;
 }
 

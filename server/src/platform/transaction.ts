@@ -15,6 +15,10 @@ export interface Tx extends Scope {
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 3;
 
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK;
+}
+
 export async function inTransaction<Result>(
   scope: Scope,
   work: (tx: Tx) => Promise<Result>,
@@ -32,8 +36,7 @@ export async function inTransaction<Result>(
         return result;
       });
     } catch (error) {
-      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK;
-      if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
+      if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
     }
   }
 }

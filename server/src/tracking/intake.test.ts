@@ -43,11 +43,11 @@ test('a fix repeated within a commit counts once, for its first upload', async (
 test('an older fix does not move a cab that another process has moved since', async ({ world }) => {
   const { id } = await world.driver();
   const [oldest, older, newest] = [30, 20, 10].map((secondsAgo) => createPoint(world, secondsAgo));
-  const [ingestHere, ingestElsewhere] = [createIntake(world), createIntake(world)];
-  await ingestHere(id, [oldest]);
-  await ingestElsewhere(id, [newest]);
+  const [ingestOnFirst, ingestOnSecond] = [createIntake(world), createIntake(world)];
+  await ingestOnFirst(id, [oldest]);
+  await ingestOnSecond(id, [newest]);
 
-  expect(await ingestHere(id, [older])).toMatchObject({ stored: 1, seenAt: newest.at });
+  expect(await ingestOnFirst(id, [older])).toMatchObject({ stored: 1, seenAt: newest.at });
 });
 
 test('concurrent commits of several processes leave a cab at its newest fix', async ({ world }) => {

@@ -1,6 +1,7 @@
 import { cabsChanged } from '../drivers/drivers.ts';
 import type { Scope } from '../platform/context.ts';
 import { encodeSignal } from '../platform/signals.ts';
+import { isDeadlock } from '../platform/transaction.ts';
 import { commitBatch, readCabs, type Upload, type VersionedCab } from './batch-queries.ts';
 import { advanceCab, cabsMoved, seenSince, type CabState, type MovedCab } from './position.ts';
 
@@ -67,7 +68,13 @@ export function createFixStore(scope: Scope): StoreFixes {
     await loadMissingCabs(uploads);
     const now = scope.clock.now();
     const cabs = computeChanges(uploads, now);
-    const committed = await commitBatch(scope, { uploads, cabs, signals: encodeMoves(cabs, now) });
+    const signals = encodeMoves(cabs, now);
+    const committed = await commitBatch(scope, { uploads, cabs, signals }).catch(
+      (error: unknown) => {
+        if (!isDeadlock(error)) throw error;
+      },
+    );
+    // Either failure means that another transaction made progress, so the retries end.
     if (!committed) {
       for (const { driverId } of uploads) cache.delete(driverId);
       return storeFixes(uploads);

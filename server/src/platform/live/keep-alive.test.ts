@@ -41,12 +41,22 @@ test('a socket that answers its ping stays open', async () => {
   expect(socket.readyState).toBe(WebSocket.OPEN);
 });
 
-test('a socket that leaves a ping unanswered is terminated, and its timer is cleared', async () => {
+test('a socket that leaves a ping unanswered is terminated', async () => {
   const { socket } = await connectSockets({ autoPong: false });
   startPings(socket);
 
   vi.advanceTimersToNextTimer();
   vi.advanceTimersToNextTimer();
+
+  expect(socket.readyState).toBe(WebSocket.CLOSING);
+});
+
+test('a closed socket leaves no timer', async () => {
+  const { socket, client } = await connectSockets();
+  startHeartbeats(socket, stillClock());
+  startPings(socket);
+
+  client.close();
 
   await once(socket, 'close');
   expect(vi.getTimerCount()).toBe(0);
