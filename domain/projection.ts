@@ -25,3 +25,9 @@ export function fromPlane({ x, y }: PlanePosition, origin: LatLng): LatLng {
     lng: origin.lng + x / getMetresPerDegreeLng(origin),
   };
 }
+
+/** Much cheaper than `metresBetween`, for thresholds that every fix is tested against. */
+export function getPlaneDistance(from: LatLng, to: LatLng): number {
+  const { x, y } = toPlane(to, from);
+  return Math.sqrt(x ** 2 + y ** 2);
+}

@@ -1,5 +1,5 @@
 import type { Fix } from '../fix.ts';
-import { metresBetween } from '../geo.ts';
+import { getPlaneDistance } from '../projection.ts';
 import { findRejection, MAX_SPEED_MPS } from './rejections.ts';
 
 /** Where a cab is believed to be. Plain data, stored as JSON between uploads. */
@@ -19,8 +19,7 @@ const MOST_DOUBTED = 4;
 
 function agree(one: Fix, other: Fix): boolean {
   const seconds = Math.abs(other.at - one.at) / 1000;
-  // Written so that antipodes, whose distance is NaN, disagree.
-  return metresBetween(one, other) <= Math.max(FREE_HOP_M, MAX_SPEED_MPS * seconds);
+  return getPlaneDistance(one, other) <= Math.max(FREE_HOP_M, MAX_SPEED_MPS * seconds);
 }
 
 function moveTo(fix: Fix, marker: Marker): Marker {

@@ -1,7 +1,8 @@
 import type { Position } from '@resort-taxi/domain/contract/trip.ts';
 import { SEEN_SECONDS, type Fix } from '@resort-taxi/domain/fix.ts';
-import { headingBetween, metresBetween } from '@resort-taxi/domain/geo.ts';
+import { headingBetween } from '@resort-taxi/domain/geo.ts';
 import { advanceMarker, type Marker } from '@resort-taxi/domain/meter/marker.ts';
+import { getPlaneDistance } from '@resort-taxi/domain/projection.ts';
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import type { Kind } from '../platform/kind.ts';
 
@@ -42,7 +43,7 @@ export function advanceCab(cab: CabState, fixes: Fix[], now: Date): CabState {
   const marker = fixes.reduce(advanceMarker, cab.marker);
   const [from, to] = [cab.marker.fix, marker.fix];
   if (!to || to === from) return { ...cab, marker };
-  const hasTurned = from && metresBetween(from, to) > MIN_HEADING_DISTANCE_M;
+  const hasTurned = from && getPlaneDistance(from, to) > MIN_HEADING_DISTANCE_M;
   return {
     driverId: cab.driverId,
     marker,

@@ -6,11 +6,7 @@ import { cabsMoved, type MovedCab } from '../tracking/position.ts';
 import { createDriverTripCache } from './driver-trip-cache.ts';
 import { viewTrip } from './trip-view.ts';
 
-function getTripRoom(tripId: string): string {
-  return `trip:${tripId}`;
-}
-
-/** Sends a cab's position to those who watch its trip, for as long as that trip is open. */
+/** Sends a cab's position to those who watch its open trip. Their room's name is the trip's id. */
 export function relayPositions(wiring: Wiring): void {
   const { context, live, signals } = wiring;
   const loadDriverTrips = createDriverTripCache(wiring);
@@ -24,7 +20,7 @@ export function relayPositions(wiring: Wiring): void {
       const trip = tripByDriverId.get(cab.driverId);
       if (!trip) continue;
       const { lat, lng, at, heading } = cab;
-      live.rooms.send(getTripRoom(trip.id), {
+      live.rooms.send(trip.id, {
         type: 'position',
         tripId: trip.id,
         lat,
@@ -44,10 +40,10 @@ export function relayPositions(wiring: Wiring): void {
   live.on('watch', async (peer, { tripId }) => {
     const trip = await viewTrip(context, peer.caller, tripId);
     if (trip.endedAt) return;
-    live.rooms.join(peer, getTripRoom(tripId));
+    live.rooms.join(peer, tripId);
     const position = trip.driver?.position;
     if (position)
       send(peer, { type: 'position', tripId, ...position, etaSeconds: trip.etaSeconds });
   });
-  live.on('unwatch', (peer, { tripId }) => live.rooms.leave(peer, getTripRoom(tripId)));
+  live.on('unwatch', (peer, { tripId }) => live.rooms.leave(peer, tripId));
 }

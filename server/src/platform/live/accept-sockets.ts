@@ -108,9 +108,10 @@ export function acceptSockets(http: FastifyInstance, live: Live, limitRequest: L
         if (socket.readyState !== socket.OPEN) return;
         const message = parseMessage(data);
         if (message && greeted) {
-          void greeted.then((peer) =>
-            peer ? handleMessage(peer, message) : socket.close(closeCodes.badMessage, 'No session'),
-          );
+          void greeted.then((peer) => {
+            if (peer) void handleMessage(peer, message);
+            else socket.close(closeCodes.badMessage, 'No session');
+          });
         } else if (message?.type === 'hello' || message?.type === 'viewer_hello') {
           stopWaiting();
           greeted = handleHello(socket, message, network).catch((error: unknown) => {
