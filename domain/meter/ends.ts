@@ -1,5 +1,5 @@
 import type { Fix } from '../fix.ts';
-import { toPlane } from '../projection.ts';
+import { getPlaneDistance } from '../projection.ts';
 import type { Point } from './plane.ts';
 import { PARKED_RADIUS_M } from './segments.ts';
 import { quantile } from './series.ts';
@@ -17,8 +17,7 @@ function getRampMetres(step: Step, seconds: number): number {
 /** Each fix's time relative to `end`, or 0 for a fix at `end`, which shows no further driving. */
 function listTimeOffsets(fixes: readonly Fix[], end: Point): number[] {
   return fixes.map((fix) => {
-    const { x, y } = toPlane(fix, end);
-    const isAtEnd = Math.hypot(x, y) <= PARKED_RADIUS_M;
+    const isAtEnd = getPlaneDistance(end, fix) <= PARKED_RADIUS_M;
     return isAtEnd || !Number.isFinite(fix.at) ? 0 : fix.at / 1000 - end.seconds;
   });
 }

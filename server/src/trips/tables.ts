@@ -64,6 +64,7 @@ declare module '../platform/tables.ts' {
       previousCapsCents: Generated<number[]>;
       startedAt: Date | null;
       endedAt: Date | null;
+      /** Null on a cancelled trip if the driver's next street hail closed it. */
       cancelledBy: Role | null;
       cancelReason: string | null;
       rating: number | null;
