@@ -1,37 +1,30 @@
 import type { TripSearch } from '@resort-taxi/domain/contract/agent-trips.ts';
 import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import type { Page } from '@resort-taxi/domain/contract/fields.ts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Scope } from '../platform/context.ts';
-import { numberInCursor, toPage } from '../platform/paging.ts';
-import { isInRange } from '../reports/town-dates.ts';
+import { toPage } from '../platform/paging.ts';
 import {
   buildSearchConditions,
   type PersonCondition,
   type SearchConditions,
 } from './search-conditions.ts';
+import {
+  buildFilter,
+  buildIndexPredicate,
+  buildRowPredicate,
+  matchAny,
+  selectAndSort,
+  selectByPerson,
+  selectInIndexOrder,
+  type Sql,
+} from './search-queries.ts';
 import { listTripSummaries } from './trip-summaries.ts';
 
 /** A common name or a hotel's phone fills a page within this many trips. */
 export const RECENT_TRIP_COUNT = 10_000;
 /** Up to this many users and guest bookings are searched one by one. */
 export const MAX_PERSON_LOOKUPS = 200;
-
-type Sql = RawBuilder<unknown>;
-
-function buildFilter({ cursor, date }: TripSearch): Sql {
-  // Excluded by number rather than by `awaits_card`, which allows an index-only scan.
-  const filters = [
-    sql`number not in (select number from trips where ended_at is null and awaits_card)`,
-  ];
-  if (cursor) filters.push(sql`number < ${numberInCursor(cursor)}`);
-  if (date) filters.push(isInRange('requestedAt', { from: date, to: date }));
-  return sql.join(filters, sql` and `);
-}
-
-function matchAny(predicates: Sql[]): Sql {
-  return sql`(${sql.join([sql`false`, ...predicates], sql` or `)})`;
-}
 
 /** Returns the highest `limit + 1` numbers of `queries`. Each must end in a descending `order by`. */
 async function readNumbers({ db }: Scope, queries: Sql[], limit: number): Promise<number[]> {
@@ -42,16 +35,6 @@ async function readNumbers({ db }: Scope, queries: Sql[], limit: number): Promis
     order by number desc limit ${limit + 1}
   `.execute(db);
   return rows.map(({ number }) => number);
-}
-
-/** Tests one trip at a time, so its cost does not grow with the person's history. */
-function buildRowPredicate({ column, table, match }: PersonCondition): Sql {
-  return sql`exists (select from ${sql.table(table)} where id = ${sql.ref(column)} and ${match})`;
-}
-
-/** Finds all of the person's trips in one scan of the column's index. */
-function buildIndexPredicate({ column, table, match }: PersonCondition): Sql {
-  return sql`${sql.ref(column)} = any(array(select id from ${sql.table(table)} where ${match}))`;
 }
 
 /** Counts the people that `conditions` match, but stops soon after `MAX_PERSON_LOOKUPS`. */
@@ -66,28 +49,6 @@ async function countPeople({ db }: Scope, conditions: PersonCondition[]): Promis
     select from people limit ${MAX_PERSON_LOOKUPS + 1}
   `.execute(db);
   return rows.length;
-}
-
-function selectInIndexOrder(predicate: Sql, search: TripSearch): Sql {
-  return sql`select number from trips where ${predicate} and ${buildFilter(search)} order by number desc`;
-}
-
-/** Without `+ 0`, PostgreSQL could scan every trip by number and never find a match. */
-function selectAndSort(predicate: Sql, search: TripSearch): Sql {
-  return sql`select number from trips where ${predicate} and ${buildFilter(search)} order by number + 0 desc`;
-}
-
-/** Reads one page for each matching person, so its cost does not grow with their history. */
-function selectByPerson({ column, table, match }: PersonCondition, search: TripSearch): Sql {
-  // With `=`, PostgreSQL could scan every trip by number instead of using the column's index.
-  return sql`
-    select number from (select id from ${sql.table(table)} where ${match}) person, lateral (
-      select number from trips
-      where ${sql.ref(column)} between person.id and person.id and ${buildFilter(search)}
-      order by ${sql.ref(column)} desc, number desc limit ${search.limit + 1}
-    ) person_trips
-    order by number desc
-  `;
 }
 
 async function findPersonTripNumbers(
