@@ -5,8 +5,8 @@ import type { Scope } from '../platform/context.ts';
 import { buildNotify } from '../platform/signals.ts';
 import type { CabState } from './position.ts';
 
-// Every fix passes through these statements. Input is an array per column and output is one JSON
-// value, with times in epoch milliseconds, because rows and dates cost far more to encode.
+// Every fix passes through `commitBatch`. Its input is an array per column and its output is one
+// row, with times in epoch milliseconds, because rows and dates cost far more to encode.
 
 export interface Upload {
   driverId: string;
