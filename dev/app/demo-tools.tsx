@@ -49,7 +49,7 @@ function ToolsDialog({ onClose }: { onClose: () => void }): ReactNode {
           />
         ))}
     >
-      {view.user?.role === 'driver' && <DriveControl {...view} />}
+      {view.user?.role === 'driver' && <DriveControl view={view} />}
     </Dialog>
   );
 }

@@ -61,10 +61,11 @@ export function RemoteButton({
   );
 }
 
-export function DriveControl({ remote, trip, position }: RemoteView): ReactNode {
+export function DriveControl({ view }: { view: RemoteView | undefined }): ReactNode {
+  const trip = view?.trip;
   const target = trip && nextStop(trip);
   const isPastPickup = trip?.status === 'arrived' || trip?.status === 'in_progress';
-  const metres = target ? metresBetween(position, target) : 0;
+  const metres = target ? metresBetween(view.position, target) : 0;
 
   function getHint(): string {
     if (!trip) return 'Go online and accept a request first.';
@@ -80,9 +81,9 @@ export function DriveControl({ remote, trip, position }: RemoteView): ReactNode 
         icon={Navigation}
         label={isPastPickup ? 'Drive to destination' : 'Drive to pick-up'}
         disabled={metres < 1}
-        action={() => remote.driveTo(isPastPickup ? 'dropoff' : 'pickup')}
+        action={async () => view?.remote.driveTo(isPastPickup ? 'dropoff' : 'pickup')}
       />
-      <Text variant="secondary" color="muted" tabular>
+      <Text variant="secondary" color="muted" tabular numberOfLines={1}>
         {getHint()}
       </Text>
     </Column>

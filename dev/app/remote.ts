@@ -15,6 +15,7 @@ export interface Remote {
   getUser(): User | null;
   getTrip(): Trip | null;
   signIn(contact: string): Promise<void>;
+  signOut(): Promise<void>;
   /** Starts moving along the roads to a stop of the open trip. */
   driveTo(stop: 'pickup' | 'dropoff'): Promise<void>;
 }
@@ -38,6 +39,7 @@ export function createRemote(sync: Sync, location: LocationControl): Remote {
       if (getUser()) await session.signOut();
       await session.signIn({ contact, code: await fetchLatestCode(contact, api) });
     },
+    signOut: () => session.signOut(),
     async driveTo(stop) {
       const to = getTrip()?.[stop];
       if (!to) return;

@@ -26,6 +26,19 @@ test('rider and driver sign in with a click each, and a control drives the car',
   await saveScreenshot(page, 'side-by-side');
 });
 
+test('a sign-in does not move the other sign-in buttons', async ({ world, openApp }) => {
+  await seedAccounts(world.context, [accounts.rider, accounts.driver2]);
+  const page = await openApp(null, { path: SIDE_BY_SIDE_PATH, viewport: DESKTOP_VIEWPORT });
+  const lastButton = page.getByRole('button', { name: 'Sign in as agent' });
+  const initialBox = await lastButton.boundingBox();
+
+  await page.getByRole('button', { name: 'Sign in as rider' }).click();
+  await page.getByRole('button', { name: 'Sign in as driver' }).click();
+
+  await expect(page.getByRole('button', { name: 'Sign out' })).toHaveCount(2);
+  expect(await lastButton.boundingBox()).toEqual(initialBox);
+});
+
 test('the agent signs in with a click', async ({ world, openApp }) => {
   await seedAccounts(world.context, [accounts.agent]);
   const page = await openApp(null, { path: SIDE_BY_SIDE_PATH, viewport: DESKTOP_VIEWPORT });

@@ -12,6 +12,7 @@ function getFrameRemote(name: string): Remote | undefined {
   return frame?.contentWindow?.window.remote;
 }
 
+/** Keeps its height when its frame signs in, because a button that moves during a click loses it. */
 export function PaneControls({ role, title, icon, account, hint }: Pane): ReactNode {
   const view = useRemoteView(useCallback(() => getFrameRemote(role), [role]));
   const user = view?.user;
@@ -29,14 +30,13 @@ export function PaneControls({ role, title, icon, account, hint }: Pane): ReactN
         </Column>
       </Row>
       <Text variant="secondary">{hint}</Text>
-      {!user && (
-        <RemoteButton
-          label={`Sign in as ${role}`}
-          disabled={!view}
-          action={async () => view?.remote.signIn(account.email)}
-        />
-      )}
-      {view && user?.role === 'driver' && <DriveControl {...view} />}
+      <RemoteButton
+        label={user ? 'Sign out' : `Sign in as ${role}`}
+        variant={user ? 'secondary' : 'primary'}
+        disabled={!view}
+        action={async () => (user ? view.remote.signOut() : view?.remote.signIn(account.email))}
+      />
+      {(user?.role ?? role) === 'driver' && <DriveControl view={view} />}
     </Card>
   );
 }
