@@ -7,12 +7,14 @@ const MIN_JUMP_M = 40;
 const MIN_JUMP_MPS = 10;
 /** Removing a longer run would lose more distance than its two jumps add. */
 const MAX_RUN_SECONDS = 60;
+/** A longer run that was not shifted as a whole is the good road between two spikes. */
+const MAX_SPIKE_POINT_COUNT = 2;
 /** Reflections pull a receiver no further off the road before it corrects itself. */
 const MAX_CORRECTION_M = 150;
 /** Before a correction, the points within this many times its length may have drifted. */
 const DRIFT_RADIUS_RATIO = 1.6;
 /** A jump may be an outlier itself, unless this many later points are also far from its start. */
-const CONFIRMING_POINT_COUNT = 5;
+const CONFIRMING_POINT_COUNT = 3;
 
 interface Jump {
   step: Step;
@@ -22,6 +24,8 @@ interface Jump {
   northM: number;
   metres: number;
   isSpeedSpike: boolean;
+  /** The track has about the same velocity after the jump as before, which a spike's has not. */
+  isShift: boolean;
 }
 
 /** The displacement of `step` that `before` and `after` do not predict, or null if it is small. */
@@ -33,7 +37,8 @@ function detectJump(before: Step, step: Step, after: Step, beforeIndex: number):
   const metres = Math.hypot(eastM, northM);
   if (!differsFromBoth || metres < minMps * step.seconds) return null;
   const isSpeedSpike = step.speedMps > Math.max(before.speedMps, after.speedMps) + MIN_JUMP_MPS / 2;
-  return { step, index: beforeIndex + 2, eastM, northM, metres, isSpeedSpike };
+  const isShift = getVelocityChange(before, after) * step.seconds < metres / 2;
+  return { step, index: beforeIndex + 2, eastM, northM, metres, isSpeedSpike, isShift };
 }
 
 function isReversedBy(away: Jump, back: Jump): boolean {
@@ -55,7 +60,9 @@ function findPointsBetweenJumps(points: readonly Point[], jumps: readonly Jump[]
     const adjacentLengths = [runs[index - 1], runs[index + 1]].map(
       (adjacent) => adjacent?.length || Infinity,
     );
-    return run.length < Math.min(...adjacentLengths) ? run : [];
+    const isShifted = jumps.slice(index, index + 2).every(({ isShift }) => isShift);
+    const isDisplaced = isShifted || run.length <= MAX_SPIKE_POINT_COUNT;
+    return isDisplaced && run.length < Math.min(...adjacentLengths) ? run : [];
   });
 }
 
@@ -64,7 +71,7 @@ function isCorrection(jump: Jump, index: number, jumps: readonly Jump[]): boolea
   const hasNeighbour = [jumps[index - 1], jumps[index + 1]].some(
     (other) => other && Math.abs(other.step.to.seconds - jump.step.to.seconds) < MAX_RUN_SECONDS,
   );
-  return jump.isSpeedSpike && jump.metres <= MAX_CORRECTION_M && !hasNeighbour;
+  return jump.isSpeedSpike && jump.isShift && jump.metres <= MAX_CORRECTION_M && !hasNeighbour;
 }
 
 function findDriftedPoints(points: readonly Point[], { step, index, metres }: Jump): Point[] {

@@ -1,12 +1,8 @@
-import {
-  averageNeighbours,
-  estimateDrivingJitter,
-  estimateJitter,
-  removeJitter,
-} from './jitter.ts';
+import { listBacktracks } from './backtrack.ts';
+import { averageNeighbours, estimateDrivingNoise, estimateJitter, removeJitter } from './jitter.ts';
 import { getCentroid, getDistance, type Point } from './plane.ts';
 import { listDrivenLines, PARKED_RADIUS_M, type Segment } from './segments.ts';
-import { mapTriples, splitIntoRuns, sum } from './series.ts';
+import { splitIntoRuns, sum } from './series.ts';
 import { simplifyLine } from './simplify.ts';
 import { findStepFrom, findStepTo, getTurnAngle } from './steps.ts';
 
@@ -30,26 +26,22 @@ interface SlowPoint extends Point {
   backtrack: number;
 }
 
-function computeBacktrack(before: Point, point: Point, after: Point): number {
-  const dotProduct =
-    (point.x - before.x) * (after.x - point.x) + (point.y - before.y) * (after.y - point.y);
-  // A random step is reversed by a quarter of its own square on average.
-  const isStationary = before.isReportedStationary && point.isReportedStationary;
-  return Math.max(-dotProduct, isStationary ? getDistance(before, point) ** 2 / 4 : 0);
-}
-
 function sumBacktrack(points: readonly SlowPoint[]): number {
   return sum(points.map(({ backtrack }) => backtrack));
 }
 
-/** Drift reverses direction often and cabs seldom do, so backtrack measures the drift's extent. */
-function estimateDriftRadius(points: readonly SlowPoint[]): number {
-  return Math.min(DRIFT_PER_ROOT_BACKTRACK * Math.sqrt(sumBacktrack(points)), MAX_DRIFT_M);
+/**
+ * Drift reverses direction often and cabs seldom do, so backtrack measures the drift's extent. Only
+ * the `points` near `vertex` count: drift does not accumulate from one stop of a queue to the next.
+ */
+function estimateDriftRadius(points: readonly SlowPoint[], vertex: Point): number {
+  const nearby = points.filter((point) => getDistance(point, vertex) <= MAX_DRIFT_M);
+  return Math.min(DRIFT_PER_ROOT_BACKTRACK * Math.sqrt(sumBacktrack(nearby)), MAX_DRIFT_M);
 }
 
 /** Adds each point's backtrack, and replaces the points of each stop with their centroid. */
 function collapseStops(averaged: readonly Point[]): SlowPoint[] {
-  const backtracks = mapTriples(averaged, computeBacktrack);
+  const backtracks = listBacktracks(averaged);
   const points = averaged.map((point, index) => ({
     ...point,
     backtrack: backtracks[index - 1] ?? 0,
@@ -92,28 +84,28 @@ function simplifySlowSegment(
   const points = (hasUTurn ? discountUTurn(collapsed) : collapsed).concat(
     departure.map((point) => ({ ...point, backtrack: 0 })),
   );
-  const line = simplifyLine(points, (between) =>
-    Math.max(estimateDriftRadius(between), RESIDUAL_DEVIATIONS * jitterM),
+  const line = simplifyLine(points, (between, furthest) =>
+    Math.max(estimateDriftRadius(between, furthest), RESIDUAL_DEVIATIONS * jitterM),
   );
   const [lastVertex, end] = line.slice(-2);
   if (departure.length > 0 || !lastVertex || !end) return line;
-  const endRadiusM = estimateDriftRadius(points.slice(points.indexOf(lastVertex)));
+  const endRadiusM = estimateDriftRadius(points.slice(points.indexOf(lastVertex)), end);
   return getDistance(lastVertex, end) <= endRadiusM ? line.slice(0, -1) : line;
 }
 
 /** Where the cab was parked or crawling, keeps only the vertices that drift cannot explain. */
 export function removeDrift(segments: readonly Segment[]): Point[] {
-  const jitterM = estimateDrivingJitter(listDrivenLines(segments));
+  const noise = estimateDrivingNoise(listDrivenLines(segments));
   const uTurns = new Set(
     segments.filter(({ isSlow }, index) => isSlow && isUTurn(segments, index)),
   );
   return splitIntoRuns(segments, ({ isSlow }) => !isSlow).flatMap(([first, second]) => {
-    if (!first.isSlow) return removeJitter(first.points, jitterM);
+    if (!first.isSlow) return removeJitter(first.points, noise);
     const driven = second?.points ?? [];
     const recoveredAt = (driven[0]?.seconds ?? 0) + RECOVERY_SECONDS;
     const departure = driven.filter(({ seconds }) => seconds < recoveredAt);
-    const rest = removeJitter(driven.slice(departure.length), jitterM);
-    const averagedDeparture = averageNeighbours(departure, jitterM);
+    const rest = removeJitter(driven.slice(departure.length), noise);
+    const averagedDeparture = averageNeighbours(departure, noise.jitterM);
     return simplifySlowSegment(first.points, averagedDeparture, uTurns.has(first)).concat(rest);
   });
 }

@@ -8,18 +8,19 @@ import { findStepFrom, findStepTo, type Step } from './steps.ts';
 /** A cab with a rider seldom accelerates or brakes harder. */
 const MAX_ACCELERATION_MPS2 = 2.5;
 
-/** The shortest distance between rest and the speed of `step`, when only `seconds` were left out. */
-function getRampMetres(step: Step, seconds: number): number {
+/**
+ * The shortest distance between rest and the speed of `step`, the outermost step of the track. It
+ * is limited by the time and the distance from `end` to the `omitted` fixes beyond it.
+ */
+function getRampMetres(step: Step, end: Point, omitted: readonly Fix[]): number {
   if (step.metres <= PARKED_RADIUS_M) return 0;
-  return (step.speedMps / 2) * Math.min(seconds, step.speedMps / MAX_ACCELERATION_MPS2);
-}
-
-/** Each fix's time relative to `end`, or 0 for a fix at `end`, which shows no further driving. */
-function listTimeOffsets(fixes: readonly Fix[], end: Point): number[] {
-  return fixes.map((fix) => {
-    const isAtEnd = getPlaneDistance(end, fix) <= PARKED_RADIUS_M;
-    return isAtEnd || !Number.isFinite(fix.at) ? 0 : fix.at / 1000 - end.seconds;
+  const rampSeconds = step.speedMps / MAX_ACCELERATION_MPS2;
+  const estimates = omitted.map((fix) => {
+    const seconds = Math.min(Math.abs(fix.at / 1000 - end.seconds), rampSeconds);
+    const metres = getPlaneDistance(end, fix);
+    return metres > PARKED_RADIUS_M ? Math.min((step.speedMps / 2) * seconds, metres) : 0;
   });
+  return quantile(estimates, 1);
 }
 
 /**
@@ -30,8 +31,8 @@ export function estimateEndMetres(fixes: readonly Fix[], inliers: readonly Point
   const first = findStepFrom(inliers, 0);
   const last = findStepTo(inliers, inliers.length - 1);
   if (!first || !last) return 0;
-  return (
-    getRampMetres(first, -quantile(listTimeOffsets(fixes, first.from), 0)) +
-    getRampMetres(last, quantile(listTimeOffsets(fixes, last.to), 1))
-  );
+  const timed = fixes.filter(({ at }) => Number.isFinite(at));
+  const earlier = timed.filter(({ at }) => at / 1000 < first.from.seconds);
+  const later = timed.filter(({ at }) => at / 1000 > last.to.seconds);
+  return getRampMetres(first, first.from, earlier) + getRampMetres(last, last.to, later);
 }

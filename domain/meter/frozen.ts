@@ -1,5 +1,6 @@
-import { getDistance, type Point } from './plane.ts';
-import { mapPairs, splitIntoRuns } from './series.ts';
+import type { Point } from './plane.ts';
+import { splitByPosition } from './repeats.ts';
+import { mapPairs } from './series.ts';
 import { createStep, getAllowedVelocityChange, getVelocityChange, type Step } from './steps.ts';
 
 /** Older fixes no longer confirm a position. */
@@ -23,24 +24,16 @@ function isConfirmed(points: readonly Point[], index: number): boolean {
   return arrival.speedMps - before.speedMps <= getAllowedVelocityChange(before, arrival);
 }
 
-/** Whether the track continues smoothly from `points[index]` once one repeat of it is skipped. */
-function isReportedTwice(points: readonly Point[], index: number): boolean {
-  const withoutRepeat = points.slice(index, index + 4).filter((_, offset) => offset !== 1);
-  const [first, second] = mapPairs(withoutRepeat, createStep);
-  return first !== undefined && second !== undefined && first.metres > 0 && isSmooth(first, second);
-}
-
 /**
  * Removes the positions that a frozen receiver repeated. A parked cab repeats its position too, but
  * then drives off, whereas a frozen receiver jumps to where the cab now is.
  */
 export function removeFrozenRuns(points: readonly Point[]): Point[] {
-  const runs = splitIntoRuns(points, (point, [first]) => getDistance(first, point) === 0);
   let nextIndex = 0;
-  return runs.flatMap((run) => {
+  return splitByPosition(points).flatMap((run) => {
     const firstIndex = nextIndex;
     nextIndex += run.length;
     if (run.length === 1 || !isLeftByJump(points, nextIndex - 1)) return run;
-    return isConfirmed(points, firstIndex) || isReportedTwice(points, firstIndex) ? [run[0]] : [];
+    return isConfirmed(points, firstIndex) ? [run[0]] : [];
   });
 }

@@ -17,6 +17,8 @@ const GAP_SECONDS = 30;
 const GAP_METRES = 500;
 /** Noise alone does not turn a driven track this far. */
 const MIN_TURN_RADIANS = 0.6;
+/** A route that needs a higher mean speed across a gap is not the one that the cab took. */
+const MAX_ROUTE_MPS = 40;
 
 export function getElapsedSeconds(from: Point, to: Point): number {
   return Math.round((to.seconds - from.seconds) * 1000) / 1000;
@@ -42,4 +44,9 @@ export function splitAtGaps(points: readonly Point[]): Run<Point>[] {
   };
   const gapEnds = new Set(mapPairs(points, (from, to, index) => isGap(from, to, index) && to));
   return splitIntoRuns(points, (point) => !gapEnds.has(point));
+}
+
+/** What a road route of `routeMetres` adds to the straight line of `gap`. 0 if it is implausible. */
+export function getExtraRoadMetres(gap: Gap, routeMetres: number): number {
+  return routeMetres <= gap.seconds * MAX_ROUTE_MPS ? Math.max(routeMetres - gap.metres, 0) : 0;
 }

@@ -1,11 +1,14 @@
-import { getCentroid, getDistance, type Point } from './plane.ts';
-import { mapPairs, mapTriples, quantile, splitIntoRuns } from './series.ts';
+import { getCentroid, getDistance, getMaxNormalAccuracy, type Point } from './plane.ts';
+import { PARKED_RADIUS_M } from './segments.ts';
+import { getLast, mapPairs, mapTriples, median, quantile, splitIntoRuns } from './series.ts';
 import { simplifyLine } from './simplify.ts';
+import { MIN_RELIABLE_SECONDS } from './steps.ts';
 
 /** The lower quartile of third differences, lateral or longitudinal, when the noise is 1 m. */
 const LOWER_QUARTILE_PER_METRE = 1.42;
-/** A moving receiver is never noisier. A higher estimate comes from an undersampled road. */
-const MAX_JITTER_M = 5;
+const MEDIAN_PER_METRE = 3.02;
+/** Few receivers are noisier for a whole trip. A higher estimate comes from tight bends. */
+const MAX_JITTER_M = 2.5;
 /** The longitudinal estimate is too low where steps are hardly longer than the noise. */
 const SHORT_STEP_CORRECTION = 1.3;
 /** Most noise stays within this many standard deviations of the road. */
@@ -14,6 +17,18 @@ const ROAD_DEVIATIONS = 2.5;
 const SAME_POSITION_DEVIATIONS = 5;
 /** Long enough to average out noise, short enough to follow a crawl round a corner. */
 const AVERAGING_WINDOW_SECONDS = 20;
+/** Noise rises between buildings, so it is estimated again for each window of this many points. */
+const WINDOW_POINT_COUNT = 10;
+/** With fewer differences, a single corner decides their median. */
+const MIN_DIFFERENCE_COUNT = 4;
+/** A reported accuracy is about this many standard deviations of the noise. */
+const ACCURACY_DEVIATIONS = 2;
+
+/** What is normal for a receiver over all the driven segments of a track. */
+export interface DrivingNoise {
+  jitterM: number;
+  maxAccuracyM: number;
+}
 
 type Step = [east: number, north: number];
 
@@ -49,10 +64,31 @@ export function estimateJitter(lines: readonly Point[][]): number {
 }
 
 /** Noise also makes step lengths alternate, which a winding road does not. */
-export function estimateDrivingJitter(lines: readonly Point[][]): number {
+export function estimateDrivingNoise(lines: readonly Point[][]): DrivingNoise {
   const longitudinalM =
     quantile(lines.flatMap(listLongitudinalDifferences), 0.25) / LOWER_QUARTILE_PER_METRE;
-  return Math.min(estimateJitter(lines), SHORT_STEP_CORRECTION * longitudinalM, MAX_JITTER_M);
+  return {
+    jitterM: Math.min(estimateJitter(lines), SHORT_STEP_CORRECTION * longitudinalM, MAX_JITTER_M),
+    maxAccuracyM: getMaxNormalAccuracy(lines.flat()),
+  };
+}
+
+function isDenseStep(from: Point, to: Point): boolean {
+  return (
+    to.seconds - from.seconds < MIN_RELIABLE_SECONDS || getDistance(from, to) < PARKED_RADIUS_M
+  );
+}
+
+/** No road zigzags between closely spaced fixes, so their lateral differences are all noise. */
+function estimateDenseJitter(points: readonly Point[]): number {
+  const denseLines = splitIntoRuns(points, (point, run) => isDenseStep(getLast(run), point));
+  const differences = denseLines.flatMap(listLateralDifferences);
+  return differences.length < MIN_DIFFERENCE_COUNT ? 0 : median(differences) / MEDIAN_PER_METRE;
+}
+
+/** The noise that the receiver itself reports for `points`, above its normal level. */
+function getReportedJitter(points: readonly Point[], { maxAccuracyM }: DrivingNoise): number {
+  return (median(points.map(({ accuracyM }) => accuracyM)) - maxAccuracyM) / ACCURACY_DEVIATIONS;
 }
 
 /** Averages consecutive points that differ only by noise. With `jitterM` 0, distinct points stay. */
@@ -66,6 +102,18 @@ export function averageNeighbours(points: readonly Point[], jitterM: number): Po
 }
 
 /** Smooths a driven segment, because noise only ever adds distance. */
-export function removeJitter(points: readonly Point[], jitterM: number): Point[] {
-  return simplifyLine(averageNeighbours(points, jitterM), () => ROAD_DEVIATIONS * jitterM);
+export function removeJitter(points: readonly Point[], noise: DrivingNoise): Point[] {
+  const windows = splitIntoRuns(points, (_, window) => window.length < WINDOW_POINT_COUNT);
+  const averaged = windows.flatMap((window, index) => {
+    // The sample includes half of each adjacent window.
+    const sampleStart = Math.max(index - 0.5, 0) * WINDOW_POINT_COUNT;
+    const sample = points.slice(sampleStart, (index + 1.5) * WINDOW_POINT_COUNT);
+    const jitterM = Math.max(
+      noise.jitterM,
+      estimateDenseJitter(sample),
+      getReportedJitter(window, noise),
+    );
+    return averageNeighbours(window, jitterM).map((point) => ({ ...point, jitterM }));
+  });
+  return simplifyLine(averaged, (_, furthest) => ROAD_DEVIATIONS * furthest.jitterM);
 }

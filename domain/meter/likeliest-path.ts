@@ -13,11 +13,15 @@ import {
 const MAX_PENALISED_SPEED_MPS = 40;
 /** Outliers come in runs, so the first fix after skipped ones gets only this much of its reward. */
 const AFTER_SKIP_WEIGHT = 0.3;
+/** It keeps its full reward if it changes the path's velocity by less than this fraction. */
+const MAX_PREDICTION_ERROR = 0.3;
+/** Over a longer skip, an outlier may match the path's velocity by chance. */
+const MAX_PREDICTION_SECONDS = 15;
 /** A path may skip this many fixes anywhere, and any number after a discontinuity. */
 const LOOKBACK_FIX_COUNT = 8;
 const MAX_DISCONTINUITY_COUNT = 6;
-/** The second-best path is kept because an outlier shows its full penalty only two fixes later. */
-const BEAM_WIDTH = 2;
+/** Several paths are kept because an outlier shows its full penalty only two fixes later. */
+const BEAM_WIDTH = 4;
 
 /** A candidate path, as a list linked backwards from its last point. */
 interface Path {
@@ -40,6 +44,13 @@ function getExcessVelocityChange(next: Point, { last, previous }: Path): number 
   // Cabs change direction more abruptly than speed, so a change of speed is counted again.
   const speedChange = Math.abs(after.speedMps - before.speedMps);
   return velocityChange - allowed + Math.max(speedChange - allowed, 0);
+}
+
+/** Whether `next` lies where the path's last velocity leads. */
+function isPredicted(next: Point, { last, previous }: Path): boolean {
+  if (!previous || next.seconds - last.seconds > MAX_PREDICTION_SECONDS) return false;
+  const before = createStep(previous.last, last);
+  return getVelocityChange(before, createStep(last, next)) < MAX_PREDICTION_ERROR * before.speedMps;
 }
 
 function createPenaltyFunction(points: readonly Point[]): GetPenalty {
@@ -95,7 +106,8 @@ export function findLikeliestPath(points: readonly Point[]): Point[] {
     ];
     const candidates = recent.concat(beforeDiscontinuity.filter((path) => !recent.includes(path)));
     for (const previous of candidates) {
-      const gain = previous.last === points[index - 1] ? reward : reward * AFTER_SKIP_WEIGHT;
+      const isTrusted = previous.last === points[index - 1] || isPredicted(point, previous);
+      const gain = isTrusted ? reward : reward * AFTER_SKIP_WEIGHT;
       const score = previous.score + gain - getPenalty(point, previous);
       insertByScore(beam, { last: point, previous, score }, BEAM_WIDTH);
     }

@@ -1,7 +1,7 @@
 import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
 import { toPlane, type PlanePosition } from '../projection.ts';
-import { mean } from './series.ts';
+import { mean, median } from './series.ts';
 
 /** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
 export interface Point extends LatLng, PlanePosition {
@@ -16,6 +16,8 @@ export interface Point extends LatLng, PlanePosition {
 
 /** A receiver at rest reads up to this speed. A negative speed means unknown. */
 const STATIONARY_MPS = 0.3;
+/** A working phone's reported accuracy varies by this factor. */
+const NORMAL_ACCURACY_RATIO = 2;
 
 export function projectFix(fix: Fix, origin: LatLng): Point {
   const speedMps = fix.speedMps ?? -1;
@@ -36,16 +38,6 @@ export function getDistance(from: Point, to: Point): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
-/** The distance from `point` to the line segment between `from` and `to`. */
-export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
-  const east = to.x - from.x;
-  const north = to.y - from.y;
-  const x = point.x - from.x;
-  const y = point.y - from.y;
-  const fraction = Math.min(Math.max((x * east + y * north) / (east ** 2 + north ** 2 || 1), 0), 1);
-  return Math.sqrt((x - fraction * east) ** 2 + (y - fraction * north) ** 2);
-}
-
 export function getCentroid(points: readonly Point[]): Point {
   const [only] = points;
   if (only && points.length === 1) return only;
@@ -59,4 +51,9 @@ export function getCentroid(points: readonly Point[]): Point {
     reportedSpeedMps: mean(points.map(({ reportedSpeedMps }) => reportedSpeedMps)),
     isReportedStationary: points.every((point) => point.isReportedStationary),
   };
+}
+
+/** The worst `accuracyM` that is still normal for the receiver of `points`. */
+export function getMaxNormalAccuracy(points: readonly Point[]): number {
+  return NORMAL_ACCURACY_RATIO * median(points.map(({ accuracyM }) => accuracyM));
 }

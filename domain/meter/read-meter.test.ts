@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { defaultTariff, tripFare } from '../fare.ts';
-import { createCurvedTrack, createTrack, baseTrip, offsetFix, insertStop } from './test/tracks.ts';
+import {
+  addNoise,
+  baseTrip,
+  createCurvedTrack,
+  createTrack,
+  hairpinTrip,
+  insertStop,
+  offsetFix,
+} from './test/tracks.ts';
 import { readMeter } from './read-meter.ts';
 
 const seeded = { seed: 4, numRuns: 100 };
@@ -93,6 +101,23 @@ describe('a bad fix at either end', () => {
   it('is left out when the phone repeats it for half a minute', () => {
     const fixes = replaceFixes(0, 5, (fix) => ({ ...offsetFix(baseTrip[0], 800, 0), at: fix.at }));
     expect(computeFare(fixes).distanceKm).toBe(4.77);
+  });
+
+  it('adds no more than its own distance from the track', () => {
+    const highway = createTrack(
+      [
+        [0, 0],
+        [0, 3000],
+      ],
+      30,
+      5,
+    );
+    const coarseFix = {
+      ...offsetFix(highway[0], 0, -30),
+      at: highway[0].at - 10_000,
+      accuracyM: 900,
+    };
+    expect(measureMetres([coarseFix, ...highway])).toBeCloseTo(3030, -1);
   });
 
   it('adds nothing when the cab is still parked at the first good fix', () => {
@@ -192,10 +217,7 @@ describe('real driving is not taken for a fault', () => {
   });
 
   it('a crawl whose noise is as large as its steps', () => {
-    const noise = fc.sample(fc.noBias(fc.integer({ min: -5, max: 5 })), { seed: 4, numRuns: 500 });
-    const fixes = createTrack(createSquare(300), 1, 5).map((fix, n) =>
-      offsetFix(fix, noise[n], noise[n + 250]),
-    );
+    const fixes = addNoise(createTrack(createSquare(300), 1, 5), 5);
     expect(Math.abs(measureMetres(fixes) / 1200 - 1)).toBeLessThan(0.02);
   });
 });
@@ -253,6 +275,31 @@ describe('the base trip still measures 5 km', () => {
     expect(Math.abs(measureMetres(fixes) / 5000 - 1)).toBeLessThan(0.02);
   });
 
+  it.each([
+    ['a fix each second', 1, 12, null, 100],
+    ['a reported accuracy of 20 m', 5, 15, 20, 25],
+  ])(
+    'after 90 s of noise between buildings, with %s',
+    (_, interval, noiseM, accuracyM, maxErrorM) => {
+      const clean = createTrack(
+        [
+          [0, 0],
+          [0, 5000],
+        ],
+        5,
+        interval,
+      ).map((fix) => ({ ...fix, accuracyM: 4 }));
+      const noisy = addNoise(clean, noiseM);
+      const fixes = replaceFixes(
+        300 / interval,
+        390 / interval,
+        (_, n) => ({ ...noisy[n], accuracyM }),
+        clean,
+      );
+      expect(Math.abs(measureMetres(fixes) - 5000)).toBeLessThan(maxErrorM);
+    },
+  );
+
   it('when End repeats the last position 15 s later', () => {
     const lastFix = baseTrip.at(-1);
     const fixes = [...baseTrip, { ...lastFix, at: lastFix.at + 15_000 }];
@@ -271,13 +318,6 @@ describe('the base trip still measures 5 km', () => {
     expect(measureMetres(fixes)).toBeCloseTo(measureMetres(baseTrip), 0);
   });
 });
-
-/** Two straights of 2,000 m, joined by a hairpin between fixes 40 and 41. */
-const hairpinTrip = createCurvedTrack([
-  [2000, 0],
-  [50, Math.PI],
-  [2000, 0],
-]);
 
 describe('bends between fixes', () => {
   const windingRoad = Array.from({ length: 40 }, (_, index) => [100, index % 2 ? 1.8 : -1.8]);

@@ -8,6 +8,7 @@ import { removeFrozenRuns } from './frozen.ts';
 import { getElapsedSeconds, splitAtGaps, type Gap } from './gaps.ts';
 import { findLikeliestPath } from './likeliest-path.ts';
 import type { Point } from './plane.ts';
+import { removeFallbackPositions, removeStaleRepeats } from './repeats.ts';
 import { listDrivenLines, splitBySpeed } from './segments.ts';
 import { getLast, mapPairs, sum, type Run } from './series.ts';
 import { removeLoneSpikes } from './spikes.ts';
@@ -42,10 +43,15 @@ function createGap(before: Leg, after: Leg): Gap {
   return { from, to, metres: metresBetween(from, to), seconds };
 }
 
+function findInliers(fixes: readonly Fix[]): Point[] {
+  const unrepeated = removeFallbackPositions(removeStaleRepeats(toUsablePoints(fixes)));
+  const candidates = removeFrozenRuns(removeDisplacedRuns(unrepeated));
+  return removeLoneSpikes(findLikeliestPath(candidates));
+}
+
 /** Measures the fixes taken from Start to End, in any order. Null where they make no usable track. */
 export function readMeter(fixes: readonly Fix[]): MeterReading | null {
-  const candidates = removeFrozenRuns(removeDisplacedRuns(toUsablePoints(fixes)));
-  const inliers = removeLoneSpikes(findLikeliestPath(candidates));
+  const inliers = findInliers(fixes);
   if (inliers.length < 2) return null;
 
   const legs = splitAtGaps(inliers).map(measureLeg);

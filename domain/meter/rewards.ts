@@ -1,6 +1,7 @@
 import { FIX_INTERVAL_SECONDS } from '../fix.ts';
-import { getDistance, type Point } from './plane.ts';
-import { mapPairs, median, splitIntoRuns } from './series.ts';
+import { getMaxNormalAccuracy, type Point } from './plane.ts';
+import { MAX_STALE_RUN_LENGTH, splitByPosition } from './repeats.ts';
+import { mapPairs, median } from './series.ts';
 
 /** At one fix in 5 s this outweighs a hairpin's penalty, but not that of a 50 m spike. */
 const FULL_REWARD_MPS = 8;
@@ -8,10 +9,6 @@ const FULL_REWARD_MPS = 8;
 const REPEAT_WEIGHT = 0.1;
 /** The lowest weight of a fix that is inaccurate, or on which the receiver then froze. */
 const MIN_WEIGHT = 0.3;
-/** A working phone's reported accuracy varies by this factor. */
-const NORMAL_ACCURACY_RATIO = 2;
-/** A phone that is polled faster than it computes positions reports each one twice. */
-const NORMAL_REPEAT_COUNT = 2;
 
 function getWeight(normal: number, actual: number): number {
   return normal > 0 && actual > normal ? Math.max(normal / actual, MIN_WEIGHT) : 1;
@@ -22,10 +19,11 @@ export function computeRewards(points: readonly Point[]): number[] {
   const interval = median(mapPairs(points, (from, to) => to.seconds - from.seconds));
   // Fixes taken close together have correlated errors, so each is weaker evidence.
   const fullReward = FULL_REWARD_MPS * Math.sqrt(interval / FIX_INTERVAL_SECONDS);
-  const normalAccuracyM = NORMAL_ACCURACY_RATIO * median(points.map(({ accuracyM }) => accuracyM));
-  return splitIntoRuns(points, (point, [first]) => getDistance(first, point) === 0).flatMap((run) =>
+  const normalAccuracyM = getMaxNormalAccuracy(points);
+  return splitByPosition(points).flatMap((run) =>
     run.map((point, index) => {
-      const repeatWeight = index === 0 ? getWeight(NORMAL_REPEAT_COUNT, run.length) : REPEAT_WEIGHT;
+      const repeatWeight =
+        index === 0 ? getWeight(MAX_STALE_RUN_LENGTH, run.length) : REPEAT_WEIGHT;
       return fullReward * repeatWeight * getWeight(normalAccuracyM, point.accuracyM);
     }),
   );

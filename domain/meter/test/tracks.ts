@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import type { Fix } from '../../fix.ts';
 import { mapPairs } from '../series.ts';
 
@@ -33,8 +34,8 @@ export function createTrack(corners: Offset[], speedMps: number, intervalSeconds
 /** A length of road that turns evenly through `turnRadians`, positive to the left. */
 type RoadSection = [metres: number, turnRadians: number];
 
-/** A drive at 10 m/s with a fix every 5 s. The sections must add up to a multiple of 50 m. */
-export function createCurvedTrack(sections: RoadSection[]): Fix[] {
+/** A drive with a fix every 5 s and `stepMetres`. The sections must add up to a multiple of that. */
+export function createCurvedTrack(sections: RoadSection[], stepMetres = 50): Fix[] {
   const turnsPerMetre = sections.flatMap(([metres, turnRadians]) =>
     Array.from({ length: metres }, () => turnRadians / metres),
   );
@@ -44,10 +45,24 @@ export function createCurvedTrack(sections: RoadSection[]): Fix[] {
     heading += turnRadians;
     eastM += Math.cos(heading);
     northM += Math.sin(heading);
-    if ((index + 1) % 50 > 0) return;
+    if ((index + 1) % stepMetres > 0) return;
     fixes.push({ ...offsetFix(start, eastM, northM), at: start.at + 5000 * fixes.length });
   });
   return fixes;
+}
+
+/** Two straights of 2,000 m, joined by a hairpin between fixes 40 and 41. */
+export const hairpinTrip = createCurvedTrack([
+  [2000, 0],
+  [50, Math.PI],
+  [2000, 0],
+]);
+
+/** Adds seeded uniform noise of up to `maxOffsetM` on each axis. */
+export function addNoise(fixes: Fix[], maxOffsetM: number): Fix[] {
+  const side = fc.noBias(fc.integer({ min: -maxOffsetM, max: maxOffsetM }));
+  const offsets = fc.sample(fc.tuple(side, side), { seed: 4, numRuns: fixes.length });
+  return fixes.map((fix, index) => offsetFix(fix, ...(offsets[index] ?? [0, 0])));
 }
 
 /** Stops a trip at one of its fixes, for 5 s at each offset. */

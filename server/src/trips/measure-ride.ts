@@ -1,10 +1,7 @@
-import type { Gap } from '@resort-taxi/domain/meter/gaps.ts';
+import { getExtraRoadMetres, type Gap } from '@resort-taxi/domain/meter/gaps.ts';
 import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
 import type { Context } from '../platform/context.ts';
 import { fixesBetween } from '../tracking/tracks.ts';
-
-/** A road route that would have needed more than this is not the way that the cab went. */
-const FASTEST_BRIDGE_MPS = 40;
 
 export interface Ride {
   driverId: string;
@@ -19,9 +16,7 @@ export async function measureExtraRoadMetres(
 ): Promise<number> {
   try {
     const road = await providers.routing.route(gap.from, gap.to);
-    const isBelievable =
-      road && !road.approximate && road.metres <= gap.seconds * FASTEST_BRIDGE_MPS;
-    return isBelievable ? Math.max(0, road.metres - gap.metres) : 0;
+    return road && !road.approximate ? getExtraRoadMetres(gap, road.metres) : 0;
   } catch (error) {
     log.warn({ err: error }, 'Cannot route across a gap in a track');
     return 0;
