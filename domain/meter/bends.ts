@@ -21,6 +21,11 @@ const MAX_BEND_FRACTION = 0.65;
 const MAX_PREDICTED_SECONDS = 30;
 /** A cab that keeps moving turns round within this time. */
 const MAX_TURN_SECONDS = 15;
+/** No cab has a smaller turning circle. */
+const TURNING_CIRCLE_M = 9;
+const MIN_REVERSAL_RADIANS = 2.6;
+/** Braking, turning and accelerating leave no time to drive further within a step this long. */
+const THREE_POINT_TURN_SECONDS = 20;
 
 /** How much of the turn between `step` and `adjacent` lies in `step`. A longer step hides more. */
 function getTurnFraction(step: Step, adjacent: Step): number {
@@ -33,9 +38,18 @@ function isStop({ from, to, seconds, metres }: Step): boolean {
   return seconds > MAX_TURN_SECONDS && metres < PARKED_RADIUS_M;
 }
 
+function isThreePointTurn(before: Step, step: Step, after: Step): boolean {
+  const lateralM = step.metres * Math.abs(Math.sin(getTurnAngle(before, step)));
+  return (
+    step.seconds <= THREE_POINT_TURN_SECONDS &&
+    lateralM < TURNING_CIRCLE_M &&
+    Math.abs(getTurnAngle(before, after)) > MIN_REVERSAL_RADIANS
+  );
+}
+
 /** How much longer the road is than the chord `step`. 0 unless it turns and is slower than the cab. */
 function estimateExcessMetres(before: Step, step: Step, after: Step): number {
-  if (isStop(step)) return 0;
+  if (isStop(step) || isThreePointTurn(before, step, after)) return 0;
   const entryAngle = getTurnAngle(before, step) * getTurnFraction(step, before);
   const exitAngle = getTurnAngle(step, after) * getTurnFraction(step, after);
   const seconds = Math.min(step.seconds, MAX_PREDICTED_SECONDS);

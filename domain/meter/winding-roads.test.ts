@@ -23,6 +23,18 @@ it('bills a noisy drive that doubles back on one street and then continues', () 
   expect(getRelativeError(fixes, 2500)).toBeLessThan(0.01);
 });
 
+it('adds nothing for a three-point turn during which the phone sends no fix', () => {
+  const corners = [
+    [0, 0],
+    [0, 1000],
+    [0, 0],
+  ];
+  const fixes = createTrack(corners, 10, 5).map((fix, index) =>
+    index > 20 ? { ...fix, at: fix.at + 10_000 } : fix,
+  );
+  expect(readMeter(fixes).metres).toBeCloseTo(2000, -1);
+});
+
 it('measures short switchbacks no shorter than the lines between their fixes', () => {
   const road = Array.from({ length: 20 }, (_, index) => [
     [70, 0],
