@@ -35,7 +35,7 @@ test('a hail with a destination but no quote has no cap', async ({ world }) => {
   expect(trip).toMatchObject({ dropoff, estimate: null, capCents: null });
 });
 
-test.for([{ distanceKm: 0.1 }, { minutes: 1 }])(
+test.for([{ distanceKm: 0.1 }, { minutes: 1 }, { signature: 'é'.repeat(43) }])(
   'a quote altered by %o is ignored',
   async (change, { world }) => {
     const { driver, quotedRoute } = await createQuotedDriver(world);

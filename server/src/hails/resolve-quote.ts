@@ -3,6 +3,7 @@ import type { Quote } from '@resort-taxi/domain/contract/quotes.ts';
 import type { Tariff } from '@resort-taxi/domain/fare.ts';
 import { estimateHail } from '@resort-taxi/domain/hail.ts';
 import type { Context } from '../platform/context.ts';
+import { isSameHash } from '../platform/keyed-hash.ts';
 import { findRoute, signQuotedRoute } from '../trips/quote.ts';
 import { thinLine } from '../trips/thin-line.ts';
 
@@ -17,7 +18,7 @@ export async function resolveQuote(
 ): Promise<Quote | null> {
   if (!dropoff || !quotedRoute) return null;
   const expectedSignature = signQuotedRoute(context, { pickup, dropoff }, quotedRoute);
-  if (quotedRoute.signature !== expectedSignature) return null;
+  if (!isSameHash(quotedRoute.signature, expectedSignature)) return null;
 
   // The path is only drawn on maps, so a routing failure is not an error.
   const road = await findRoute(context, pickup, dropoff).catch(() => null);
