@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { test } from '@resort-taxi/test/support/api-test.ts';
 import { createBooking, getTimeAfter, guest } from '@resort-taxi/test/support/bookings.ts';
-import { sql } from 'kysely';
+import { waitForBlockedQuery } from '@resort-taxi/test/support/locks.ts';
 import { expect } from 'vitest';
 import { inTransaction } from '../platform/transaction.ts';
 import { takeStep } from '../trips/change-trip.ts';
 import { openTrip } from '../trips/open-trip.ts';
 import { lockTrip } from '../trips/trip-record.ts';
 import { lockReservation } from './reservation-record.ts';
-
-async function countBlockedQueries({ db }) {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(db);
-  return rows.length;
-}
 
 const listUnlockedTrips = ({ db }) =>
   db.selectFrom('trips').select('id').forNoKeyUpdate().skipLocked().execute();
@@ -32,7 +25,7 @@ test('lockReservation also locks a trip that was opened while it waited', async 
       await lockReservation(tx, bookingId);
       return listUnlockedTrips(world);
     });
-    await expect.poll(() => countBlockedQueries(world)).toBeGreaterThan(0);
+    await waitForBlockedQuery(world);
   });
 
   expect(await unlockedTrips).not.toContainEqual({ id: renewalId });

@@ -1,5 +1,6 @@
 import { addSeconds } from '@resort-taxi/domain/time.ts';
 import { test } from '@resort-taxi/test/support/api-test.ts';
+import { waitForBlockedQuery } from '@resort-taxi/test/support/locks.ts';
 import { expect } from 'vitest';
 import { createIntake } from './intake.ts';
 
@@ -60,6 +61,27 @@ test('concurrent commits of several processes leave a cab at its newest fix', as
   expect(await world.db.selectFrom('cabPositions').select('seenAt').execute()).toEqual([
     { seenAt: new Date(points[0].at) },
   ]);
+});
+
+test('an upload is stored after its commit deadlocks', async ({ world }) => {
+  const { id: driverId } = await world.driver();
+  const [sharedPoint, newPoint] = [createPoint(world, 10), createPoint(world, 5)];
+
+  let upload;
+  // Locks the fix and then the cab, in the opposite order to the commit.
+  const otherTransaction = world.db.transaction().execute(async (db) => {
+    await db
+      .insertInto('fixes')
+      .values({ ...sharedPoint, driverId })
+      .execute();
+    upload = createIntake(world)(driverId, [sharedPoint, newPoint]);
+    await waitForBlockedQuery(world);
+    await db.updateTable('cabPositions').set({ heading: 0 }).execute();
+  });
+  // PostgreSQL normally aborts the commit, which waited first, but it may abort either side.
+  await Promise.allSettled([otherTransaction]);
+
+  expect(await upload).toMatchObject({ seenAt: newPoint.at });
 });
 
 test('an erased position is not restored from the cache', async ({ world }) => {
