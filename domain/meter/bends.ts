@@ -23,7 +23,8 @@ const MAX_PREDICTED_SECONDS = 30;
 const MAX_TURN_SECONDS = 15;
 /** No cab has a smaller turning circle. */
 const TURNING_CIRCLE_M = 9;
-const MIN_REVERSAL_RADIANS = 2.6;
+/** 150 degrees: the cab leaves the way that it came. */
+const MIN_THREE_POINT_TURN_RADIANS = 2.6;
 /** Braking, turning and accelerating leave no time to drive further within a step this long. */
 const THREE_POINT_TURN_SECONDS = 20;
 
@@ -43,7 +44,7 @@ function isThreePointTurn(before: Step, step: Step, after: Step): boolean {
   return (
     step.seconds <= THREE_POINT_TURN_SECONDS &&
     lateralM < TURNING_CIRCLE_M &&
-    Math.abs(getTurnAngle(before, after)) > MIN_REVERSAL_RADIANS
+    Math.abs(getTurnAngle(before, after)) > MIN_THREE_POINT_TURN_RADIANS
   );
 }
 

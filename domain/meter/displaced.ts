@@ -1,5 +1,5 @@
 import { getDistance, type Point } from './plane.ts';
-import { mapPairs, mapTriples } from './series.ts';
+import { mapPairs, mapTriples, sum } from './series.ts';
 import { createStep, getVelocityChange, type Step } from './steps.ts';
 
 /** Braking or cornering can put a fix this far from where the adjacent steps predict. */
@@ -7,7 +7,7 @@ const MIN_JUMP_M = 40;
 const MIN_JUMP_MPS = 10;
 /** Removing a longer run would lose more distance than its two jumps add. */
 const MAX_RUN_SECONDS = 60;
-/** A longer run that was not shifted as a whole is the good road between two spikes. */
+/** Removing a run this short loses little, even if it was the road. */
 const MAX_SPIKE_POINT_COUNT = 2;
 /** Reflections pull a receiver no further off the road before it corrects itself. */
 const MAX_CORRECTION_M = 150;
@@ -24,8 +24,8 @@ interface Jump {
   northM: number;
   metres: number;
   isSpeedSpike: boolean;
-  /** The track has about the same velocity after the jump as before, which a spike's has not. */
-  isShift: boolean;
+  /** The length of `step` at the speed of the adjacent steps. */
+  predictedStepM: number;
 }
 
 /** The displacement of `step` that `before` and `after` do not predict, or null if it is small. */
@@ -37,8 +37,8 @@ function detectJump(before: Step, step: Step, after: Step, beforeIndex: number):
   const metres = Math.hypot(eastM, northM);
   if (!differsFromBoth || metres < minMps * step.seconds) return null;
   const isSpeedSpike = step.speedMps > Math.max(before.speedMps, after.speedMps) + MIN_JUMP_MPS / 2;
-  const isShift = getVelocityChange(before, after) * step.seconds < metres / 2;
-  return { step, index: beforeIndex + 2, eastM, northM, metres, isSpeedSpike, isShift };
+  const predictedStepM = ((before.speedMps + after.speedMps) / 2) * step.seconds;
+  return { step, index: beforeIndex + 2, eastM, northM, metres, isSpeedSpike, predictedStepM };
 }
 
 function isReversedBy(away: Jump, back: Jump): boolean {
@@ -48,6 +48,14 @@ function isReversedBy(away: Jump, back: Jump): boolean {
     back.step.to.seconds - away.step.to.seconds <= MAX_RUN_SECONDS &&
     residualM < Math.max(away.metres, back.metres) / 2
   );
+}
+
+/** `run` may be the road between two spikes, so its jumps must add more than its removal loses. */
+function isWorthRemoving(run: readonly Point[], away: Jump, back: Jump): boolean {
+  const predictedM = away.predictedStepM + back.predictedStepM;
+  const addedM = away.step.metres + back.step.metres - predictedM;
+  const drivenM = sum(mapPairs(run, getDistance)) + predictedM;
+  return addedM > drivenM - getDistance(away.step.from, back.step.to);
 }
 
 /** The points between a jump off the road and the opposite jump back. */
@@ -60,9 +68,9 @@ function findPointsBetweenJumps(points: readonly Point[], jumps: readonly Jump[]
     const adjacentLengths = [runs[index - 1], runs[index + 1]].map(
       (adjacent) => adjacent?.length || Infinity,
     );
-    const isShifted = jumps.slice(index, index + 2).every(({ isShift }) => isShift);
-    const isDisplaced = isShifted || run.length <= MAX_SPIKE_POINT_COUNT;
-    return isDisplaced && run.length < Math.min(...adjacentLengths) ? run : [];
+    if (run.length >= Math.min(...adjacentLengths)) return [];
+    const [away, back] = jumps.slice(index, index + 2) as [Jump, Jump];
+    return run.length <= MAX_SPIKE_POINT_COUNT || isWorthRemoving(run, away, back) ? run : [];
   });
 }
 
@@ -71,7 +79,7 @@ function isCorrection(jump: Jump, index: number, jumps: readonly Jump[]): boolea
   const hasNeighbour = [jumps[index - 1], jumps[index + 1]].some(
     (other) => other && Math.abs(other.step.to.seconds - jump.step.to.seconds) < MAX_RUN_SECONDS,
   );
-  return jump.isSpeedSpike && jump.isShift && jump.metres <= MAX_CORRECTION_M && !hasNeighbour;
+  return jump.isSpeedSpike && jump.metres <= MAX_CORRECTION_M && !hasNeighbour;
 }
 
 function findDriftedPoints(points: readonly Point[], { step, index, metres }: Jump): Point[] {

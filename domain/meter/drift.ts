@@ -1,5 +1,10 @@
 import { listBacktracks } from './backtrack.ts';
-import { averageNeighbours, estimateDrivingNoise, estimateJitter, removeJitter } from './jitter.ts';
+import {
+  averageNeighbours,
+  estimateDrivingJitter,
+  estimateJitter,
+  removeJitter,
+} from './jitter.ts';
 import { getCentroid, getDistance, type Point } from './plane.ts';
 import { listDrivenLines, PARKED_RADIUS_M, type Segment } from './segments.ts';
 import { splitIntoRuns, sum } from './series.ts';
@@ -16,6 +21,9 @@ const DRIFT_PER_ROOT_BACKTRACK = 5;
 const MAX_PARKED_BACKTRACK = 18;
 /** A wider deviation was driven. */
 const MAX_DRIFT_M = 80;
+/** A receiver that reads this speed is within `MAX_MOVING_ERROR_RATIO` times its own accuracy. */
+const MIN_MOVING_MPS = 0.7;
+const MAX_MOVING_ERROR_RATIO = 3;
 /** A receiver takes this long to converge on the road again once the cab moves off. */
 const RECOVERY_SECONDS = 5;
 /** Sharper than any street corner. */
@@ -30,13 +38,18 @@ function sumBacktrack(points: readonly SlowPoint[]): number {
   return sum(points.map(({ backtrack }) => backtrack));
 }
 
+function getMaxDrift({ reportedSpeedMps, accuracyM }: Point): number {
+  if (reportedSpeedMps < MIN_MOVING_MPS || accuracyM === 0) return MAX_DRIFT_M;
+  return Math.min(MAX_MOVING_ERROR_RATIO * accuracyM, MAX_DRIFT_M);
+}
+
 /**
  * Drift reverses direction often and cabs seldom do, so backtrack measures the drift's extent. Only
  * the `points` near `vertex` count: drift does not accumulate from one stop of a queue to the next.
  */
 function estimateDriftRadius(points: readonly SlowPoint[], vertex: Point): number {
   const nearby = points.filter((point) => getDistance(point, vertex) <= MAX_DRIFT_M);
-  return Math.min(DRIFT_PER_ROOT_BACKTRACK * Math.sqrt(sumBacktrack(nearby)), MAX_DRIFT_M);
+  return Math.min(DRIFT_PER_ROOT_BACKTRACK * Math.sqrt(sumBacktrack(nearby)), getMaxDrift(vertex));
 }
 
 /** Adds each point's backtrack, and replaces the points of each stop with their centroid. */
@@ -95,17 +108,17 @@ function simplifySlowSegment(
 
 /** Where the cab was parked or crawling, keeps only the vertices that drift cannot explain. */
 export function removeDrift(segments: readonly Segment[]): Point[] {
-  const noise = estimateDrivingNoise(listDrivenLines(segments));
+  const jitterM = estimateDrivingJitter(listDrivenLines(segments));
   const uTurns = new Set(
     segments.filter(({ isSlow }, index) => isSlow && isUTurn(segments, index)),
   );
   return splitIntoRuns(segments, ({ isSlow }) => !isSlow).flatMap(([first, second]) => {
-    if (!first.isSlow) return removeJitter(first.points, noise);
+    if (!first.isSlow) return removeJitter(first.points, jitterM);
     const driven = second?.points ?? [];
     const recoveredAt = (driven[0]?.seconds ?? 0) + RECOVERY_SECONDS;
     const departure = driven.filter(({ seconds }) => seconds < recoveredAt);
-    const rest = removeJitter(driven.slice(departure.length), noise);
-    const averagedDeparture = averageNeighbours(departure, noise.jitterM);
+    const rest = removeJitter(driven.slice(departure.length), jitterM);
+    const averagedDeparture = averageNeighbours(departure, jitterM);
     return simplifySlowSegment(first.points, averagedDeparture, uTurns.has(first)).concat(rest);
   });
 }

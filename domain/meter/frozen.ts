@@ -24,6 +24,13 @@ function isConfirmed(points: readonly Point[], index: number): boolean {
   return arrival.speedMps - before.speedMps <= getAllowedVelocityChange(before, arrival);
 }
 
+/** Whether the track continues smoothly from `points[index]` once one repeat of it is skipped. */
+function isReportedTwice(points: readonly Point[], index: number): boolean {
+  const withoutRepeat = points.slice(index, index + 4).filter((_, offset) => offset !== 1);
+  const [first, second] = mapPairs(withoutRepeat, createStep);
+  return first !== undefined && second !== undefined && first.metres > 0 && isSmooth(first, second);
+}
+
 /**
  * Removes the positions that a frozen receiver repeated. A parked cab repeats its position too, but
  * then drives off, whereas a frozen receiver jumps to where the cab now is.
@@ -34,6 +41,6 @@ export function removeFrozenRuns(points: readonly Point[]): Point[] {
     const firstIndex = nextIndex;
     nextIndex += run.length;
     if (run.length === 1 || !isLeftByJump(points, nextIndex - 1)) return run;
-    return isConfirmed(points, firstIndex) ? [run[0]] : [];
+    return isConfirmed(points, firstIndex) || isReportedTwice(points, firstIndex) ? [run[0]] : [];
   });
 }

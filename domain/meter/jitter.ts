@@ -1,14 +1,19 @@
-import { getCentroid, getDistance, getMaxNormalAccuracy, type Point } from './plane.ts';
+import { getCentroid, getDistance, type Point } from './plane.ts';
 import { PARKED_RADIUS_M } from './segments.ts';
 import { getLast, mapPairs, mapTriples, median, quantile, splitIntoRuns } from './series.ts';
 import { simplifyLine } from './simplify.ts';
-import { MIN_RELIABLE_SECONDS } from './steps.ts';
+import { createStep, getTurnAngle, MIN_RELIABLE_SECONDS } from './steps.ts';
 
 /** The lower quartile of third differences, lateral or longitudinal, when the noise is 1 m. */
 const LOWER_QUARTILE_PER_METRE = 1.42;
 const MEDIAN_PER_METRE = 3.02;
-/** Few receivers are noisier for a whole trip. A higher estimate comes from tight bends. */
-const MAX_JITTER_M = 2.5;
+/** No receiver is noisier for a whole trip. */
+const MAX_JITTER_M = 5;
+/** Tight bends between distant fixes look like noise, and smoothing them loses distance. */
+const MAX_UNDERSAMPLED_JITTER_M = 2.5;
+/** Over steps this long, only bends turn the track by `BEND_RADIANS` at one fix in ten. */
+const LONG_STEP_M = 30;
+const BEND_RADIANS = 0.8;
 /** The longitudinal estimate is too low where steps are hardly longer than the noise. */
 const SHORT_STEP_CORRECTION = 1.3;
 /** Most noise stays within this many standard deviations of the road. */
@@ -21,14 +26,6 @@ const AVERAGING_WINDOW_SECONDS = 20;
 const WINDOW_POINT_COUNT = 10;
 /** With fewer differences, a single corner decides their median. */
 const MIN_DIFFERENCE_COUNT = 4;
-/** A reported accuracy is about this many standard deviations of the noise. */
-const ACCURACY_DEVIATIONS = 2;
-
-/** What is normal for a receiver over all the driven segments of a track. */
-export interface DrivingNoise {
-  jitterM: number;
-  maxAccuracyM: number;
-}
 
 type Step = [east: number, north: number];
 
@@ -63,14 +60,20 @@ export function estimateJitter(lines: readonly Point[][]): number {
   return quantile(lines.flatMap(listLateralDifferences), 0.25) / LOWER_QUARTILE_PER_METRE;
 }
 
+function isUndersampled(lines: readonly Point[][]): boolean {
+  const steps = lines.flatMap((line) => mapPairs(line, createStep));
+  const turns = mapPairs(steps, getTurnAngle).map(Math.abs);
+  return (
+    median(steps.map(({ metres }) => metres)) > LONG_STEP_M && quantile(turns, 0.9) > BEND_RADIANS
+  );
+}
+
 /** Noise also makes step lengths alternate, which a winding road does not. */
-export function estimateDrivingNoise(lines: readonly Point[][]): DrivingNoise {
+export function estimateDrivingJitter(lines: readonly Point[][]): number {
   const longitudinalM =
     quantile(lines.flatMap(listLongitudinalDifferences), 0.25) / LOWER_QUARTILE_PER_METRE;
-  return {
-    jitterM: Math.min(estimateJitter(lines), SHORT_STEP_CORRECTION * longitudinalM, MAX_JITTER_M),
-    maxAccuracyM: getMaxNormalAccuracy(lines.flat()),
-  };
+  const maxJitterM = isUndersampled(lines) ? MAX_UNDERSAMPLED_JITTER_M : MAX_JITTER_M;
+  return Math.min(estimateJitter(lines), SHORT_STEP_CORRECTION * longitudinalM, maxJitterM);
 }
 
 function isDenseStep(from: Point, to: Point): boolean {
@@ -86,11 +89,6 @@ function estimateDenseJitter(points: readonly Point[]): number {
   return differences.length < MIN_DIFFERENCE_COUNT ? 0 : median(differences) / MEDIAN_PER_METRE;
 }
 
-/** The noise that the receiver itself reports for `points`, above its normal level. */
-function getReportedJitter(points: readonly Point[], { maxAccuracyM }: DrivingNoise): number {
-  return (median(points.map(({ accuracyM }) => accuracyM)) - maxAccuracyM) / ACCURACY_DEVIATIONS;
-}
-
 /** Averages consecutive points that differ only by noise. With `jitterM` 0, distinct points stay. */
 export function averageNeighbours(points: readonly Point[], jitterM: number): Point[] {
   return splitIntoRuns(
@@ -102,17 +100,13 @@ export function averageNeighbours(points: readonly Point[], jitterM: number): Po
 }
 
 /** Smooths a driven segment, because noise only ever adds distance. */
-export function removeJitter(points: readonly Point[], noise: DrivingNoise): Point[] {
+export function removeJitter(points: readonly Point[], minJitterM: number): Point[] {
   const windows = splitIntoRuns(points, (_, window) => window.length < WINDOW_POINT_COUNT);
   const averaged = windows.flatMap((window, index) => {
     // The sample includes half of each adjacent window.
     const sampleStart = Math.max(index - 0.5, 0) * WINDOW_POINT_COUNT;
     const sample = points.slice(sampleStart, (index + 1.5) * WINDOW_POINT_COUNT);
-    const jitterM = Math.max(
-      noise.jitterM,
-      estimateDenseJitter(sample),
-      getReportedJitter(window, noise),
-    );
+    const jitterM = Math.max(estimateDenseJitter(sample), minJitterM);
     return averageNeighbours(window, jitterM).map((point) => ({ ...point, jitterM }));
   });
   return simplifyLine(averaged, (_, furthest) => ROAD_DEVIATIONS * furthest.jitterM);

@@ -1,7 +1,7 @@
 import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
 import { toPlane, type PlanePosition } from '../projection.ts';
-import { mean, median } from './series.ts';
+import { mean } from './series.ts';
 
 /** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
 export interface Point extends LatLng, PlanePosition {
@@ -16,8 +16,6 @@ export interface Point extends LatLng, PlanePosition {
 
 /** A receiver at rest reads up to this speed. A negative speed means unknown. */
 const STATIONARY_MPS = 0.3;
-/** A working phone's reported accuracy varies by this factor. */
-const NORMAL_ACCURACY_RATIO = 2;
 
 export function projectFix(fix: Fix, origin: LatLng): Point {
   const speedMps = fix.speedMps ?? -1;
@@ -51,9 +49,4 @@ export function getCentroid(points: readonly Point[]): Point {
     reportedSpeedMps: mean(points.map(({ reportedSpeedMps }) => reportedSpeedMps)),
     isReportedStationary: points.every((point) => point.isReportedStationary),
   };
-}
-
-/** The worst `accuracyM` that is still normal for the receiver of `points`. */
-export function getMaxNormalAccuracy(points: readonly Point[]): number {
-  return NORMAL_ACCURACY_RATIO * median(points.map(({ accuracyM }) => accuracyM));
 }

@@ -1,7 +1,7 @@
 import { getDistance, type Point } from './plane.ts';
 import { PARKED_RADIUS_M } from './segments.ts';
-import { getLast, splitIntoRuns, type Run } from './series.ts';
-import { createStep } from './steps.ts';
+import { getLast, mapPairs, splitIntoRuns, type Run } from './series.ts';
+import { createStep, getAllowedVelocityChange } from './steps.ts';
 
 /** A phone that is polled faster than it computes positions reports one up to this many times. */
 export const MAX_STALE_RUN_LENGTH = 3;
@@ -13,18 +13,25 @@ export function splitByPosition(points: readonly Point[]): Run<Point>[] {
   return splitIntoRuns(points, (point, [first]) => getDistance(first, point) === 0);
 }
 
-function getSpeedBetween(from: Run<Point> | undefined, to: Run<Point> | undefined): number {
-  return from && to ? createStep(getLast(from), to[0]).speedMps : 0;
+/** Whether the step out of the second of four `runs` makes up for the distance of its repeats. */
+function isCatchUp(runs: readonly Run<Point>[]): boolean {
+  const [arrival, exit, later] = mapPairs(runs, (from, [to]) => createStep(getLast(from), to));
+  if (!arrival || !exit || !later) return false;
+  const isExitReversed = getDistance(exit.from, later.to) < exit.metres / 2;
+  const isArrivalJump =
+    runs[0]?.length === 1 &&
+    arrival.speedMps - later.speedMps > getAllowedVelocityChange(arrival, later);
+  // Either one means an outlier, and without the repeats its jump would look slower.
+  if (isExitReversed || isArrivalJump) return false;
+  return exit.speedMps > MIN_CATCH_UP_RATIO * Math.min(arrival.speedMps, later.speedMps);
 }
 
 /** Removes the brief repeats of a moving cab's position, which look like a stop and a jump. */
 export function removeStaleRepeats(points: readonly Point[]): Point[] {
   return splitByPosition(points).flatMap((run, index, runs) => {
-    if (run.length === 1 || run.length > MAX_STALE_RUN_LENGTH) return run;
-    const arrivalMps = getSpeedBetween(runs[index - 1], run);
-    const exitMps = getSpeedBetween(run, runs[index + 1]);
-    const laterMps = getSpeedBetween(runs[index + 1], runs[index + 2]);
-    return exitMps > MIN_CATCH_UP_RATIO * Math.min(arrivalMps, laterMps) ? [run[0]] : run;
+    // A repeated first position may be a stale one, which `removeFrozenRuns` removes whole.
+    if (index === 0 || run.length === 1 || run.length > MAX_STALE_RUN_LENGTH) return run;
+    return isCatchUp(runs.slice(index - 1, index + 3)) ? [run[0]] : run;
   });
 }
 

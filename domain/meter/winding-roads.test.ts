@@ -12,10 +12,6 @@ import {
 } from './test/tracks.ts';
 
 const getRelativeError = (fixes, roadMetres) => Math.abs(readMeter(fixes).metres / roadMetres - 1);
-const replaceAlternateFixes = (getPosition) =>
-  hairpinTrip.map((fix, index) =>
-    index >= 36 && index <= 46 && index % 2 === 0 ? { ...getPosition(index), at: fix.at } : fix,
-  );
 
 it('bills a noisy drive that doubles back on one street and then continues', () => {
   const corners = [0, 1000, 500, 1500].map((northM) => [0, northM]);
@@ -69,14 +65,40 @@ it('follows the bends of a queue with a stop every 50 m', () => {
   expect(getRelativeError(addNoise(queue, 2), 2600)).toBeLessThan(0.01);
 });
 
+it('bills a slow drive up a 40 m driveway and back if the phone reports its speed', () => {
+  const corners = [
+    [0, 0],
+    [0, 1000],
+    [40, 1000],
+    [0, 1000],
+    [0, 2000],
+  ];
+  const fixes = createTrack(corners, 2, 5).map((fix) => ({ ...fix, speedMps: 2, accuracyM: 5 }));
+  expect(getRelativeError(fixes, 2080)).toBeLessThan(0.01);
+});
+
 describe('a hairpin is billed within 2%', () => {
-  it('when every second fix repeats the previous position', () => {
-    const fixes = replaceAlternateFixes((index) => hairpinTrip[index - 1]);
+  const replaceAlternateFixes = (firstIndex, getPosition) =>
+    hairpinTrip.map((fix, index) =>
+      [0, 2, 4, 6, 8, 10].includes(index - firstIndex) ? { ...getPosition(fix), at: fix.at } : fix,
+    );
+
+  it('when the phone repeats positions before and after it', () => {
+    const sourceIndexes = { 35: 34, 36: 34, 42: 41, 44: 43, 45: 43 };
+    const fixes = hairpinTrip.map(({ at }, index) => ({
+      ...hairpinTrip[sourceIndexes[index] ?? index],
+      at,
+    }));
     expect(getRelativeError(fixes, 4050)).toBeLessThan(0.02);
   });
 
   it('when every second fix is the position of a Wi-Fi access point', () => {
-    const fixes = replaceAlternateFixes(() => offsetFix(hairpinTrip[35], 0, 60));
+    const fixes = replaceAlternateFixes(37, () => offsetFix(hairpinTrip[35], 200, 0));
+    expect(getRelativeError(fixes, 4050)).toBeLessThan(0.02);
+  });
+
+  it.each([35, 36])('when every second fix from fix %i is 100 m off', (firstIndex) => {
+    const fixes = replaceAlternateFixes(firstIndex, (fix) => offsetFix(fix, -100, 0));
     expect(getRelativeError(fixes, 4050)).toBeLessThan(0.02);
   });
 });

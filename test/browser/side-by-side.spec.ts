@@ -52,3 +52,16 @@ test('the agent signs in with a click', async ({ world, openApp }) => {
   ).toBeVisible();
   await saveScreenshot(page, 'side-by-side-agent');
 });
+
+test('the rider signs out with a click', async ({ world, openApp }) => {
+  await seedAccounts(world.context, [accounts.rider]);
+  const page = await openApp(null, { path: SIDE_BY_SIDE_PATH, viewport: DESKTOP_VIEWPORT });
+  const whereTo = page.frameLocator('[title=Rider]').getByRole('button', { name: 'Where to?' });
+  await page.getByRole('button', { name: 'Sign in as rider' }).click();
+  await expect(whereTo).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(whereTo).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Sign in as rider' })).toBeEnabled();
+});

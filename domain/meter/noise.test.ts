@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+import { readMeter } from './read-meter.ts';
+import { addNoise, createTrack, offsetFix } from './test/tracks.ts';
+
+const straightRoad = [
+  [0, 0],
+  [0, 4500],
+];
+
+it('adds under 3% for 8 m of noise throughout a drive at village speed', () => {
+  const fixes = addNoise(createTrack(straightRoad, 4.5, 5), 8);
+  expect(Math.abs(readMeter(fixes).metres / 4500 - 1)).toBeLessThan(0.03);
+});
+
+it('adds under 100 m for 90 s of noise between buildings, at a fix each second', () => {
+  const clean = createTrack(straightRoad, 5, 1);
+  const fixes = clean.toSpliced(300, 90, ...addNoise(clean.slice(300, 390), 12));
+  expect(Math.abs(readMeter(fixes).metres - 4500)).toBeLessThan(100);
+});
+
+it('adds nothing for 40 s of displaced fixes just after a corner', () => {
+  const corner = createTrack(
+    [
+      [0, 0],
+      [0, 2400],
+      [2400, 2400],
+    ],
+    8,
+    5,
+  );
+  const fixes = corner.map((fix, index) =>
+    index > 60 && index <= 68 ? offsetFix(fix, 0, 110) : fix,
+  );
+  expect(readMeter(fixes).metres).toBeCloseTo(readMeter(corner).metres, -1);
+});
