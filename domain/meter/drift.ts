@@ -1,14 +1,10 @@
 import { listBacktracks } from './backtrack.ts';
-import {
-  averageNeighbours,
-  estimateDrivingJitter,
-  estimateJitter,
-  removeJitter,
-} from './jitter.ts';
+import { estimateDrivingJitter, estimateJitter } from './jitter.ts';
 import { getCentroid, getDistance, type Point } from './plane.ts';
 import { listDrivenLines, PARKED_RADIUS_M, type Segment } from './segments.ts';
 import { splitIntoRuns, sum } from './series.ts';
 import { simplifyLine } from './simplify.ts';
+import { averageNeighbours, removeJitter } from './smoothing.ts';
 import { findStepFrom, findStepTo, getTurnAngle } from './steps.ts';
 
 /** Averaging leaves about this many standard deviations of the noise. */

@@ -1,7 +1,6 @@
-import { getCentroid, getDistance, type Point } from './plane.ts';
+import { getDistance, type Point } from './plane.ts';
 import { PARKED_RADIUS_M } from './segments.ts';
 import { getLast, mapPairs, mapTriples, median, quantile, splitIntoRuns } from './series.ts';
-import { simplifyLine } from './simplify.ts';
 import { createStep, getTurnAngle, MIN_RELIABLE_SECONDS } from './steps.ts';
 
 /** The lower quartile of third differences, lateral or longitudinal, when the noise is 1 m. */
@@ -16,21 +15,17 @@ const LONG_STEP_M = 30;
 const BEND_RADIANS = 0.8;
 /** The longitudinal estimate is too low where steps are hardly longer than the noise. */
 const SHORT_STEP_CORRECTION = 1.3;
-/** Most noise stays within this many standard deviations of the road. */
-const ROAD_DEVIATIONS = 2.5;
-/** Two fixes within this many standard deviations may have the same true position. */
-const SAME_POSITION_DEVIATIONS = 5;
-/** Long enough to average out noise, short enough to follow a crawl round a corner. */
-const AVERAGING_WINDOW_SECONDS = 20;
-/** Noise rises between buildings, so it is estimated again for each window of this many points. */
-const WINDOW_POINT_COUNT = 10;
 /** With fewer differences, a single corner decides their median. */
 const MIN_DIFFERENCE_COUNT = 4;
 
-type Step = [east: number, north: number];
+type Displacement = [east: number, north: number];
 
 /** The third difference of four points, perpendicular to their least-squares direction. */
-function getLateralDifference([ax, ay]: Step, [bx, by]: Step, [cx, cy]: Step): number {
+function getLateralDifference(
+  [ax, ay]: Displacement,
+  [bx, by]: Displacement,
+  [cx, cy]: Displacement,
+): number {
   const east = 3 * ax + 4 * bx + 3 * cx;
   const north = 3 * ay + 4 * by + 3 * cy;
   const crossProduct = east * (ay - 2 * by + cy) - north * (ax - 2 * bx + cx);
@@ -38,8 +33,8 @@ function getLateralDifference([ax, ay]: Step, [bx, by]: Step, [cx, cy]: Step): n
 }
 
 /** Leaves out repeated positions, which would make a noisy receiver look exact. */
-function listSteps(points: readonly Point[]): Step[] {
-  const steps = mapPairs(points, (from, to): Step => [to.x - from.x, to.y - from.y]);
+function listSteps(points: readonly Point[]): Displacement[] {
+  const steps = mapPairs(points, (from, to): Displacement => [to.x - from.x, to.y - from.y]);
   return steps.filter(([east, north]) => east !== 0 || north !== 0);
 }
 
@@ -83,31 +78,8 @@ function isDenseStep(from: Point, to: Point): boolean {
 }
 
 /** No road zigzags between closely spaced fixes, so their lateral differences are all noise. */
-function estimateDenseJitter(points: readonly Point[]): number {
+export function estimateDenseJitter(points: readonly Point[]): number {
   const denseLines = splitIntoRuns(points, (point, run) => isDenseStep(getLast(run), point));
   const differences = denseLines.flatMap(listLateralDifferences);
   return differences.length < MIN_DIFFERENCE_COUNT ? 0 : median(differences) / MEDIAN_PER_METRE;
-}
-
-/** Averages consecutive points that differ only by noise. With `jitterM` 0, distinct points stay. */
-export function averageNeighbours(points: readonly Point[], jitterM: number): Point[] {
-  return splitIntoRuns(
-    points,
-    (point, [first]) =>
-      point.seconds - first.seconds < AVERAGING_WINDOW_SECONDS &&
-      getDistance(first, point) <= SAME_POSITION_DEVIATIONS * jitterM,
-  ).map(getCentroid);
-}
-
-/** Smooths a driven segment, because noise only ever adds distance. */
-export function removeJitter(points: readonly Point[], minJitterM: number): Point[] {
-  const windows = splitIntoRuns(points, (_, window) => window.length < WINDOW_POINT_COUNT);
-  const averaged = windows.flatMap((window, index) => {
-    // The sample includes half of each adjacent window.
-    const sampleStart = Math.max(index - 0.5, 0) * WINDOW_POINT_COUNT;
-    const sample = points.slice(sampleStart, (index + 1.5) * WINDOW_POINT_COUNT);
-    const jitterM = Math.max(estimateDenseJitter(sample), minJitterM);
-    return averageNeighbours(window, jitterM).map((point) => ({ ...point, jitterM }));
-  });
-  return simplifyLine(averaged, (_, furthest) => ROAD_DEVIATIONS * furthest.jitterM);
 }

@@ -33,3 +33,10 @@ it('adds nothing for 40 s of displaced fixes just after a corner', () => {
   );
   expect(readMeter(fixes).metres).toBeCloseTo(readMeter(corner).metres, -1);
 });
+
+it('adds nothing when a crawling receiver drifts 100 m ahead and jumps back', () => {
+  const fixes = createTrack(straightRoad, 2, 5).map((fix, index) =>
+    index > 40 && index <= 52 ? offsetFix(fix, 0, (100 * (index - 40)) / 12) : fix,
+  );
+  expect(readMeter(fixes).metres).toBeCloseTo(4500, -1);
+});
