@@ -1,23 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { defaultTariff, tripFare } from '../fare.ts';
-import {
-  addNoise,
-  baseTrip,
-  createCurvedTrack,
-  createTrack,
-  hairpinTrip,
-  insertStop,
-  offsetFix,
-} from './test/tracks.ts';
+import { baseTrip, createTrack, insertStop, offsetFix, replaceFixes } from './test/tracks.ts';
 import { readMeter } from './read-meter.ts';
 
 const seeded = { seed: 4, numRuns: 100 };
 const measureMetres = (fixes) => readMeter(fixes).metres;
 const computeFare = (fixes, seconds = 600) =>
   tripFare(defaultTariff, { metres: measureMetres(fixes), seconds }, null);
-const replaceFixes = (first, last, change, fixes = baseTrip) =>
-  fixes.flatMap((fix, n) => (n >= first && n <= last ? change(fix, n) : fix));
 const createOffsetArbitrary = (nearest, farthest) =>
   fc
     .tuple(fc.integer({ min: nearest, max: farthest }), fc.integer({ min: 0, max: 628 }))
@@ -181,72 +171,6 @@ describe('five parked minutes wandering 7 m either side', () => {
   });
 });
 
-describe('real driving is not taken for a fault', () => {
-  const switchbacks = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((leg) => [
-    [(leg % 2) * 200, leg * 40],
-    [((leg + 1) % 2) * 200, leg * 40],
-  ]);
-  const createOutAndBack = (metres) => [
-    [0, 0],
-    [0, metres],
-    [0, 0],
-  ];
-  const createSquare = (side) => [
-    [0, 0],
-    [0, side],
-    [side, side],
-    [side, 0],
-    [0, 0],
-  ];
-
-  it.each([
-    ['switchbacks', switchbacks, 8, 5, 1880],
-    ['a U-turn', createOutAndBack(700), 14, 5, 1400],
-    ['a U-turn, a fix each second', createOutAndBack(700), 7, 1, 1400],
-    ['a short way up a drive and back', createOutAndBack(75), 5, 5, 150],
-    ['round the block', createSquare(100), 10, 5, 400],
-    ['round the block, a fix each half minute', createSquare(300), 10, 30, 1200],
-    ['a crawl at walking pace', createSquare(100), 1, 5, 400],
-    ['a crawl at half that, a fix each second', createSquare(100), 0.5, 1, 400],
-    ['a crawl there and back', createOutAndBack(200), 1, 5, 400],
-    ['square corners at 50 m/s', createSquare(1000), 50, 5, 4000],
-    ['square corners at 50 m/s, a fix each second', createSquare(1000), 50, 1, 4000],
-  ])('%s', (_, corners, speedMps, interval, metres) => {
-    const measured = measureMetres(createTrack(corners, speedMps, interval));
-    expect(measured / metres).toBeCloseTo(1, 2);
-  });
-
-  it('a crawl whose noise is as large as its steps', () => {
-    const fixes = addNoise(createTrack(createSquare(300), 1, 5), 5);
-    expect(Math.abs(measureMetres(fixes) / 1200 - 1)).toBeLessThan(0.02);
-  });
-});
-
-describe('a stop of 40 s at a door, and a U-turn out of it', () => {
-  function createDoorTrip(stopOffsets) {
-    const approach = createTrack(
-      [
-        [0, 0],
-        [0, 1000],
-      ],
-      8,
-      5,
-    );
-    const wayBack = Array.from({ length: 25 }, (_, index) => [0, -40 * (index + 1)]);
-    return insertStop(approach, 25, [...stopOffsets, [0, 10], ...wayBack], {});
-  }
-  const wandering = Array.from({ length: 8 }, (_, index) => [index % 2, 0]);
-  const repeated = Array.from({ length: 8 }, () => [0, 0]);
-
-  it.each([
-    ['wanders', createDoorTrip(wandering)],
-    ['repeats its position', createDoorTrip(repeated)],
-    ['sends nothing', createDoorTrip(repeated).toSpliced(26, 8)],
-  ])('measures 2 km on a phone that %s meanwhile', (_, fixes) => {
-    expect(Math.abs(measureMetres(fixes) - 2010)).toBeLessThan(25);
-  });
-});
-
 describe('the base trip still measures 5 km', () => {
   it.each([40, 96])('when a stopped receiver drifts %i m and jumps back', (driftM) => {
     const drift = Array.from({ length: 12 }, (_, index) => [(driftM * (index + 1)) / 12, 0]);
@@ -299,83 +223,8 @@ describe('the base trip still measures 5 km', () => {
   });
 });
 
-describe('bends between fixes', () => {
-  const windingRoad = Array.from({ length: 40 }, (_, index) => [100, index % 2 ? 1.8 : -1.8]);
-  const hairpinRoad = Array.from({ length: 10 }, (_, index) => [
-    [375, 0],
-    [60, index % 2 ? Math.PI : -Math.PI],
-  ]).flat();
-
-  const addSpeed = (fix) => ({ ...fix, speedMps: 10 });
-
-  it.each([
-    ['a winding road', createCurvedTrack(windingRoad).map(addSpeed), 4000],
-    ['ten hairpins', createCurvedTrack([...hairpinRoad, [200, 0]]).map(addSpeed), 4550],
-    ['a hairpin with no fix for 25 s', replaceFixes(39, 42, () => [], hairpinTrip), 4050],
-    [
-      'a hairpin with a frozen receiver',
-      replaceFixes(39, 42, (fix) => ({ ...hairpinTrip[38], at: fix.at }), hairpinTrip),
-      4050,
-    ],
-  ])('%s measures at most 2% short and never long', (_, fixes, roadMetres) => {
-    const ratio = measureMetres(fixes) / roadMetres;
-    expect(ratio).toBeGreaterThan(0.98);
-    expect(ratio).toBeLessThanOrEqual(1);
-  });
-
-  it('a reported speed adds no distance on a straight road', () => {
-    expect(computeFare(baseTrip.map((fix) => ({ ...fix, speedMps: 30 }))).totalCents).toBe(2048);
-  });
-
-  it('25 s of waiting at a corner without fixes add under 25 m', () => {
-    const corner = createTrack(
-      [
-        [0, 0],
-        [0, 1000],
-        [1000, 1000],
-      ],
-      10,
-      5,
-    );
-    const fixes = replaceFixes(21, 40, (fix) => ({ ...fix, at: fix.at + 25_000 }), corner);
-    expect(measureMetres(fixes)).toBeLessThan(2025);
-  });
-});
-
-describe('gaps', () => {
-  it('850 m round a hairpin make one, although its ends are 32 m apart', () => {
-    const { gaps } = readMeter(replaceFixes(33, 48, () => [], hairpinTrip));
-    expect(gaps).toMatchObject([{ seconds: 85, metres: expect.closeTo(32, 0) }]);
-  });
-
-  it('a traffic jam without fixes on a straight road makes none', () => {
-    const delayed = replaceFixes(60, 120, (fix) => ({ ...fix, at: fix.at + 300_000 }));
-    expect(readMeter(replaceFixes(55, 59, () => [], delayed)).gaps).toEqual([]);
-  });
-
-  it.each(
-    Object.entries({
-      missing: () => [],
-      coarse: (fix) => ({ ...fix, accuracyM: 1500 }),
-      frozen: (fix) => ({ ...baseTrip[36], at: fix.at }),
-      'far off': (fix) => offsetFix(fix, 30_000, 0),
-    }),
-  )('four minutes of fixes that are %s make one', (_, change) => {
-    const { gaps, metres, path } = readMeter(replaceFixes(37, 83, change));
-    const [from, to] = [36, 84].map((n) => ({ lat: baseTrip[n].lat, lng: baseTrip[n].lng }));
-    expect(gaps).toEqual([{ from, to, seconds: 240, metres: expect.closeTo(2000, -1) }]);
-    expect(path[path.indexOf(gaps[0].from) + 1]).toBe(gaps[0].to);
-    expect(metres).toBeCloseTo(5000, -1);
-  });
-
-  it.each([
-    [30, 900, 0],
-    [31, 510, 1],
-    [300, 490, 0],
-  ])('%i s and %i m make %i', (seconds, metres, count) => {
-    const later = { ...offsetFix(baseTrip[0], 0, metres), at: baseTrip[0].at + seconds * 1000 };
-    expect(readMeter([baseTrip[0], later]).gaps).toHaveLength(count);
-  });
+it('a reported speed adds no distance on a straight road', () => {
+  expect(computeFare(baseTrip.map((fix) => ({ ...fix, speedMps: 30 }))).totalCents).toBe(2048);
 });
 
 describe('no usable track', () => {

@@ -9,6 +9,7 @@ import {
   hairpinTrip,
   insertStop,
   offsetFix,
+  replaceFixes,
 } from './test/tracks.ts';
 
 const getRelativeError = (fixes, roadMetres) => Math.abs(readMeter(fixes).metres / roadMetres - 1);
@@ -100,5 +101,110 @@ describe('a hairpin is billed within 2%', () => {
   it.each([35, 36])('when every second fix from fix %i is 100 m off', (firstIndex) => {
     const fixes = replaceAlternateFixes(firstIndex, (fix) => offsetFix(fix, -100, 0));
     expect(getRelativeError(fixes, 4050)).toBeLessThan(0.02);
+  });
+});
+
+describe('real driving is not taken for a fault', () => {
+  const switchbacks = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((leg) => [
+    [(leg % 2) * 200, leg * 40],
+    [((leg + 1) % 2) * 200, leg * 40],
+  ]);
+  const createOutAndBack = (metres) => [
+    [0, 0],
+    [0, metres],
+    [0, 0],
+  ];
+  const createSquare = (side) => [
+    [0, 0],
+    [0, side],
+    [side, side],
+    [side, 0],
+    [0, 0],
+  ];
+
+  it.each([
+    ['switchbacks', switchbacks, 8, 5, 1880],
+    ['a U-turn', createOutAndBack(700), 14, 5, 1400],
+    ['a U-turn, a fix each second', createOutAndBack(700), 7, 1, 1400],
+    ['a short way up a drive and back', createOutAndBack(75), 5, 5, 150],
+    ['round the block', createSquare(100), 10, 5, 400],
+    ['round the block, a fix each half minute', createSquare(300), 10, 30, 1200],
+    ['a crawl at walking pace', createSquare(100), 1, 5, 400],
+    ['a crawl at half that, a fix each second', createSquare(100), 0.5, 1, 400],
+    ['a crawl there and back', createOutAndBack(200), 1, 5, 400],
+    ['square corners at 50 m/s', createSquare(1000), 50, 5, 4000],
+    ['square corners at 50 m/s, a fix each second', createSquare(1000), 50, 1, 4000],
+  ])('%s', (_, corners, speedMps, interval, metres) => {
+    const measured = readMeter(createTrack(corners, speedMps, interval)).metres;
+    expect(measured / metres).toBeCloseTo(1, 2);
+  });
+
+  it('a crawl whose noise is as large as its steps', () => {
+    const fixes = addNoise(createTrack(createSquare(300), 1, 5), 5);
+    expect(Math.abs(readMeter(fixes).metres / 1200 - 1)).toBeLessThan(0.02);
+  });
+});
+
+describe('a stop of 40 s at a door, and a U-turn out of it', () => {
+  function createDoorTrip(stopOffsets) {
+    const approach = createTrack(
+      [
+        [0, 0],
+        [0, 1000],
+      ],
+      8,
+      5,
+    );
+    const wayBack = Array.from({ length: 25 }, (_, index) => [0, -40 * (index + 1)]);
+    return insertStop(approach, 25, [...stopOffsets, [0, 10], ...wayBack], {});
+  }
+  const wandering = Array.from({ length: 8 }, (_, index) => [index % 2, 0]);
+  const repeated = Array.from({ length: 8 }, () => [0, 0]);
+
+  it.each([
+    ['wanders', createDoorTrip(wandering)],
+    ['repeats its position', createDoorTrip(repeated)],
+    ['sends nothing', createDoorTrip(repeated).toSpliced(26, 8)],
+  ])('measures 2 km on a phone that %s meanwhile', (_, fixes) => {
+    expect(Math.abs(readMeter(fixes).metres - 2010)).toBeLessThan(25);
+  });
+});
+
+describe('bends between fixes', () => {
+  const windingRoad = Array.from({ length: 40 }, (_, index) => [100, index % 2 ? 1.8 : -1.8]);
+  const hairpinRoad = Array.from({ length: 10 }, (_, index) => [
+    [375, 0],
+    [60, index % 2 ? Math.PI : -Math.PI],
+  ]).flat();
+
+  const addSpeed = (fix) => ({ ...fix, speedMps: 10 });
+
+  it.each([
+    ['a winding road', createCurvedTrack(windingRoad).map(addSpeed), 4000],
+    ['ten hairpins', createCurvedTrack([...hairpinRoad, [200, 0]]).map(addSpeed), 4550],
+    ['a hairpin with no fix for 25 s', replaceFixes(39, 42, () => [], hairpinTrip), 4050],
+    [
+      'a hairpin with a frozen receiver',
+      replaceFixes(39, 42, (fix) => ({ ...hairpinTrip[38], at: fix.at }), hairpinTrip),
+      4050,
+    ],
+  ])('%s measures at most 2% short and never long', (_, fixes, roadMetres) => {
+    const ratio = readMeter(fixes).metres / roadMetres;
+    expect(ratio).toBeGreaterThan(0.98);
+    expect(ratio).toBeLessThanOrEqual(1);
+  });
+
+  it('25 s of waiting at a corner without fixes add under 25 m', () => {
+    const corner = createTrack(
+      [
+        [0, 0],
+        [0, 1000],
+        [1000, 1000],
+      ],
+      10,
+      5,
+    );
+    const fixes = replaceFixes(21, 40, (fix) => ({ ...fix, at: fix.at + 25_000 }), corner);
+    expect(readMeter(fixes).metres).toBeLessThan(2025);
   });
 });

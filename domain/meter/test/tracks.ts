@@ -80,3 +80,15 @@ export function insertStop(
     )
     .map((fix, n) => ({ ...fix, at: start.at + 5000 * n }));
 }
+
+/** Replaces the fixes from index `first` to `last`. `change` returns `[]` to remove one. */
+export function replaceFixes(
+  first: number,
+  last: number,
+  change: (fix: Fix, index: number) => Fix | [],
+  fixes = baseTrip,
+): Fix[] {
+  return fixes.flatMap((fix, index) =>
+    index >= first && index <= last ? change(fix, index) : fix,
+  );
+}
