@@ -1,22 +1,19 @@
-import type { Point } from './plane.ts';
-import { PARKED_RADIUS_M } from './segments.ts';
-import { mapPairs, sum } from './series.ts';
-import {
-  createStep,
-  findStepFrom,
-  findStepTo,
-  getTurnAngle,
-  MIN_RELIABLE_SECONDS,
-  type Step,
-} from './steps.ts';
+import type { DrivenStep } from './motion/driven-steps.ts';
+import { PARKED_RADIUS_M } from './plane.ts';
+import { mapTriples, sum } from './series.ts';
+import { getTurnAngle, type Step } from './steps.ts';
 
 /**
  * A circular arc exceeds its chord by 1/6 of the sum of its squared end angles. This is lower
  * because noise adds to the angles, and so that the remaining error is in the rider's favour.
  */
-const EXCESS_PER_SQUARE_RADIAN = 0.13;
-/** At most this fraction of a chord's missing speed is due to a bend. The rest may be braking. */
-const MAX_BEND_FRACTION = 0.65;
+const EXCESS_PER_SQUARE_RADIAN = 0.15;
+/**
+ * At most these fractions of a chord's missing speed are due to a bend, if the cab is faster on both
+ * sides of it or on one. The rest may be braking.
+ */
+const BOTH_SIDES_FRACTION = 0.75;
+const ONE_SIDE_FRACTION = 0.25;
 /** The speeds either side of a long step predict only this much of it. */
 const MAX_PREDICTED_SECONDS = 30;
 /** A cab that keeps moving turns round within this time. */
@@ -49,32 +46,33 @@ function isThreePointTurn(before: Step, step: Step, after: Step): boolean {
 }
 
 /** How much longer the road is than the chord `step`. 0 unless it turns and is slower than the cab. */
-function estimateExcessMetres(before: Step, step: Step, after: Step): number {
+function estimateExcessMetres(before: DrivenStep, step: DrivenStep, after: DrivenStep): number {
+  if ([before, step, after].some(({ isStop, metres }) => isStop || metres <= 0)) return 0;
   if (isStop(step) || isThreePointTurn(before, step, after)) return 0;
   const entryAngle = getTurnAngle(before, step) * getTurnFraction(step, before);
   const exitAngle = getTurnAngle(step, after) * getTurnFraction(step, after);
   const seconds = Math.min(step.seconds, MAX_PREDICTED_SECONDS);
+  const slowerMps = Math.min(before.speedMps, after.speedMps);
 
   // A hairpin's chord says little about its length, and a stop's duration says little too.
-  const lengthBySpeedM = Math.min(before.speedMps, after.speedMps) * seconds;
+  const lengthBySpeedM = slowerMps * seconds;
   const cosine = Math.cos((entryAngle + exitAngle) / 2);
   const lengthByTangentsM = cosine > 0 ? step.metres / cosine : Infinity;
   const lengthM = Math.min(lengthBySpeedM, lengthByTangentsM);
 
   const excessM = EXCESS_PER_SQUARE_RADIAN * (entryAngle ** 2 + exitAngle ** 2) * lengthM;
+  const getMissingMetres = (speedMps: number): number =>
+    Math.max(speedMps - step.speedMps, 0) * seconds;
   const reportedMps = Math.min(step.from.reportedSpeedMps, step.to.reportedSpeedMps);
-  const cabMps = Math.max(before.speedMps, step.speedMps, after.speedMps, reportedMps);
-  return Math.min(excessM, MAX_BEND_FRACTION * (cabMps - step.speedMps) * seconds);
+  const bothSidesM = getMissingMetres(Math.max(slowerMps, reportedMps));
+  const oneSideM = getMissingMetres(Math.max(before.speedMps, after.speedMps));
+  return Math.min(
+    excessM,
+    Math.max(BOTH_SIDES_FRACTION * bothSidesM, ONE_SIDE_FRACTION * oneSideM),
+  );
 }
 
-/** The distance that straight lines between the `driven` points cut off the road's bends. */
-export function estimateBendMetres(driven: readonly Point[]): number {
-  return sum(
-    mapPairs(driven, (from, to, index) => {
-      if (to.seconds - from.seconds < MIN_RELIABLE_SECONDS) return 0;
-      const before = findStepTo(driven, index);
-      const after = findStepFrom(driven, index + 1);
-      return before && after ? estimateExcessMetres(before, createStep(from, to), after) : 0;
-    }),
-  );
+/** The distance that straight `steps` cut off the road's bends. */
+export function estimateBendMetres(steps: readonly DrivenStep[]): number {
+  return sum(mapTriples(steps, estimateExcessMetres));
 }

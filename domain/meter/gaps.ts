@@ -1,6 +1,5 @@
 import { metresBetween, type LatLng } from '../geo.ts';
-import type { Point } from './plane.ts';
-import { PARKED_RADIUS_M } from './segments.ts';
+import { PARKED_RADIUS_M, type Point } from './plane.ts';
 import { mapPairs, splitIntoRuns, type Run } from './series.ts';
 import { createStep, findStepFrom, findStepTo, getTurnAngle, type Step } from './steps.ts';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { readMeter } from './read-meter.ts';
-import { addNoise, createTrack, offsetFix } from './test/tracks.ts';
+import { addNoise, baseTrip, createTrack, offsetFix, replaceFixes } from './test/tracks.ts';
 
 const straightRoad = [
   [0, 0],
@@ -39,4 +39,24 @@ it('adds nothing when a crawling receiver drifts 100 m ahead and jumps back', ()
     index > 40 && index <= 52 ? offsetFix(fix, 0, (100 * (index - 40)) / 12) : fix,
   );
   expect(readMeter(fixes).metres).toBeCloseTo(4500, -1);
+});
+
+it('adds under 1% for a 15 m reflection every 40 s at village speed', () => {
+  const fixes = createTrack(straightRoad, 4, 5).map((fix, index) =>
+    index % 8 === 4 ? offsetFix(fix, 15, 0) : fix,
+  );
+  expect(Math.abs(readMeter(fixes).metres / 4500 - 1)).toBeLessThan(0.01);
+});
+
+it('adds nothing for 25 m reflections that the phone reports as inaccurate', () => {
+  const fixes = baseTrip.map((fix, index) =>
+    index % 8 === 4 ? { ...offsetFix(fix, 25, 0), accuracyM: 20 } : { ...fix, accuracyM: 4 },
+  );
+  expect(readMeter(fixes).metres).toBeCloseTo(5000, -1);
+});
+
+it('bills 40 s of coarse first fixes as far as their accuracy proves the distance', () => {
+  const accurate = baseTrip.map((fix) => ({ ...fix, accuracyM: 5 }));
+  const fixes = replaceFixes(0, 7, (fix) => ({ ...fix, accuracyM: 80 }), accurate);
+  expect(readMeter(fixes).metres).toBeCloseTo(5000 - 80, -1);
 });

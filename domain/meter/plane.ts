@@ -1,7 +1,6 @@
 import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
 import { toPlane, type PlanePosition } from '../projection.ts';
-import { mean } from './series.ts';
 
 /** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
 export interface Point extends LatLng, PlanePosition {
@@ -14,6 +13,8 @@ export interface Point extends LatLng, PlanePosition {
   isReportedStationary: boolean;
 }
 
+/** Two fixes of a cab parked in the open lie within this distance of each other. */
+export const PARKED_RADIUS_M = 21;
 /** A receiver at rest reads up to this speed. A negative speed means unknown. */
 const STATIONARY_MPS = 0.3;
 
@@ -34,19 +35,4 @@ export function projectFix(fix: Fix, origin: LatLng): Point {
 
 export function getDistance(from: Point, to: Point): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
-}
-
-export function getCentroid(points: readonly Point[]): Point {
-  const [only] = points;
-  if (only && points.length === 1) return only;
-  return {
-    lat: mean(points.map(({ lat }) => lat)),
-    lng: mean(points.map(({ lng }) => lng)),
-    x: mean(points.map(({ x }) => x)),
-    y: mean(points.map(({ y }) => y)),
-    seconds: mean(points.map(({ seconds }) => seconds)),
-    accuracyM: mean(points.map(({ accuracyM }) => accuracyM)),
-    reportedSpeedMps: mean(points.map(({ reportedSpeedMps }) => reportedSpeedMps)),
-    isReportedStationary: points.every((point) => point.isReportedStationary),
-  };
 }

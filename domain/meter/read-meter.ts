@@ -1,22 +1,17 @@
 import type { Fix } from '../fix.ts';
 import { metresBetween, type LatLng } from '../geo.ts';
 import { estimateBendMetres } from './bends.ts';
-import { removeDisplacedRuns } from './displaced.ts';
-import { isStationaryTrack, removeDrift } from './drift.ts';
 import { estimateEndMetres } from './ends.ts';
-import { removeFrozenRuns } from './frozen.ts';
 import { getElapsedSeconds, splitAtGaps, type Gap } from './gaps.ts';
-import { findLikeliestPath } from './likeliest-path.ts';
-import type { Point } from './plane.ts';
-import { removeFallbackPositions, removeStaleRepeats } from './repeats.ts';
-import { listDrivenLines, splitBySpeed } from './segments.ts';
+import { findInliers } from './inliers.ts';
+import { listDrivenSteps, type DrivenStep } from './motion/driven-steps.ts';
+import type { SearchCache } from './motion/search.ts';
+import { getDistance, PARKED_RADIUS_M, type Point } from './plane.ts';
 import { getLast, mapPairs, sum, type Run } from './series.ts';
-import { removeLoneSpikes } from './spikes.ts';
-import { toUsablePoints } from './usable-points.ts';
 
 export interface MeterReading {
-  /** The length of `path`, plus what it cuts off the bends and the ends of the road. */
   metres: number;
+  /** The fixes between which the cab drove. Their noise makes it longer than `metres`. */
   path: LatLng[];
   gaps: Gap[];
 }
@@ -24,41 +19,55 @@ export interface MeterReading {
 /** The part of a track between two gaps. */
 interface Leg {
   points: Run<Point>;
-  path: LatLng[];
-  bendMetres: number;
+  path: Run<LatLng>;
+  metres: number;
 }
 
-function measureLeg(points: Run<Point>): Leg {
-  const segments = splitBySpeed(points);
-  const line = removeDrift(segments);
-  const path = line.map(({ lat, lng }) => ({ lat, lng }));
-  if (isStationaryTrack(line)) return { points, path: path.slice(0, 1), bendMetres: 0 };
-  return { points, path, bendMetres: sum(listDrivenLines(segments).map(estimateBendMetres)) };
+function toLatLng({ lat, lng }: Point): LatLng {
+  return { lat, lng };
+}
+
+/** Drift before the first movement or after the last is never cancelled by a return to the road. */
+function trimStops(steps: readonly DrivenStep[]): DrivenStep[] {
+  const isMoving = steps.map(({ isStop }) => !isStop);
+  return steps.slice(isMoving.indexOf(true), isMoving.lastIndexOf(true) + 1);
+}
+
+function measureLeg(points: Run<Point>, cache: SearchCache): Leg {
+  const [first] = points;
+  const isParked = points.every((point) => getDistance(first, point) <= PARKED_RADIUS_M);
+  const steps = isParked ? [] : trimStops(listDrivenSteps(points, cache));
+  const vertices = steps.filter(({ isStop }) => !isStop).map(({ to }) => toLatLng(to));
+  return {
+    points,
+    path: [toLatLng(steps[0]?.from ?? first), ...vertices],
+    metres: Math.max(sum(steps.map(({ metres }) => metres)), 0) + estimateBendMetres(steps),
+  };
 }
 
 function createGap(before: Leg, after: Leg): Gap {
-  const [lastBefore, firstAfter] = [getLast(before.points), after.points[0]];
-  const [from, to] = [before.path.at(-1) ?? lastBefore, after.path[0] ?? firstAfter];
-  const seconds = getElapsedSeconds(lastBefore, firstAfter);
+  const [from, to] = [getLast(before.path), after.path[0]];
+  const seconds = getElapsedSeconds(getLast(before.points), after.points[0]);
   return { from, to, metres: metresBetween(from, to), seconds };
 }
 
-function findInliers(fixes: readonly Fix[]): Point[] {
-  const unrepeated = removeFallbackPositions(removeStaleRepeats(toUsablePoints(fixes)));
-  const candidates = removeFrozenRuns(removeDisplacedRuns(unrepeated));
-  return removeLoneSpikes(findLikeliestPath(candidates));
-}
-
-/** Measures the fixes taken from Start to End, in any order. Null where they make no usable track. */
-export function readMeter(fixes: readonly Fix[]): MeterReading | null {
+/**
+ * Measures the fixes taken from Start to End, in any order. Null where they make no usable track.
+ * A `cache` that is reused as the track grows saves time, and never changes the result.
+ */
+export function readMeter(
+  fixes: readonly Fix[],
+  cache: SearchCache = new Map(),
+): MeterReading | null {
   const inliers = findInliers(fixes);
   if (inliers.length < 2) return null;
 
-  const legs = splitAtGaps(inliers).map(measureLeg);
-  const path = legs.flatMap((leg) => leg.path);
-  const metres =
-    sum(mapPairs(path, metresBetween)) +
-    sum(legs.map((leg) => leg.bendMetres)) +
-    estimateEndMetres(fixes, inliers);
-  return { metres, path, gaps: mapPairs(legs, createGap) };
+  const legs = splitAtGaps(inliers).map((points) => measureLeg(points, cache));
+  const gaps = mapPairs(legs, createGap);
+  const trackMetres = sum([...legs, ...gaps].map(({ metres }) => metres));
+  return {
+    metres: trackMetres + estimateEndMetres(fixes, inliers),
+    path: legs.flatMap(({ path }) => path),
+    gaps,
+  };
 }

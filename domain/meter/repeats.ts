@@ -1,5 +1,4 @@
-import { getDistance, type Point } from './plane.ts';
-import { PARKED_RADIUS_M } from './segments.ts';
+import { getDistance, PARKED_RADIUS_M, type Point } from './plane.ts';
 import { getLast, mapPairs, splitIntoRuns, type Run } from './series.ts';
 import { createStep, getAllowedVelocityChange } from './steps.ts';
 

@@ -1,4 +1,5 @@
 import { FIX_INTERVAL_SECONDS } from '../fix.ts';
+import { getNormalAccuracyLimit } from './accuracy.ts';
 import type { Point } from './plane.ts';
 import { MAX_STALE_RUN_LENGTH, splitByPosition } from './repeats.ts';
 import { mapPairs, median } from './series.ts';
@@ -9,11 +10,9 @@ const FULL_REWARD_MPS = 8;
 const REPEAT_WEIGHT = 0.1;
 /** The lowest weight of a fix that is inaccurate, or on which the receiver then froze. */
 const MIN_WEIGHT = 0.3;
-/** A working phone's reported accuracy varies by this factor. */
-const NORMAL_ACCURACY_RATIO = 2;
 
 function getWeight(normal: number, actual: number): number {
-  return normal > 0 && actual > normal ? Math.max(normal / actual, MIN_WEIGHT) : 1;
+  return actual > normal ? Math.max(normal / actual, MIN_WEIGHT) : 1;
 }
 
 /** The score that a path gains for keeping each point, in the penalty's unit: metres per second. */
@@ -21,7 +20,7 @@ export function computeRewards(points: readonly Point[]): number[] {
   const interval = median(mapPairs(points, (from, to) => to.seconds - from.seconds));
   // Fixes taken close together have correlated errors, so each is weaker evidence.
   const fullReward = FULL_REWARD_MPS * Math.sqrt(interval / FIX_INTERVAL_SECONDS);
-  const normalAccuracyM = NORMAL_ACCURACY_RATIO * median(points.map(({ accuracyM }) => accuracyM));
+  const normalAccuracyM = getNormalAccuracyLimit(points);
   return splitByPosition(points).flatMap((run) =>
     run.map((point, index) => {
       const repeatWeight =

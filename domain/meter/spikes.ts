@@ -1,5 +1,4 @@
-import type { Point } from './plane.ts';
-import { PARKED_RADIUS_M } from './segments.ts';
+import { PARKED_RADIUS_M, type Point } from './plane.ts';
 import { mapPairs } from './series.ts';
 import { createStep, getTurnAngle, type Step } from './steps.ts';
 
@@ -7,9 +6,10 @@ const MIN_REVERSAL_RADIANS = (3 / 4) * Math.PI;
 /** A cab that approaches a real U-turn, or leaves it, already moves this fast in its direction. */
 const MIN_APPROACH_MPS = 2;
 
-/** Whether `outer` moves in the direction of the adjacent `step`. */
+/** Whether `outer` moves in the direction of the adjacent `step`, at half its speed or more. */
 function isAligned(outer: Step, step: Step): boolean {
-  return outer.speedMps * Math.cos(getTurnAngle(outer, step)) >= MIN_APPROACH_MPS;
+  const approachMps = outer.speedMps * Math.cos(getTurnAngle(outer, step));
+  return approachMps >= Math.max(MIN_APPROACH_MPS, step.speedMps / 2);
 }
 
 function isSpike([before, outward, inward, after]: readonly Step[]): boolean {
@@ -17,7 +17,8 @@ function isSpike([before, outward, inward, after]: readonly Step[]): boolean {
   return (
     Math.min(outward.metres, inward.metres) > PARKED_RADIUS_M &&
     Math.abs(getTurnAngle(outward, inward)) > MIN_REVERSAL_RADIANS &&
-    !(isAligned(before, outward) && isAligned(after, inward))
+    !isAligned(before, outward) &&
+    !isAligned(after, inward)
   );
 }
 

@@ -78,6 +78,29 @@ it('bills a slow drive up a 40 m driveway and back if the phone reports its spee
   expect(getRelativeError(fixes, 2080)).toBeLessThan(0.01);
 });
 
+describe('1 km of village corners', () => {
+  const corners = Array.from({ length: 8 }, (_, index) => [
+    [70, 0],
+    [30, index % 2 ? 1.6 : -1.6],
+  ]).flat();
+  const createVillageTrack = (stepMetres) =>
+    createCurvedTrack([[100, 0], ...corners, [100, 0]], stepMetres);
+
+  it('is billed within 2% in a queue with a stop every 20 m', () => {
+    const stopIndexes = Array.from({ length: 45 }, (_, index) => 47 - index);
+    const queue = stopIndexes.reduce(
+      (fixes, index) => insertStop(fixes, index, Array(6).fill([0, 0]), {}),
+      createVillageTrack(20),
+    );
+    expect(getRelativeError(addNoise(queue, 3), 1000)).toBeLessThan(0.02);
+  });
+
+  it('is billed within 1% at a crawl, on a phone whose speed always reads 0', () => {
+    const fixes = addNoise(createVillageTrack(10), 2).map((fix) => ({ ...fix, speedMps: 0 }));
+    expect(getRelativeError(fixes, 1000)).toBeLessThan(0.01);
+  });
+});
+
 describe('a hairpin is billed within 2%', () => {
   const replaceAlternateFixes = (firstIndex, getPosition) =>
     hairpinTrip.map((fix, index) =>

@@ -1,20 +1,29 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { getBilledMetres, tripFare, type Fare } from '@resort-taxi/domain/fare.ts';
 import type { Fix } from '@resort-taxi/domain/fix.ts';
-import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
+import type { SearchCache } from '@resort-taxi/domain/meter/motion/search.ts';
+import { readMeter, type MeterReading } from '@resort-taxi/domain/meter/read-meter.ts';
 
 type Span = Pick<Trip, 'startedAt' | 'endedAt'>;
 
 /** The fixes from Start to End, both included. */
-export function meteredFixes({ startedAt, endedAt }: Span, fixes: Fix[]): Fix[] {
+function listMeteredFixes({ startedAt, endedAt }: Span, fixes: Fix[]): Fix[] {
   if (!startedAt) return [];
   const [from, to] = [Date.parse(startedAt), endedAt ? Date.parse(endedAt) : Infinity];
   return fixes.filter(({ at }) => at >= from && at <= to);
 }
 
+/** The track is read again at each fix, so the current trip keeps the work already done. */
+let current: { tripId: string; cache: SearchCache } | undefined;
+
+export function readTripMeter(trip: Trip, fixes: Fix[]): MeterReading | null {
+  if (current?.tripId !== trip.id) current = { tripId: trip.id, cache: new Map() };
+  return readMeter(listMeteredFixes(trip, fixes), current.cache);
+}
+
 /** The distance so far, or the distance to bill once the trip has ended. */
 export function meteredMetres(trip: Trip, fixes: Fix[]): number {
-  const metres = readMeter(meteredFixes(trip, fixes))?.metres ?? null;
+  const metres = readTripMeter(trip, fixes)?.metres ?? null;
   return trip.endedAt ? getBilledMetres(metres, trip.estimate) : (metres ?? 0);
 }
 

@@ -1,7 +1,7 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
+import type { Fix } from '@resort-taxi/domain/fix.ts';
 import { metresBetween, type LatLng } from '@resort-taxi/domain/geo.ts';
-import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
 import { nextStop } from '@resort-taxi/domain/trip.ts';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -12,7 +12,7 @@ import { wayLeft } from '../../trip/way-left.ts';
 import type { MapLine } from '../../ui/map/map-props.ts';
 import { useShift } from '../shift/context.ts';
 import { containsHail, unsentSince } from '../shift/unsent.ts';
-import { meteredFixes } from './phone-meter.ts';
+import { readTripMeter } from './phone-meter.ts';
 
 /** The way from the cab to its next stop, as far as it is known. */
 export function useWayAhead(trip: Trip | null, cab: LatLng | null): LatLng[] {
@@ -42,9 +42,9 @@ export function useTrack(trip: Trip | null): MapLine[] {
     isConnected ? Infinity : unsentSince(pending),
   );
   return useMemo(() => {
-    const metered = trip ? meteredFixes(trip, fixes) : [];
-    const sent = readMeter(metered.filter(({ at }) => at < since))?.path ?? [];
-    const unsent = readMeter(metered.filter(({ at }) => at >= since))?.path ?? [];
+    const readPath = (part: Fix[]): LatLng[] => (trip && readTripMeter(trip, part)?.path) ?? [];
+    const sent = readPath(fixes.filter(({ at }) => at < since));
+    const unsent = readPath(fixes.filter(({ at }) => at >= since));
     return [
       { kind: 'driven', points: sent },
       { kind: 'unsent', points: [...sent.slice(-1), ...unsent] },

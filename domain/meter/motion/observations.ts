@@ -1,0 +1,51 @@
+import { toPlane } from '../../projection.ts';
+import { getNormalAccuracyLimit } from '../accuracy.ts';
+import type { Point } from '../plane.ts';
+import { mapPairs } from '../series.ts';
+import { TIMESTAMP_ERROR_SECONDS } from '../steps.ts';
+
+/** The speed readings at the ends of a longer step say little about its mean speed. */
+const MAX_SPEED_READING_SECONDS = 12;
+/** A receiver that reports a worse accuracy is probably obstructed. */
+const MAX_UNOBSTRUCTED_ACCURACY_M = 12;
+/** Of the squared accuracy beyond a trip's normal one, these fractions are noise and drift. */
+const NOISE_FRACTION = 0.2;
+const DRIFT_FRACTION = 0.04;
+
+/** What two consecutive fixes say about the cab's movement. */
+export interface Observation {
+  seconds: number;
+  eastM: number;
+  northM: number;
+  /** The mean of the device's speed readings, or null if they do not cover the step. */
+  reportedSpeedMps: number | null;
+  isReportedObstructed: boolean;
+  /** What an unusually poor reported accuracy adds to the variances of any noise level. */
+  extraFixVariance: number;
+  extraDriftVariance: number;
+}
+
+function hasSpeedReading(point: Point): boolean {
+  return point.reportedSpeedMps > 0 || point.isReportedStationary;
+}
+
+export function listObservations(points: readonly Point[]): Observation[] {
+  const normalAccuracyM = getNormalAccuracyLimit(points);
+  const getExcess = ({ accuracyM }: Point): number =>
+    Math.max(accuracyM ** 2 - normalAccuracyM ** 2, 0);
+  return mapPairs(points, (from, to) => {
+    const seconds = Math.max(to.seconds - from.seconds, TIMESTAMP_ERROR_SECONDS);
+    const { x, y } = toPlane(to, from);
+    const hasSpeed =
+      seconds <= MAX_SPEED_READING_SECONDS && hasSpeedReading(from) && hasSpeedReading(to);
+    return {
+      seconds,
+      eastM: x,
+      northM: y,
+      reportedSpeedMps: hasSpeed ? (from.reportedSpeedMps + to.reportedSpeedMps) / 2 : null,
+      isReportedObstructed: to.accuracyM > MAX_UNOBSTRUCTED_ACCURACY_M,
+      extraFixVariance: NOISE_FRACTION * getExcess(to),
+      extraDriftVariance: DRIFT_FRACTION * Math.max(getExcess(from), getExcess(to)),
+    };
+  });
+}
