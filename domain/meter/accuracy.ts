@@ -4,7 +4,7 @@ import { quantile } from './series.ts';
 /** A working phone's reported accuracy varies by this factor. */
 const NORMAL_ACCURACY_RATIO = 2;
 /** A phone in the open reports up to this accuracy. */
-const GOOD_ACCURACY_M = 8;
+export const GOOD_ACCURACY_M = 8;
 /** A long stop between buildings can hold most of a trip's fixes, so the best ones set the norm. */
 const BEST_FRACTION = 0.15;
 /** Fixes this many times less accurate than those on both sides are reflections. */

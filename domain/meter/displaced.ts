@@ -91,12 +91,14 @@ function findDriftedPoints(points: readonly Point[], { step, index, metres }: Ju
   );
   if (confirmingPoints.length < CONFIRMING_POINT_COUNT) return [];
 
-  const isNearby = (point: Point | undefined): boolean =>
+  const mayHaveDrifted = (point: Point | undefined): boolean =>
     point !== undefined &&
+    // A receiver that reported a poor accuracy before the jump would have done so here too.
+    point.accuracyM >= step.from.accuracyM / 3 &&
     step.to.seconds - point.seconds <= MAX_RUN_SECONDS &&
     getDistance(point, step.to) <= DRIFT_RADIUS_RATIO * metres;
   let firstIndex = index;
-  while (isNearby(points[firstIndex - 1])) firstIndex--;
+  while (mayHaveDrifted(points[firstIndex - 1])) firstIndex--;
   return points.slice(firstIndex + 1, index);
 }
 

@@ -43,7 +43,7 @@ export function getTurnAngle(before: Step, after: Step): number {
 }
 
 /** Over a shorter time, noise dominates a step's direction and speed. */
-export const MIN_RELIABLE_SECONDS = 3;
+const MIN_RELIABLE_SECONDS = 3;
 /** Covers `MIN_RELIABLE_SECONDS` at two fixes a second, and bounds the search at any rate. */
 const MAX_SEARCHED_POINT_COUNT = 8;
 

@@ -121,6 +121,29 @@ describe('a hairpin is billed within 2%', () => {
     expect(getRelativeError(fixes, 4050)).toBeLessThan(0.02);
   });
 
+  it('when the phone extrapolates past the next corner, reports that, and jumps back', () => {
+    const road = createCurvedTrack(
+      [
+        [1000, 0],
+        [25, Math.PI],
+        [100, 0],
+        [25, Math.PI / 2],
+        [1000, 0],
+      ],
+      25,
+    );
+    const fixes = road.map((fix, index) =>
+      index > 45 && index <= 48
+        ? {
+            ...offsetFix(road[45], -25 * (index - 45), 0),
+            at: fix.at,
+            accuracyM: 10 * (index - 45),
+          }
+        : { ...fix, accuracyM: 4 },
+    );
+    expect(getRelativeError(fixes, 2150)).toBeLessThan(0.02);
+  });
+
   it.each([35, 36])('when every second fix from fix %i is 100 m off', (firstIndex) => {
     const fixes = replaceAlternateFixes(firstIndex, (fix) => offsetFix(fix, -100, 0));
     expect(getRelativeError(fixes, 4050)).toBeLessThan(0.02);

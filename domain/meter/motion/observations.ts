@@ -1,5 +1,5 @@
 import { toPlane } from '../../projection.ts';
-import { getNormalAccuracyLimit } from '../accuracy.ts';
+import { getNormalAccuracyLimit, GOOD_ACCURACY_M } from '../accuracy.ts';
 import type { Point } from '../plane.ts';
 import { mapPairs } from '../series.ts';
 import { TIMESTAMP_ERROR_SECONDS } from '../steps.ts';
@@ -19,6 +19,7 @@ export interface Observation {
   northM: number;
   /** The mean of the device's speed readings, or null if they do not cover the step. */
   reportedSpeedMps: number | null;
+  isReportedAccurate: boolean;
   isReportedObstructed: boolean;
   /** What an unusually poor reported accuracy adds to the variances of any noise level. */
   extraFixVariance: number;
@@ -43,6 +44,7 @@ export function listObservations(points: readonly Point[]): Observation[] {
       eastM: x,
       northM: y,
       reportedSpeedMps: hasSpeed ? (from.reportedSpeedMps + to.reportedSpeedMps) / 2 : null,
+      isReportedAccurate: to.accuracyM > 0 && to.accuracyM < GOOD_ACCURACY_M,
       isReportedObstructed: to.accuracyM > MAX_UNOBSTRUCTED_ACCURACY_M,
       extraFixVariance: NOISE_FRACTION * getExcess(to),
       extraDriftVariance: DRIFT_FRACTION * Math.max(getExcess(from), getExcess(to)),

@@ -8,6 +8,7 @@ import type { Observation } from './observations.ts';
 
 const NOISE_CHANGE_COST = 3;
 const OBSTRUCTION_CHANGE_COST = 6;
+const UNREPORTED_OBSTRUCTION_COST = 5;
 const JUMP_COST = 7;
 /** For each fix whose reported accuracy contradicts the noise level. */
 const ACCURACY_MISMATCH_COST = 0.25;
@@ -31,17 +32,19 @@ const SPEED_READING_VARIANCE = 0.13;
 /** The mean of two readings differs from a step's mean speed by this fraction. */
 const RELATIVE_SPEED_DEVIATION = 0.3;
 /** Some phones report a stale speed, so positions can overrule a reading. */
-const WRONG_SPEED_DENSITY = 0.03;
+const WRONG_SPEED_DENSITY = 0.008;
 
 /** How likely the receiver is to be in `mode` after it had the `previous` noise level. */
 export function scoreReceiver(
   previous: NoiseLevel,
   { noise, isJump }: Mode,
-  { isReportedObstructed, seconds }: Observation,
+  { isReportedAccurate, isReportedObstructed, seconds }: Observation,
 ): number {
   let cost = isJump ? JUMP_COST : 0;
   if (noise.isObstructed !== previous.isObstructed) cost += OBSTRUCTION_CHANGE_COST;
   else if (noise !== previous) cost += NOISE_CHANGE_COST;
+  if (noise.isObstructed && !previous.isObstructed && isReportedAccurate)
+    cost += UNREPORTED_OBSTRUCTION_COST;
   if (noise.isObstructed !== isReportedObstructed)
     cost += ACCURACY_MISMATCH_COST * Math.min(seconds / FIX_INTERVAL_SECONDS, 1);
   return -cost;
