@@ -16,7 +16,9 @@ const MAX_BRIDGED_SECONDS = 20;
 /** The worst accuracy that is normal for the phone which took `points`. */
 export function getNormalAccuracyLimit(points: readonly Point[]): number {
   const accuracies = points.map(({ accuracyM }) => accuracyM);
-  return Math.max(NORMAL_ACCURACY_RATIO * quantile(accuracies, BEST_FRACTION), GOOD_ACCURACY_M);
+  // Rounded so that a new fix seldom changes it, which would invalidate the search's cache.
+  const bestM = Math.round(quantile(accuracies, BEST_FRACTION));
+  return Math.max(NORMAL_ACCURACY_RATIO * bestM, GOOD_ACCURACY_M);
 }
 
 /** The points from `start` up to `end`, if all are much less accurate than their two neighbours. */

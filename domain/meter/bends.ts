@@ -31,7 +31,7 @@ function getTurnFraction(step: Step, adjacent: Step): number {
 }
 
 /** Some phones send no new fix while they stand still, so a whole stop can be a single step. */
-function isStop({ from, to, seconds, metres }: Step): boolean {
+function mayHideStop({ from, to, seconds, metres }: Step): boolean {
   if (from.isReportedStationary || to.isReportedStationary) return true;
   return seconds > MAX_TURN_SECONDS && metres < PARKED_RADIUS_M;
 }
@@ -48,7 +48,7 @@ function isThreePointTurn(before: Step, step: Step, after: Step): boolean {
 /** How much longer the road is than the chord `step`. 0 unless it turns and is slower than the cab. */
 function estimateExcessMetres(before: DrivenStep, step: DrivenStep, after: DrivenStep): number {
   if ([before, step, after].some(({ isStop, metres }) => isStop || metres <= 0)) return 0;
-  if (isStop(step) || isThreePointTurn(before, step, after)) return 0;
+  if (mayHideStop(step) || isThreePointTurn(before, step, after)) return 0;
   const entryAngle = getTurnAngle(before, step) * getTurnFraction(step, before);
   const exitAngle = getTurnAngle(step, after) * getTurnFraction(step, after);
   const seconds = Math.min(step.seconds, MAX_PREDICTED_SECONDS);

@@ -1,35 +1,24 @@
 import type { Fix } from '../fix.ts';
 import { getPlaneDistance } from '../projection.ts';
 import { PARKED_RADIUS_M, type Point } from './plane.ts';
-import { MAX_ACCURACY_M } from './rejections.ts';
 import { quantile } from './series.ts';
 import { findStepFrom, findStepTo, type Step } from './steps.ts';
-import { ALWAYS_ACCEPTED_ACCURACY_M } from './usable-points.ts';
 
 /** A cab with a rider seldom accelerates or brakes harder. */
 const MAX_ACCELERATION_MPS2 = 2.5;
 
 /**
- * The distance driven between `end` and the `omitted` fix beyond it, by a cab that has the speed of
- * `step` at `end`. Beyond the ramp from rest, only a coarse fix is evidence: a stale one is not.
+ * The shortest distance between rest and the speed of `step`, the outermost step of the track. It
+ * is limited by the time and the distance from `end` to the `omitted` fixes beyond it.
  */
-function estimateOmittedMetres({ speedMps }: Step, end: Point, omitted: Fix): number {
-  const distanceM = getPlaneDistance(end, omitted);
-  if (!(distanceM > PARKED_RADIUS_M)) return 0;
-  const seconds = Math.abs(omitted.at / 1000 - end.seconds);
-  const rampSeconds = Math.min(seconds, speedMps / MAX_ACCELERATION_MPS2);
-  const rampM = (speedMps / 2) * rampSeconds;
-  const reachM = rampM + speedMps * (seconds - rampSeconds);
-  const accuracyM = omitted.accuracyM ?? 0;
-  const isCoarse = accuracyM > ALWAYS_ACCEPTED_ACCURACY_M && accuracyM <= MAX_ACCURACY_M;
-  const minDistanceM = distanceM - accuracyM;
-  const evidentM = isCoarse && minDistanceM <= reachM ? minDistanceM : 0;
-  return Math.max(Math.min(rampM, distanceM), evidentM);
-}
-
-function estimateMetresBeyond(step: Step, end: Point, omitted: readonly Fix[]): number {
+function getRampMetres(step: Step, end: Point, omitted: readonly Fix[]): number {
   if (step.metres <= PARKED_RADIUS_M) return 0;
-  const estimates = omitted.map((fix) => estimateOmittedMetres(step, end, fix));
+  const rampSeconds = step.speedMps / MAX_ACCELERATION_MPS2;
+  const estimates = omitted.map((fix) => {
+    const seconds = Math.min(Math.abs(fix.at / 1000 - end.seconds), rampSeconds);
+    const metres = getPlaneDistance(end, fix);
+    return metres > PARKED_RADIUS_M ? Math.min((step.speedMps / 2) * seconds, metres) : 0;
+  });
   return quantile(estimates, 1);
 }
 
@@ -44,7 +33,5 @@ export function estimateEndMetres(fixes: readonly Fix[], inliers: readonly Point
   const timed = fixes.filter(({ at }) => Number.isFinite(at));
   const earlier = timed.filter(({ at }) => at / 1000 < first.from.seconds);
   const later = timed.filter(({ at }) => at / 1000 > last.to.seconds);
-  return (
-    estimateMetresBeyond(first, first.from, earlier) + estimateMetresBeyond(last, last.to, later)
-  );
+  return getRampMetres(first, first.from, earlier) + getRampMetres(last, last.to, later);
 }

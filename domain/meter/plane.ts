@@ -1,6 +1,7 @@
 import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
 import { toPlane, type PlanePosition } from '../projection.ts';
+import { MAX_SPEED_MPS } from './rejections.ts';
 
 /** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
 export interface Point extends LatLng, PlanePosition {
@@ -19,7 +20,8 @@ export const PARKED_RADIUS_M = 21;
 const STATIONARY_MPS = 0.3;
 
 export function projectFix(fix: Fix, origin: LatLng): Point {
-  const speedMps = fix.speedMps ?? -1;
+  const readingMps = fix.speedMps ?? -1;
+  const speedMps = readingMps <= MAX_SPEED_MPS ? readingMps : -1;
   const { x, y } = toPlane(fix, origin);
   return {
     lat: fix.lat,

@@ -4,14 +4,13 @@ import { estimateBendMetres } from './bends.ts';
 import { estimateEndMetres } from './ends.ts';
 import { getElapsedSeconds, splitAtGaps, type Gap } from './gaps.ts';
 import { findInliers } from './inliers.ts';
-import { listDrivenSteps, type DrivenStep } from './motion/driven-steps.ts';
-import type { SearchCache } from './motion/search.ts';
+import { listDrivenSteps, type DrivenStep, type SearchCache } from './motion/driven-steps.ts';
 import { getDistance, PARKED_RADIUS_M, type Point } from './plane.ts';
 import { getLast, mapPairs, sum, type Run } from './series.ts';
 
 export interface MeterReading {
   metres: number;
-  /** The fixes between which the cab drove. Their noise makes it longer than `metres`. */
+  /** The fixes between which the cab drove, for drawing. Its length is not `metres`. */
   path: LatLng[];
   gaps: Gap[];
 }
@@ -29,7 +28,7 @@ function toLatLng({ lat, lng }: Point): LatLng {
 
 /** Drift before the first movement or after the last is never cancelled by a return to the road. */
 function trimStops(steps: readonly DrivenStep[]): DrivenStep[] {
-  const isMoving = steps.map(({ isStop }) => !isStop);
+  const isMoving = steps.map(({ isStop, metres }) => !isStop && metres > 0);
   return steps.slice(isMoving.indexOf(true), isMoving.lastIndexOf(true) + 1);
 }
 

@@ -5,20 +5,23 @@ import { createStep, getTurnAngle, type Step } from './steps.ts';
 const MIN_REVERSAL_RADIANS = (3 / 4) * Math.PI;
 /** A cab that approaches a real U-turn, or leaves it, already moves this fast in its direction. */
 const MIN_APPROACH_MPS = 2;
+/** Two longer steps can also hide a corner, so that only one side is aligned. */
+const MAX_STRAIGHT_SECONDS = 13;
 
-/** Whether `outer` moves in the direction of the adjacent `step`, at half its speed or more. */
+/** Whether `outer` moves in the direction of the adjacent `step`. */
 function isAligned(outer: Step, step: Step): boolean {
-  const approachMps = outer.speedMps * Math.cos(getTurnAngle(outer, step));
-  return approachMps >= Math.max(MIN_APPROACH_MPS, step.speedMps / 2);
+  return outer.speedMps * Math.cos(getTurnAngle(outer, step)) >= MIN_APPROACH_MPS;
 }
 
 function isSpike([before, outward, inward, after]: readonly Step[]): boolean {
   if (!before || !outward || !inward || !after) return false;
+  const alignments = [isAligned(before, outward), isAligned(after, inward)];
+  const mayHideCorner = outward.seconds + inward.seconds > MAX_STRAIGHT_SECONDS;
+  const isUTurn = mayHideCorner ? alignments.some(Boolean) : alignments.every(Boolean);
   return (
     Math.min(outward.metres, inward.metres) > PARKED_RADIUS_M &&
     Math.abs(getTurnAngle(outward, inward)) > MIN_REVERSAL_RADIANS &&
-    !isAligned(before, outward) &&
-    !isAligned(after, inward)
+    !isUTurn
   );
 }
 

@@ -4,7 +4,7 @@ import { findRejection, MAX_ACCURACY_M } from './rejections.ts';
 import { median, quantile } from './series.ts';
 
 /** Between buildings a phone reports up to this accuracy for fixes that are still useful. */
-export const ALWAYS_ACCEPTED_ACCURACY_M = 50;
+const ALWAYS_ACCEPTED_ACCURACY_M = 50;
 /** A fix this many times less accurate than the track's lower quartile is not a satellite fix. */
 const COARSE_RATIO = 4;
 /** No trip extends this far from its median point, and the projection is not valid there. */

@@ -32,6 +32,22 @@ it('adds nothing for a three-point turn during which the phone sends no fix', ()
   expect(readMeter(fixes).metres).toBeCloseTo(2000, -1);
 });
 
+it.each([5, 30, 120])('adds nothing for a U-turn after %i s at a repeated position', (seconds) => {
+  const corners = [0, 600, 0].map((northM) => [0, northM]);
+  const fixes = insertStop(createTrack(corners, 10, 5), 12, Array(seconds / 5).fill([0, 0]), {});
+  expect(readMeter(fixes).metres).toBeCloseTo(1200, -1);
+});
+
+it('does not count down at the first fix after a U-turn', () => {
+  const approach = createTrack(
+    [0, 300].map((northM) => [0, northM]),
+    10,
+    5,
+  );
+  const fixes = insertStop(approach, 6, [[0, -30]], {});
+  expect(readMeter(fixes).metres).toBeGreaterThan(299);
+});
+
 it('measures short switchbacks no shorter than the lines between their fixes', () => {
   const road = Array.from({ length: 20 }, (_, index) => [
     [70, 0],

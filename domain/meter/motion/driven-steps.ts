@@ -1,17 +1,20 @@
 import { metresBetween } from '../../geo.ts';
 import { toPlane } from '../../projection.ts';
 import type { Point } from '../plane.ts';
-import { mapPairs } from '../series.ts';
+import { mapPairs, type Run } from '../series.ts';
 import { createStep, type Step } from '../steps.ts';
 import { listObservations } from './observations.ts';
 import { selectSamples } from './samples.ts';
-import { findLikeliestHypothesis, type SearchCache } from './search.ts';
+import { findLikeliestHypothesis, type Checkpoint } from './search.ts';
 import { smoothMovements, type Movement } from './smoother.ts';
 
 /** A step projected onto the cab's direction. At a stop, `metres` is as often negative as not. */
 export interface DrivenStep extends Step {
   isStop: boolean;
 }
+
+/** The checkpoints of each track, by the time of its first point. */
+export type SearchCache = Map<number, Checkpoint[]>;
 
 function projectStep(
   from: Point,
@@ -28,9 +31,11 @@ function projectStep(
 }
 
 /** Splits a track into steps without its noise, which cancels along the road and is ignored across. */
-export function listDrivenSteps(points: readonly Point[], cache: SearchCache): DrivenStep[] {
+export function listDrivenSteps(points: Run<Point>, cache: SearchCache): DrivenStep[] {
+  const checkpoints = cache.get(points[0].seconds) ?? [];
+  cache.set(points[0].seconds, checkpoints);
   const samples = selectSamples(points);
-  const hypothesis = findLikeliestHypothesis(listObservations(samples), cache);
+  const hypothesis = findLikeliestHypothesis(listObservations(samples), checkpoints);
   if (!hypothesis) return [];
   const movements = smoothMovements(hypothesis);
   return mapPairs(samples, (from, to, index) =>

@@ -11,6 +11,8 @@ const BEND_VARIANCE_PER_METRE = 0.01;
 const SHARP_TURN_VARIANCE = 3;
 const JUMP_DEVIATION_M = 60;
 const FIRST_FIX_VARIANCE = 16;
+/** An obstructed receiver's noise also grows with its squared accuracy, even if that never changes. */
+const OBSTRUCTED_NOISE_FRACTION = 0.2;
 
 /** The Kalman filter's state at a fix. Angles are in radians, anticlockwise from east. */
 export interface Estimate {
@@ -31,7 +33,7 @@ export interface StepEstimate extends Estimate {
   logLikelihood: number;
   travelM: number;
   speedVariance: number;
-  /** The angle from the previous heading to the step's direction. */
+  /** A first estimate of the angle from the previous heading to the step's direction. */
   turnAngle: number;
   turnVariance: number;
   /** How far the receiver's persistent error moved. */
@@ -71,7 +73,8 @@ export function getOffset({ residual, heading }: Estimate, { eastM, northM }: Ob
 
 function getTravelVariance(speedMps: number, seconds: number): number {
   const perSecond = SPEED_VARIANCE_PER_SECOND + RELATIVE_SPEED_VARIANCE_PER_SECOND * speedMps ** 2;
-  return perSecond * seconds * seconds ** 2;
+  const speedVariance = perSecond * seconds;
+  return speedVariance * seconds ** 2;
 }
 
 function getTurnVariance(manoeuvre: Manoeuvre, travelM: number): number {
@@ -87,10 +90,11 @@ function getTurnVariance(manoeuvre: Manoeuvre, travelM: number): number {
 export function updateEstimate(
   prior: Estimate,
   { rangeM, bearing }: Offset,
-  { seconds, extraFixVariance, extraDriftVariance }: Observation,
+  { seconds, accuracyM, extraFixVariance, extraDriftVariance }: Observation,
   { manoeuvre, noise, isJump }: Mode,
 ): StepEstimate {
-  const fixVariance = noise.fixVariance + extraFixVariance;
+  const obstructionVariance = noise.isObstructed ? OBSTRUCTED_NOISE_FRACTION * accuracyM ** 2 : 0;
+  const fixVariance = noise.fixVariance + Math.max(extraFixVariance, obstructionVariance);
   const driftVariance = isJump
     ? JUMP_DEVIATION_M ** 2
     : noise.driftVariancePerSecond * seconds + extraDriftVariance;
@@ -116,8 +120,9 @@ export function updateEstimate(
   const headingGain = covariance / innovationVariance;
 
   // Linearise about the likeliest direction, which keeps the filter valid in a U-turn.
-  const turningVariance = directionVariance * rangeM * travelM;
-  const turnAngle = (bearing * turningVariance) / (turningVariance + acrossNoiseVariance);
+  const acrossSteeringVariance = directionVariance * rangeM * travelM;
+  const turnAngle =
+    (bearing * acrossSteeringVariance) / (acrossSteeringVariance + acrossNoiseVariance);
   const rangeErrorM = rangeM * Math.cos(bearing - turnAngle) - predictedM;
   const innovationM = rangeM * Math.sin(bearing - turnAngle) + travelM * turnAngle;
 

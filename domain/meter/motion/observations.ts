@@ -1,13 +1,11 @@
 import { toPlane } from '../../projection.ts';
-import { getNormalAccuracyLimit, GOOD_ACCURACY_M } from '../accuracy.ts';
+import { getNormalAccuracyLimit } from '../accuracy.ts';
 import type { Point } from '../plane.ts';
 import { mapPairs } from '../series.ts';
 import { TIMESTAMP_ERROR_SECONDS } from '../steps.ts';
 
 /** The speed readings at the ends of a longer step say little about its mean speed. */
 const MAX_SPEED_READING_SECONDS = 12;
-/** A receiver that reports a worse accuracy is probably obstructed. */
-const MAX_UNOBSTRUCTED_ACCURACY_M = 12;
 /** Of the squared accuracy beyond a trip's normal one, these fractions are noise and drift. */
 const NOISE_FRACTION = 0.2;
 const DRIFT_FRACTION = 0.04;
@@ -19,8 +17,8 @@ export interface Observation {
   northM: number;
   /** The mean of the device's speed readings, or null if they do not cover the step. */
   reportedSpeedMps: number | null;
-  isReportedAccurate: boolean;
-  isReportedObstructed: boolean;
+  /** Of the second fix. 0 if the device reported none. */
+  accuracyM: number;
   /** What an unusually poor reported accuracy adds to the variances of any noise level. */
   extraFixVariance: number;
   extraDriftVariance: number;
@@ -32,7 +30,7 @@ function hasSpeedReading(point: Point): boolean {
 
 export function listObservations(points: readonly Point[]): Observation[] {
   const normalAccuracyM = getNormalAccuracyLimit(points);
-  const getExcess = ({ accuracyM }: Point): number =>
+  const getExcessVariance = ({ accuracyM }: Point): number =>
     Math.max(accuracyM ** 2 - normalAccuracyM ** 2, 0);
   return mapPairs(points, (from, to) => {
     const seconds = Math.max(to.seconds - from.seconds, TIMESTAMP_ERROR_SECONDS);
@@ -44,10 +42,9 @@ export function listObservations(points: readonly Point[]): Observation[] {
       eastM: x,
       northM: y,
       reportedSpeedMps: hasSpeed ? (from.reportedSpeedMps + to.reportedSpeedMps) / 2 : null,
-      isReportedAccurate: to.accuracyM > 0 && to.accuracyM < GOOD_ACCURACY_M,
-      isReportedObstructed: to.accuracyM > MAX_UNOBSTRUCTED_ACCURACY_M,
-      extraFixVariance: NOISE_FRACTION * getExcess(to),
-      extraDriftVariance: DRIFT_FRACTION * Math.max(getExcess(from), getExcess(to)),
+      accuracyM: to.accuracyM,
+      extraFixVariance: NOISE_FRACTION * getExcessVariance(to),
+      extraDriftVariance: DRIFT_FRACTION * Math.max(getExcessVariance(from), getExcessVariance(to)),
     };
   });
 }

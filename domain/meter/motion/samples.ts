@@ -1,34 +1,58 @@
 import { getDistance, PARKED_RADIUS_M, type Point } from '../plane.ts';
 import { splitByPosition } from '../repeats.ts';
-import { getLast, mean, splitIntoRuns } from '../series.ts';
+import { getLast, mean, splitIntoRuns, type Run } from '../series.ts';
 
-/** Fixes that are closer in time add little information, and each costs a step of the search. */
+/** A step that is shorter than both adds little information, and costs as much to search. */
 const MIN_STEP_SECONDS = 3.5;
+const MIN_STEP_M = 6;
+/** A moving phone repeats a position for less time. */
+const MIN_STOP_SECONDS = 4;
 /** A cab that stays within `PARKED_RADIUS_M` of one fix for this long is parked. */
 const PARKED_SECONDS = 90;
-/** A receiver at rest drifts no further, so a speed of 0 over a longer distance is wrong. */
+/** A receiver at rest drifts no further. */
 const MAX_STATIONARY_DRIFT_M = 60;
 
-/** Keeps a point every `MIN_STEP_SECONDS`, and the last one before each longer interval. */
-function downsample(points: readonly Point[]): Point[] {
-  let keptSeconds = -Infinity;
-  return points.filter(({ seconds }, index) => {
-    const nextSeconds = points[index + 1]?.seconds ?? Infinity;
-    const isKept = Math.max(seconds - keptSeconds, nextSeconds - seconds) >= MIN_STEP_SECONDS;
-    if (isKept) keptSeconds = seconds;
-    return isKept;
-  });
+/** A repeated position is no new measurement. Only the last repeat of a stop is kept, for its time. */
+function removeRepeats(points: readonly Point[]): Point[] {
+  return splitByPosition(points).flatMap((run) =>
+    getLast(run).seconds - run[0].seconds < MIN_STOP_SECONDS ? run[0] : [run[0], getLast(run)],
+  );
 }
 
-/** Android reports an unknown speed as 0. */
-function clearFalseZeroSpeeds(points: readonly Point[]): Point[] {
-  return splitIntoRuns(
-    points,
-    (point, [first]) => first.isReportedStationary && point.isReportedStationary,
-  ).flatMap((run) =>
-    run.every((point) => getDistance(run[0], point) <= MAX_STATIONARY_DRIFT_M)
-      ? run
-      : run.map((point) => ({ ...point, reportedSpeedMps: 0, isReportedStationary: false })),
+function isLongStep(from: Point, to: Point): boolean {
+  return to.seconds - from.seconds >= MIN_STEP_SECONDS || getDistance(from, to) >= MIN_STEP_M;
+}
+
+/** Leaves out each interior point that is close both to the last one kept and to the next one. */
+function downsample(points: readonly Point[]): Point[] {
+  const kept: Point[] = [];
+  points.forEach((point, index) => {
+    const [last, next] = [kept.at(-1), points[index + 1]];
+    if (!last || !next || isLongStep(last, point) || isLongStep(point, next)) kept.push(point);
+  });
+  return kept;
+}
+
+function hasSameSpeed(point: Point, [first]: Run<Point>): boolean {
+  if (first.isReportedStationary || point.isReportedStationary)
+    return first.isReportedStationary && point.isReportedStationary;
+  return point.reportedSpeedMps === first.reportedSpeedMps;
+}
+
+function isSpeedContradicted(run: Run<Point>): boolean {
+  const [first] = run;
+  const isAtRest = run.every((point) => getDistance(first, point) <= MAX_STATIONARY_DRIFT_M);
+  if (first.isReportedStationary) return !isAtRest;
+  const reportedM = first.reportedSpeedMps * (getLast(run).seconds - first.seconds);
+  return isAtRest && reportedM > 2 * MAX_STATIONARY_DRIFT_M;
+}
+
+/** Android reports an unknown speed as 0, and some phones repeat their last one. */
+function clearStaleSpeeds(points: readonly Point[]): Point[] {
+  return splitIntoRuns(points, hasSameSpeed).flatMap((run) =>
+    isSpeedContradicted(run)
+      ? run.map((point) => ({ ...point, reportedSpeedMps: 0, isReportedStationary: false }))
+      : run,
   );
 }
 
@@ -49,7 +73,5 @@ function collapseParkedRuns(points: readonly Point[]): Point[] {
 
 /** The points that the motion filter runs on. */
 export function selectSamples(points: readonly Point[]): Point[] {
-  // A repeated position is no new measurement, and would make a noisy receiver look exact.
-  const measured = splitByPosition(points).map(([first]) => first);
-  return collapseParkedRuns(clearFalseZeroSpeeds(downsample(measured)));
+  return collapseParkedRuns(clearStaleSpeeds(downsample(removeRepeats(points))));
 }

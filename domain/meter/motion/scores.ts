@@ -1,5 +1,6 @@
 import { FIX_INTERVAL_SECONDS } from '../../fix.ts';
 import type { PlanePosition } from '../../projection.ts';
+import { GOOD_ACCURACY_M } from '../accuracy.ts';
 import type { StepEstimate } from './filter.ts';
 import type { Manoeuvre, Mode, NoiseLevel } from './modes.ts';
 import type { Observation } from './observations.ts';
@@ -10,6 +11,8 @@ const NOISE_CHANGE_COST = 3;
 const OBSTRUCTION_CHANGE_COST = 6;
 const UNREPORTED_OBSTRUCTION_COST = 5;
 const JUMP_COST = 7;
+/** A receiver that reports a worse accuracy is probably obstructed. */
+const MAX_UNOBSTRUCTED_ACCURACY_M = 12;
 /** For each fix whose reported accuracy contradicts the noise level. */
 const ACCURACY_MISMATCH_COST = 0.25;
 
@@ -32,14 +35,16 @@ const SPEED_READING_VARIANCE = 0.13;
 /** The mean of two readings differs from a step's mean speed by this fraction. */
 const RELATIVE_SPEED_DEVIATION = 0.3;
 /** Some phones report a stale speed, so positions can overrule a reading. */
-const WRONG_SPEED_DENSITY = 0.008;
+const WRONG_SPEED_DENSITY = 0.02;
 
 /** How likely the receiver is to be in `mode` after it had the `previous` noise level. */
 export function scoreReceiver(
   previous: NoiseLevel,
   { noise, isJump }: Mode,
-  { isReportedAccurate, isReportedObstructed, seconds }: Observation,
+  { accuracyM, seconds }: Observation,
 ): number {
+  const isReportedAccurate = accuracyM > 0 && accuracyM < GOOD_ACCURACY_M;
+  const isReportedObstructed = accuracyM > MAX_UNOBSTRUCTED_ACCURACY_M;
   let cost = isJump ? JUMP_COST : 0;
   if (noise.isObstructed !== previous.isObstructed) cost += OBSTRUCTION_CHANGE_COST;
   else if (noise !== previous) cost += NOISE_CHANGE_COST;

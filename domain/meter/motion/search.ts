@@ -18,8 +18,12 @@ const CHECKPOINT_STEP_COUNT = 24;
 /** The hypotheses that remain after some steps, sorted by descending score. */
 type Beam = readonly Hypothesis[];
 
-/** The beam after each full chunk of observations, so that a growing track is searched only once. */
-export type SearchCache = Map<string, { input: Beam | null; output: Beam }>;
+/** The beam after a chunk of observations. It is valid for the same `input` and `chunkJson`. */
+export interface Checkpoint {
+  input: Beam | undefined;
+  chunkJson: string;
+  output: Beam;
+}
 
 function estimateInitialHeading(observations: readonly Observation[]): number {
   let [eastM, northM] = [0, 0];
@@ -66,20 +70,25 @@ function advanceBeam(beam: Beam, observation: Observation): Beam {
   return ranked.slice(0, MAX_HYPOTHESIS_COUNT).filter(({ score }) => score >= minScore);
 }
 
-function searchChunk(input: Beam | null, chunk: Run<Observation>, cache: SearchCache): Beam {
-  const key = JSON.stringify(chunk);
-  const cached = cache.get(key);
-  if (cached?.input === input) return cached.output;
-  const output = chunk.reduce(advanceBeam, input ?? createBeam(chunk));
-  if (chunk.length === CHECKPOINT_STEP_COUNT) cache.set(key, { input, output });
-  return output;
-}
-
-/** Beam search for the likeliest sequence of modes, with a Kalman filter for each sequence. */
+/**
+ * Beam search for the likeliest sequence of modes, with a Kalman filter for each sequence. It reuses
+ * the valid `checkpoints` and overwrites the others.
+ */
 export function findLikeliestHypothesis(
   observations: readonly Observation[],
-  cache: SearchCache,
+  checkpoints: Checkpoint[],
 ): Hypothesis | undefined {
   const chunks = splitIntoRuns(observations, (_, chunk) => chunk.length < CHECKPOINT_STEP_COUNT);
-  return chunks.reduce<Beam | null>((beam, chunk) => searchChunk(beam, chunk, cache), null)?.[0];
+  let beam: Beam | undefined;
+  for (const [index, chunk] of chunks.entries()) {
+    const chunkJson = JSON.stringify(chunk);
+    let checkpoint = checkpoints[index];
+    if (checkpoint?.chunkJson !== chunkJson || checkpoint.input !== beam) {
+      const output = chunk.reduce(advanceBeam, beam ?? createBeam(chunk));
+      checkpoint = { input: beam, chunkJson, output };
+      checkpoints[index] = checkpoint;
+    }
+    beam = checkpoint.output;
+  }
+  return beam?.[0];
 }

@@ -1,7 +1,7 @@
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import { getBilledMetres, tripFare, type Fare } from '@resort-taxi/domain/fare.ts';
 import type { Fix } from '@resort-taxi/domain/fix.ts';
-import type { SearchCache } from '@resort-taxi/domain/meter/motion/search.ts';
+import type { SearchCache } from '@resort-taxi/domain/meter/motion/driven-steps.ts';
 import { readMeter, type MeterReading } from '@resort-taxi/domain/meter/read-meter.ts';
 
 type Span = Pick<Trip, 'startedAt' | 'endedAt'>;
@@ -14,11 +14,11 @@ function listMeteredFixes({ startedAt, endedAt }: Span, fixes: Fix[]): Fix[] {
 }
 
 /** The track is read again at each fix, so the current trip keeps the work already done. */
-let current: { tripId: string; cache: SearchCache } | undefined;
+let lastMetered: { tripId: string; cache: SearchCache } | undefined;
 
 export function readTripMeter(trip: Trip, fixes: Fix[]): MeterReading | null {
-  if (current?.tripId !== trip.id) current = { tripId: trip.id, cache: new Map() };
-  return readMeter(listMeteredFixes(trip, fixes), current.cache);
+  if (lastMetered?.tripId !== trip.id) lastMetered = { tripId: trip.id, cache: new Map() };
+  return readMeter(listMeteredFixes(trip, fixes), lastMetered.cache);
 }
 
 /** The distance so far, or the distance to bill once the trip has ended. */
