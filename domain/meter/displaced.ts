@@ -13,6 +13,8 @@ const MAX_SPIKE_POINT_COUNT = 2;
 const MAX_CORRECTION_M = 150;
 /** Before a correction, the points within this many times its length may have drifted. */
 const DRIFT_RADIUS_RATIO = 1.6;
+/** A point this many times more accurate than the last one before a correction had not drifted. */
+const MAX_DRIFT_ACCURACY_RATIO = 3;
 /** A jump may be an outlier itself, unless this many later points are also far from its start. */
 const CONFIRMING_POINT_COUNT = 3;
 
@@ -93,8 +95,7 @@ function findDriftedPoints(points: readonly Point[], { step, index, metres }: Ju
 
   const mayHaveDrifted = (point: Point | undefined): boolean =>
     point !== undefined &&
-    // A receiver that reported a poor accuracy before the jump would have done so here too.
-    point.accuracyM >= step.from.accuracyM / 3 &&
+    point.accuracyM >= step.from.accuracyM / MAX_DRIFT_ACCURACY_RATIO &&
     step.to.seconds - point.seconds <= MAX_RUN_SECONDS &&
     getDistance(point, step.to) <= DRIFT_RADIUS_RATIO * metres;
   let firstIndex = index;

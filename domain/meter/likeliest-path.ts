@@ -106,6 +106,7 @@ export function findLikeliestPath(points: readonly Point[]): Point[] {
     ];
     const candidates = recent.concat(beforeDiscontinuity.filter((path) => !recent.includes(path)));
     for (const previous of candidates) {
+      // Even with the full reward and no penalty, this path would not enter the beam.
       if (previous.score + reward <= (beam[BEAM_WIDTH - 1]?.score ?? -Infinity)) continue;
       const isTrusted = previous.last === points[index - 1] || isPredicted(point, previous);
       const gain = isTrusted ? reward : reward * AFTER_SKIP_WEIGHT;

@@ -18,8 +18,12 @@ export interface Step {
   northMps: number;
 }
 
+export function getStepSeconds(from: Point, to: Point): number {
+  return Math.max(to.seconds - from.seconds, TIMESTAMP_ERROR_SECONDS);
+}
+
 export function createStep(from: Point, to: Point): Step {
-  const seconds = Math.max(to.seconds - from.seconds, TIMESTAMP_ERROR_SECONDS);
+  const seconds = getStepSeconds(from, to);
   const metres = getDistance(from, to);
   const eastMps = (to.x - from.x) / seconds;
   const northMps = (to.y - from.y) / seconds;

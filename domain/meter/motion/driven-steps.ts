@@ -2,7 +2,7 @@ import { metresBetween } from '../../geo.ts';
 import { toPlane } from '../../projection.ts';
 import type { Point } from '../plane.ts';
 import { mapPairs, type Run } from '../series.ts';
-import { createStep, type Step } from '../steps.ts';
+import { getStepSeconds, type Step } from '../steps.ts';
 import { listObservations } from './observations.ts';
 import { selectSamples } from './samples.ts';
 import { findLikeliestHypothesis, type Checkpoint } from './search.ts';
@@ -21,7 +21,7 @@ function projectStep(
   to: Point,
   { isStop, direction, overfitM }: Movement,
 ): DrivenStep {
-  const { seconds } = createStep(from, to);
+  const seconds = getStepSeconds(from, to);
   const { x, y } = toPlane(to, from);
   const metres = metresBetween(from, to) * Math.cos(Math.atan2(y, x) - direction) - overfitM;
   const speedMps = metres / seconds;

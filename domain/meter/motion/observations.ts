@@ -2,7 +2,7 @@ import { toPlane } from '../../projection.ts';
 import { getNormalAccuracyLimit } from '../accuracy.ts';
 import type { Point } from '../plane.ts';
 import { mapPairs } from '../series.ts';
-import { TIMESTAMP_ERROR_SECONDS } from '../steps.ts';
+import { getStepSeconds } from '../steps.ts';
 
 /** The speed readings at the ends of a longer step say little about its mean speed. */
 const MAX_SPEED_READING_SECONDS = 12;
@@ -33,7 +33,7 @@ export function listObservations(points: readonly Point[]): Observation[] {
   const getExcessVariance = ({ accuracyM }: Point): number =>
     Math.max(accuracyM ** 2 - normalAccuracyM ** 2, 0);
   return mapPairs(points, (from, to) => {
-    const seconds = Math.max(to.seconds - from.seconds, TIMESTAMP_ERROR_SECONDS);
+    const seconds = getStepSeconds(from, to);
     const { x, y } = toPlane(to, from);
     const hasSpeed =
       seconds <= MAX_SPEED_READING_SECONDS && hasSpeedReading(from) && hasSpeedReading(to);

@@ -1,7 +1,7 @@
 import { splitIntoRuns, type Run } from '../series.ts';
 import { getOffset, type Offset } from './filter.ts';
 import { createHypothesis, extendHypothesis, type Hypothesis } from './hypothesis.ts';
-import { MODES, type Mode } from './modes.ts';
+import { MODES, NOISE_LEVELS, type Mode } from './modes.ts';
 import type { Observation } from './observations.ts';
 
 const MAX_HYPOTHESIS_COUNT = 10;
@@ -43,10 +43,17 @@ function createBeam(observations: Run<Observation>): Beam {
 }
 
 /** Only the best hypothesis tries another noise level or a jump, which bounds the work per fix. */
-function listNextModes({ noise }: Mode, isBest: boolean): Mode[] {
-  return MODES.filter((mode) =>
-    isBest ? mode.noise === noise || !mode.isJump : mode.noise === noise && !mode.isJump,
-  );
+const NEXT_MODES = new Map(
+  NOISE_LEVELS.map((noise) => {
+    const forBest = MODES.filter((mode) => mode.noise === noise || !mode.isJump);
+    const forOthers = MODES.filter((mode) => mode.noise === noise && !mode.isJump);
+    return [noise, { forBest, forOthers }];
+  }),
+);
+
+function getNextModes({ noise }: Mode, isBest: boolean): readonly Mode[] {
+  const modes = NEXT_MODES.get(noise);
+  return (isBest ? modes?.forBest : modes?.forOthers) ?? [];
 }
 
 function isPlausible({ manoeuvre, isJump }: Mode, { rangeM, bearing }: Offset): boolean {
@@ -58,7 +65,7 @@ function advanceBeam(beam: Beam, observation: Observation): Beam {
   const bestByMode = new Map<Mode, Hypothesis>();
   for (const previous of beam) {
     const offset = getOffset(previous.estimate, observation);
-    for (const mode of listNextModes(previous.mode, previous === beam[0])) {
+    for (const mode of getNextModes(previous.mode, previous === beam[0])) {
       if (!isPlausible(mode, offset)) continue;
       const candidate = extendHypothesis(previous, observation, offset, mode);
       const isBetter = candidate.score > (bestByMode.get(mode)?.score ?? -Infinity);
