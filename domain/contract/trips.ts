@@ -34,6 +34,7 @@ export const ratingSchema = z.object({
 
 /** When the driver tapped, if that was before the request could be sent. */
 const tapped = z.object({ at: instant.optional() });
+const extraRoadMetres = z.number().nonnegative();
 
 export const tripRoutes = {
   request: route({
@@ -112,6 +113,15 @@ export const tripRoutes = {
     }),
     response: tripSchema,
   }),
+  gapDistance: route({
+    method: 'GET',
+    path: '/v1/trips/:id/gap-distance',
+    summary: 'What the road adds to the straight lines across the track’s gaps, up to `at`',
+    access: ['driver'],
+    params: byId,
+    query: tapped,
+    response: z.object({ extraRoadMetres }),
+  }),
   end: route({
     method: 'POST',
     path: '/v1/trips/:id/end',
@@ -123,6 +133,8 @@ export const tripRoutes = {
       offline: z.boolean().optional(),
       /** The cap on the phone's meter, which a stop change may since have replaced. */
       capCents: cents.nullish(),
+      /** The `gapDistance` in the phone's fare. It limits what the server adds for the gaps. */
+      extraRoadMetres: extraRoadMetres.optional(),
     }),
     response: tripSchema,
   }),

@@ -1,4 +1,5 @@
 import { createShift } from '@resort-taxi/app/driver/shift/create-shift.ts';
+import { getPendingExtraRoadMetres } from '@resort-taxi/app/driver/shift/unsent.ts';
 import { fareFor, meteredMetres } from '@resort-taxi/app/driver/trip/phone-meter.ts';
 import { createSync } from '@resort-taxi/app/sync/create-sync.ts';
 import { accountRoutes } from '@resort-taxi/domain/contract/accounts.ts';
@@ -70,7 +71,9 @@ export async function startPhone(world, user, { clockErrorMs = 0 } = {}) {
     getJobTrip: () => phone.shift.job.state.getState().trip,
     getMeterTotalCents() {
       const { trip, fixes } = phone.shift.job.state.getState();
-      return fareFor(trip, meteredMetres(trip, fixes), phone.sync.clock.now()).totalCents;
+      const extraRoadMetres = getPendingExtraRoadMetres(phone.getOutbox().pending, trip.id);
+      const metres = meteredMetres(trip, fixes) + extraRoadMetres;
+      return fareFor(trip, metres, phone.sync.clock.now()).totalCents;
     },
     /** Advances this phone's timers and the server's clock together. */
     async advanceTime(seconds) {
@@ -87,6 +90,7 @@ export async function startPhone(world, user, { clockErrorMs = 0 } = {}) {
       }
     },
     cutSignal: network.cutSignal,
+    cutSignalBeforeReply: network.cutSignalBeforeReply,
     /** Advances time until the app has reconnected by itself, then waits for an empty outbox. */
     async restoreSignal() {
       network.restoreSignal();

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { Socket } from 'node:net';
 import NodeWebSocket from 'ws';
 
@@ -8,6 +9,7 @@ import NodeWebSocket from 'ws';
 export function createNetwork() {
   const sockets = new Set();
   let hasSignal = true;
+  let replyToDrop;
 
   class WebSocket extends NodeWebSocket {
     isDead = !hasSignal;
@@ -32,11 +34,25 @@ export function createNetwork() {
     for (const socket of sockets) socket.isDead = true;
   }
 
+  async function fetchWithSignal(url, init) {
+    if (!hasSignal) throw new TypeError('Network request failed');
+    if (!replyToDrop || !new URL(url).pathname.endsWith(replyToDrop.pathSuffix))
+      return fetch(url, init);
+    const { onHandled } = replyToDrop;
+    replyToDrop = undefined;
+    cutSignal();
+    onHandled(await fetch(url, init));
+    await once(init.signal, 'abort');
+    throw init.signal.reason;
+  }
+
   return {
     WebSocket,
-    fetch: (url, init) =>
-      hasSignal ? fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
+    fetch: fetchWithSignal,
     cutSignal,
+    /** The next request to `pathSuffix` arrives but gets no reply. Resolves once it is handled. */
+    cutSignalBeforeReply: (pathSuffix) =>
+      new Promise((onHandled) => (replyToDrop = { pathSuffix, onHandled })),
     hasSignal: () => hasSignal,
     /** Sockets opened before this call stay dead. */
     restoreSignal: () => void (hasSignal = true),

@@ -13,6 +13,7 @@ import {
   takeStep,
 } from '../trips/change-trip.ts';
 import { billRide, completeTrip, prepareBill, type MeasuredRide } from '../trips/complete-trip.ts';
+import { BRIDGE_BY_ROAD, BRIDGE_BY_STRAIGHT_LINE } from '../trips/measure-ride.ts';
 import { findRefusedRide } from '../trips/refused-ride.ts';
 import { findTripFor, lockTripFor, type TripRecord } from '../trips/trip-record.ts';
 
@@ -78,7 +79,8 @@ export async function billFromTrack(
   const refusedRide = await findRefusedRide(context, tripId);
   if (!refusedRide) throw new Refusal(agentTripRefusals.no_unbilled_ride);
   // A driver who was paid directly collected the phone's fare, which bridges gaps in straight lines.
-  const ride = await prepareBill(context, refusedRide, { bridgeByRoad: paymentMethod === 'card' });
+  const gapLimit = paymentMethod === 'card' ? BRIDGE_BY_ROAD : BRIDGE_BY_STRAIGHT_LINE;
+  const ride = await prepareBill(context, refusedRide, gapLimit);
 
   return inTransaction(context, async (tx) => {
     const trip = await lockTripFor(tx, agent, tripId);

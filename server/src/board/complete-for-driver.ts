@@ -7,7 +7,7 @@ import { inTransaction } from '../platform/transaction.ts';
 import { lastGoodFix } from '../tracking/tracks.ts';
 import { createStepRefusal } from '../trips/change-trip.ts';
 import { completeTrip, prepareBill } from '../trips/complete-trip.ts';
-import { measureExtraRoadMetres, type Ride } from '../trips/measure-ride.ts';
+import { BRIDGE_BY_ROAD, measureExtraRoadMetres, type Ride } from '../trips/measure-ride.ts';
 import { findTripFor, lockTripFor } from '../trips/trip-record.ts';
 
 /** Bridges the distance from the ride's last fix to `dropoff` like any other gap in a track. */
@@ -41,7 +41,7 @@ export async function completeForDriver(
 
   const elapsedSeconds = secondsBetween(startedAt, context.clock.now());
   const endedAt = addSeconds(startedAt, Math.min(minutes * MINUTE, elapsedSeconds));
-  const ride = await prepareBill(context, { driverId, startedAt, endedAt }, { bridgeByRoad: true });
+  const ride = await prepareBill(context, { driverId, startedAt, endedAt }, BRIDGE_BY_ROAD);
   if (reachedDestination && dropoff && ride.metres !== null) {
     ride.metres += await measureUntrackedMetres(context, ride, dropoff);
   }

@@ -4,6 +4,7 @@ import { matchAnyId } from '../platform/match-any-id.ts';
 import { inTransaction } from '../platform/transaction.ts';
 import { cancelForCompany } from '../trips/cancel-trip.ts';
 import { completeTrip, prepareBill, type MeasuredRide } from '../trips/complete-trip.ts';
+import { BRIDGE_BY_STRAIGHT_LINE } from '../trips/measure-ride.ts';
 import { findTrip, lockTrip, type TripRecord } from '../trips/trip-record.ts';
 
 /** The open trips of `bookingIds`, and the one that `driverId` is driving. */
@@ -30,7 +31,7 @@ async function measureStartedTrip(
   const elapsedSeconds = secondsBetween(startedAt, context.clock.now());
   const estimatedSeconds = (estimate?.minutes ?? 0) * MINUTE;
   const endedAt = addSeconds(startedAt, Math.min(estimatedSeconds, elapsedSeconds));
-  return prepareBill(context, { driverId, startedAt, endedAt }, { bridgeByRoad: false });
+  return prepareBill(context, { driverId, startedAt, endedAt }, BRIDGE_BY_STRAIGHT_LINE);
 }
 
 /** Completes the trip if it has started, and otherwise cancels it without a fee. */

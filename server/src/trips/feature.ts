@@ -11,7 +11,7 @@ import { waiveBoardingCode } from './boarding-code.ts';
 import { cancelTrip } from './cancel-trip.ts';
 import { resendTrip, tripsChanged } from './change-trip.ts';
 import { passDeadlines } from './deadlines.ts';
-import { endTrip } from './driver-steps/end-trip.ts';
+import { endTrip, previewExtraRoadMetres } from './driver-steps/end-trip.ts';
 import { markArrived } from './driver-steps/mark-arrived.ts';
 import { startTrip } from './driver-steps/start-trip.ts';
 import { readDriverToday } from './driver-today.ts';
@@ -55,6 +55,9 @@ export const trips: Feature = {
     }));
     serve(tripRoutes.get, ({ caller, params }) => viewTrip(context, caller, params.id));
     serve(tripRoutes.lines, ({ caller, params }) => readLines(context, caller, params.id));
+    serve(tripRoutes.gapDistance, async ({ caller, params, query }) => ({
+      extraRoadMetres: await previewExtraRoadMetres(context, caller, params.id, query),
+    }));
     serve(tripRoutes.receipt, async ({ caller, params }) =>
       readReceipt(context, (await findTripFor(context, caller, params.id)).id),
     );

@@ -1,5 +1,6 @@
 import { getExtraRoadMetres, type Gap } from '@resort-taxi/domain/meter/gaps.ts';
-import { readMeter } from '@resort-taxi/domain/meter/read-meter.ts';
+import { readMeter, type MeterReading } from '@resort-taxi/domain/meter/read-meter.ts';
+import { sum } from '@resort-taxi/domain/meter/series.ts';
 import type { Context } from '../platform/context.ts';
 import { fixesBetween } from '../tracking/tracks.ts';
 
@@ -8,6 +9,13 @@ export interface Ride {
   startedAt: Date;
   endedAt: Date;
 }
+
+export interface GapLimit {
+  maxExtraRoadMetres: number;
+}
+
+export const BRIDGE_BY_ROAD: GapLimit = { maxExtraRoadMetres: Infinity };
+export const BRIDGE_BY_STRAIGHT_LINE: GapLimit = { maxExtraRoadMetres: 0 };
 
 /** How much longer the road across a gap is than the straight line that the meter counted. */
 export async function measureExtraRoadMetres(
@@ -23,18 +31,29 @@ export async function measureExtraRoadMetres(
   }
 }
 
+async function readRideMeter(context: Context, ride: Ride): Promise<MeterReading | null> {
+  return readMeter(await fixesBetween(context, ride.driverId, ride.startedAt, ride.endedAt));
+}
+
+async function sumExtraRoadMetres(context: Context, gaps: Gap[]): Promise<number> {
+  return sum(await Promise.all(gaps.map((gap) => measureExtraRoadMetres(context, gap))));
+}
+
+/** What the road adds to the straight lines across all the gaps of `ride`. */
+export async function measureRideGaps(context: Context, ride: Ride): Promise<number> {
+  const reading = await readRideMeter(context, ride);
+  return sumExtraRoadMetres(context, reading?.gaps ?? []);
+}
+
 /** The distance to bill, or null where there is no usable track. */
 export async function measureRide(
   context: Context,
   ride: Ride,
-  { bridgeByRoad }: { bridgeByRoad: boolean },
+  { maxExtraRoadMetres }: GapLimit,
 ): Promise<number | null> {
-  const reading = readMeter(
-    await fixesBetween(context, ride.driverId, ride.startedAt, ride.endedAt),
-  );
+  const reading = await readRideMeter(context, ride);
   if (!reading) return null;
-  const extras = bridgeByRoad
-    ? await Promise.all(reading.gaps.map((gap) => measureExtraRoadMetres(context, gap)))
-    : [];
-  return extras.reduce((sum, extra) => sum + extra, reading.metres);
+  if (maxExtraRoadMetres === 0) return reading.metres;
+  const extraRoadMetres = await sumExtraRoadMetres(context, reading.gaps);
+  return reading.metres + Math.min(extraRoadMetres, maxExtraRoadMetres);
 }

@@ -34,6 +34,12 @@ export function containsHail(writes: Write[], tripId: string): boolean {
   return writes.some((write) => isWriteOf(startHailRoute, write) && write.input.body.id === tripId);
 }
 
+/** The road distance that a pending End of `tripId` adds to the meter's straight lines. */
+export function getPendingExtraRoadMetres(pending: Write[], tripId: string): number {
+  const ends = pending.filter((write) => isWriteOf(tripRoutes.end, write));
+  return ends.find(({ input }) => input.params.id === tripId)?.input.body.extraRoadMetres ?? 0;
+}
+
 export function isGoingOffline(pending: Write[]): boolean {
   return pending.some(
     (write) => isWriteOf(driverRoutes.setStatus, write) && !write.input.body.online,

@@ -3,6 +3,12 @@ import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/transaction.ts';
 import { createStepRefusal } from '../change-trip.ts';
 import { completeTrip, prepareBill } from '../complete-trip.ts';
+import {
+  BRIDGE_BY_ROAD,
+  BRIDGE_BY_STRAIGHT_LINE,
+  measureRideGaps,
+  type GapLimit,
+} from '../measure-ride.ts';
 import { findTrip, lockTrip, type TripRecord, type Viewer } from '../trip-record.ts';
 import { getStepTime, reportRefusedTap, requireOwnTrip, type Tap } from './tap.ts';
 
@@ -12,11 +18,32 @@ const OFFLINE_DELAY_SECONDS = 30;
 interface EndTap extends Tap {
   offline?: boolean;
   capCents?: number | null;
+  extraRoadMetres?: number;
 }
 
 /** `tap.capCents` if a stop change replaced that cap, and otherwise the trip's current cap. */
 function resolvePhoneCap(trip: TripRecord, tap: EndTap): number | null {
   return trip.previousCapsCents.find((capCents) => capCents === tap.capCents) ?? trip.capCents;
+}
+
+/** A driver who gets no reply to End collects the phone's fare, so the receipt must match that. */
+function getGapLimit(trip: TripRecord, tap: EndTap, wasOffline: boolean): GapLimit {
+  if (trip.paymentMethod !== 'driver') return BRIDGE_BY_ROAD;
+  if (tap.extraRoadMetres !== undefined) return { maxExtraRoadMetres: tap.extraRoadMetres };
+  return wasOffline ? BRIDGE_BY_STRAIGHT_LINE : BRIDGE_BY_ROAD;
+}
+
+/** What an End at `tap` would add to the phone's meter for the gaps in the track. */
+export async function previewExtraRoadMetres(
+  context: Context,
+  driver: Viewer,
+  tripId: string,
+  tap: Tap,
+): Promise<number> {
+  const trip = requireOwnTrip(driver, await findTrip(context, tripId));
+  if (trip.status !== 'in_progress' || !trip.startedAt) throw createStepRefusal(trip);
+  const endedAt = getStepTime(trip, tap, context.clock.now());
+  return measureRideGaps(context, { driverId: driver.id, startedAt: trip.startedAt, endedAt });
 }
 
 export async function endTrip(
@@ -35,12 +62,12 @@ export async function endTrip(
   const now = context.clock.now();
   const endedAt = getStepTime(trip, tap, now);
   const wasOffline = tap.offline === true || secondsBetween(endedAt, now) > OFFLINE_DELAY_SECONDS;
-  // The phone's meter knows only straight lines, and the cap as of its last connection.
+  // The phone's meter knows the cap only as of its last connection.
   const collectedPhoneFare = wasOffline && trip.paymentMethod === 'driver';
   const ride = await prepareBill(
     context,
     { driverId: driver.id, startedAt: trip.startedAt, endedAt },
-    { bridgeByRoad: !collectedPhoneFare },
+    getGapLimit(trip, tap, wasOffline),
   );
 
   await inTransaction(context, async (tx) => {
