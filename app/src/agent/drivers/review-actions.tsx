@@ -11,9 +11,17 @@ import { useText } from '../../text/language.tsx';
 import { DateField } from '../../ui/date-field/date-field.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ActionButton } from '../parts/action-button.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
 import { ReasonDialog } from '../parts/reason-dialog.tsx';
+import { ReasonField } from '../parts/reason-field.tsx';
 import { partsText } from '../parts/text.ts';
+import { useReasonForm, type ReasonValues } from '../parts/use-reason-form.ts';
 import { driversText } from './text.ts';
+
+interface AcceptanceValues extends ReasonValues {
+  /** Undefined for a document that does not expire. */
+  expiresOn: string | undefined;
+}
 
 interface AcceptDialogProps {
   document: DriverDocument;
@@ -22,32 +30,42 @@ interface AcceptDialogProps {
   onClose: () => void;
 }
 
-function AcceptDialog({ document, ...dialog }: AcceptDialogProps): ReactNode {
+function AcceptDialog({ document, title, confirmLabel, onClose }: AcceptDialogProps): ReactNode {
   const text = useText(driversText);
   const { expiryDate: dateLabel } = useText(documentsText);
   const dateMissingMessage = useText(documentRefusals.expiry_missing);
   const accept = useWrite(documentRoutes.accept);
-  const initialExpiresOn = document.expiresOn ?? undefined;
-  const [expiresOn, setExpiresOn] = useState(initialExpiresOn);
+  const reasonForm = useReasonForm<AcceptanceValues>(`accept-document-${document.id}`, {
+    initialValues: { expiresOn: document.expiresOn ?? undefined, reason: '' },
+    isReasonOptional: document.reviewStatus !== 'accepted',
+    onSubmit: acceptDocument,
+    onClose,
+  });
+  const { form } = reasonForm;
+  const { expiresOn } = form.values;
 
-  async function acceptDocument(reason: string): Promise<void> {
-    if (expiresOn === '') throw new Error(dateMissingMessage);
-    await accept.mutateAsync({ params: { id: document.id }, body: { expiresOn, reason } });
+  async function acceptDocument(values: AcceptanceValues): Promise<void> {
+    if (values.expiresOn === '') throw new Error(dateMissingMessage);
+    await accept.mutateAsync({ params: { id: document.id }, body: values });
   }
 
   return (
-    <ReasonDialog
-      draftKey={`accept-document-${document.id}`}
-      hasOtherEdits={expiresOn !== initialExpiresOn}
-      {...dialog}
+    <FormDialog
+      dialogForm={reasonForm}
+      title={title}
       message={expiresOn === undefined ? text.photoMessage : text.checkDate}
-      isReasonOptional={document.reviewStatus !== 'accepted'}
-      onConfirm={acceptDocument}
+      submitLabel={confirmLabel}
     >
       {expiresOn !== undefined && (
-        <DateField size="desktop" label={dateLabel} value={expiresOn} onChange={setExpiresOn} />
+        <DateField
+          size="desktop"
+          label={dateLabel}
+          value={expiresOn}
+          onChange={(date) => void form.setFieldValue('expiresOn', date)}
+        />
       )}
-    </ReasonDialog>
+      <ReasonField reasonForm={reasonForm} />
+    </FormDialog>
   );
 }
 

@@ -12,8 +12,6 @@ export interface FormDialogContent {
   title: string;
   message?: string;
   isDestructive?: boolean;
-  /** True when `children` hold an edit that is not among the form's values. */
-  hasOtherEdits?: boolean;
   children?: ReactNode;
 }
 
@@ -29,14 +27,10 @@ export function FormDialog<Values extends FormikValues>({
   message,
   submitLabel,
   isDestructive,
-  hasOtherEdits = false,
   children,
 }: FormDialogProps<Values>): ReactNode {
   const text = useText(partsText);
-  const { requestClose, discardDialog } = useDiscardConfirmation(
-    form.dirty || hasOtherEdits,
-    closeDialog,
-  );
+  const { requestClose, discardDialog } = useDiscardConfirmation(form.dirty, closeDialog);
 
   if (discardDialog) return discardDialog;
   return (

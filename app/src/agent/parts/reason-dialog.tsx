@@ -1,11 +1,7 @@
-import { reason } from '@resort-taxi/domain/contract/fields.ts';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
-import { useText } from '../../text/language.tsx';
-import { FormField, validateWith } from '../../ui/form.tsx';
 import { FormDialog, type FormDialogContent } from './form-dialog.tsx';
-import { partsText } from './text.ts';
-import { useDialogForm } from './use-dialog-form.ts';
+import { ReasonField } from './reason-field.tsx';
+import { useReasonForm } from './use-reason-form.ts';
 
 interface ReasonDialogProps extends FormDialogContent {
   /** Identifies the action and its subject. See `useDialogForm`. */
@@ -17,7 +13,10 @@ interface ReasonDialogProps extends FormDialogContent {
   onClose: () => void;
 }
 
-/** Confirms an agent's action and collects the reason for the audit log, below `children`. */
+/**
+ * Confirms an agent's action and collects the reason, below read-only `children`. A dialog with
+ * other inputs calls `useReasonForm` itself, so that their values are part of the draft.
+ */
 export function ReasonDialog({
   draftKey,
   confirmLabel,
@@ -27,28 +26,16 @@ export function ReasonDialog({
   children,
   ...content
 }: ReasonDialogProps): ReactNode {
-  const text = useText(partsText);
-  const dialogForm = useDialogForm(draftKey, {
+  const reasonForm = useReasonForm(draftKey, {
     initialValues: { reason: '' },
-    validate: validateWith(z.object({ reason: isReasonOptional ? reason : reason.min(1) }), {
-      reason: text.reasonMissing,
-    }),
-    onSubmit: (values) => onConfirm(values.reason.trim()),
+    isReasonOptional,
+    onSubmit: ({ reason }) => onConfirm(reason),
     onClose,
   });
   return (
-    <FormDialog {...content} dialogForm={dialogForm} submitLabel={confirmLabel}>
+    <FormDialog {...content} dialogForm={reasonForm} submitLabel={confirmLabel}>
       {children}
-      <FormField
-        name="reason"
-        label={isReasonOptional ? text.optionalReason : text.reason}
-        hint={text.reasonHint}
-        size="desktop"
-        maxLength={reason.maxLength ?? undefined}
-        autoFocus={!children}
-        enterKeyHint="done"
-        onSubmitEditing={dialogForm.submitForm}
-      />
+      <ReasonField reasonForm={reasonForm} autoFocus={!children} />
     </FormDialog>
   );
 }

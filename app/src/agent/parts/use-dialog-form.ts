@@ -2,7 +2,7 @@ import type { FormikConfig, FormikValues } from 'formik';
 import { useState } from 'react';
 import { useDraftForm, type DraftForm } from '../../ui/use-draft-form.ts';
 
-interface DialogFormConfig<Values> extends Pick<
+export interface DialogFormConfig<Values> extends Pick<
   FormikConfig<Values>,
   'initialValues' | 'validate'
 > {

@@ -2,7 +2,7 @@ import { stopRoutes } from '@resort-taxi/domain/contract/stops.ts';
 import type { Trip } from '@resort-taxi/domain/contract/trip.ts';
 import type { LatLng, Place } from '@resort-taxi/domain/geo.ts';
 import type { Stop } from '@resort-taxi/domain/service-area.ts';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlaceSearchBox } from '../../places/place-search-box.tsx';
 import { useNamedPoint } from '../../places/use-places.ts';
@@ -16,8 +16,16 @@ import { TaxiMap } from '../../ui/map/taxi-map';
 import { StopMark } from '../../ui/stops.tsx';
 import { Text } from '../../ui/text.tsx';
 import { radius } from '../../ui/tokens.ts';
-import { ReasonDialog } from '../parts/reason-dialog.tsx';
+import { FormDialog } from '../parts/form-dialog.tsx';
+import { ReasonField } from '../parts/reason-field.tsx';
+import { useReasonForm, type ReasonValues } from '../parts/use-reason-form.ts';
 import { tripChangesText } from './text.ts';
+
+interface StopChangeValues extends ReasonValues {
+  searchResult: Place | null;
+  /** Overrides `searchResult`. */
+  draggedPoint: LatLng | null;
+}
 
 interface ChangeStopDialogProps {
   trip: Trip;
@@ -28,8 +36,13 @@ interface ChangeStopDialogProps {
 export function ChangeStopDialog({ trip, stop, onClose }: ChangeStopDialogProps): ReactNode {
   const text = useText(tripChangesText);
   const { title, search, confirm, current } = useText(stopChangeText);
-  const [searchResult, setSearchResult] = useState<Place | null>(null);
-  const [draggedPoint, setDraggedPoint] = useState<LatLng | null>(null);
+  const reasonForm = useReasonForm<StopChangeValues>(`change-${stop}-${trip.bookingId}`, {
+    initialValues: { searchResult: null, draggedPoint: null, reason: '' },
+    onSubmit: confirmChange,
+    onClose,
+  });
+  const { form } = reasonForm;
+  const { searchResult, draggedPoint } = form.values;
   const place = useNamedPoint(draggedPoint) ?? searchResult;
   const currentPlace = trip[stop] ?? trip.pickup;
   const params = { id: trip.id };
@@ -37,24 +50,20 @@ export function ChangeStopDialog({ trip, stop, onClose }: ChangeStopDialogProps)
   const changeStop = useWrite(stopRoutes.change);
 
   function chooseSearchResult(result: Place): void {
-    setDraggedPoint(null);
-    setSearchResult(result);
+    void form.setValues({ ...form.values, searchResult: result, draggedPoint: null });
   }
 
-  async function confirmChange(reason: string): Promise<void> {
+  function setDraggedPoint(point: LatLng): void {
+    void form.setFieldValue('draggedPoint', point);
+  }
+
+  async function confirmChange({ reason }: StopChangeValues): Promise<void> {
     if (!place || !quote.isSuccess) throw new Error(text.quoteMissing);
     await changeStop.mutateAsync({ params, body: { stop, place, reason } });
   }
 
   return (
-    <ReasonDialog
-      draftKey={`change-${stop}-${trip.bookingId}`}
-      hasOtherEdits={place !== null}
-      title={title[stop]}
-      confirmLabel={confirm[stop]}
-      onConfirm={confirmChange}
-      onClose={onClose}
-    >
+    <FormDialog dialogForm={reasonForm} title={title[stop]} submitLabel={confirm[stop]}>
       <PlaceSearchBox
         stop={stop}
         size="desktop"
@@ -75,7 +84,8 @@ export function ChangeStopDialog({ trip, stop, onClose }: ChangeStopDialogProps)
         <Text variant="row">{place?.label ?? (trip[stop] && current(currentPlace.label))}</Text>
       </Row>
       {place && <StopQuoteSummary trip={trip} stop={stop} quote={quote} />}
-    </ReasonDialog>
+      <ReasonField reasonForm={reasonForm} />
+    </FormDialog>
   );
 }
 

@@ -5,7 +5,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../../sync/use-write.ts';
 import { useText } from '../../../text/language.tsx';
-import { ReasonDialog } from '../../parts/reason-dialog.tsx';
+import { FormDialog } from '../../parts/form-dialog.tsx';
+import { ReasonField } from '../../parts/reason-field.tsx';
+import { useReasonForm, type ReasonValues } from '../../parts/use-reason-form.ts';
 import { CabPicker } from './cab-picker.tsx';
 import { tripActionText } from './text.ts';
 
@@ -13,6 +15,10 @@ import { tripActionText } from './text.ts';
 export function getAssignmentMode(status: TripStatus): 'chooseCab' | 'replaceCab' | 'sendCab' {
   if (status === 'requested') return 'chooseCab';
   return isActive(status) ? 'replaceCab' : 'sendCab';
+}
+
+interface AssignmentValues extends ReasonValues {
+  driverId: string | null;
 }
 
 interface AssignCabDialogProps {
@@ -26,38 +32,43 @@ export function AssignCabDialog({ trip, onNewTrip, onClose }: AssignCabDialogPro
   const text = useText(tripActionText);
   const offer = useWrite(agentTripRoutes.offer);
   const redispatch = useWrite(agentTripRoutes.redispatch);
-  const [driverId, setDriverId] = useState<string>();
   const [newTripId] = useState(() => randomUUID());
   // Fixed on mount, so that a driver who accepts meanwhile is not replaced by accident.
   const [mode] = useState(getAssignmentMode(trip.status));
+  const reasonForm = useReasonForm<AssignmentValues>(`assign-cab-${trip.bookingId}`, {
+    initialValues: { driverId: null, reason: '' },
+    isReasonOptional: true,
+    onSubmit: assignCab,
+    onClose,
+  });
+  const { form } = reasonForm;
 
-  async function assignCab(reason: string): Promise<void> {
+  async function assignCab({ driverId, reason }: AssignmentValues): Promise<void> {
     const params = { id: trip.id };
     if (mode === 'chooseCab') {
       if (!driverId) throw new Error(text.cabMissing);
       await offer.mutateAsync({ params, body: { driverId, reason } });
     } else {
-      await redispatch.mutateAsync({ params, body: { id: newTripId, driverId, reason } });
+      const body = { id: newTripId, driverId: driverId ?? undefined, reason };
+      await redispatch.mutateAsync({ params, body });
       onNewTrip?.(newTripId);
     }
   }
 
   return (
-    <ReasonDialog
-      draftKey={`assign-cab-${trip.bookingId}`}
-      isReasonOptional
+    <FormDialog
+      dialogForm={reasonForm}
       title={text[mode]}
       message={text[`${mode}Hint`]}
-      confirmLabel={text.sendOffer}
-      onConfirm={assignCab}
-      onClose={onClose}
+      submitLabel={text.sendOffer}
     >
       <CabPicker
         trip={trip}
         hasNearestOption={mode !== 'chooseCab'}
-        driverId={driverId}
-        onChange={setDriverId}
+        driverId={form.values.driverId}
+        onChange={(driverId) => void form.setFieldValue('driverId', driverId)}
       />
-    </ReasonDialog>
+      <ReasonField reasonForm={reasonForm} />
+    </FormDialog>
   );
 }

@@ -21,8 +21,8 @@ interface CabPickerProps {
   trip: TripSummary;
   /** Adds an option with no driver id, which leaves the choice to dispatch. */
   hasNearestOption: boolean;
-  driverId: string | undefined;
-  onChange: (driverId: string | undefined) => void;
+  driverId: string | null;
+  onChange: (driverId: string | null) => void;
 }
 
 /** The free cabs that fit `trip`, nearest first. */
@@ -48,7 +48,7 @@ export function CabPicker({
       title: joinDetails(cabName(cab.cabNumber), cab.name),
       subtitle: joinDetails(text.distanceAway(format.distance(metres)), seatCount(cab.seats)),
     }));
-  const nearestOption = { value: undefined, title: text.nearestCab, subtitle: text.nearestCabHint };
+  const nearestOption = { value: null, title: text.nearestCab, subtitle: text.nearestCabHint };
   const options = hasNearestOption ? [nearestOption, ...cabOptions] : cabOptions;
 
   return (
