@@ -2,13 +2,12 @@ import type { TripSummary } from '@resort-taxi/domain/contract/board.ts';
 import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { getBoundingBox, type LatLng } from '@resort-taxi/domain/geo.ts';
 import { town } from '@resort-taxi/domain/town.ts';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../sync/use-read.ts';
 import { useText } from '../../text/language.tsx';
 import { Row } from '../../ui/layout.tsx';
-import type { MapCar, MapTone } from '../../ui/map/map-props.ts';
-import { LARGE_FLEET_SIZE } from '../../ui/map/moving-cars.ts';
+import type { MapCar, MapTone, MapViewport } from '../../ui/map/map-props.ts';
 import { TaxiMap } from '../../ui/map/taxi-map';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
@@ -18,6 +17,7 @@ import { joinDetails } from '../parts/join-details.ts';
 import { Panel } from '../parts/panel.tsx';
 import { partsText } from '../parts/text.ts';
 import { buildTripPins } from '../trips/trip-pins.ts';
+import { layOutTags, TAG_PRIORITIES, type TagRequest } from './tags/tag-layout.ts';
 import { boardText } from './text.ts';
 import type { LiveCab } from './use-live-cabs.ts';
 
@@ -41,6 +41,19 @@ function isInOverview({ lat, lng }: LatLng): boolean {
   );
 }
 
+function listTagRequests(cabs: LiveCab[], selectedCab: LiveCab | undefined): TagRequest[] {
+  return cabs.flatMap(({ driverId, cabNumber, position, state }): TagRequest[] => {
+    if (!position) return [];
+    const cab = { id: driverId, at: position, cabNumber };
+    const tone = stateTones[state];
+    if (driverId === selectedCab?.driverId) {
+      return [{ ...cab, tone, priority: TAG_PRIORITIES.selected }];
+    }
+    if (state === 'silent') return [{ ...cab, tone, priority: TAG_PRIORITIES.silent }];
+    return [{ ...cab, tone: 'surface', priority: TAG_PRIORITIES.normal }];
+  });
+}
+
 interface FleetMapProps {
   cabs: LiveCab[];
   selectedCab: LiveCab | undefined;
@@ -62,23 +75,21 @@ export function FleetMap({
     selectedTrip ? { params: { id: selectedTrip.id } } : null,
     { refetchInterval: ROUTE_REFRESH_MS },
   ).data;
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
 
+  const tagsByDriverId = viewport && layOutTags(listTagRequests(cabs, selectedCab), viewport);
   const cars = cabs.flatMap(({ driverId, cabNumber, position, state }): MapCar[] => {
     if (!position) return [];
-    const isHighlighted = state === 'silent' || driverId === selectedCab?.driverId;
-    const tone = stateTones[state];
-    const hasTag = isHighlighted || cabs.length <= LARGE_FLEET_SIZE;
-    const tagTone = isHighlighted ? tone : 'surface';
     return [
       {
         id: driverId,
         at: position,
         heading: position.heading,
-        tone,
-        halo: isHighlighted,
+        tone: stateTones[state],
+        halo: state === 'silent' || driverId === selectedCab?.driverId,
         label: joinDetails(cabName(cabNumber), text.cabStates[state]),
         small: true,
-        tag: hasTag ? { text: String(cabNumber), small: true, tone: tagTone } : undefined,
+        tag: tagsByDriverId?.get(driverId),
       },
     ];
   });
@@ -98,6 +109,7 @@ export function FleetMap({
         frame={selectionFrame.length > 0 ? selectionFrame : overviewFrame}
         frameKey={selectedTrip?.id ?? selectedCab?.driverId}
         onCarPress={onPressCab}
+        onViewportChange={setViewport}
         style={{ flex: 1 }}
       />
       <Row wrap justify="center" style={[styles.legend, { borderColor: colors.line }]}>

@@ -20,5 +20,7 @@ export interface CanvasProps {
   onUserMove: () => void;
   /** Told what lies in the middle of the view, each time that the map comes to rest. */
   onRest?: (centre: LatLng) => void;
+  /** Called with the map's actual camera at the end of each move. */
+  onCameraChange?: (camera: Camera) => void;
   onCarPress?: (id: string) => void;
 }

@@ -13,6 +13,7 @@ import { moveCars, type MovingCar } from './moving-cars.ts';
 import { subjectsOf } from './subjects.ts';
 import { mapText } from './text.ts';
 import { useCamera } from './use-camera.ts';
+import { useViewportListener } from './use-viewport-listener.ts';
 
 const NONE = [] as const;
 const NEIGHBOURHOOD_ZOOM = 14.2;
@@ -29,6 +30,7 @@ export function FramedMap({
   insets: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   picker,
   onCarPress,
+  onViewportChange,
   still = false,
 }: MapProps & { size: Size }): ReactNode {
   const text = useText(mapText);
@@ -51,6 +53,7 @@ export function FramedMap({
     closestZoom: subjects.length === 1 && !picker ? NEIGHBOURHOOD_ZOOM : STREET_ZOOM,
     frameKey: [frameKey, picker?.kind].join(),
   });
+  const onCameraChange = useViewportListener(camera, view, onViewportChange);
 
   // The pin marks a spot from the start, before the map has loaded or moved.
   const pickCentre = useEffectEvent(() => picker?.onPick(camera.centre));
@@ -65,6 +68,7 @@ export function FramedMap({
         cars={movingCars}
         onUserMove={release}
         onRest={picker?.onPick}
+        onCameraChange={onCameraChange}
       />
       {picker && (
         <PickerPin kind={picker.kind} x={left + view.width / 2} y={top + view.height / 2} />

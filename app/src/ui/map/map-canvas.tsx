@@ -7,13 +7,13 @@ import type { CanvasProps } from './canvas-props.ts';
 import { linesOfKind, lineStrokes } from './line-strokes.ts';
 import { CROWD } from './moving-cars.ts';
 import { CarMarker } from './phone/car-marker.tsx';
-import { fromCoordinate, toCoordinate, toRegion } from './phone/coordinate.ts';
+import { fromCoordinate, fromRegion, toCoordinate, toRegion } from './phone/coordinate.ts';
 import { googleStyle } from './phone/google-style.ts';
 import { PinMarker } from './phone/pin-marker.tsx';
 
 export function MapCanvas(props: CanvasProps): ReactNode {
   const { label, cars, pins, lines, camera, isReleased, insets, view, still, animates } = props;
-  const { onUserMove, onRest, onCarPress } = props;
+  const { onUserMove, onRest, onCameraChange, onCarPress } = props;
   const theme = useTheme();
   const mapStyle = useMemo(() => googleStyle(theme.map), [theme]);
   const map = useRef<MapView>(null);
@@ -52,9 +52,10 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       // Only Google Maps says whether a move was a gesture.
       onTouchMove={onUserMove}
       onDoublePress={onUserMove}
-      onRegionChangeComplete={(_, { isGesture }) => {
+      onRegionChangeComplete={(region, { isGesture }) => {
         if (isGesture) onUserMove();
         if (onRest) void reportCentre();
+        onCameraChange?.(fromRegion(region, view));
       }}
     >
       {lineStrokes.flatMap(({ id, kind, color, width, dotPitch }, zIndex) =>

@@ -10,9 +10,11 @@ export interface MapTag {
   /** Default: ink. */
   tone?: MapTone | 'surface';
   /** Default: top. */
-  side?: 'top' | 'left' | 'right';
-  /** For crowded maps, such as cab numbers on the live board. */
+  side?: 'top' | 'bottom' | 'left' | 'right';
+  /** For crowded maps. Framing ignores a small tag, so the screen must choose a `side` in view. */
   small?: boolean;
+  /** A car and its tag are drawn over the cars with a lower value. Default: 0. */
+  zIndex?: number;
 }
 
 interface MapMark {
@@ -56,6 +58,14 @@ export interface MapInsets {
   left: number;
 }
 
+/** The part of the map within its insets. `width` and `height` are in pixels. */
+export interface MapViewport {
+  centre: LatLng;
+  zoom: number;
+  width: number;
+  height: number;
+}
+
 export interface MapProps {
   /** The map's accessible name. */
   label: string;
@@ -75,6 +85,8 @@ export interface MapProps {
   picker?: { kind: Stop; onPick: (point: LatLng) => void };
   /** Cars overlap, so the screen must also offer this action in a list. */
   onCarPress?: (id: string) => void;
+  /** Called on mount, after each move and after a resize. */
+  onViewportChange?: (viewport: MapViewport) => void;
   /** A picture that takes no gestures and has no buttons, as on a receipt. */
   still?: boolean;
   /** By default the map fills its parent. */

@@ -26,5 +26,9 @@ export function subjectsOf(
     ...cars.filter(isFramed).flatMap((car) => [car, { ...car, at: car.from }]),
   ];
   const noticed = marks.length > CROWD ? [] : marks;
-  return [bare(low), bare(high), ...noticed.map((mark) => ({ at: mark.at, reach: reachOf(mark) }))];
+  // Small tags are laid out for the camera, so framing them would be a feedback loop.
+  const markSubjects = noticed.map((mark) =>
+    mark.tag?.small ? bare(mark.at) : { at: mark.at, reach: reachOf(mark) },
+  );
+  return [bare(low), bare(high), ...markSubjects];
 }

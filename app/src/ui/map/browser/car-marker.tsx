@@ -1,5 +1,5 @@
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
-import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Marker, useMap, type MarkerInstance } from 'react-map-gl/maplibre';
 import { pixelsBetween } from '../mercator.ts';
 import { glideMs, type MovingCar } from '../moving-cars.ts';
@@ -8,6 +8,8 @@ import { Mark } from './mark.tsx';
 /** A smaller step can't be seen. Leaving those out is what keeps hundreds of cabs cheap. */
 const STEP_PX = 0.4;
 const LONGEST_PAUSE_MS = 500;
+/** Above the pins. */
+const CAR_Z_INDEX = 1;
 
 interface Glide {
   from: LatLng;
@@ -32,6 +34,8 @@ export const CarMarker = memo(function CarMarker({
   const { current: map } = useMap();
   const marker = useRef<MarkerInstance>(null);
   const latest = useRef<Glide>(null);
+  const zIndex = CAR_Z_INDEX + (car.tag?.zIndex ?? 0);
+  const style = useMemo(() => ({ zIndex }), [zIndex]);
 
   // After every render, since rendering a Marker puts it at its final position.
   useLayoutEffect(() => {
@@ -62,14 +66,12 @@ export const CarMarker = memo(function CarMarker({
       latitude={car.at.lat}
       longitude={car.at.lng}
       subpixelPositioning
-      style={abovePins}
+      style={style}
     >
       <Mark mark={car} animates={turns} onPress={onPress} />
     </Marker>
   );
 });
-
-const abovePins = { zIndex: 1 };
 
 function glideTo(to: LatLng, last: Glide | null, glides: boolean): Glide {
   if (last?.to.lat === to.lat && last.to.lng === to.lng) return last;

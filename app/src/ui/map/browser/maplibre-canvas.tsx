@@ -32,7 +32,7 @@ function configureMap(map: MapLibreMap): void {
 
 export function MapLibreCanvas(props: CanvasProps): ReactNode {
   const { label, cars, pins, lines, camera, isReleased, insets, still, animates } = props;
-  const { onUserMove, onRest, onCarPress } = props;
+  const { onUserMove, onRest, onCameraChange, onCarPress } = props;
   const text = useText(mapText);
   const { isWide } = useBreakpoints();
   const settings = useMapSettings();
@@ -96,9 +96,10 @@ export function MapLibreCanvas(props: CanvasProps): ReactNode {
           if (originalEvent) onUserMove();
           if (!hasBaseMap) setCurrentCamera({ centre: { lat, lng }, zoom });
         }}
-        onMoveEnd={({ viewState }) =>
-          onRest?.({ lat: viewState.latitude, lng: viewState.longitude })
-        }
+        onMoveEnd={({ viewState: { latitude: lat, longitude: lng, zoom } }) => {
+          onRest?.({ lat, lng });
+          onCameraChange?.({ centre: { lat, lng }, zoom });
+        }}
         onLoad={() => setLoaded(true)}
         onIdle={() => setRenderedStyleUrl(styleUrl)}
         onError={({ target, error }) => {

@@ -65,7 +65,11 @@ export function PlainCanvas(props: CanvasProps): ReactNode {
   const { label, cars, pins, onCarPress } = props;
   const toPixel = createProjection(props);
   return (
-    <div role="region" aria-label={label} style={{ position: 'absolute', inset: 0 }}>
+    <div
+      role="region"
+      aria-label={label}
+      style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
+    >
       <PlainBaseMap {...props} />
       {pins.map((pin) => (
         <Anchor key={pin.id} {...toPixel(pin.at)}>
@@ -73,7 +77,7 @@ export function PlainCanvas(props: CanvasProps): ReactNode {
         </Anchor>
       ))}
       {cars.map((car) => (
-        <Anchor key={car.id} {...toPixel(car.at)}>
+        <Anchor key={car.id} {...toPixel(car.at)} zIndex={car.tag?.zIndex}>
           <Mark mark={car} animates={false} onPress={onCarPress} />
         </Anchor>
       ))}

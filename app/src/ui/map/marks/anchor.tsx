@@ -5,14 +5,18 @@ import { View, type ViewStyle } from 'react-native';
 export function Anchor({
   x = 0,
   y = 0,
+  zIndex,
   children,
 }: {
   x?: number;
   y?: number;
+  zIndex?: number;
   children: ReactNode;
 }): ReactNode {
   return (
-    <View style={{ position: 'absolute', left: x, top: y, pointerEvents: 'none' }}>{children}</View>
+    <View style={{ position: 'absolute', left: x, top: y, zIndex, pointerEvents: 'none' }}>
+      {children}
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme.ts';
 import type { MapCar, MapTone } from '../map-props.ts';
+import { SMALL_CAR_SIZE } from './reach.ts';
 
 export const CAR_VIEW_BOX_SIZE = 40;
 export const CAR_OUTLINE_WIDTH = 1.5;
@@ -13,7 +14,7 @@ const REAR_WINDOW = 'M15.3 28q4.7 1 9.4 0l.9 3.7q-5.6 1.8-11.2 0z';
 export const CAR_DETAILS_PATH = WINDSCREEN + ROOF_SIGN + REAR_WINDOW;
 
 export function carSize({ tag, halo, small }: MapCar): number {
-  if (small) return 28;
+  if (small) return SMALL_CAR_SIZE;
   return tag || halo ? 46 : 38;
 }
 

@@ -3,6 +3,7 @@ import type { MapInsets, MapPin, MapTag } from '../map-props.ts';
 type Mark = Partial<Pick<MapPin, 'kind' | 'tag'>>;
 
 export const PEAK_HEIGHT = 42;
+export const SMALL_CAR_SIZE = 28;
 export const WIDEST_TAG = 200;
 const BODY_REACH = 18;
 const BREATHING_ROOM = 12;
@@ -25,19 +26,21 @@ export function sideOf(tag: MapTag | undefined): NonNullable<MapTag['side']> {
 export function reachOf(mark: Mark): MapInsets {
   const reach = {
     top: mark.kind === 'dropoff' ? PEAK_HEIGHT : BODY_REACH,
+    bottom: BODY_REACH,
     left: BODY_REACH,
     right: BODY_REACH,
   };
   if (mark.tag) {
     const side = sideOf(mark.tag);
     const width = mark.tag.text.length * LETTER_WIDTH + TAG_PADDING;
-    reach[side] = tagOffset(mark).gap + (side === 'top' ? TAG_HEIGHT : Math.min(width, WIDEST_TAG));
-    if (side === 'top') reach.left = reach.right = Math.min(width, WIDEST_TAG) / 2;
+    const isVertical = side === 'top' || side === 'bottom';
+    reach[side] = tagOffset(mark).gap + (isVertical ? TAG_HEIGHT : Math.min(width, WIDEST_TAG));
+    if (isVertical) reach.left = reach.right = Math.min(width, WIDEST_TAG) / 2;
   }
   return {
     top: reach.top + BREATHING_ROOM,
     right: reach.right + BREATHING_ROOM,
-    bottom: BODY_REACH + BREATHING_ROOM,
+    bottom: reach.bottom + BREATHING_ROOM,
     left: reach.left + BREATHING_ROOM,
   };
 }

@@ -12,13 +12,10 @@ export function Tag({ kind, ...tag }: MapTag & { kind?: MapPin['kind'] }): React
   const { text, tone = 'ink', small } = tag;
   const { gap, lift } = tagOffset({ kind, tag });
   const beside = { top: -SLOT_HEIGHT / 2 - lift, justifyContent: 'center' } as const;
+  const centred = { left: -WIDEST_TAG / 2, alignItems: 'center' } as const;
   const slots = {
-    top: {
-      left: -WIDEST_TAG / 2,
-      top: -gap - SLOT_HEIGHT,
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-    },
+    top: { ...centred, top: -gap - SLOT_HEIGHT, justifyContent: 'flex-end' },
+    bottom: { ...centred, top: gap, justifyContent: 'flex-start' },
     left: { ...beside, left: -gap - WIDEST_TAG, alignItems: 'flex-end' },
     right: { ...beside, left: gap, alignItems: 'flex-start' },
   } satisfies Record<string, ViewStyle>;

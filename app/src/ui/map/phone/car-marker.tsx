@@ -3,7 +3,10 @@ import { Animated, Easing, Platform, useAnimatedValue } from 'react-native';
 import { CarBody, carSize } from '../marks/car-body.tsx';
 import { glideMs, TURN_MS, type MovingCar } from '../moving-cars.ts';
 import { PictureMarker } from './picture-marker.tsx';
-import { SurroundMarker } from './surround-marker.tsx';
+import { SURROUND_Z_INDEX, SurroundMarker } from './surround-marker.tsx';
+
+/** Above the pins, which are above the surrounds. */
+const CAR_Z_INDEX = 3;
 
 interface CarMarkerProps {
   car: MovingCar;
@@ -41,13 +44,19 @@ export const CarMarker = memo(function CarMarker({
   const rotate = rotation.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '360deg'] });
   const marker = { coordinate: { latitude, longitude }, onPress: () => onPress?.(car.id) };
   const size = carSize(car);
+  const zIndexOffset = (car.tag?.zIndex ?? 0) * CAR_Z_INDEX;
   return (
     <>
-      <SurroundMarker mark={car} animates={animates} {...marker} />
+      <SurroundMarker
+        mark={car}
+        animates={animates}
+        zIndex={SURROUND_Z_INDEX + zIndexOffset}
+        {...marker}
+      />
       <PictureMarker
         looks={[car.tone, size]}
         rotation={turnsItself ? 0 : rotation}
-        zIndex={3}
+        zIndex={CAR_Z_INDEX + zIndexOffset}
         accessibilityLabel={car.label}
         {...marker}
       >

@@ -22,3 +22,9 @@ export function toRegion({ centre, zoom }: Camera, { width, height }: Size): Reg
     longitudeDelta: northEast.lng - southWest.lng,
   };
 }
+
+/** The inverse of `toRegion`. The platforms agree on `region` only for a map without padding. */
+export function fromRegion(region: Region, { width }: Size): Camera {
+  const widthAtZoomZero = project({ lat: 0, lng: region.longitudeDelta }, 0).x;
+  return { centre: fromCoordinate(region), zoom: Math.log2(width / widthAtZoomZero) };
+}

@@ -6,7 +6,12 @@ import { reachOf } from '../marks/reach.ts';
 import { haloSize, Surround } from '../marks/surround.tsx';
 import { PictureMarker, type PictureMarkerProps } from './picture-marker.tsx';
 
-interface SurroundMarkerProps extends Pick<PictureMarkerProps, 'coordinate' | 'onPress'> {
+export const SURROUND_Z_INDEX = 1;
+
+interface SurroundMarkerProps extends Pick<
+  PictureMarkerProps,
+  'coordinate' | 'onPress' | 'zIndex'
+> {
   mark: MapCar | MapPin;
   animates: boolean;
 }
@@ -18,11 +23,11 @@ export function SurroundMarker({ mark, animates, ...marker }: SurroundMarkerProp
   // Android cuts off whatever overflows a marker's view.
   const reach = reachOf(mark);
   const width = Math.max(halo, 2 * reach.left, 2 * reach.right);
-  const height = Math.max(halo, 2 * reach.top);
+  const height = Math.max(halo, 2 * reach.top, 2 * reach.bottom);
   const tone = 'tone' in mark ? mark.tone : null;
 
   return (
-    <PictureMarker looks={[halo, tone, mark.tag]} zIndex={1} {...marker}>
+    <PictureMarker looks={[halo, tone, mark.tag]} zIndex={SURROUND_Z_INDEX} {...marker}>
       <View collapsable={false} style={{ width, height }}>
         <Anchor x={width / 2} y={height / 2}>
           <Surround mark={mark} animates={animates && Platform.OS === 'ios'} />
