@@ -34,7 +34,12 @@ export function BookingMap({ pickup, dropoff, booking, insets }: BookingMapProps
   const getsNearestCab = booking.schedule.mode === 'now' && fitsAnyCab(booking.needs);
   if (quote && getsNearestCab && pickupMinutes !== null) {
     const arrival = addSeconds(now, (pickupMinutes + quote.minutes) * MINUTE);
-    from.tag = { text: text.pickupIn(format.duration(pickupMinutes * MINUTE)), tone: 'accent' };
+    from.tag = {
+      text: text.pickupIn(format.duration(pickupMinutes * MINUTE)),
+      tone: 'accent',
+      // Away from the destination, so that the tag does not cover the route.
+      side: dropoff.lat > pickup.lat ? 'bottom' : 'top',
+    };
     to.tag = {
       text: text.arriveAt(format.time(arrival)),
       tone: 'surface',

@@ -61,7 +61,6 @@ export function BookingReview({
 
   return (
     <MapScreen
-      priority="sheet"
       frameBeside={isShort ? 'left' : undefined}
       map={(insets) => <BookingMap {...stops} booking={booking} insets={insets} />}
       top={<BackButton floating back="/ride" />}
@@ -103,13 +102,14 @@ export function BookingReview({
           onPress: () => onPin('dropoff'),
         })}
       />
-      <PickupNote pickup={stops.pickup} />
+      {!isShort && <PickupNote pickup={stops.pickup} />}
       {optionError ? (
         <Banner title={optionError} />
       ) : (
         <Price booking={booking} pickup={stops.pickup} />
       )}
       <OptionChips booking={booking} />
+      {isShort && <PickupNote pickup={stops.pickup} />}
     </MapScreen>
   );
 }

@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Pill } from '../../ui/pill.tsx';
 import { LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useBreakpoints } from '../../ui/theme.ts';
 import { uiText } from '../../ui/ui-text.ts';
 import { bookingText } from './text.ts';
 import type { Booking } from './use-booking.ts';
@@ -48,6 +49,7 @@ export function Price({
 function Estimate({ estimate }: { estimate: TripEstimate }): ReactNode {
   const text = useText(bookingText);
   const { money, km, duration } = useFormat();
+  const { isShort } = useBreakpoints();
   const total = money(estimate.totalCents);
   const kind = estimate.approximate ? text.approximate : text.estimate;
   const lines = [
@@ -59,9 +61,9 @@ function Estimate({ estimate }: { estimate: TripEstimate }): ReactNode {
   useAnnouncement(`${total}, ${kind}`);
 
   return (
-    <Column style={{ gap: 2 }}>
+    <Column style={{ gap: isShort ? 0 : 2 }}>
       <Row wrap gap="md" style={{ rowGap: 0 }}>
-        <Text variant="display" heading={1}>
+        <Text variant={isShort ? 'title' : 'display'} heading={1}>
           {total}
         </Text>
         <Pill label={kind} />
