@@ -29,7 +29,7 @@ export function stopWaitingForReceipt({ outbox }: Sync): void {
 }
 
 export function createTripSteps(sync: Sync, timers: Timers, job: Job, fixes: FixSender): TripSteps {
-  const { outbox, live } = sync;
+  const { outbox } = sync;
 
   return {
     async arrive() {
