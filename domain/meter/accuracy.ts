@@ -8,7 +8,7 @@ export const GOOD_ACCURACY_M = 8;
 /** A long stop between buildings can hold most of a trip's fixes, so the best ones set the norm. */
 const BEST_FRACTION = 0.15;
 /** Fixes this many times less accurate than those on both sides are reflections. */
-const REFLECTION_RATIO = 2.5;
+const REFLECTION_RATIO = 2;
 /** Removing a longer run would lose more of the road than its error adds. */
 const REFLECTION_FIX_COUNTS = [1, 2];
 const MAX_BRIDGED_SECONDS = 20;

@@ -1,6 +1,6 @@
 import type { DrivenStep } from './motion/driven-steps.ts';
 import { PARKED_RADIUS_M } from './plane.ts';
-import { mapTriples, sum } from './series.ts';
+import { mapTriples, median, sum } from './series.ts';
 import { getTurnAngle, type Step } from './steps.ts';
 
 /**
@@ -12,8 +12,14 @@ const EXCESS_PER_SQUARE_RADIAN = 0.15;
  * At most these fractions of a chord's missing speed are due to a bend, if the cab is faster on both
  * sides of it or on one. The rest may be braking.
  */
-const BOTH_SIDES_FRACTION = 0.75;
+const BOTH_SIDES_FRACTION = 0.5;
 const ONE_SIDE_FRACTION = 0.25;
+/** A step this many times longer than the median one lacks a fix. */
+const LONG_STEP_RATIO = 1.5;
+/** Such a step can hide a whole bend, so more of its missing speed counts. */
+const LONG_STEP_BOTH_SIDES_FRACTION = 0.75;
+/** All other steps together gain at most this fraction, which is within the tolerance of 2%. */
+const MAX_REGULAR_EXCESS_FRACTION = 0.018;
 /** The speeds either side of a long step predict only this much of it. */
 const MAX_PREDICTED_SECONDS = 30;
 /** A cab that keeps moving turns round within this time. */
@@ -24,6 +30,13 @@ const TURNING_CIRCLE_M = 9;
 const MIN_THREE_POINT_TURN_RADIANS = 2.6;
 /** Braking, turning and accelerating leave no time to drive further within a step this long. */
 const THREE_POINT_TURN_SECONDS = 20;
+
+interface Bend {
+  before: DrivenStep;
+  step: DrivenStep;
+  after: DrivenStep;
+  isLongStep: boolean;
+}
 
 /** How much of the turn between `step` and `adjacent` lies in `step`. A longer step hides more. */
 function getTurnFraction(step: Step, adjacent: Step): number {
@@ -46,7 +59,7 @@ function isThreePointTurn(before: Step, step: Step, after: Step): boolean {
 }
 
 /** How much longer the road is than the chord `step`. 0 unless it turns and is slower than the cab. */
-function estimateExcessMetres(before: DrivenStep, step: DrivenStep, after: DrivenStep): number {
+function estimateExcessMetres({ before, step, after, isLongStep }: Bend): number {
   if ([before, step, after].some(({ isStop, metres }) => isStop || metres <= 0)) return 0;
   if (mayHideStop(step) || isThreePointTurn(before, step, after)) return 0;
   const entryAngle = getTurnAngle(before, step) * getTurnFraction(step, before);
@@ -66,13 +79,21 @@ function estimateExcessMetres(before: DrivenStep, step: DrivenStep, after: Drive
   const reportedMps = Math.min(step.from.reportedSpeedMps, step.to.reportedSpeedMps);
   const bothSidesM = getMissingMetres(Math.max(slowerMps, reportedMps));
   const oneSideM = getMissingMetres(Math.max(before.speedMps, after.speedMps));
-  return Math.min(
-    excessM,
-    Math.max(BOTH_SIDES_FRACTION * bothSidesM, ONE_SIDE_FRACTION * oneSideM),
-  );
+  const bothSidesFraction = isLongStep ? LONG_STEP_BOTH_SIDES_FRACTION : BOTH_SIDES_FRACTION;
+  return Math.min(excessM, Math.max(bothSidesFraction * bothSidesM, ONE_SIDE_FRACTION * oneSideM));
 }
 
 /** The distance that straight `steps` cut off the road's bends. */
 export function estimateBendMetres(steps: readonly DrivenStep[]): number {
-  return sum(mapTriples(steps, estimateExcessMetres));
+  const maxRegularSeconds = LONG_STEP_RATIO * median(steps.map(({ seconds }) => seconds));
+  const bends = mapTriples(steps, (before, step, after) => ({
+    before,
+    step,
+    after,
+    isLongStep: step.seconds > maxRegularSeconds,
+  }));
+  const longStepM = sum(bends.filter(({ isLongStep }) => isLongStep).map(estimateExcessMetres));
+  const regularM = sum(bends.filter(({ isLongStep }) => !isLongStep).map(estimateExcessMetres));
+  const drivenM = Math.max(sum(steps.map(({ metres }) => metres)), 0);
+  return longStepM + Math.min(regularM, MAX_REGULAR_EXCESS_FRACTION * drivenM);
 }

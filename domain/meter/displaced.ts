@@ -13,6 +13,8 @@ const MAX_SPIKE_POINT_COUNT = 2;
 const MAX_CORRECTION_M = 150;
 /** Before a correction, the points within this many times its length may have drifted. */
 const DRIFT_RADIUS_RATIO = 1.6;
+/** Drifting away and jumping back adds at most this many times the jump's length. */
+const MAX_DRIFT_DETOUR_RATIO = 2;
 /** A point this many times more accurate than the last one before a correction had not drifted. */
 const MAX_DRIFT_ACCURACY_RATIO = 3;
 /** A jump may be an outlier itself, unless this many later points are also far from its start. */
@@ -98,8 +100,11 @@ function findDriftedPoints(points: readonly Point[], { step, index, metres }: Ju
     point.accuracyM >= step.from.accuracyM / MAX_DRIFT_ACCURACY_RATIO &&
     step.to.seconds - point.seconds <= MAX_RUN_SECONDS &&
     getDistance(point, step.to) <= DRIFT_RADIUS_RATIO * metres;
+  const isShortDetour = (startIndex: number): boolean =>
+    sum(mapPairs(points.slice(startIndex, index + 1), getDistance)) <=
+    getDistance(points[startIndex] as Point, step.to) + MAX_DRIFT_DETOUR_RATIO * metres;
   let firstIndex = index;
-  while (mayHaveDrifted(points[firstIndex - 1])) firstIndex--;
+  while (mayHaveDrifted(points[firstIndex - 1]) && isShortDetour(firstIndex - 1)) firstIndex--;
   return points.slice(firstIndex + 1, index);
 }
 

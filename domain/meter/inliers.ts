@@ -1,6 +1,7 @@
 import type { Fix } from '../fix.ts';
 import { removeInaccurateRuns } from './accuracy.ts';
 import { removeDisplacedRuns } from './displaced.ts';
+import { straightenExcursions } from './excursions.ts';
 import { removeFrozenRuns } from './frozen.ts';
 import { findLikeliestPath } from './likeliest-path.ts';
 import type { Point } from './plane.ts';
@@ -14,6 +15,7 @@ const OUTLIER_FILTERS = [
   removeFallbackPositions,
   removeDisplacedRuns,
   removeFrozenRuns,
+  straightenExcursions,
   findLikeliestPath,
   removeLoneSpikes,
 ];

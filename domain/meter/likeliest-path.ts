@@ -1,16 +1,9 @@
-import { getDistance, type Point } from './plane.ts';
-import { MAX_SPEED_MPS } from './rejections.ts';
+import { createPenaltyFunction, createSkipCheck } from './penalties.ts';
+import type { Point } from './plane.ts';
 import { computeRewards } from './rewards.ts';
-import { mapPairs, median, sum } from './series.ts';
-import {
-  createStep,
-  getAllowedVelocityChange,
-  getVelocityChange,
-  TIMESTAMP_ERROR_SECONDS,
-} from './steps.ts';
+import { sum } from './series.ts';
+import { createStep, getVelocityChange } from './steps.ts';
 
-/** Above a median of 144 km/h every bend exceeds the allowed change, so no penalty applies. */
-const MAX_PENALISED_SPEED_MPS = 40;
 /** Outliers come in runs, so the first fix after skipped ones gets only this much of its reward. */
 const AFTER_SKIP_WEIGHT = 0.3;
 /** It keeps its full reward if it changes the path's velocity by less than this fraction. */
@@ -31,39 +24,11 @@ interface Path {
   score: number;
 }
 
-type GetPenalty = (next: Point, path: Path) => number;
-
-/** The velocity change, above the allowed amount, that extending the path to `next` implies. */
-function getExcessVelocityChange(next: Point, { last, previous }: Path): number {
-  if (!previous) return 0;
-  const before = createStep(previous.last, last);
-  const after = createStep(last, next);
-  const allowed = getAllowedVelocityChange(before, after);
-  const velocityChange = getVelocityChange(before, after);
-  if (velocityChange <= allowed) return 0;
-  // Cabs change direction more abruptly than speed, so a change of speed is counted again.
-  const speedChange = Math.abs(after.speedMps - before.speedMps);
-  return velocityChange - allowed + Math.max(speedChange - allowed, 0);
-}
-
 /** Whether `next` lies where the path's last velocity leads. */
 function isPredicted(next: Point, { last, previous }: Path): boolean {
   if (!previous || next.seconds - last.seconds > MAX_PREDICTION_SECONDS) return false;
   const before = createStep(previous.last, last);
   return getVelocityChange(before, createStep(last, next)) < MAX_PREDICTION_ERROR * before.speedMps;
-}
-
-function createPenaltyFunction(points: readonly Point[]): GetPenalty {
-  const speeds = mapPairs(
-    points,
-    (from, to) => getDistance(from, to) / (to.seconds - from.seconds),
-  );
-  const medianSpeed = median(speeds.filter((speed) => speed > 0 && speed <= MAX_SPEED_MPS));
-  return (next, path) => {
-    const seconds = next.seconds - path.last.seconds + TIMESTAMP_ERROR_SECONDS;
-    if (getDistance(path.last, next) > MAX_SPEED_MPS * seconds) return Infinity;
-    return medianSpeed > MAX_PENALISED_SPEED_MPS ? 0 : getExcessVelocityChange(next, path);
-  };
 }
 
 /** Inserts `path` into `ranking`, which is sorted by descending score and holds `capacity` paths. */
@@ -88,6 +53,7 @@ function listPoints(path: Path | null): Point[] {
 export function findLikeliestPath(points: readonly Point[]): Point[] {
   const rewards = computeRewards(points);
   const getPenalty = createPenaltyFunction(points);
+  const canSkip = createSkipCheck(points);
   const recent: Path[] = [];
   const beforeDiscontinuity: Path[] = [];
   const best: Path[] = [];
@@ -108,16 +74,22 @@ export function findLikeliestPath(points: readonly Point[]): Point[] {
     for (const previous of candidates) {
       // Even with the full reward and no penalty, this path would not enter the beam.
       if (previous.score + reward <= (beam[BEAM_WIDTH - 1]?.score ?? -Infinity)) continue;
-      const isTrusted = previous.last === points[index - 1] || isPredicted(point, previous);
+      const isAdjacent = previous.last === points[index - 1];
+      if (!isAdjacent && !canSkip(previous.last, point)) continue;
+      const isTrusted = isAdjacent || isPredicted(point, previous);
       const gain = isTrusted ? reward : reward * AFTER_SKIP_WEIGHT;
-      const score = previous.score + gain - getPenalty(point, previous);
+      const score =
+        previous.score + gain - getPenalty(previous.previous?.last, previous.last, point);
       insertByScore(beam, { last: point, previous, score }, BEAM_WIDTH);
     }
 
     const [top] = beam;
     insertByScore(best, { ...top, score: top.score - earlyEndPenalty }, 1);
     const next = points[index + 1];
-    if (next && (getPenalty(next, top) > 0 || (rewards[index + 1] ?? 0) < reward / 2)) {
+    if (
+      next &&
+      (getPenalty(top.previous?.last, point, next) > 0 || (rewards[index + 1] ?? 0) < reward / 2)
+    ) {
       insertByScore(beforeDiscontinuity, top, MAX_DISCONTINUITY_COUNT);
     }
     recent.unshift(...beam);

@@ -35,6 +35,29 @@ export function projectFix(fix: Fix, origin: LatLng): Point {
   };
 }
 
-export function getDistance(from: Point, to: Point): number {
+export function getDistance(from: PlanePosition, to: PlanePosition): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+}
+
+export function hasSpeedReading(point: Point): boolean {
+  return point.reportedSpeedMps > 0 || point.isReportedStationary;
+}
+
+export function interpolatePosition(
+  from: Point,
+  to: Point,
+  fraction: number,
+): LatLng & PlanePosition {
+  return {
+    lat: from.lat + fraction * (to.lat - from.lat),
+    lng: from.lng + fraction * (to.lng - from.lng),
+    x: from.x + fraction * (to.x - from.x),
+    y: from.y + fraction * (to.y - from.y),
+  };
+}
+
+export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
+  const dotProduct = (point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y);
+  const fraction = dotProduct > 0 ? Math.min(dotProduct / getDistance(from, to) ** 2, 1) : 0;
+  return getDistance(point, interpolatePosition(from, to, fraction));
 }

@@ -7,14 +7,22 @@ const MIN_REVERSAL_RADIANS = (3 / 4) * Math.PI;
 const MIN_APPROACH_MPS = 2;
 /** Two longer steps can also hide a corner, so that only one side is aligned. */
 const MAX_STRAIGHT_SECONDS = 13;
+/** Noise makes a driven step up to this much faster than the mean of its two speed readings. */
+const MAX_REPORTED_SPEED_RATIO = 1.1;
 
 /** Whether `outer` moves in the direction of the adjacent `step`. */
 function isAligned(outer: Step, step: Step): boolean {
   return outer.speedMps * Math.cos(getTurnAngle(outer, step)) >= MIN_APPROACH_MPS;
 }
 
+function isWithinReportedSpeed({ from, to, speedMps }: Step): boolean {
+  return speedMps <= (MAX_REPORTED_SPEED_RATIO * (from.reportedSpeedMps + to.reportedSpeedMps)) / 2;
+}
+
 function isSpike([before, outward, inward, after]: readonly Step[]): boolean {
   if (!before || !outward || !inward || !after) return false;
+  // As when the cab circles a roundabout.
+  if ([outward, inward].every(isWithinReportedSpeed)) return false;
   const alignments = [isAligned(before, outward), isAligned(after, inward)];
   const mayHideCorner = outward.seconds + inward.seconds > MAX_STRAIGHT_SECONDS;
   const isUTurn = mayHideCorner ? alignments.some(Boolean) : alignments.every(Boolean);

@@ -20,6 +20,18 @@ it('bills a noisy drive that doubles back on one street and then continues', () 
   expect(getRelativeError(fixes, 2500)).toBeLessThan(0.01);
 });
 
+it('bills a fix inside a tight loop that the speed readings cover', () => {
+  const corners = [
+    [0, 0],
+    [0, 1000],
+    [40, 1000],
+    [0, 1000],
+    [0, 2000],
+  ];
+  const fixes = createTrack(corners, 8, 5).map((fix) => ({ ...fix, speedMps: 8, accuracyM: 4 }));
+  expect(getRelativeError(fixes, 2080)).toBeLessThan(0.01);
+});
+
 it('adds nothing for a three-point turn during which the phone sends no fix', () => {
   const corners = [
     [0, 0],

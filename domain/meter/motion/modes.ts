@@ -10,10 +10,10 @@ export interface NoiseLevel {
 
 /** A good receiver, a drifting one, a jittering one and an obstructed one. */
 export const NOISE_LEVELS: readonly [NoiseLevel, ...NoiseLevel[]] = [
-  { fixVariance: 0.05, driftVariancePerSecond: 0.01, isObstructed: false },
+  { fixVariance: 0.05, driftVariancePerSecond: 0.08, isObstructed: false },
   { fixVariance: 1, driftVariancePerSecond: 1, isObstructed: false },
   { fixVariance: 16, driftVariancePerSecond: 0.35, isObstructed: false },
-  { fixVariance: 25, driftVariancePerSecond: 7, isObstructed: true },
+  { fixVariance: 40, driftVariancePerSecond: 7, isObstructed: true },
 ];
 
 const MANOEUVRES = ['stop', 'straight', 'bend', 'sharp-turn'] as const;

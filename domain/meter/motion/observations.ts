@@ -1,13 +1,11 @@
 import { toPlane } from '../../projection.ts';
 import { getNormalAccuracyLimit } from '../accuracy.ts';
-import type { Point } from '../plane.ts';
+import { hasSpeedReading, type Point } from '../plane.ts';
 import { mapPairs } from '../series.ts';
-import { getStepSeconds } from '../steps.ts';
+import { getStepSeconds, MAX_SPEED_READING_SECONDS } from '../steps.ts';
 
-/** The speed readings at the ends of a longer step say little about its mean speed. */
-const MAX_SPEED_READING_SECONDS = 12;
 /** Of the squared accuracy beyond a trip's normal one, these fractions are noise and drift. */
-const NOISE_FRACTION = 0.2;
+const NOISE_FRACTION = 0.4;
 const DRIFT_FRACTION = 0.04;
 
 /** What two consecutive fixes say about the cab's movement. */
@@ -22,10 +20,6 @@ export interface Observation {
   /** What an unusually poor reported accuracy adds to the variances of any noise level. */
   extraFixVariance: number;
   extraDriftVariance: number;
-}
-
-function hasSpeedReading(point: Point): boolean {
-  return point.reportedSpeedMps > 0 || point.isReportedStationary;
 }
 
 export function listObservations(points: readonly Point[]): Observation[] {

@@ -7,14 +7,15 @@ import type { Observation } from './observations.ts';
 
 // A score is the natural logarithm of a probability, and a cost is a negative score.
 
-const NOISE_CHANGE_COST = 3;
-const OBSTRUCTION_CHANGE_COST = 6;
-const UNREPORTED_OBSTRUCTION_COST = 5;
+const NOISE_CHANGE_COST = 6;
+const UNREPORTED_OBSTRUCTION_COST = 3;
 const JUMP_COST = 7;
+/** Per unit of a step's log duration, since a long step leaves time to drive to any nearby fix. */
+const LONG_STEP_JUMP_COST = 4;
 /** A receiver that reports a worse accuracy is probably obstructed. */
 const MAX_UNOBSTRUCTED_ACCURACY_M = 12;
 /** For each fix whose reported accuracy contradicts the noise level. */
-const ACCURACY_MISMATCH_COST = 0.25;
+const ACCURACY_MISMATCH_COST = 0.4;
 
 const STAY_STOPPED_PROBABILITY = 0.8;
 const STOP_PROBABILITY = 0.12;
@@ -45,13 +46,13 @@ export function scoreReceiver(
 ): number {
   const isReportedAccurate = accuracyM > 0 && accuracyM < GOOD_ACCURACY_M;
   const isReportedObstructed = accuracyM > MAX_UNOBSTRUCTED_ACCURACY_M;
-  let cost = isJump ? JUMP_COST : 0;
-  if (noise.isObstructed !== previous.isObstructed) cost += OBSTRUCTION_CHANGE_COST;
-  else if (noise !== previous) cost += NOISE_CHANGE_COST;
+  const intervalCount = seconds / FIX_INTERVAL_SECONDS;
+  let cost = isJump ? JUMP_COST + LONG_STEP_JUMP_COST * Math.log(Math.max(intervalCount, 1)) : 0;
+  if (noise !== previous) cost += NOISE_CHANGE_COST;
   if (noise.isObstructed && !previous.isObstructed && isReportedAccurate)
     cost += UNREPORTED_OBSTRUCTION_COST;
   if (noise.isObstructed !== isReportedObstructed)
-    cost += ACCURACY_MISMATCH_COST * Math.min(seconds / FIX_INTERVAL_SECONDS, 1);
+    cost += ACCURACY_MISMATCH_COST * Math.min(intervalCount, 1);
   return -cost;
 }
 
