@@ -1,7 +1,21 @@
 import { EventEmitter, once } from 'node:events';
-import { cards, dropoff, north, pickup, requestRide, rideUntil } from '../support/rides.ts';
+import {
+  cards,
+  dropoff,
+  north,
+  pickup,
+  requestRide,
+  rideUntil,
+  routerOf,
+} from '../support/rides.ts';
 import { chooseDestination } from './harness/actions.ts';
-import { expect, saveScreenshot, setLocationMode, test } from './harness/test.ts';
+import {
+  expect,
+  saveScreenshot,
+  setDevicePosition,
+  setLocationMode,
+  test,
+} from './harness/test.ts';
 
 /** Every value in the page's IndexedDB databases and localStorage, as one string. */
 function dumpDeviceStorage(page) {
@@ -115,6 +129,40 @@ test('a socket that dies without closing shows "Reconnecting…" with the last p
   await expect(page.getByText(/Last seen \d\d? (s|min) ago/)).toBeVisible();
   expect(Number(await marker.getAttribute('data-lat'))).toBeCloseTo(position.lat, 4);
   await saveScreenshot(page, 'reconnecting');
+});
+
+test('an End that loses its reply shows the receipt’s fare for the road across a gap', async ({
+  world,
+  openApp,
+}) => {
+  world.providers.routing = routerOf(6, 10);
+  const { driver } = await rideUntil(world, 'arrived');
+  const page = await openApp(driver, { position: pickup, hasOwnContext: true });
+  let hasSignal = true;
+  await page.routeWebSocket(/\/v1\//, (socket) =>
+    socket.connectToServer().onMessage((message) => hasSignal && socket.send(message)),
+  );
+  await page.route(/\/end$/, async (route) => {
+    hasSignal = false;
+    await route.fetch();
+  });
+  await page.reload();
+  await page.getByRole('button', { name: 'Start trip' }).click();
+  await expect(page.getByText('Running fare')).toBeVisible();
+
+  await setLocationMode(page, 'silent');
+  await world.advance(600);
+  await expect(page.getByText('10 min')).toBeVisible();
+  await setDevicePosition(page, dropoff);
+  await setLocationMode(page, 'precise');
+  await page.getByRole('button', { name: 'End trip' }).click();
+
+  const amount = page.getByRole('status').getByText(/^\$/);
+  await expect(amount).toBeVisible();
+  const receipt = await world.db.selectFrom('receipts').selectAll().executeTakeFirstOrThrow();
+  expect(receipt.totalCents).toBeGreaterThanOrEqual(2279);
+  await expect(amount).toHaveText(`$${(receipt.totalCents / 100).toFixed(2)}`);
+  await saveScreenshot(page, 'end-without-reply');
 });
 
 test('history and an opened receipt are readable offline, and wiped at sign-out', async ({
