@@ -16,9 +16,9 @@ const BOTH_SIDES_FRACTION = 0.5;
 const ONE_SIDE_FRACTION = 0.25;
 /** A step this many times longer than the median one lacks a fix. */
 const LONG_STEP_RATIO = 1.5;
-/** Such a step can hide a whole bend, so more of its missing speed counts. */
+/** A step over `LONG_STEP_RATIO` can hide a whole bend, so more of its missing speed counts. */
 const LONG_STEP_BOTH_SIDES_FRACTION = 0.75;
-/** All other steps together gain at most this fraction, which is within the tolerance of 2%. */
+/** Steps under `LONG_STEP_RATIO` add at most this fraction of the distance. The tolerance is 2%. */
 const MAX_REGULAR_EXCESS_FRACTION = 0.018;
 /** The speeds either side of a long step predict only this much of it. */
 const MAX_PREDICTED_SECONDS = 30;

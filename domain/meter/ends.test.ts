@@ -53,3 +53,16 @@ it('adds nothing when the last fixes of a stop at the drop-off are 300 m away', 
   const fixes = insertStop(baseTrip, 120, [...noisyStop, ...noisyStop, ...displacedStop], {});
   expect(readMeter(fixes).metres).toBeCloseTo(5000, -1);
 });
+
+it('adds nothing for a lone far fix a minute after the drop-off', () => {
+  const parked = insertStop(baseTrip, 120, noisyStop, {});
+  const outlier = { ...offsetFix(baseTrip[120], 800, 0), at: parked.at(-1).at + 60_000 };
+  expect(readMeter([...parked, outlier]).metres).toBeCloseTo(5000, -1);
+});
+
+it('adds nothing for a held speed reading in coarse fixes that stay at the drop-off', () => {
+  const fixes = insertStop(baseTrip, 120, Array(24).fill([0, 0]), { accuracyM: 300 }).map(
+    (fix, index) => ({ ...fix, speedMps: 8.4 - index / 1000 }),
+  );
+  expect(readMeter(fixes).metres).toBeCloseTo(5000, -1);
+});

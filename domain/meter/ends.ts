@@ -30,8 +30,8 @@ function getRampMetres(step: Step, end: Point, omitted: readonly Fix[]): number 
   return quantile(estimates, 1);
 }
 
-/** The distance that the speed readings of the `omitted` fixes show, at the lower of each pair. */
-function getReportedMetres(step: Step, end: Point, omitted: readonly Fix[]): number {
+/** The distance at the lower of each two speed readings, up to the farthest `omitted` fix. */
+function integrateSpeedReadings(step: Step, end: Point, omitted: readonly Fix[]): number {
   const readings = omitted
     .map((fix) => ({
       seconds: Math.abs(fix.at / 1000 - end.seconds),
@@ -47,11 +47,15 @@ function getReportedMetres(step: Step, end: Point, omitted: readonly Fix[]): num
     const speedMps = Math.min(inner.speedMps, outer.speedMps, maxSpeedMps);
     return speedMps > MAX_STOPPED_MPS ? speedMps * seconds : 0;
   });
-  return sum(distances);
+  const farthestM = quantile(
+    omitted.map((fix) => getPlaneDistance(end, fix) || 0),
+    1,
+  );
+  return Math.min(sum(distances), farthestM);
 }
 
 function estimateOmittedMetres(step: Step, end: Point, omitted: readonly Fix[]): number {
-  return Math.max(getRampMetres(step, end, omitted), getReportedMetres(step, end, omitted));
+  return Math.max(getRampMetres(step, end, omitted), integrateSpeedReadings(step, end, omitted));
 }
 
 /**

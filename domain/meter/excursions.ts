@@ -11,9 +11,11 @@ import { mapPairs, mean, splitIntoRuns, sum } from './series.ts';
 
 /** A phone understates the error of a reflection by up to this factor. */
 const MAX_ERROR_RATIO = 6;
-/** With no speed reading and no accurate fix beyond it, an end is trusted further out than this. */
+/** The same factor at a track's end with no speed readings, where the run may be real driving. */
 const MAX_END_ERROR_RATIO = 2;
-/** A road seldom leads to a point that makes the way between two others this many times longer. */
+/** Removing a run at a track's end loses at most this distance. */
+const MAX_END_ERROR_M = 100;
+/** A road's path length through a point is seldom this many times the straight line. */
 const MIN_DETOUR_RATIO = 2;
 const MIN_SPEED_READING_FRACTION = 0.7;
 /** The distance that the speed readings give may be this much too long. */
@@ -27,8 +29,10 @@ interface InaccurateRun {
 }
 
 function isWithinError({ from, points, to }: InaccurateRun, errorRatio: number): boolean {
+  const maxErrorM = from === to ? MAX_END_ERROR_M : Infinity;
   return points.every(
-    (point) => getDistanceToSegment(point, from, to) < errorRatio * point.accuracyM,
+    (point) =>
+      getDistanceToSegment(point, from, to) < Math.min(errorRatio * point.accuracyM, maxErrorM),
   );
 }
 

@@ -1,14 +1,10 @@
 import type { Point } from './plane.ts';
 import { splitByPosition } from './repeats.ts';
 import { mapPairs } from './series.ts';
-import {
-  createStep,
-  getAllowedVelocityChange,
-  getVelocityChange,
-  MAX_JUMP_SECONDS,
-  type Step,
-} from './steps.ts';
+import { createStep, getAllowedVelocityChange, getVelocityChange, type Step } from './steps.ts';
 
+/** In a longer step a cab can reach any ordinary speed, so the step is no jump. */
+const MAX_JUMP_SECONDS = 15;
 /** Older fixes no longer confirm a position. */
 const MAX_CONFIRMING_SECONDS = 15;
 /** A stale first position is seldom repeated for longer. */

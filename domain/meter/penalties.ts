@@ -5,7 +5,6 @@ import {
   createStep,
   getAllowedVelocityChange,
   getVelocityChange,
-  MAX_JUMP_SECONDS,
   MAX_STOPPED_MPS,
   TIMESTAMP_ERROR_SECONDS,
   type Step,
@@ -13,8 +12,10 @@ import {
 
 /** Above a median of 144 km/h every bend exceeds the allowed change, so no penalty applies. */
 const MAX_PENALISED_SPEED_MPS = 40;
-/** Each second of a loss of signal allows this much more change of velocity at its two ends. */
-const ALLOWANCE_MPS_PER_LOST_SECOND = 0.5;
+/** Beside a shorter loss of signal, keeping an outlier costs more than dropping a good fix. */
+const MIN_SIGNAL_LOSS_SECONDS = 60;
+/** Each further second allows this much more change of velocity at the loss's two ends. */
+const ALLOWANCE_MPS_PER_LOST_SECOND = 0.6;
 
 type GetPenalty = (previous: Point | undefined, last: Point, next: Point) => number;
 
@@ -28,12 +29,12 @@ function getExcessVelocityChange(before: Step, after: Step): number {
   return velocityChange - allowed + Math.max(speedChange - allowed, 0);
 }
 
-/** For each point, the total time before it without a signal. */
+/** For each point, the total of the earlier losses of signal beyond their minimum. */
 function accumulateLostSeconds(points: readonly Point[]): Map<Point, number> {
   let lostSeconds = 0;
   return new Map(
     mapPairs(points, (from, to) => {
-      lostSeconds += Math.max(to.seconds - from.seconds - MAX_JUMP_SECONDS, 0);
+      lostSeconds += Math.max(to.seconds - from.seconds - MIN_SIGNAL_LOSS_SECONDS, 0);
       return [to, lostSeconds];
     }),
   );
@@ -58,16 +59,13 @@ export function createPenaltyFunction(points: readonly Point[]): GetPenalty {
 }
 
 /**
- * A path may skip a whole stop but not part of one, since that time would make a jump look like
- * slow driving. It may skip exact repeats of its last position, which a frozen receiver sends.
+ * Skipping part of a stop would use its time to make a jump look like slow driving. A stop that is
+ * left for a moving point, or that repeats one position, is exempt: it may be a frozen receiver.
  */
 export function createSkipCheck(points: readonly Point[]): (from: Point, to: Point) => boolean {
-  const stoppedSteps = mapPairs(points, createStep).filter(
-    ({ speedMps }) => speedMps < MAX_STOPPED_MPS,
-  );
-  const stepStarts = new Set(
-    stoppedSteps.filter(({ metres }) => metres > 0).map(({ from }) => from),
-  );
-  const stepEnds = new Set(stoppedSteps.map(({ to }) => to));
-  return (from, to) => !stepStarts.has(from) && !stepEnds.has(to);
+  const steps = mapPairs(points, createStep).filter(({ speedMps }) => speedMps < MAX_STOPPED_MPS);
+  const stoppedBefore = new Set(steps.map(({ to }) => to));
+  const stoppedAfter = new Set(steps.map(({ from }) => from));
+  const driftingAfter = new Set(steps.filter(({ metres }) => metres > 0).map(({ from }) => from));
+  return (from, to) => !stoppedBefore.has(to) && !(driftingAfter.has(from) && stoppedAfter.has(to));
 }

@@ -21,7 +21,7 @@ function isWithinReportedSpeed({ from, to, speedMps }: Step): boolean {
 
 function isSpike([before, outward, inward, after]: readonly Step[]): boolean {
   if (!before || !outward || !inward || !after) return false;
-  // As when the cab circles a roundabout.
+  // Steps within the reported speed were driven, for example round a roundabout.
   if ([outward, inward].every(isWithinReportedSpeed)) return false;
   const alignments = [isAligned(before, outward), isAligned(after, inward)];
   const mayHideCorner = outward.seconds + inward.seconds > MAX_STRAIGHT_SECONDS;

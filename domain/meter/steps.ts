@@ -4,8 +4,6 @@ import { getDistance, type Point } from './plane.ts';
 export const TIMESTAMP_ERROR_SECONDS = 1;
 /** The speed readings at the ends of a longer step say little about its mean speed. */
 export const MAX_SPEED_READING_SECONDS = 12;
-/** In a longer step a cab can reach any ordinary speed, so the step is no jump. */
-export const MAX_JUMP_SECONDS = 15;
 /** Noise gives a stopped cab up to this speed, by its positions or by its speed readings. */
 export const MAX_STOPPED_MPS = 1.5;
 /** Ordinary braking and cornering change the velocity by this much between consecutive steps. */

@@ -8,7 +8,7 @@ import type { Observation } from './observations.ts';
 // A score is the natural logarithm of a probability, and a cost is a negative score.
 
 const NOISE_CHANGE_COST = 6;
-const UNREPORTED_OBSTRUCTION_COST = 3;
+const UNREPORTED_OBSTRUCTION_COST = 5;
 const JUMP_COST = 7;
 /** Per unit of a step's log duration, since a long step leaves time to drive to any nearby fix. */
 const LONG_STEP_JUMP_COST = 4;
