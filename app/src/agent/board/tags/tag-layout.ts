@@ -76,13 +76,13 @@ export function layOutTags(requests: TagRequest[], viewport: MapViewport): Map<s
     const candidates = listTagCandidates(group.cabs).filter(
       ({ box }) => containsBox(bounds, box) && !tagIndex.findItem(box),
     );
-    const clearOfCars = candidates.find(({ box }) => !carIndex.findItem(box));
-    if (clearOfCars) return clearOfCars;
+    const unobstructedCandidate = candidates.find(({ box }) => !carIndex.findItem(box));
+    if (unobstructedCandidate) return unobstructedCandidate;
     const zIndex = getZIndex(group);
-    const overLowerCars = candidates.find(
+    const fallbackCandidate = candidates.find(
       ({ box }) => !carIndex.findItem(box, (otherGroup) => getZIndex(otherGroup) >= zIndex),
     );
-    return overLowerCars && { ...overLowerCars, tag: { ...overLowerCars.tag, zIndex } };
+    return fallbackCandidate && { ...fallbackCandidate, tag: { ...fallbackCandidate.tag, zIndex } };
   }
 
   // Each tag needs a marker of its own, which is too slow for every cab of a large fleet.
