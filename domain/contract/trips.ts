@@ -113,13 +113,13 @@ export const tripRoutes = {
     }),
     response: tripSchema,
   }),
-  gapDistance: route({
-    method: 'GET',
+  measureGaps: route({
+    method: 'POST',
     path: '/v1/trips/:id/gap-distance',
-    summary: 'What the road adds to the straight lines across the track’s gaps, up to `at`',
+    summary: 'Measure and store what the road adds to the straight lines across the track’s gaps',
     access: ['driver'],
     params: byId,
-    query: tapped,
+    body: tapped,
     response: z.object({ extraRoadMetres }),
   }),
   end: route({
@@ -133,7 +133,7 @@ export const tripRoutes = {
       offline: z.boolean().optional(),
       /** The cap on the phone's meter, which a stop change may since have replaced. */
       capCents: cents.nullish(),
-      /** The `gapDistance` in the phone's fare. It limits what the server adds for the gaps. */
+      /** What the phone's fare adds for gaps. It is billed up to what `measureGaps` stored. */
       extraRoadMetres: extraRoadMetres.optional(),
     }),
     response: tripSchema,

@@ -1,6 +1,7 @@
+import { tripRoutes } from '@resort-taxi/domain/contract/trips.ts';
 import { expect } from 'vitest';
 import { test } from '../support/api-test.ts';
-import { routerOf } from '../support/rides.ts';
+import { about, routerOf } from '../support/rides.ts';
 import { readReceipt, startBaseTrip } from './connected-phone.ts';
 
 const STRAIGHT_LINE_RECEIPT = { distanceKm: 5, totalCents: 2048 };
@@ -35,12 +36,33 @@ test('a phone that never learns the road distance is billed its straight line', 
 }) => {
   const ride = await driveWithGap(world);
   const handled = ride.cab.cutSignalBeforeReply('/gap-distance');
-  const ended = ride.cab.shift.steps.end();
+  await ride.cab.shift.steps.end();
   await handled;
-  await ride.cab.advanceTime(3);
-  await ended;
+  await ride.cab.advanceTime(30);
   expect(ride.cab.getMeterTotalCents()).toBe(STRAIGHT_LINE_RECEIPT.totalCents);
 
   await ride.cab.restoreSignal();
   expect(await readReceipt(ride)).toMatchObject(STRAIGHT_LINE_RECEIPT);
+});
+
+test('End survives a restart while the phone waits for the road distance', async ({ world }) => {
+  const ride = await driveWithGap(world);
+  const handled = ride.cab.cutSignalBeforeReply('/gap-distance');
+  await ride.cab.shift.steps.end();
+  await handled;
+  await ride.cab.restartApp();
+
+  await ride.cab.restoreSignal();
+  expect(await readReceipt(ride)).toMatchObject(STRAIGHT_LINE_RECEIPT);
+});
+
+test('the road distance that the phone got is billed though the router then fails', async ({
+  world,
+}) => {
+  const ride = await driveWithGap(world);
+  const body = await ride.driver.call(tripRoutes.measureGaps, about(ride.trip));
+  world.providers.routing = { route: () => Promise.reject(new Error('Router unavailable')) };
+  await ride.driver.call(tripRoutes.end, about(ride.trip, { ...body, offline: true }));
+
+  expect(await readReceipt(ride)).toMatchObject(ROAD_RECEIPT);
 });

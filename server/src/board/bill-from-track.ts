@@ -79,8 +79,8 @@ export async function billFromTrack(
   const refusedRide = await findRefusedRide(context, tripId);
   if (!refusedRide) throw new Refusal(agentTripRefusals.no_unbilled_ride);
   // A driver who was paid directly collected the phone's fare, which bridges gaps in straight lines.
-  const gapLimit = paymentMethod === 'card' ? BRIDGE_BY_ROAD : BRIDGE_BY_STRAIGHT_LINE;
-  const ride = await prepareBill(context, refusedRide, gapLimit);
+  const gapBridging = paymentMethod === 'card' ? BRIDGE_BY_ROAD : BRIDGE_BY_STRAIGHT_LINE;
+  const ride = await prepareBill(context, refusedRide, gapBridging);
 
   return inTransaction(context, async (tx) => {
     const trip = await lockTripFor(tx, agent, tripId);

@@ -7,7 +7,7 @@ import { readConfig } from '../config/read-config.ts';
 import type { Context } from '../platform/context.ts';
 import type { Tx } from '../platform/transaction.ts';
 import { takeStep } from './change-trip.ts';
-import { measureRide, type GapLimit, type Ride } from './measure-ride.ts';
+import { measureRide, type GapBridging, type Ride } from './measure-ride.ts';
 import { recordDropoff } from './record-dropoff.ts';
 import type { TripRecord } from './trip-record.ts';
 
@@ -20,10 +20,10 @@ export interface MeasuredRide extends Ride {
 export async function prepareBill(
   context: Context,
   ride: Ride,
-  gapLimit: GapLimit,
+  gapBridging: GapBridging,
 ): Promise<MeasuredRide> {
   const [metres, { company }] = await Promise.all([
-    measureRide(context, ride, gapLimit),
+    measureRide(context, ride, gapBridging),
     readConfig(context),
   ]);
   return { ...ride, metres, company };

@@ -11,8 +11,9 @@ import { waiveBoardingCode } from './boarding-code.ts';
 import { cancelTrip } from './cancel-trip.ts';
 import { resendTrip, tripsChanged } from './change-trip.ts';
 import { passDeadlines } from './deadlines.ts';
-import { endTrip, previewExtraRoadMetres } from './driver-steps/end-trip.ts';
+import { endTrip } from './driver-steps/end-trip.ts';
 import { markArrived } from './driver-steps/mark-arrived.ts';
+import { measureGaps } from './driver-steps/measure-gaps.ts';
 import { startTrip } from './driver-steps/start-trip.ts';
 import { readDriverToday } from './driver-today.ts';
 import { readLines } from './lines.ts';
@@ -45,6 +46,9 @@ export const trips: Feature = {
     serve(tripRoutes.arrive, createActionHandler(context, markArrived, viewTrip));
     serve(tripRoutes.start, createActionHandler(context, startTrip, viewTrip));
     serve(waiveBoardingCodeRoute, createActionHandler(context, waiveBoardingCode, viewTrip));
+    serve(tripRoutes.measureGaps, ({ caller, params, body }) =>
+      measureGaps(context, caller, params.id, body),
+    );
     serve(tripRoutes.end, createActionHandler(context, endTrip, viewTrip));
     serve(tripRoutes.cancel, createActionHandler(context, cancelTrip, viewTrip));
     serve(tripRoutes.rate, createActionHandler(context, rateTrip, viewTrip));
@@ -55,9 +59,6 @@ export const trips: Feature = {
     }));
     serve(tripRoutes.get, ({ caller, params }) => viewTrip(context, caller, params.id));
     serve(tripRoutes.lines, ({ caller, params }) => readLines(context, caller, params.id));
-    serve(tripRoutes.gapDistance, async ({ caller, params, query }) => ({
-      extraRoadMetres: await previewExtraRoadMetres(context, caller, params.id, query),
-    }));
     serve(tripRoutes.receipt, async ({ caller, params }) =>
       readReceipt(context, (await findTripFor(context, caller, params.id)).id),
     );

@@ -10,12 +10,13 @@ export interface Ride {
   endedAt: Date;
 }
 
-export interface GapLimit {
-  maxExtraRoadMetres: number;
+export interface GapBridging {
+  /** What to add to the straight lines across a track's gaps, or null to ask the router. */
+  extraRoadMetres: number | null;
 }
 
-export const BRIDGE_BY_ROAD: GapLimit = { maxExtraRoadMetres: Infinity };
-export const BRIDGE_BY_STRAIGHT_LINE: GapLimit = { maxExtraRoadMetres: 0 };
+export const BRIDGE_BY_ROAD: GapBridging = { extraRoadMetres: null };
+export const BRIDGE_BY_STRAIGHT_LINE: GapBridging = { extraRoadMetres: 0 };
 
 /** How much longer the road across a gap is than the straight line that the meter counted. */
 export async function measureExtraRoadMetres(
@@ -40,7 +41,7 @@ async function sumExtraRoadMetres(context: Context, gaps: Gap[]): Promise<number
 }
 
 /** What the road adds to the straight lines across all the gaps of `ride`. */
-export async function measureRideGaps(context: Context, ride: Ride): Promise<number> {
+export async function measureRideExtraRoadMetres(context: Context, ride: Ride): Promise<number> {
   const reading = await readRideMeter(context, ride);
   return sumExtraRoadMetres(context, reading?.gaps ?? []);
 }
@@ -49,11 +50,9 @@ export async function measureRideGaps(context: Context, ride: Ride): Promise<num
 export async function measureRide(
   context: Context,
   ride: Ride,
-  { maxExtraRoadMetres }: GapLimit,
+  { extraRoadMetres }: GapBridging,
 ): Promise<number | null> {
   const reading = await readRideMeter(context, ride);
   if (!reading) return null;
-  if (maxExtraRoadMetres === 0) return reading.metres;
-  const extraRoadMetres = await sumExtraRoadMetres(context, reading.gaps);
-  return reading.metres + Math.min(extraRoadMetres, maxExtraRoadMetres);
+  return reading.metres + (extraRoadMetres ?? (await sumExtraRoadMetres(context, reading.gaps)));
 }

@@ -62,6 +62,8 @@ declare module '../platform/tables.ts' {
       wrongBoardingCodes: Generated<string[]>;
       /** The caps that stop changes replaced. An offline phone may still apply one. */
       previousCapsCents: Generated<number[]>;
+      /** What the road adds to the track's gaps, as last sent to the driver's phone. */
+      extraRoadMetres: Generated<number>;
       startedAt: Date | null;
       endedAt: Date | null;
       /** Null on a cancelled trip if the driver's next street hail closed it. */
@@ -133,6 +135,7 @@ export const migrations: Migrations = {
       boarding_code text,
       wrong_boarding_codes text[] not null default '{}',
       previous_caps_cents integer[] not null default '{}',
+      extra_road_metres double precision not null default 0,
       started_at timestamptz,
       ended_at timestamptz,
       cancelled_by text,

@@ -62,7 +62,7 @@ export const tripRules = {
   'POST /v1/trips/:id/decline': allowOnly(['driver'], targetFixture('openTrip')),
   'POST /v1/trips/:id/arrive': allowOnly(['driver'], targetFixture('openTrip')),
   'POST /v1/trips/:id/start': allowOnly(['driver'], targetFixture('openTrip')),
-  'GET /v1/trips/:id/gap-distance': allowOnly(['driver'], targetFixture('openTrip')),
+  'POST /v1/trips/:id/gap-distance': allowOnly(['driver'], targetFixture('openTrip')),
   'POST /v1/trips/:id/complete': allowOnly(
     agents,
     targetFixture('openTrip', () => ({ reason, minutes: 10, reachedDestination: true })),

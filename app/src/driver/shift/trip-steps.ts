@@ -4,9 +4,12 @@ import { isApproaching, isAtPickup } from '@resort-taxi/domain/trip.ts';
 import type { Sync } from '../../sync/create-sync.ts';
 import { isWriteOf } from '../../sync/outbox/write-queue.ts';
 import type { Timers } from '../../sync/timers.ts';
-import { createEndBody, END_REPLY_TIMEOUT_MS } from './end-body.ts';
 import type { FixSender } from './fix-sender.ts';
+import { addGapDistance } from './gap-distance.ts';
 import type { Job } from './job.ts';
+
+/** How long End waits for the server's receipt before the phone shows its own fare. */
+const RECEIPT_TIMEOUT_MS = 2500;
 
 export type Arrival = 'arrived' | 'too_far' | 'no_position';
 
@@ -29,7 +32,7 @@ export function stopWaitingForReceipt({ outbox }: Sync): void {
 }
 
 export function createTripSteps(sync: Sync, timers: Timers, job: Job, fixes: FixSender): TripSteps {
-  const { outbox } = sync;
+  const { outbox, live } = sync;
 
   return {
     async arrive() {
@@ -66,9 +69,13 @@ export function createTripSteps(sync: Sync, timers: Timers, job: Job, fixes: Fix
       const at = (await fixes.markTap()).toISOString();
       const { trip, fixes: track } = job.state.getState();
       if (trip?.status !== 'in_progress') return;
-      const body = await createEndBody(sync, timers, { ...trip, endedAt: at }, track);
-      const { result } = await outbox.add(tripRoutes.end, { params: { id: trip.id }, body });
-      const cancelTimeout = timers.after(END_REPLY_TIMEOUT_MS, () => stopWaitingForReceipt(sync));
+      const body = { at, offline: !live.state.getState().isOpen, capCents: trip.capCents };
+      const { result } = await outbox.add(
+        tripRoutes.end,
+        { params: { id: trip.id }, body },
+        (writeId) => addGapDistance(sync, writeId, trip, track),
+      );
+      const cancelTimeout = timers.after(RECEIPT_TIMEOUT_MS, () => stopWaitingForReceipt(sync));
       result.then(cancelTimeout, cancelTimeout);
     },
     async cancel(reason) {

@@ -22,11 +22,21 @@ export interface Queued<Result> {
   result: Promise<Result>;
 }
 
+/**
+ * Runs once the earlier writes are sent, and may amend the write `id`. It must not reject, and does
+ * not outlive the app.
+ */
+type BeforeSend = (id: string) => Promise<void>;
+
 /** Writes that are saved on the device first, then sent one at a time in the order they were made. */
 export interface Outbox {
   state: OutboxState;
   /** Resolves once the write is on the device. */
-  add<R extends Route>(route: R, input: RouteInput<R>): Promise<Queued<RouteOutput<R>>>;
+  add<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+    beforeSend?: BeforeSend,
+  ): Promise<Queued<RouteOutput<R>>>;
   addFixes(points: Point[]): Promise<void>;
   /** Queues like any write, but is dropped, and fails, after ten seconds. */
   attempt<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>;
@@ -58,6 +68,7 @@ interface Waiter {
 
 export function createOutbox({ queue, ready, send, timers, language }: Dependencies): Outbox {
   const waiters = new Map<string, Waiter>();
+  const beforeSendHooks = new Map<string, BeforeSend>();
   const sent = createListeners<[Write, unknown]>();
   const refused = createListeners<[]>();
   const retry = createAlarm(timers, () => void flush());
@@ -115,6 +126,12 @@ export function createOutbox({ queue, ready, send, timers, language }: Dependenc
         await saved;
         const batch = getNextBatch(queue.state.getState().pending);
         if (!batch || saved !== queue.saved()) continue;
+        const beforeSend = beforeSendHooks.get(batch.write.id);
+        if (beforeSend) {
+          beforeSendHooks.delete(batch.write.id);
+          await beforeSend(batch.write.id);
+          continue;
+        }
         if (!(await deliver(batch))) return retry.set(retryDelayMs(failureCount++));
         failureCount = 0;
       }
@@ -131,9 +148,11 @@ export function createOutbox({ queue, ready, send, timers, language }: Dependenc
   async function add<R extends Route>(
     route: R,
     input: RouteInput<R>,
+    beforeSend?: BeforeSend,
   ): Promise<Queued<RouteOutput<R>>> {
     await ready;
     const { id } = queue.append(callOf(route, input), { durable: true });
+    if (beforeSend) beforeSendHooks.set(id, beforeSend);
     const result = awaitResult<RouteOutput<R>>(id, false);
     await queue.saved();
     void flush();

@@ -3,12 +3,7 @@ import type { Context } from '../../platform/context.ts';
 import { inTransaction } from '../../platform/transaction.ts';
 import { createStepRefusal } from '../change-trip.ts';
 import { completeTrip, prepareBill } from '../complete-trip.ts';
-import {
-  BRIDGE_BY_ROAD,
-  BRIDGE_BY_STRAIGHT_LINE,
-  measureRideGaps,
-  type GapLimit,
-} from '../measure-ride.ts';
+import { BRIDGE_BY_ROAD, BRIDGE_BY_STRAIGHT_LINE, type GapBridging } from '../measure-ride.ts';
 import { findTrip, lockTrip, type TripRecord, type Viewer } from '../trip-record.ts';
 import { getStepTime, reportRefusedTap, requireOwnTrip, type Tap } from './tap.ts';
 
@@ -27,23 +22,11 @@ function resolvePhoneCap(trip: TripRecord, tap: EndTap): number | null {
 }
 
 /** A driver who gets no reply to End collects the phone's fare, so the receipt must match that. */
-function getGapLimit(trip: TripRecord, tap: EndTap, wasOffline: boolean): GapLimit {
+function getGapBridging(trip: TripRecord, tap: EndTap, wasOffline: boolean): GapBridging {
   if (trip.paymentMethod !== 'driver') return BRIDGE_BY_ROAD;
-  if (tap.extraRoadMetres !== undefined) return { maxExtraRoadMetres: tap.extraRoadMetres };
+  if (tap.extraRoadMetres !== undefined)
+    return { extraRoadMetres: Math.min(tap.extraRoadMetres, trip.extraRoadMetres) };
   return wasOffline ? BRIDGE_BY_STRAIGHT_LINE : BRIDGE_BY_ROAD;
-}
-
-/** What an End at `tap` would add to the phone's meter for the gaps in the track. */
-export async function previewExtraRoadMetres(
-  context: Context,
-  driver: Viewer,
-  tripId: string,
-  tap: Tap,
-): Promise<number> {
-  const trip = requireOwnTrip(driver, await findTrip(context, tripId));
-  if (trip.status !== 'in_progress' || !trip.startedAt) throw createStepRefusal(trip);
-  const endedAt = getStepTime(trip, tap, context.clock.now());
-  return measureRideGaps(context, { driverId: driver.id, startedAt: trip.startedAt, endedAt });
 }
 
 export async function endTrip(
@@ -67,7 +50,7 @@ export async function endTrip(
   const ride = await prepareBill(
     context,
     { driverId: driver.id, startedAt: trip.startedAt, endedAt },
-    getGapLimit(trip, tap, wasOffline),
+    getGapBridging(trip, tap, wasOffline),
   );
 
   await inTransaction(context, async (tx) => {
