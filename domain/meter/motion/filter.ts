@@ -4,11 +4,11 @@ import type { Observation } from './observations.ts';
 
 /** The variance that a cab's speed gains each second: at rest, and per unit of squared speed. */
 const SPEED_VARIANCE_PER_SECOND = 0.05;
-const RELATIVE_SPEED_VARIANCE_PER_SECOND = 0.03;
+const RELATIVE_SPEED_VARIANCE_PER_SECOND = 0.02;
 /** Heading variances, in square radians. Over 50 m, a straight turns 5 degrees and a bend 40. */
 const STRAIGHT_VARIANCE_PER_METRE = 0.00015;
 const BEND_VARIANCE_PER_METRE = 0.01;
-const SHARP_TURN_VARIANCE = 4;
+const SHARP_TURN_VARIANCE = 3;
 const JUMP_DEVIATION_M = 80;
 const FIRST_FIX_VARIANCE = 16;
 /** An obstructed receiver's noise also grows with its squared accuracy, even if that never changes. */

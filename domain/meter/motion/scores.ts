@@ -15,7 +15,7 @@ const LONG_STEP_JUMP_COST = 4;
 /** A receiver that reports a worse accuracy is probably obstructed. */
 const MAX_UNOBSTRUCTED_ACCURACY_M = 12;
 /** For each fix whose reported accuracy contradicts the noise level. */
-const ACCURACY_MISMATCH_COST = 0.4;
+const ACCURACY_MISMATCH_COST = 0.25;
 
 const STAY_STOPPED_PROBABILITY = 0.8;
 const STOP_PROBABILITY = 0.12;
