@@ -31,3 +31,15 @@ export function getPlaneDistance(from: LatLng, to: LatLng): number {
   const { x, y } = toPlane(to, from);
   return Math.sqrt(x ** 2 + y ** 2);
 }
+
+/** The position between `from` and `to` that is nearest to `position`. */
+export function findNearestOnSegment(
+  position: PlanePosition,
+  from: PlanePosition,
+  to: PlanePosition,
+): PlanePosition {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const dotProduct = (position.x - from.x) * dx + (position.y - from.y) * dy;
+  const fraction = dotProduct > 0 ? Math.min(dotProduct / (dx * dx + dy * dy), 1) : 0;
+  return { x: from.x + dx * fraction, y: from.y + dy * fraction };
+}

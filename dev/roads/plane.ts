@@ -1,5 +1,5 @@
 import type { LatLng } from '@resort-taxi/domain/geo.ts';
-import { fromPlane, toPlane } from '@resort-taxi/domain/projection.ts';
+import { findNearestOnSegment, fromPlane, toPlane } from '@resort-taxi/domain/projection.ts';
 import { town } from '@resort-taxi/domain/town.ts';
 
 /** Metres east and north of the town centre: flat enough for a sketch. */
@@ -22,8 +22,6 @@ export function distance(a: Point, b: Point): number {
 
 /** The point between `a` and `b` that is nearest to `point`. */
 export function nearestOnSegment([x, y]: Point, [ax, ay]: Point, [bx, by]: Point): Point {
-  const [dx, dy] = [bx - ax, by - ay];
-  const along = ((x - ax) * dx + (y - ay) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(1, Math.max(0, along));
-  return [ax + dx * share, ay + dy * share];
+  const nearest = findNearestOnSegment({ x, y }, { x: ax, y: ay }, { x: bx, y: by });
+  return [nearest.x, nearest.y];
 }

@@ -1,5 +1,5 @@
-import { getDistance, type Point } from './plane.ts';
-import { mapPairs, mapTriples, sum } from './series.ts';
+import { getDistance, getPathLength, type Point } from './plane.ts';
+import { mapPairs, mapTriples } from './series.ts';
 import { createStep, getVelocityChange, type Step } from './steps.ts';
 
 /** Braking or cornering can put a fix this far from where the adjacent steps predict. */
@@ -58,7 +58,7 @@ function isReversedBy(away: Jump, back: Jump): boolean {
 function isWorthRemoving(run: readonly Point[], away: Jump, back: Jump): boolean {
   const predictedM = away.predictedStepM + back.predictedStepM;
   const addedM = away.step.metres + back.step.metres - predictedM;
-  const drivenM = sum(mapPairs(run, getDistance)) + predictedM;
+  const drivenM = getPathLength(run) + predictedM;
   return addedM > drivenM - getDistance(away.step.from, back.step.to);
 }
 
@@ -101,7 +101,7 @@ function findDriftedPoints(points: readonly Point[], { step, index, metres }: Ju
     step.to.seconds - point.seconds <= MAX_RUN_SECONDS &&
     getDistance(point, step.to) <= DRIFT_RADIUS_RATIO * metres;
   const isShortDetour = (startIndex: number): boolean =>
-    sum(mapPairs(points.slice(startIndex, index + 1), getDistance)) <=
+    getPathLength(points.slice(startIndex, index + 1)) <=
     getDistance(points[startIndex] as Point, step.to) + MAX_DRIFT_DETOUR_RATIO * metres;
   let firstIndex = index;
   while (mayHaveDrifted(points[firstIndex - 1]) && isShortDetour(firstIndex - 1)) firstIndex--;

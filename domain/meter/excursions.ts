@@ -1,7 +1,8 @@
+import { findNearestOnSegment } from '../projection.ts';
 import { getNormalAccuracyLimit } from './accuracy.ts';
 import {
   getDistance,
-  getDistanceToSegment,
+  getPathLength,
   hasSpeedReading,
   interpolatePosition,
   PARKED_RADIUS_M,
@@ -30,10 +31,10 @@ interface InaccurateRun {
 
 function isWithinError({ from, points, to }: InaccurateRun, errorRatio: number): boolean {
   const maxErrorM = from === to ? MAX_END_ERROR_M : Infinity;
-  return points.every(
-    (point) =>
-      getDistanceToSegment(point, from, to) < Math.min(errorRatio * point.accuracyM, maxErrorM),
-  );
+  return points.every((point) => {
+    const errorM = getDistance(point, findNearestOnSegment(point, from, to));
+    return errorM < Math.min(errorRatio * point.accuracyM, maxErrorM);
+  });
 }
 
 function isDetour({ from, points, to }: InaccurateRun): boolean {
@@ -51,7 +52,7 @@ function getReportedMetres(track: readonly Point[]): number | null {
 /** `track` is the points of `run` with the accurate ones beside them. */
 function isExcursion(run: InaccurateRun, track: readonly Point[]): boolean {
   const straightM = getDistance(run.from, run.to);
-  if (sum(mapPairs(track, getDistance)) < straightM + PARKED_RADIUS_M) return false;
+  if (getPathLength(track) < straightM + PARKED_RADIUS_M) return false;
   if (!isWithinError(run, MAX_ERROR_RATIO)) return false;
   const reportedM = getReportedMetres(track);
   // Android reports an unknown speed as 0, which gives less than even the straight line.

@@ -2,6 +2,7 @@ import type { Fix } from '../fix.ts';
 import type { LatLng } from '../geo.ts';
 import { toPlane, type PlanePosition } from '../projection.ts';
 import { MAX_SPEED_MPS } from './rejections.ts';
+import { mapPairs, sum } from './series.ts';
 
 /** A fix projected onto a local plane, for fast geometry. Billed distances use `lat` and `lng`. */
 export interface Point extends LatLng, PlanePosition {
@@ -39,8 +40,16 @@ export function getDistance(from: PlanePosition, to: PlanePosition): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
+export function getPathLength(points: readonly Point[]): number {
+  return sum(mapPairs(points, getDistance));
+}
+
 export function hasSpeedReading(point: Point): boolean {
   return point.reportedSpeedMps > 0 || point.isReportedStationary;
+}
+
+export function getMeanReportedSpeed(from: Point, to: Point): number {
+  return (from.reportedSpeedMps + to.reportedSpeedMps) / 2;
 }
 
 export function interpolatePosition(
@@ -54,10 +63,4 @@ export function interpolatePosition(
     x: from.x + fraction * (to.x - from.x),
     y: from.y + fraction * (to.y - from.y),
   };
-}
-
-export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
-  const dotProduct = (point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y);
-  const fraction = dotProduct > 0 ? Math.min(dotProduct / getDistance(from, to) ** 2, 1) : 0;
-  return getDistance(point, interpolatePosition(from, to, fraction));
 }

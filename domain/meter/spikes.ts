@@ -1,4 +1,4 @@
-import { PARKED_RADIUS_M, type Point } from './plane.ts';
+import { getMeanReportedSpeed, PARKED_RADIUS_M, type Point } from './plane.ts';
 import { mapPairs } from './series.ts';
 import { createStep, getTurnAngle, type Step } from './steps.ts';
 
@@ -16,7 +16,7 @@ function isAligned(outer: Step, step: Step): boolean {
 }
 
 function isWithinReportedSpeed({ from, to, speedMps }: Step): boolean {
-  return speedMps <= (MAX_REPORTED_SPEED_RATIO * (from.reportedSpeedMps + to.reportedSpeedMps)) / 2;
+  return speedMps <= MAX_REPORTED_SPEED_RATIO * getMeanReportedSpeed(from, to);
 }
 
 function isSpike([before, outward, inward, after]: readonly Step[]): boolean {

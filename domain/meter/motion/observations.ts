@@ -1,6 +1,6 @@
 import { toPlane } from '../../projection.ts';
 import { getNormalAccuracyLimit } from '../accuracy.ts';
-import { hasSpeedReading, type Point } from '../plane.ts';
+import { getMeanReportedSpeed, hasSpeedReading, type Point } from '../plane.ts';
 import { mapPairs } from '../series.ts';
 import { getStepSeconds, MAX_SPEED_READING_SECONDS } from '../steps.ts';
 
@@ -35,7 +35,7 @@ export function listObservations(points: readonly Point[]): Observation[] {
       seconds,
       eastM: x,
       northM: y,
-      reportedSpeedMps: hasSpeed ? (from.reportedSpeedMps + to.reportedSpeedMps) / 2 : null,
+      reportedSpeedMps: hasSpeed ? getMeanReportedSpeed(from, to) : null,
       accuracyM: to.accuracyM,
       extraFixVariance: NOISE_FRACTION * getExcessVariance(to),
       extraDriftVariance: DRIFT_FRACTION * Math.max(getExcessVariance(from), getExcessVariance(to)),
